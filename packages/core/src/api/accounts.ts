@@ -1,0 +1,170 @@
+import { z } from 'zod';
+import {
+  calendarDate,
+  cents,
+  id,
+  instant,
+  language,
+  licenceCategory,
+  list,
+  MAX_PHOTO_BYTES,
+  pageQuery,
+  text,
+} from './common';
+import type { EndpointTable } from './endpoint';
+
+export const licenceStatus = z.enum(['pending', 'approved', 'rejected', 'expired']);
+
+export const licence = z.object({
+  id,
+  userId: id,
+  number: z.string(),
+  expiry: calendarDate,
+  categories: z.array(licenceCategory),
+  frontPhotoUrl: z.string(),
+  backPhotoUrl: z.string(),
+  status: licenceStatus,
+  rejectReason: z.string().nullable(),
+  reviewedAt: instant.nullable(),
+  createdAt: instant,
+});
+
+export const user = z.object({
+  id,
+  authId: z.string(),
+  name: z.string().nullable(),
+  birthDate: calendarDate.nullable(),
+  phone: z.string().nullable(),
+  email: z.string().nullable(),
+  language,
+  referralCode: z.string(),
+  referredBy: id.nullable(),
+  /** The balance in the default currency. `GET /wallet` has the others. */
+  creditCents: cents,
+  notificationsOn: z.boolean(),
+  createdAt: instant,
+  deletedAt: instant.nullable(),
+  acceptedTermsVersion: z.int().nullable(),
+  currentTermsVersion: z.int(),
+  licence: licence.nullable(),
+});
+
+export const terms = z.object({
+  version: z.int(),
+  publishedAt: instant,
+  texts: z.partialRecord(language, z.string()),
+});
+
+/** Exactly one of the two is given. */
+export const contact = z.object({ email: text(254).optional(), phone: text(40).optional() });
+export const contactAndCode = contact.extend({ code: text(20) });
+
+export type Licence = z.input<typeof licence>;
+export type User = z.input<typeof user>;
+export type Terms = z.input<typeof terms>;
+
+export const accountEndpoints = {
+  'POST /auth/otp': {
+    access: 'public',
+    summary: 'Send a one-time code',
+    body: contact,
+    response: z.object({ expiresInSeconds: z.int() }),
+  },
+  'POST /auth/verify': {
+    access: 'public',
+    summary: 'Trade a code for a token',
+    body: contactAndCode,
+    response: z.object({ token: z.string(), isNewUser: z.boolean() }),
+  },
+  'POST /auth/sign-out': { access: 'rider', summary: 'End this sign-in, and its pushes' },
+  'GET /me': { access: 'rider', summary: 'The signed-in rider', response: user },
+  'PATCH /me': {
+    access: 'rider',
+    summary: 'Change the profile, accept the terms or name a referrer',
+    body: z
+      .object({
+        name: text(100),
+        birthDate: calendarDate,
+        language,
+        acceptTerms: z.boolean(),
+        referredByCode: text(40),
+        notificationsOn: z.boolean(),
+      })
+      .partial(),
+    response: user,
+  },
+  'DELETE /me': { access: 'rider', summary: 'Delete the account' },
+  'GET /me/export': {
+    access: 'rider',
+    summary: 'Everything held about the rider',
+    download: 'application/json',
+  },
+  'POST /me/licence': {
+    access: 'rider',
+    summary: 'Send a licence: front, back, number, expiry and categories',
+    upload: { as: 'multipart', maxBytes: MAX_PHOTO_BYTES },
+    status: 201,
+    response: licence,
+  },
+  'GET /me/licence/:id/:side': {
+    access: 'rider',
+    summary: 'A photo of the rider’s own licence',
+    params: z.object({ id, side: z.enum(['front', 'back']) }),
+    download: 'image/jpeg',
+  },
+  'PUT /me/push-token': {
+    access: 'rider',
+    summary: 'Register this phone’s Expo push token',
+    body: z.object({ token: text(200) }),
+  },
+  'GET /terms': {
+    access: 'public',
+    summary: 'The current terms, as a page',
+    query: z.object({ language: language.optional() }),
+    download: 'text/html',
+  },
+  'GET /delete-account': {
+    access: 'public',
+    summary: 'The public page for deleting an account',
+    query: z.object({ language: language.optional() }),
+    download: 'text/html',
+  },
+
+  'GET /ops/licences': {
+    access: 'agent',
+    summary: 'Licences awaiting review, oldest first',
+    query: pageQuery,
+    response: list(
+      licence.extend({ name: z.string().nullable(), birthDate: calendarDate.nullable() }),
+    ),
+  },
+  'GET /ops/licences/:id/photos/:side': {
+    access: 'agent',
+    summary: 'A licence photo. Each look is audited',
+    params: z.object({ id, side: z.enum(['front', 'back']) }),
+    download: 'image/jpeg',
+  },
+  'POST /ops/licences/:id/approve': {
+    access: 'agent',
+    summary: 'Approve a licence',
+    response: licence,
+  },
+  'POST /ops/licences/:id/reject': {
+    access: 'agent',
+    summary: 'Reject a licence',
+    body: z.object({ reason: text(500) }),
+    response: licence,
+  },
+  'GET /ops/terms': {
+    access: 'agent',
+    summary: 'Every version of the terms',
+    response: list(terms),
+  },
+  'POST /ops/terms': {
+    access: 'admin',
+    summary: 'Publish terms that riders must accept again',
+    body: z.object({ texts: z.record(language, text(50_000)) }),
+    status: 201,
+    response: terms,
+  },
+} as const satisfies EndpointTable;

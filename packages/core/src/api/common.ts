@@ -1,0 +1,61 @@
+import { z } from 'zod';
+import { CURRENCIES, LANGUAGES, LICENCE_CATEGORIES, VEHICLE_TYPES } from '../vocabulary';
+
+export const MAX_PAGE_SIZE = 100;
+export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
+export const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
+
+export const id = z.guid();
+
+/** ISO 8601 text on the wire, and a Date inside the server. */
+export const instant = z.codec(z.iso.datetime({ offset: true }), z.date(), {
+  decode: (iso) => new Date(iso),
+  encode: (date) => date.toISOString(),
+});
+
+export const calendarDate = z.iso.date();
+export const cents = z.int();
+export const priceCents = z.int().min(0).max(100_000_000);
+export const currency = z.enum(CURRENCIES);
+export const language = z.enum(LANGUAGES);
+export const vehicleType = z.enum(VEHICLE_TYPES);
+export const licenceCategory = z.enum(LICENCE_CATEGORIES);
+
+/** Typed text. PostgreSQL cannot store a NUL or half a surrogate pair, so both are refused here. */
+export const text = (maxLength: number): z.ZodString =>
+  z
+    .string()
+    .trim()
+    .min(1)
+    .max(maxLength)
+    .refine((value) => !value.includes('\0') && !/\p{Cs}/u.test(value));
+
+export const lat = z.number().min(-90).max(90);
+export const lng = z.number().min(-180).max(180);
+export const latLng = z.object({ lat, lng });
+export const position = latLng.extend({ accuracyM: z.number().min(0).nullish() });
+export const latLngQuery = z.object({
+  lat: z.coerce.number<number>().pipe(lat),
+  lng: z.coerce.number<number>().pipe(lng),
+});
+
+export const pageQuery = z.object({
+  cursor: id.optional(),
+  limit: z.coerce.number<number>().int().min(1).max(MAX_PAGE_SIZE).default(30),
+});
+
+export const list = <Item extends z.ZodType>(
+  item: Item,
+): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodOptional<z.ZodString> }> =>
+  z.object({ items: z.array(item), nextCursor: z.string().optional() });
+
+export const errorBody = z.object({
+  code: z.string(),
+  message: z.string(),
+  /** A message for each wrong field, by its path. */
+  fields: z.record(z.string(), z.string()).optional(),
+});
+
+export type ErrorBody = z.input<typeof errorBody>;
+export type LatLng = z.input<typeof latLng>;
+export type Position = z.input<typeof position>;

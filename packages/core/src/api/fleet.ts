@@ -1,0 +1,142 @@
+import { z } from 'zod';
+import { VEHICLE_STATES } from '../vocabulary';
+import { dryRunQuery } from './cities';
+import {
+  id,
+  instant,
+  latLngQuery,
+  list,
+  MAX_IMPORT_BYTES,
+  pageQuery,
+  text,
+  vehicleType,
+} from './common';
+import type { EndpointTable } from './endpoint';
+
+const vehicleState = z.enum(VEHICLE_STATES);
+
+export const vehicle = z.object({
+  id,
+  cityId: id,
+  type: vehicleType,
+  plate: z.string(),
+  lat: z.number(),
+  lng: z.number(),
+  batteryPct: z.int(),
+  rangeKm: z.number(),
+  state: vehicleState,
+  helmetCount: z.int(),
+});
+export const fleetVehicle = vehicle.extend({
+  locked: z.boolean().nullable(),
+  reportedAt: instant.nullable(),
+});
+
+/** With `reset`, `vehicles` is the whole city. Otherwise it is what changed since the cursor. */
+export const vehicleChanges = z.object({
+  cursor: z.string(),
+  reset: z.boolean(),
+  vehicles: z.array(vehicle),
+  removedIds: z.array(id),
+});
+
+export const alertKind = z.enum([
+  'no_unlock',
+  'no_lock',
+  'missing_photo',
+  'abandoned_trip',
+  'low_battery',
+  'silent_vehicle',
+]);
+export const alert = z.object({
+  id,
+  kind: alertKind,
+  vehicleId: id,
+  plate: z.string(),
+  tripId: id.nullable(),
+  createdAt: instant,
+});
+
+export type Vehicle = z.input<typeof vehicle>;
+export type FleetVehicle = z.input<typeof fleetVehicle>;
+export type VehicleChanges = z.input<typeof vehicleChanges>;
+export type Alert = z.input<typeof alert>;
+export type AlertKind = z.input<typeof alertKind>;
+
+export const fleetEndpoints = {
+  'GET /vehicles': {
+    access: 'rider',
+    summary: 'Available vehicles: the whole city, or the nearest first',
+    query: latLngQuery
+      .partial()
+      .extend({
+        cityId: id,
+        type: vehicleType.optional(),
+        limit: z.coerce.number<number>().int().min(1).max(1000).optional(),
+      }),
+    response: list(vehicle),
+  },
+  'GET /vehicles/changes': {
+    access: 'rider',
+    summary: 'What changed on a city’s map. Poll it every second',
+    query: z.object({ cityId: id, cursor: text(64).optional() }),
+    response: vehicleChanges,
+  },
+
+  'GET /ops/vehicles': {
+    access: 'agent',
+    summary: 'Find vehicles',
+    query: pageQuery.extend({
+      cityId: id,
+      state: vehicleState.optional(),
+      search: text(40).optional(),
+    }),
+    response: list(fleetVehicle),
+  },
+  'GET /ops/vehicles/:id': { access: 'agent', summary: 'One vehicle', response: fleetVehicle },
+  'GET /ops/cities/:id/fleet': {
+    access: 'agent',
+    summary: 'Every vehicle of a city, for the live map',
+    response: list(vehicle.pick({ id: true, type: true, lat: true, lng: true, state: true })),
+  },
+  'POST /ops/vehicles/:id/maintenance': {
+    access: 'agent',
+    summary: 'Take a vehicle out of service, or return it',
+    body: z.object({ on: z.boolean() }),
+    response: fleetVehicle,
+  },
+  'POST /ops/vehicles/:id/lock': {
+    access: 'agent',
+    summary: 'Lock a vehicle that is standing still',
+    response: fleetVehicle,
+  },
+  'POST /ops/vehicles/:id/horn': { access: 'agent', summary: 'Sound the horn' },
+  'POST /ops/vehicles/:id/credentials': {
+    access: 'admin',
+    summary: 'Issue a new broker password, shown once',
+    response: z.object({
+      username: z.string(),
+      password: z.string(),
+      reportTopic: z.string(),
+      commandTopic: z.string(),
+    }),
+  },
+  'POST /ops/cities/:id/vehicles': {
+    access: 'admin',
+    summary: 'Add or update vehicles from CSV, all or nothing',
+    query: dryRunQuery,
+    upload: { as: 'bytes', maxBytes: MAX_IMPORT_BYTES },
+    response: z.object({
+      vehicles: z.array(vehicle.pick({ plate: true, type: true, lat: true, lng: true })),
+      added: z.int(),
+      updated: z.int(),
+    }),
+  },
+  'GET /ops/alerts': {
+    access: 'agent',
+    summary: 'Open alerts, oldest first',
+    query: pageQuery.extend({ kind: alertKind.optional() }),
+    response: list(alert),
+  },
+  'POST /ops/alerts/:id/resolve': { access: 'agent', summary: 'Close an alert' },
+} as const satisfies EndpointTable;

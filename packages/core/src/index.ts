@@ -1,0 +1,7 @@
+export * from './account';
+export * from './geo';
+export * from './http';
+export * from './palette';
+export * from './rental';
+export * from './ride';
+export * from './vocabulary';
