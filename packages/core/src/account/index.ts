@@ -1,1 +1,4 @@
-export {};
+export * from './age';
+export * from './contact';
+export * from './licence';
+export * from './name';

@@ -46,7 +46,10 @@ export const user = z.object({
   deletedAt: instant.nullable(),
   acceptedTermsVersion: z.int().nullable(),
   currentTermsVersion: z.int(),
+  /** The licence sent last, whatever its status. */
   licence: licence.nullable(),
+  /** True while an approved licence is unexpired, also when a newer one is pending or rejected. */
+  hasValidLicence: z.boolean(),
 });
 
 export const terms = z.object({
