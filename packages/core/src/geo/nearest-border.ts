@@ -1,0 +1,77 @@
+import { type Edge, sideOf } from './edges';
+
+/** How far beside an edge to look for legal ground: less than the precision of stored zones. */
+const PROBE_M = 0.001;
+
+type IsLegal = (x: number, y: number) => boolean;
+
+/**
+ * The distance from the origin to the nearest stretch of edge that has legal ground beside it.
+ * Edges are in metres. The nearest edge alone would not do: it may lie inside another ban.
+ */
+export function nearestLegalBorderM(edges: Edge[], isLegal: IsLegal): number {
+  const nearestFirst = edges
+    .map((edge) => ({ edge, edgeM: distanceFromOrigin(edge) }))
+    .sort((a, b) => a.edgeM - b.edgeM);
+  let bestM = Infinity;
+  for (const { edge, edgeM } of nearestFirst) {
+    if (edgeM >= bestM) break;
+    for (const stretch of splitAtCrossings(edge, edges)) {
+      const stretchM = distanceFromOrigin(stretch);
+      if (stretchM < bestM && bordersLegalGround(stretch, isLegal)) bestM = stretchM;
+    }
+  }
+  return bestM;
+}
+
+/** The part of the edge within `radiusM` of the origin: none, or one. */
+export function clipToCircle(edge: Edge, radiusM: number): Edge[] {
+  const length = lengthOf(edge);
+  const lineM = Math.abs(sideOf(edge, 0, 0)) / length;
+  if (lineM >= radiusM) return [];
+  const halfChord = Math.sqrt(radiusM ** 2 - lineM ** 2) / length;
+  const from = Math.max(0, footOfOrigin(edge) - halfChord);
+  const to = Math.min(1, footOfOrigin(edge) + halfChord);
+  return from < to ? [stretchOf(edge, from, to)] : [];
+}
+
+function splitAtCrossings(edge: Edge, others: Edge[]): Edge[] {
+  const cuts = others
+    .map((other) => {
+      const startSide = sideOf(other, edge.x1, edge.y1);
+      return startSide / (startSide - sideOf(other, edge.x2, edge.y2));
+    })
+    .filter((fraction) => fraction > 0 && fraction < 1)
+    .sort((a, b) => a - b);
+  return [0, ...cuts].map((from, position) => stretchOf(edge, from, cuts[position] ?? 1));
+}
+
+function bordersLegalGround(stretch: Edge, isLegal: IsLegal): boolean {
+  const length = lengthOf(stretch);
+  if (length < PROBE_M) return false;
+  const { x1, y1, x2, y2 } = stretch;
+  const [x, y] = [(x1 + x2) / 2, (y1 + y2) / 2];
+  const [acrossX, acrossY] = [((y1 - y2) * PROBE_M) / length, ((x2 - x1) * PROBE_M) / length];
+  return isLegal(x + acrossX, y + acrossY) || isLegal(x - acrossX, y - acrossY);
+}
+
+function distanceFromOrigin(edge: Edge): number {
+  const fraction = Math.min(1, Math.max(0, footOfOrigin(edge)));
+  const { x1, y1 } = stretchOf(edge, fraction, fraction);
+  return Math.hypot(x1, y1);
+}
+
+/** Where the edge's line comes nearest to the origin, as a fraction of the way along the edge. */
+function footOfOrigin(edge: Edge): number {
+  const { x1, y1, x2, y2 } = edge;
+  return (x1 * (x1 - x2) + y1 * (y1 - y2)) / lengthOf(edge) ** 2;
+}
+
+function stretchOf({ x1, y1, x2, y2 }: Edge, from: number, to: number): Edge {
+  const [dx, dy] = [x2 - x1, y2 - y1];
+  return { x1: x1 + dx * from, y1: y1 + dy * from, x2: x1 + dx * to, y2: y1 + dy * to };
+}
+
+function lengthOf({ x1, y1, x2, y2 }: Edge): number {
+  return Math.hypot(x2 - x1, y2 - y1);
+}

@@ -1,0 +1,64 @@
+import type { LatLng, Zones } from '../api';
+import { distanceM, METRES_PER_DEGREE_LAT, metresPerDegreeLng, offsetByM } from './distance';
+import { EdgeIndex } from './edge-index';
+import type { Edge } from './edges';
+import { clipToCircle, nearestLegalBorderM } from './nearest-border';
+
+/** How far from legal ground a vehicle's GPS may put it, if its rider's phone is on legal ground. */
+export const PARKING_TOLERANCE_M = 5;
+/** A phone further than this from the vehicle says nothing about where the vehicle stands. */
+const PHONE_BESIDE_VEHICLE_M = 50;
+
+export interface ParkingIndex {
+  /** In the service area and in no no-parking area. A border belongs to the area that it bounds. */
+  allows(point: LatLng): boolean;
+  /** Zero on legal ground, and Infinity when there is none within `maxM`. */
+  distanceToLegalM(point: LatLng, maxM: number): number;
+}
+
+export function createParkingIndex(zones: Zones): ParkingIndex {
+  const service = new EdgeIndex(zones.zonePolygon.coordinates);
+  const banned = new EdgeIndex(zones.noParkingPolygons.flatMap((area) => area.coordinates));
+
+  const allows = ({ lat, lng }: LatLng): boolean =>
+    service.contains(lng, lat) && !banned.contains(lng, lat);
+
+  return {
+    allows,
+    distanceToLegalM(point, maxM) {
+      if (allows(point)) return 0;
+      const edges = [service, banned].flatMap((index) => edgesAround(index, point, maxM));
+      return nearestLegalBorderM(edges, (eastM, northM) => allows(offsetByM(point, eastM, northM)));
+    },
+  };
+}
+
+/**
+ * The vehicle's position decides, and the phone's stands in when the vehicle has no fresh one. A
+ * vehicle just off legal ground passes when the phone beside it is on legal ground.
+ */
+export function mayPark(
+  index: ParkingIndex,
+  { vehicle, phone }: { vehicle?: LatLng | null; phone?: LatLng | null },
+): boolean {
+  if (vehicle && index.allows(vehicle)) return true;
+  if (!phone || !index.allows(phone)) return false;
+  if (!vehicle) return true;
+  return (
+    distanceM(vehicle, phone) <= PHONE_BESIDE_VEHICLE_M &&
+    index.distanceToLegalM(vehicle, PARKING_TOLERANCE_M) <= PARKING_TOLERANCE_M
+  );
+}
+
+/** The stretches of edge within a circle, in metres east and north of its centre. */
+function edgesAround(index: EdgeIndex, centre: LatLng, radiusM: number): Edge[] {
+  const southWest = offsetByM(centre, -radiusM, -radiusM);
+  const northEast = offsetByM(centre, radiusM, radiusM);
+  const eastM = (lng: number): number => (lng - centre.lng) * metresPerDegreeLng(centre.lat);
+  const northM = (lat: number): number => (lat - centre.lat) * METRES_PER_DEGREE_LAT;
+  return index
+    .edgesNear(southWest.lng, southWest.lat, northEast.lng, northEast.lat)
+    .flatMap(({ x1, y1, x2, y2 }) =>
+      clipToCircle({ x1: eastM(x1), y1: northM(y1), x2: eastM(x2), y2: northM(y2) }, radiusM),
+    );
+}
