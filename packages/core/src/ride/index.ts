@@ -1,1 +1,4 @@
-export {};
+export * from './fair-meter';
+export * from './fare';
+export * from './start-check';
+export * from './trip-states';
