@@ -1,0 +1,1 @@
+export type { Cities, CityForm, NewCity } from './types';

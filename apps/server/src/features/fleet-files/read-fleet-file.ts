@@ -1,0 +1,74 @@
+import Papa from 'papaparse';
+import { decodeText, FileProblem } from '../text-files';
+import { findHeader, type Header } from './header';
+import { type FleetRow, type FleetTarget, readRow } from './row';
+
+export const MAX_FLEET_ROWS = 50_000;
+/** The refusal's `fields` name every bad row. Its message stops at this many. */
+const MAX_ROWS_IN_MESSAGE = 20;
+
+interface NumberedRow {
+  number: number;
+  cells: string[];
+}
+
+/** Every vehicle of a CSV file, or a FileProblem that names every bad row. */
+export function readFleetFile(bytes: Uint8Array, city: FleetTarget): FleetRow[] {
+  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  const header = findHeader(text);
+  const vehicles: FleetRow[] = [];
+  const problemsByRow = new Map<string, string>();
+  const rowByPlate = new Map<string, number>();
+
+  for (const { number, cells } of rowsBelow(header, text)) {
+    const vehicle = readRow(cells, header, city);
+    if (Array.isArray(vehicle)) {
+      problemsByRow.set(`row ${number}`, vehicle.join(', and '));
+    } else if (rowByPlate.has(vehicle.plate)) {
+      const firstRow = rowByPlate.get(vehicle.plate);
+      problemsByRow.set(`row ${number}`, `plate ${vehicle.plate} is also in row ${firstRow}`);
+    } else {
+      rowByPlate.set(vehicle.plate, number);
+      vehicles.push(vehicle);
+    }
+  }
+  if (problemsByRow.size > 0) throw badRows(problemsByRow);
+  if (vehicles.length === 0) {
+    throw new FileProblem('no_vehicles', 'The file has a header row but no vehicles.');
+  }
+  return vehicles;
+}
+
+/** The rows that have anything in them. It stops reading as soon as there are too many. */
+function rowsBelow(header: Header, text: string): NumberedRow[] {
+  const rows: NumberedRow[] = [];
+  let number = 0;
+  Papa.parse<string[]>(text, {
+    delimiter: header.delimiter,
+    step({ data: cells, errors }) {
+      number++;
+      if (number <= header.rowNumber || cells.every((cell) => cell.trim() === '')) return;
+      // A stray quote swallows the rows after it, so nothing further can be trusted.
+      if (errors.length > 0) throw badRows(new Map([[`row ${number}`, 'a quote is not closed']]));
+      if (rows.length === MAX_FLEET_ROWS) throw tooManyRows();
+      rows.push({ number, cells });
+    },
+  });
+  return rows;
+}
+
+function tooManyRows(): FileProblem {
+  const limit = MAX_FLEET_ROWS.toLocaleString('en');
+  return new FileProblem('too_large', `The file has more than ${limit} rows. Split it up.`);
+}
+
+function badRows(problemsByRow: Map<string, string>): FileProblem {
+  const named = [...problemsByRow].slice(0, MAX_ROWS_IN_MESSAGE);
+  const unnamed = problemsByRow.size - named.length;
+  const lines = [
+    'Nothing was imported.',
+    ...named.map(([row, problem]) => `In ${row}, ${problem}.`),
+    ...(unnamed > 0 ? [`Further bad rows: ${unnamed}.`] : []),
+  ];
+  return new FileProblem('invalid_rows', lines.join(' '), Object.fromEntries(problemsByRow));
+}
