@@ -1,0 +1,28 @@
+import { sql } from 'drizzle-orm';
+import { commonRefusals, type Platform } from '../../platform';
+import { openApiDocument } from './openapi';
+
+export { serveWebApps } from './web-apps';
+
+export function addSystemRoutes(
+  { http, db, config, readiness }: Platform,
+  simulated: boolean,
+): void {
+  let openApiJson: string | undefined;
+
+  http.route('GET /health', async () => {
+    await db.execute(sql`select 1`);
+    if (![...readiness].every((isReady) => isReady())) throw commonRefusals.unavailable();
+    return { status: 'ok' as const };
+  });
+  http.route(
+    'GET /openapi.json',
+    () => (openApiJson ??= JSON.stringify(openApiDocument(config.publicUrl))),
+  );
+  http.route('GET /app-config', () => ({
+    stripePublishableKey: config.stripe.publishableKey,
+    mapStyleUrl: config.mapStyleUrl,
+    supportUrl: `mailto:${config.supportEmail}`,
+    simulated,
+  }));
+}

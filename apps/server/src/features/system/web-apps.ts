@@ -1,0 +1,45 @@
+import fastifyStatic from '@fastify/static';
+import type { FastifyInstance } from 'fastify';
+import { paths } from '../../paths';
+import { commonRefusals } from '../../platform';
+
+const HASHED_NAME = /[.-][\w-]{8,32}(@\dx)?\.\w+(\.br|\.gz)?$/;
+const HASHED_FOLDER = /[\\/](assets|_expo)[\\/]/;
+
+export async function serveWebApps(app: FastifyInstance): Promise<void> {
+  await serveWebApp(app, '/app', paths.riderApp);
+  await serveWebApp(app, '/office', paths.backOffice);
+}
+
+async function serveWebApp(app: FastifyInstance, prefix: string, root: string): Promise<void> {
+  await app.register(
+    async (scope) => {
+      // Only our own pages may frame an app, so that no other site can steer a click.
+      scope.addHook(
+        'onRequest',
+        async (_request, reply) =>
+          void reply.header('content-security-policy', "frame-ancestors 'self'"),
+      );
+      await scope.register(fastifyStatic, {
+        root,
+        preCompressed: true,
+        cacheControl: false,
+        suppressWarning: true,
+        setHeaders(reply, path) {
+          const isHashed = HASHED_FOLDER.test(path) && HASHED_NAME.test(path);
+          void reply.header(
+            'cache-control',
+            isHashed ? 'public, max-age=31536000, immutable' : 'no-cache',
+          );
+        },
+      });
+      // A path with no extension is one of the app's own screens.
+      scope.setNotFoundHandler((request, reply) => {
+        if (request.method !== 'GET' || /\.\w+(\?|$)/.test(request.url))
+          throw commonRefusals.not_found();
+        return request.url === prefix ? reply.redirect(`${prefix}/`) : reply.sendFile('index.html');
+      });
+    },
+    { prefix },
+  );
+}

@@ -1,0 +1,34 @@
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import { commonRefusals } from '../common-refusals';
+import { isUnreachable } from '../database/errors';
+import { Refusal } from '../refusal';
+import { languageOf } from './language';
+import type { Outcome } from './types';
+
+export const JSON_TYPE = 'application/json; charset=utf-8';
+
+export function failureOutcome(error: unknown, request: FastifyRequest): Outcome {
+  const refusal = toRefusal(error, request);
+  if (refusal.code === 'internal_error')
+    request.log.error({ err: error, route: request.routeOptions.url }, 'request failed');
+  return { status: refusal.status, payload: JSON.stringify(refusal.toBody(languageOf(request))) };
+}
+
+export function sendFailure(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+  const { status, payload } = failureOutcome(error, request);
+  void reply.status(status).type(JSON_TYPE).send(payload);
+}
+
+function toRefusal(error: unknown, request: FastifyRequest): Refusal {
+  if (error instanceof Refusal) return error;
+  if (isUnreachable(error)) return commonRefusals.unavailable();
+  const { code, statusCode = 500 } = error as { code?: unknown; statusCode?: number };
+  // An outside service's error can carry a status too, but that one is no fault of the caller.
+  if (!String(code).startsWith('FST_') || statusCode >= 500) return commonRefusals.internal_error();
+  if (statusCode !== 413) return commonRefusals.bad_request();
+  return commonRefusals.too_large({ limit: describeSize(request.routeOptions.bodyLimit) });
+}
+
+function describeSize(bytes: number): string {
+  return bytes < 1024 ** 2 ? `${bytes / 1024} KB` : `${bytes / 1024 ** 2} MB`;
+}

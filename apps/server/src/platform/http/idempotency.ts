@@ -1,0 +1,95 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
+import { and, eq, isNull, lte, sql } from 'drizzle-orm';
+import type { FastifyRequest } from 'fastify';
+import { v5 } from 'uuid';
+import { addMs, DAY_MS, type Clock } from '../clock';
+import { commonRefusals } from '../common-refusals';
+import type { Db } from '../database/types';
+import { idempotentRequests as requests } from '../tables';
+import { bytesOf } from './input';
+import type { Outcome } from './types';
+
+const KEY_NAMESPACE = '0b0e5e0c-3a5b-4c57-9d0b-6f1f5a1c7e21';
+const WAIT_MS = 50;
+// Longer than any handler runs. It tells a live process from a dead one, so it is on real time.
+const leaseEnd = sql`now() + interval '24 seconds'`;
+
+export const hasIdempotencyKey = (request: FastifyRequest): boolean =>
+  request.method === 'POST' && Boolean(request.headers['idempotency-key']);
+
+export function requestKeyOf(request: FastifyRequest, ownerId: string): string {
+  return hasIdempotencyKey(request)
+    ? v5(`${ownerId} ${String(request.headers['idempotency-key'])}`, KEY_NAMESPACE)
+    : randomUUID();
+}
+
+/** Gives a repeated request its first answer, for a day. A copy that arrives early waits for it. */
+export class Replays {
+  constructor(
+    private readonly db: Db,
+    private readonly clock: Clock,
+  ) {}
+
+  async once(
+    request: FastifyRequest,
+    ownerId: string,
+    run: () => Promise<Outcome>,
+  ): Promise<Outcome> {
+    const key = requestKeyOf(request, ownerId);
+    const fingerprint = createHash('sha256')
+      .update(request.url)
+      .update(bytesOf(request))
+      .digest('base64url');
+    while (!(await this.claim(key, ownerId, fingerprint))) {
+      const [first] = await this.db.select().from(requests).where(eq(requests.key, key));
+      if (first && first.fingerprint !== fingerprint) throw commonRefusals.idempotency_key_reused();
+      if (first?.status) return { status: first.status, payload: first.body ?? undefined };
+      await setTimeout(WAIT_MS);
+    }
+    const outcome = await run();
+    await this.record(key, outcome);
+    return outcome;
+  }
+
+  async forget(tx: Db, ownerId: string): Promise<void> {
+    await tx.delete(requests).where(eq(requests.ownerId, ownerId));
+  }
+
+  async prune(): Promise<void> {
+    await this.db.delete(requests).where(lte(requests.expiresAt, this.clock.now()));
+  }
+
+  private async claim(key: string, ownerId: string, fingerprint: string): Promise<boolean> {
+    const claimed = await this.db
+      .insert(requests)
+      .values({
+        key,
+        ownerId,
+        fingerprint,
+        leasedUntil: leaseEnd,
+        expiresAt: addMs(this.clock.now(), DAY_MS),
+      })
+      .onConflictDoUpdate({
+        target: requests.key,
+        set: { leasedUntil: leaseEnd },
+        setWhere: and(
+          isNull(requests.status),
+          eq(requests.fingerprint, fingerprint),
+          lte(requests.leasedUntil, sql`now()`),
+        ),
+      })
+      .returning({ key: requests.key });
+    return claimed.length > 0;
+  }
+
+  private async record(key: string, { status, payload }: Outcome): Promise<void> {
+    const worthRetrying = status >= 500 || status === 429;
+    if (worthRetrying) await this.db.delete(requests).where(eq(requests.key, key));
+    else
+      await this.db
+        .update(requests)
+        .set({ status, body: payload?.toString() ?? null })
+        .where(eq(requests.key, key));
+  }
+}

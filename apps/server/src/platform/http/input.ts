@@ -1,0 +1,66 @@
+import { id, type Endpoint } from '@scooter/core/api';
+import type { FastifyRequest } from 'fastify';
+import { z } from 'zod';
+import { commonRefusals } from '../common-refusals';
+import { inEveryLanguage, Refusal } from '../refusal';
+
+const zodMessages = inEveryLanguage((language) => z.locales[language]().localeError);
+const idParams = z.record(z.string(), id.toLowerCase());
+const utf8 = new TextDecoder();
+
+export interface Input {
+  params: Record<string, string>;
+  query: unknown;
+  body: unknown;
+}
+
+/** Parses a value, or throws a 400 that names each wrong field in the caller's language. */
+export function parseInput<Schema extends z.ZodType>(
+  schema: Schema,
+  value: unknown,
+): z.output<Schema> {
+  const parsed = schema.safeParse(value);
+  if (parsed.success) return parsed.data;
+  const fields = inEveryLanguage((language) => {
+    const issues = schema.safeParse(value, { error: zodMessages[language] }).error?.issues ?? [];
+    return Object.fromEntries(
+      issues.slice(0, 20).map(({ path, message }) => [path.join('.') || 'body', message]),
+    );
+  });
+  const summary = inEveryLanguage((language) =>
+    Object.entries(fields[language])
+      .map(([path, message]) => `${path}: ${message}`)
+      .join('; '),
+  );
+  throw new Refusal(400, 'invalid_input', summary, fields);
+}
+
+export function readInput(endpoint: Endpoint, request: FastifyRequest): Input {
+  const params = (endpoint.params ?? idParams).safeParse({ ...(request.params as object) });
+  if (!params.success) throw commonRefusals.not_found();
+  return {
+    params: params.data as Record<string, string>,
+    query: endpoint.query && parseInput(endpoint.query, request.query),
+    body: endpoint.body
+      ? parseInput(endpoint.body, readJson(request))
+      : endpoint.upload?.as === 'bytes'
+        ? bytesOf(request)
+        : undefined,
+  };
+}
+
+export function bytesOf(request: FastifyRequest): Buffer {
+  return Buffer.isBuffer(request.body) ? request.body : Buffer.alloc(0);
+}
+
+export function readJson(request: FastifyRequest): unknown {
+  try {
+    return JSON.parse(utf8.decode(bytesOf(request)) || '{}');
+  } catch {
+    throw commonRefusals.bad_json();
+  }
+}
+
+export function bearerToken(request: FastifyRequest): string | undefined {
+  return /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+}

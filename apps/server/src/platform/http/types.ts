@@ -1,0 +1,75 @@
+import type { Readable } from 'node:stream';
+import type { Language, StaffRole } from '@scooter/core';
+import type { EndpointKey, Endpoints, PathParamName } from '@scooter/core/api';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+import type { z } from 'zod';
+
+/** Who a bearer token belongs to. `id` is the rider's or the staff member's. */
+export interface Principal {
+  role: 'rider' | StaffRole;
+  id: string;
+  sessionId: string;
+}
+
+export type Authenticator = (
+  token: string,
+) => Principal | undefined | Promise<Principal | undefined>;
+
+/** JSON that is already serialised, for answers too hot or too large to encode each time. */
+export class RawJson {
+  constructor(readonly json: string | Buffer) {}
+}
+
+type Parsed<E, Part extends string, Otherwise> =
+  E extends Record<Part, infer Schema> ? z.output<Schema> : Otherwise;
+
+type Caller<Access> = Access extends 'rider'
+  ? { userId: string; sessionId: string }
+  : Access extends 'agent' | 'admin'
+    ? { staffId: string; sessionId: string }
+    : unknown;
+
+export type Call<K extends EndpointKey, E = Endpoints[K]> = Caller<Endpoints[K]['access']> & {
+  params: Parsed<E, 'params', Record<PathParamName<K>, string>>;
+  query: Parsed<E, 'query', undefined>;
+  /** For a multipart upload, read the parts from `request`. */
+  body: Parsed<E, 'body', E extends { upload: { as: 'bytes' } } ? Buffer : undefined>;
+  language: Language;
+  /**
+   * A UUID that is the same whenever this caller repeats an Idempotency-Key, and random without
+   * one. Stored in a unique column, it makes a write happen once even across a crash.
+   */
+  requestKey: string;
+  request: FastifyRequest;
+  reply: FastifyReply;
+};
+
+/** Fields that the contract does not name are dropped, so a handler may answer with whole rows. */
+export type Answer<K extends EndpointKey, E = Endpoints[K]> = E extends { response: infer Schema }
+  ? z.output<Schema> | RawJson
+  : E extends { download: string }
+    ? string | Buffer | Readable
+    : void;
+
+export type Handler<K extends EndpointKey> = (call: Call<K>) => Answer<K> | Promise<Answer<K>>;
+
+export interface RouteOptions {
+  /** False where the handler is safe to repeat by itself, or its answer holds a secret. */
+  replay?: boolean;
+}
+
+/** A staff request that succeeded, reads included. */
+export interface StaffAction {
+  staffId: string;
+  action: EndpointKey;
+  params: Record<string, string>;
+  query: unknown;
+  /** The parsed JSON body. Uploads are left out. */
+  body: unknown;
+  answer: unknown;
+}
+
+export interface Outcome {
+  status: number;
+  payload: string | Buffer | Readable | undefined;
+}

@@ -1,0 +1,15 @@
+import type { Db } from './database/types';
+
+/** A feature's part in exporting and deleting a rider. Deletion calls all of them in one transaction. */
+export interface RiderDataHolder {
+  /** The key of this feature's part in the export. */
+  name: string;
+  /** Throws the refusal if the account cannot go yet. */
+  checkDeletable?(tx: Db, userId: string): Promise<void>;
+  export?(tx: Db, userId: string): Promise<unknown>;
+  /** Work on outside services is staged here, for a sweep to carry out. */
+  erase(tx: Db, userId: string): Promise<void>;
+}
+
+/** In the order that features were built, so a holder comes after those it depends on. */
+export type RiderData = Set<RiderDataHolder>;

@@ -1,0 +1,64 @@
+import { randomUUID } from 'node:crypto';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import type { Server, Settings } from '@scooter/server';
+import pg from 'pg';
+import { startSandbox, type Sandbox, type SandboxOptions, type StandIns } from '../sandbox';
+import { Driver } from './driver';
+
+export const TEST_START = new Date('2030-03-04T09:00:00Z');
+
+export type TestSandboxOptions = Omit<SandboxOptions, 'dataDir'>;
+
+export class TestSandbox extends Driver {
+  readonly server: Server;
+  readonly standIns: StandIns;
+
+  constructor(
+    sandbox: Sandbox,
+    readonly dataDir: string,
+    readonly close: () => Promise<void>,
+  ) {
+    super(sandbox.url);
+    ({ server: this.server, standIns: this.standIns } = sandbox);
+  }
+}
+
+/**
+ * A throwaway sandbox with the demo data. Its clock moves only when skipped, unless `frozenAt` is
+ * given as undefined. It runs on PGlite in memory, or on a new database beside TEST_DATABASE_URL.
+ */
+export async function startTestSandbox(options: TestSandboxOptions = {}): Promise<TestSandbox> {
+  const dataDir = await mkdtemp(join(tmpdir(), 'scooter-sharing-'));
+  const database = await createTestDatabase(process.env.TEST_DATABASE_URL);
+  const sandbox = await startSandbox({
+    frozenAt: TEST_START,
+    ...options,
+    dataDir,
+    settings: { VEHICLE_TIMEOUT_MS: '1500', ...database.settings, ...options.settings },
+  });
+  return new TestSandbox(sandbox, dataDir, async () => {
+    await sandbox.close();
+    await database.drop();
+    await rm(dataDir, { recursive: true, force: true });
+  });
+}
+
+export async function createTestDatabase(
+  serverUrl: string | undefined,
+): Promise<{ settings: Settings; drop(): Promise<void> }> {
+  if (!serverUrl) return { settings: { DATABASE_DIR: 'memory://' }, drop: async () => undefined };
+  const name = `test_${randomUUID().replaceAll('-', '')}`;
+  await runOnce(serverUrl, `create database ${name}`);
+  return {
+    settings: { DATABASE_URL: new URL(`/${name}`, serverUrl).href },
+    drop: () => runOnce(serverUrl, `drop database ${name} with (force)`),
+  };
+}
+
+async function runOnce(connectionString: string, statement: string): Promise<void> {
+  const client = new pg.Client({ connectionString });
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}

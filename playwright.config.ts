@@ -1,0 +1,28 @@
+import { defineConfig } from '@playwright/test';
+import { launchOptions, PHONE } from './e2e/support/browser';
+
+const dataSpecs = '**/*.data.spec.ts';
+
+export default defineConfig({
+  testDir: 'e2e',
+  // Runs side by side would otherwise empty one another's folder.
+  outputDir: `test-results/${(process.env.E2E_RUN ??= String(process.pid))}`,
+  workers: 2,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  use: {
+    ...PHONE,
+    locale: 'en-GB',
+    timezoneId: 'Europe/Madrid',
+    launchOptions,
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+  },
+  projects: [
+    { name: 'browser', testIgnore: dataSpecs },
+    // These read real operators' files, which are not part of the project.
+    { name: 'data', testMatch: dataSpecs },
+  ],
+});

@@ -1,0 +1,22 @@
+import { defineConfig } from 'vitest/config';
+
+const roots = '{apps/server,packages,cli,scripts}';
+const dataTests = `${roots}/**/*.data.test.ts`;
+const timeouts = { testTimeout: 120_000, hookTimeout: 120_000 };
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'node',
+          include: [`${roots}/**/*.test.ts`],
+          exclude: [dataTests, '**/node_modules/**'],
+          ...timeouts,
+        },
+      },
+      // These read real operators' files, which are not part of the project.
+      { test: { name: 'data', include: [dataTests], ...timeouts } },
+    ],
+  },
+});
