@@ -1,17 +1,10 @@
 import type { Currency } from '@scooter/core';
 import type { City, CitySettings } from '@scooter/core/api';
-import {
-  doublePrecision,
-  integer,
-  jsonb,
-  pgTable,
-  text,
-  timestamp,
-  uuid,
-} from 'drizzle-orm/pg-core';
+import { doublePrecision, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { idColumn, instantColumn } from '../../platform';
 
 export const cities = pgTable('cities', {
-  id: uuid().primaryKey(),
+  id: idColumn(),
   name: text().notNull(),
   currency: text().$type<Currency>().notNull(),
   timeZone: text().notNull(),
@@ -23,7 +16,7 @@ export const cities = pgTable('cities', {
   zonesVersion: integer().notNull().default(0),
   /** Names the data that a city was loaded from, so that loading it again adds no second city. */
   source: text().unique(),
-  createdAt: timestamp({ withTimezone: true }).notNull(),
+  createdAt: instantColumn().notNull(),
 });
 
 /** Apart from `cities` because it runs to megabytes, and text because it is served as it is. */

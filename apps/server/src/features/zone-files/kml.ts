@@ -29,7 +29,7 @@ function parseXml(text: string): Element | null {
   const parser = new DOMParser({
     onError(level, message) {
       cause = message.slice(0, 200);
-      onErrorStopParsing(level);
+      if (level !== 'warning') onErrorStopParsing();
     },
   });
   try {

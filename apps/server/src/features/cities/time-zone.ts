@@ -1,0 +1,9 @@
+import { IANAZone } from 'luxon';
+
+/** The name as the time zone database capitalises it, or undefined if it has no such zone. */
+export function timeZoneNamed(name: string): string | undefined {
+  // Newer runtimes take offsets such as +01:00 too, which would ignore summer time.
+  if (!/^[a-z]/i.test(name) || !IANAZone.isValidZone(name)) return undefined;
+  const { timeZone } = new Intl.DateTimeFormat('en', { timeZone: name }).resolvedOptions();
+  return timeZone.toLowerCase() === name.toLowerCase() ? timeZone : name;
+}
