@@ -1,0 +1,37 @@
+import { useFonts } from 'expo-font';
+import type { ReactNode } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ToastHost } from './components/ui/ToastHost';
+import { ApiProvider } from './contexts/api/ApiContext';
+import { CityProvider } from './contexts/city/CityContext';
+import { LanguageProvider } from './contexts/language/LanguageContext';
+import { QueryProvider } from './contexts/query/QueryProvider';
+import { SessionProvider } from './contexts/session/SessionContext';
+import { ThemeProvider } from './contexts/theme/ThemeContext';
+import { fontFiles } from './contexts/theme/tokens';
+import { Navigator } from './screens/Navigator';
+
+/** Outermost first. What stands after QueryProvider starts afresh with each sign-in. */
+const PROVIDERS = [
+  GestureHandlerRootView,
+  SafeAreaProvider,
+  KeyboardProvider,
+  ThemeProvider,
+  LanguageProvider,
+  ToastHost,
+  CityProvider,
+  SessionProvider,
+  ApiProvider,
+  QueryProvider,
+];
+
+export function App(): ReactNode {
+  const [hasFonts, fontError] = useFonts(fontFiles);
+  if (!hasFonts && !fontError) return null;
+  return PROVIDERS.reduceRight<ReactNode>(
+    (inner, Provider) => <Provider>{inner}</Provider>,
+    <Navigator />,
+  );
+}

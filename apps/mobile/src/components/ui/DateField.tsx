@@ -1,0 +1,81 @@
+import { faCalendarDays } from '@fortawesome/free-solid-svg-icons/faCalendarDays';
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, Platform, StyleSheet } from 'react-native';
+import { toCalendarDate, toLocalDate } from '../../contexts/language/localDates';
+import { space } from '../../contexts/theme/tokens';
+import { useFormat } from '../../hooks/useFormat';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useTheme } from '../../hooks/useTheme';
+import { useToday } from '../../hooks/useToday';
+import type { DateFieldProps } from '../../types/ui';
+import { FieldFrame, useInputBox } from './FieldFrame';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export function DateField(props: DateFieldProps): ReactElement {
+  const { label, value, onChange, min, max, startAt, hint, error } = props;
+  const { t } = useTranslation();
+  const { scheme } = useTheme();
+  const { locale } = useLanguage();
+  const format = useFormat();
+  const today = useToday();
+  const box = useInputBox(error !== undefined);
+  const [isOpen, setIsOpen] = useState(false);
+
+  // iOS shows wheels under the field. Android opens a dialog.
+  const isInline = Platform.OS === 'ios';
+  const shown = value || (startAt ?? min ?? today);
+  const text = value ? format.calendarDate(value) : t('common.chooseDate');
+
+  const toggle = (): void => {
+    Keyboard.dismiss();
+    // Wheels report only a change, so the day that they open on could not be picked otherwise.
+    if (isInline && !value) onChange(shown);
+    setIsOpen(!isOpen);
+  };
+
+  const pick = (date: Date): void => {
+    setIsOpen(isInline);
+    onChange(toCalendarDate(date));
+  };
+
+  return (
+    <FieldFrame label={label} hint={hint} error={error}>
+      <Touchable
+        aria-label={label}
+        aria-valuetext={text}
+        aria-expanded={isOpen}
+        onPress={toggle}
+        style={[styles.field, box]}
+      >
+        <Text color={value ? 'text' : 'muted'}>{text}</Text>
+        <Icon icon={faCalendarDays} color="muted" />
+      </Touchable>
+      {isOpen && (
+        <DateTimePicker
+          mode="date"
+          display={isInline ? 'spinner' : 'default'}
+          value={toLocalDate(shown)}
+          minimumDate={min ? toLocalDate(min) : undefined}
+          maximumDate={max ? toLocalDate(max) : undefined}
+          locale={locale}
+          themeVariant={scheme}
+          onValueChange={(_, date) => pick(date)}
+          onDismiss={() => setIsOpen(false)}
+        />
+      )}
+    </FieldFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {
+    paddingHorizontal: space.md,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,0 +1,62 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { FIELD_RADIUS, MAIN_ACTION_HEIGHT, space } from '../../contexts/theme/tokens';
+import { useTheme } from '../../hooks/useTheme';
+import { Text } from './Text';
+
+interface FieldFrameProps {
+  label?: string;
+  hint?: string;
+  error?: string;
+  /** The id of the hint or error, for the input to point at. */
+  noteId?: string;
+  children: ReactNode;
+}
+
+/** A label above an input, and its hint or error below. */
+export function FieldFrame({
+  label,
+  hint,
+  error,
+  noteId,
+  children,
+}: FieldFrameProps): ReactElement {
+  return (
+    <View style={styles.frame}>
+      {label !== undefined && <Text variant="strong">{label}</Text>}
+      {children}
+      {error !== undefined && (
+        <Text id={noteId} role="alert" aria-live="polite" variant="caption" color="danger">
+          {error}
+        </Text>
+      )}
+      {error === undefined && hint !== undefined && (
+        <Text id={noteId} variant="caption" color="muted">
+          {hint}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+interface InputBox {
+  minHeight: number;
+  borderRadius: number;
+  borderWidth: number;
+  borderColor: string;
+  backgroundColor: string;
+}
+
+/** The outlined box that text and date inputs share. */
+export function useInputBox(hasError: boolean): InputBox {
+  const { colors } = useTheme();
+  return {
+    minHeight: MAIN_ACTION_HEIGHT,
+    borderRadius: FIELD_RADIUS,
+    borderWidth: 1,
+    borderColor: hasError ? colors.danger : colors.muted,
+    backgroundColor: colors.surface,
+  };
+}
+
+const styles = StyleSheet.create({ frame: { gap: space.xs } });

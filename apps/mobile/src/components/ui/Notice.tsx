@@ -1,0 +1,64 @@
+import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import { faCircleExclamation } from '@fortawesome/free-solid-svg-icons/faCircleExclamation';
+import { faCircleInfo } from '@fortawesome/free-solid-svg-icons/faCircleInfo';
+import { faTriangleExclamation } from '@fortawesome/free-solid-svg-icons/faTriangleExclamation';
+import { useEffect, type ReactElement } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
+import { cuts, space, TOUCH_TARGET, typeScale } from '../../contexts/theme/tokens';
+import { Icon } from './Icon';
+import { Plate } from './Plate';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const TONES = {
+  danger: { icon: faCircleExclamation, color: 'danger' },
+  warning: { icon: faTriangleExclamation, color: 'warning' },
+  good: { icon: faCircleCheck, color: 'good' },
+  info: { icon: faCircleInfo, color: 'muted' },
+} as const;
+
+interface NoticeProps {
+  message: string;
+  title?: string;
+  tone?: keyof typeof TONES;
+  action?: { label: string; onPress: () => void };
+}
+
+/** A refusal or a state, said in place. */
+export function Notice({ message, title, tone = 'danger', action }: NoticeProps): ReactElement {
+  const { icon, color } = TONES[tone];
+
+  useEffect(() => {
+    // iOS has no live regions.
+    if (Platform.OS === 'ios' && tone === 'danger')
+      AccessibilityInfo.announceForAccessibility(message);
+  }, [message, tone]);
+
+  return (
+    <Plate outline={color} cut={cuts.small} style={styles.notice}>
+      <View style={styles.icon}>
+        <Icon icon={icon} color={color} />
+      </View>
+      <View style={styles.words}>
+        <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite">
+          {title !== undefined && <Text variant="strong">{title}</Text>}
+          <Text>{message}</Text>
+        </View>
+        {action && (
+          <Touchable onPress={action.onPress} style={styles.action}>
+            <Text variant="strong" color="brand">
+              {action.label}
+            </Text>
+          </Touchable>
+        )}
+      </View>
+    </Plate>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { padding: space.md, flexDirection: 'row', gap: space.md },
+  icon: { height: typeScale.body.lineHeight, justifyContent: 'center' },
+  words: { flex: 1 },
+  action: { minHeight: TOUCH_TARGET, justifyContent: 'center', marginBottom: -space.md },
+});

@@ -1,0 +1,50 @@
+import { LANGUAGES, type Language } from '@scooter/core';
+import { useLocales } from 'expo-localization';
+import { createContext, useLayoutEffect, useMemo, type ReactNode } from 'react';
+import { I18nextProvider } from 'react-i18next';
+import { Platform } from 'react-native';
+import type { ProviderProps } from '../../types/ui';
+import { useStoredText } from '../useStoredText';
+import { DEFAULT_LANGUAGE, i18n } from './i18n';
+
+export interface LanguageChoice {
+  language: Language;
+  /** For numbers and dates: the phone's own region where it speaks this language. */
+  locale: string;
+  choose: (language: Language) => void;
+}
+
+const HOME_LOCALES: Record<Language, string> = {
+  en: 'en-GB',
+  es: 'es-ES',
+  fr: 'fr-FR',
+  it: 'it-IT',
+};
+
+const isLanguage = (code: unknown): code is Language => LANGUAGES.some((known) => known === code);
+
+export const LanguageContext = createContext<LanguageChoice | undefined>(undefined);
+
+export function LanguageProvider({ children }: ProviderProps): ReactNode {
+  const [chosen, choose] = useStoredText('lampo.language');
+  const phoneLocales = useLocales();
+
+  const preferences = [chosen, ...phoneLocales.map(({ languageCode }) => languageCode)];
+  const language = preferences.find(isLanguage) ?? DEFAULT_LANGUAGE;
+  const locale =
+    phoneLocales.find(({ languageCode }) => languageCode === language)?.languageTag ??
+    HOME_LOCALES[language];
+
+  useLayoutEffect(() => {
+    void i18n.changeLanguage(language);
+    if (Platform.OS === 'web') document.documentElement.lang = language;
+  }, [language]);
+
+  const choice = useMemo(() => ({ language, locale, choose }), [language, locale, choose]);
+  if (chosen === undefined) return null;
+  return (
+    <LanguageContext value={choice}>
+      <I18nextProvider i18n={i18n}>{children}</I18nextProvider>
+    </LanguageContext>
+  );
+}

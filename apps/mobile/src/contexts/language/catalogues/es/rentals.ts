@@ -1,0 +1,3 @@
+import type { rentals as english } from '../en/rentals';
+
+export const rentals: typeof english = {};

@@ -1,0 +1,80 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import { QueryClient } from '@tanstack/react-query';
+import type {
+  PersistedClient,
+  PersistQueryClientOptions,
+} from '@tanstack/react-query-persist-client';
+import Constants from 'expo-constants';
+import { PERSISTED_KEYS } from './persistedKeys';
+
+const STORAGE_KEY = 'lampo.cache';
+const KEEP_MS = 7 * 24 * 60 * 60 * 1000;
+
+export interface AccountCache {
+  client: QueryClient;
+  persistOptions: Omit<PersistQueryClientOptions, 'queryClient'>;
+  /** Starts saving. The function that it returns stops, so that no late write follows a sign-out. */
+  open(): () => void;
+}
+
+export function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: {
+        gcTime: KEEP_MS,
+        // An unanswered read takes the app offline, where its retry waits for the server's return.
+        retry: (failures, error) => error.isUnanswered && failures < 2,
+        refetchOnReconnect: 'always',
+      },
+      // A paused mutation would fire on reconnection, and could unlock an unattended moped.
+      mutations: { networkMode: 'always', retry: false },
+    },
+  });
+}
+
+export function createAccountCache(): AccountCache {
+  let isOpen = false;
+  const persister = createAsyncStoragePersister({
+    key: STORAGE_KEY,
+    serialize: serializeLastGoodData,
+    storage: {
+      getItem: (key) => AsyncStorage.getItem(key),
+      setItem: (key, value) => (isOpen ? AsyncStorage.setItem(key, value) : undefined),
+      removeItem: (key) => AsyncStorage.removeItem(key),
+    },
+  });
+
+  return {
+    client: createQueryClient(),
+    persistOptions: {
+      persister,
+      maxAge: KEEP_MS,
+      buster: Constants.expoConfig?.version,
+      dehydrateOptions: {
+        shouldDehydrateQuery: ({ queryKey, state }) =>
+          state.data !== undefined && PERSISTED_KEYS.includes(queryKey[0]),
+        shouldDehydrateMutation: () => false,
+      },
+    },
+    open() {
+      isOpen = true;
+      return () => {
+        isOpen = false;
+      };
+    },
+  };
+}
+
+export function eraseAccountCache(): Promise<void> {
+  return AsyncStorage.removeItem(STORAGE_KEY);
+}
+
+/** A read whose refresh failed is still worth keeping, but its error is not. */
+function serializeLastGoodData({ clientState, ...rest }: PersistedClient): string {
+  const queries = clientState.queries.map((query) => ({
+    ...query,
+    state: { ...query.state, status: 'success', error: null, fetchFailureReason: null },
+  }));
+  return JSON.stringify({ ...rest, clientState: { ...clientState, queries } });
+}

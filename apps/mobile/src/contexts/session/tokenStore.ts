@@ -1,0 +1,26 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as SecureStore from 'expo-secure-store';
+import type { TokenStore } from '../../types/tokenStore';
+
+const TOKEN_KEY = 'lampo.token';
+/** The iOS keychain outlives an uninstall and this flag does not, so a new install starts clean. */
+const SIGNED_IN_KEY = 'lampo.signedIn';
+
+const options = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
+
+export const tokenStore: TokenStore = {
+  async read() {
+    if (await AsyncStorage.getItem(SIGNED_IN_KEY))
+      return SecureStore.getItemAsync(TOKEN_KEY, options);
+    await SecureStore.deleteItemAsync(TOKEN_KEY, options);
+    return null;
+  },
+  async write(token) {
+    await SecureStore.setItemAsync(TOKEN_KEY, token, options);
+    await AsyncStorage.setItem(SIGNED_IN_KEY, 'true');
+  },
+  async clear() {
+    await AsyncStorage.removeItem(SIGNED_IN_KEY);
+    await SecureStore.deleteItemAsync(TOKEN_KEY, options);
+  },
+};

@@ -1,0 +1,38 @@
+import type { RequestOf, User } from '@scooter/core/api';
+import {
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { ApiError } from '../contexts/api/ApiError';
+import { useApi } from './useApi';
+
+export const ME_KEY = ['me'];
+
+const LICENCE_POLL_MS = 3_000;
+
+export type ProfileChanges = NonNullable<RequestOf<'PATCH /me'>['body']>;
+
+export function useMe(): UseQueryResult<User> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ME_KEY,
+    queryFn: () => api.call('GET /me'),
+    refetchInterval: ({ state }) => state.data?.licence?.status === 'pending' && LICENCE_POLL_MS,
+  });
+}
+
+export function useUpdateMe(): UseMutationResult<User, ApiError, ProfileChanges> {
+  const api = useApi();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (body) => api.call('PATCH /me', { body }),
+    onSuccess: async (user) => {
+      // A read that began before the change must not overwrite it.
+      await queryClient.cancelQueries({ queryKey: ME_KEY });
+      queryClient.setQueryData(ME_KEY, user);
+    },
+  });
+}

@@ -1,0 +1,5 @@
+export interface ServerSettings {
+  /** With no trailing slash. */
+  apiUrl: string;
+  sandboxSecret?: string;
+}
