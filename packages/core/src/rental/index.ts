@@ -1,1 +1,2 @@
-export {};
+export { addDays } from './calendar';
+export * from './stay';
