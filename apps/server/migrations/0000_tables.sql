@@ -20,7 +20,7 @@ CREATE TABLE "cities" (
 	"settings" jsonb NOT NULL,
 	"zones_version" integer DEFAULT 0 NOT NULL,
 	"source" text,
-	"created_at" timestamp with time zone NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
 	CONSTRAINT "cities_source_unique" UNIQUE("source")
 );
 --> statement-breakpoint
