@@ -1,7 +1,7 @@
 import type { Currency } from '@scooter/core';
 import type { City, CitySettings } from '@scooter/core/api';
 import { doublePrecision, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { idColumn, instantColumn } from '../../platform';
+import { idColumn, instantColumn } from '../../platform/database/columns';
 
 export const cities = pgTable('cities', {
   id: idColumn(),
