@@ -3,9 +3,9 @@ CREATE TABLE "alerts" (
 	"kind" text NOT NULL,
 	"vehicle_id" uuid NOT NULL,
 	"trip_id" uuid,
-	"created_at" timestamp with time zone NOT NULL,
-	"closed_at" timestamp with time zone,
-	"cured_at" timestamp with time zone
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"closed_at" timestamp (3) with time zone,
+	"cured_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
 CREATE TABLE "cities" (
@@ -37,7 +37,7 @@ CREATE TABLE "vehicle_reports" (
 	"locked" boolean NOT NULL,
 	"speed_kmh" double precision NOT NULL,
 	"ordinal" bigint NOT NULL,
-	"reported_at" timestamp with time zone NOT NULL
+	"reported_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "vehicles" (
