@@ -1,5 +1,5 @@
 export { openCities } from './city-service';
-export { PreparedJson } from './prepared-json';
+export { preparePerZonesVersion } from './prepared-json';
 export { addCityRoutes } from './routes';
 export { timeZoneNamed } from './time-zone';
 export type { Cities, CityForm, NewCity } from './types';

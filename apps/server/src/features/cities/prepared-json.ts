@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { promisify } from 'node:util';
 import { gzip } from 'node:zlib';
+import type { City } from '@scooter/core/api';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import Negotiator from 'negotiator';
 
@@ -33,4 +34,18 @@ export class PreparedJson {
     void reply.header('content-encoding', 'gzip');
     return gzipped;
   }
+}
+
+/** Gives a city's prepared answer, which is written again only when the city's zones change. */
+export function preparePerZonesVersion(
+  write: (cityId: string) => string,
+): (city: City) => PreparedJson {
+  const byCity = new Map<string, { zonesVersion: number; answer: PreparedJson }>();
+  return ({ id, zonesVersion }) => {
+    const prepared = byCity.get(id);
+    if (prepared?.zonesVersion === zonesVersion) return prepared.answer;
+    const answer = new PreparedJson(write(id));
+    byCity.set(id, { zonesVersion, answer });
+    return answer;
+  };
 }

@@ -1,20 +1,12 @@
+import type { CityWithSettings } from '@scooter/core/api';
 import { type Platform, RawJson } from '../../platform';
-import { PreparedJson } from './prepared-json';
+import { preparePerZonesVersion } from './prepared-json';
 import type { Cities } from './types';
 
 export function addCityRoutes({ http, changes }: Platform, cities: Cities): void {
-  const preparedZones = new Map<string, { version: number; answer: PreparedJson }>();
+  const zonesAnswer = preparePerZonesVersion((id) => cities.zonesJson(id));
 
-  function zonesAnswer(id: string): PreparedJson {
-    const version = cities.require(id).zonesVersion;
-    const prepared = preparedZones.get(id);
-    if (prepared?.version === version) return prepared.answer;
-    const answer = new PreparedJson(cities.zonesJson(id));
-    preparedZones.set(id, { version, answer });
-    return answer;
-  }
-
-  async function listCities(): Promise<{ items: ReturnType<Cities['all']> }> {
+  async function listCities(): Promise<{ items: CityWithSettings[] }> {
     await changes.recent();
     return { items: cities.all() };
   }
@@ -22,7 +14,7 @@ export function addCityRoutes({ http, changes }: Platform, cities: Cities): void
   http.route('GET /cities', listCities);
   http.route('GET /cities/:id/zones', async ({ params, request, reply }) => {
     await changes.recent();
-    return new RawJson(await zonesAnswer(params.id).bodyFor(request, reply));
+    return new RawJson(await zonesAnswer(cities.require(params.id)).bodyFor(request, reply));
   });
   http.route('GET /cities/:id/parking', async ({ params, query }) => {
     await changes.recent();

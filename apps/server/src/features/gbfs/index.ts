@@ -1,0 +1,1 @@
+export { addGbfsRoutes } from './routes';

@@ -1,0 +1,2 @@
+export { addImportRoutes } from './routes';
+export type { ImportTasks, TaskOutcome } from './types';

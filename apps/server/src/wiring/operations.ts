@@ -1,0 +1,13 @@
+import type { Cities } from '../features/cities';
+import type { Fleet } from '../features/fleet';
+import { addGbfsRoutes } from '../features/gbfs';
+import { addImportRoutes } from '../features/imports';
+import type { Platform } from '../platform';
+
+export function wireOperations(
+  platform: Platform,
+  { cities, fleet }: { cities: Cities; fleet: Fleet },
+): void {
+  addImportRoutes(platform, cities, fleet);
+  addGbfsRoutes(platform, cities, fleet);
+}

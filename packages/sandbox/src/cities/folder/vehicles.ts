@@ -1,0 +1,58 @@
+import { createHash } from 'node:crypto';
+import type { VehicleRow } from '@scooter/server';
+import type { FeedVehicle, FeedVehicleType } from './schemas';
+
+export interface PricedVehicle extends VehicleRow {
+  planId: string | undefined;
+}
+
+const PLATE_LIKE = /^[A-Z\d][A-Z\d -]{0,11}$/;
+const MADE_UP_PLATE_LENGTH = 6;
+
+/** The vehicles that have a position. GBFS gives none to one that stands at a station. */
+export function toVehicles(listed: FeedVehicle[], types: FeedVehicleType[]): PricedVehicle[] {
+  const typesById = new Map(types.map((type) => [type.vehicle_type_id, type]));
+  const plates = new Set<string>();
+  return listed.flatMap((vehicle) => {
+    const { lat, lon: lng, vehicle_type_id: typeId } = vehicle;
+    if (typeof lat !== 'number' || typeof lng !== 'number') return [];
+    const type = typesById.get(typeId ?? '');
+    if (typeId && !type && types.length > 0) {
+      throw new Error(
+        `Vehicle ${vehicle.vehicle_id} has the type ${typeId}, which vehicle_types.json does not list.`,
+      );
+    }
+    const plate = unusedPlate(vehicle.vehicle_id, plates);
+    plates.add(plate);
+    return {
+      plate,
+      type: type?.form_factor.includes('bicycle') ? 'bike' : 'scooter',
+      lat,
+      lng,
+      batteryPct: batteryPctOf(vehicle, type),
+      fullRangeKm: type?.max_range_meters ? type.max_range_meters / 1000 : undefined,
+      state: vehicle.is_disabled || vehicle.is_reserved ? 'maintenance' : 'available',
+      planId: vehicle.pricing_plan_id ?? type?.default_pricing_plan_id ?? undefined,
+    };
+  });
+}
+
+/** Rounded down, so that a battery just under a city's minimum stays under it. */
+function batteryPctOf(vehicle: FeedVehicle, type: FeedVehicleType | undefined): number {
+  const { current_range_meters: rangeM, current_fuel_percent: fuelFraction } = vehicle;
+  const pct =
+    typeof rangeM === 'number' && type?.max_range_meters
+      ? Math.floor((rangeM * 100) / type.max_range_meters)
+      : Math.round((fuelFraction ?? 1) * 100);
+  return Math.min(100, pct);
+}
+
+/** An id that could be a plate is kept. A long one gives a short code that a rider can read. */
+function unusedPlate(id: string, taken: Set<string>): string {
+  let plate = id.toUpperCase();
+  while (!PLATE_LIKE.test(plate) || taken.has(plate)) {
+    const digest = createHash('sha256').update(`${plate} ${taken.size}`).digest('hex');
+    plate = digest.slice(0, MADE_UP_PLATE_LENGTH).toUpperCase();
+  }
+  return plate;
+}
