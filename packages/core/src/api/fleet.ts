@@ -13,6 +13,8 @@ import {
 } from './common';
 import type { EndpointTable } from './endpoint';
 
+export const MAX_NEAREST_VEHICLES = 1000;
+
 const vehicleState = z.enum(VEHICLE_STATES);
 
 export const vehicle = z.object({
@@ -67,13 +69,11 @@ export const fleetEndpoints = {
   'GET /vehicles': {
     access: 'rider',
     summary: 'Available vehicles: the whole city, or the nearest first',
-    query: latLngQuery
-      .partial()
-      .extend({
-        cityId: id,
-        type: vehicleType.optional(),
-        limit: z.coerce.number<number>().int().min(1).max(1000).optional(),
-      }),
+    query: latLngQuery.partial().extend({
+      cityId: id,
+      type: vehicleType.optional(),
+      limit: z.coerce.number<number>().int().min(1).max(MAX_NEAREST_VEHICLES).optional(),
+    }),
     response: list(vehicle),
   },
   'GET /vehicles/changes': {

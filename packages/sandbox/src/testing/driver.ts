@@ -1,3 +1,4 @@
+import type { Adjustment } from '../fleet/vehicle';
 import { Client } from './client';
 
 export class Rider extends Client {
@@ -10,12 +11,7 @@ export class Rider extends Client {
   }
 }
 
-export interface VehicleChange {
-  lat?: number;
-  lng?: number;
-  batteryPct?: number;
-  fault?: 'none' | 'deaf' | 'silent' | 'late';
-}
+export type VehicleChange = Adjustment;
 
 /** Steers a running sandbox through its `/sandbox` routes. As a client, it is not signed in. */
 export class Driver extends Client {

@@ -1,0 +1,3 @@
+export { type Alerts, createAlerts, type TripAlert } from './alerts';
+export { ConditionWatch } from './conditions';
+export { addAlertRoutes } from './routes';

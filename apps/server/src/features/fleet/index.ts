@@ -1,0 +1,5 @@
+export { Fleet } from './fleet';
+export { type Linked, RecencyList } from './recency-list';
+export type * from './types';
+export { describeVehicle, isLowOnBattery, isRentable, isSilent } from './vehicle';
+export { withJsonArray } from './json-array';

@@ -1,0 +1,73 @@
+import { setImmediate } from 'node:timers/promises';
+import { sql } from 'drizzle-orm';
+import { type Db, MINUTE_MS, type Platform, SECOND_MS } from '../../platform';
+import { vehicleReports } from './tables';
+import type { Report } from './types';
+import type { TrackedVehicle } from './vehicle';
+
+const SAVE_EVERY_MS = 5 * SECOND_MS;
+/** A heartbeat that says nothing new is saved only this often. */
+const RESAVE_AFTER_MS = 5 * MINUTE_MS;
+const BATCH_SIZE = 1000;
+
+const saysTheSame = (a: Report, b: Report): boolean =>
+  a.lat === b.lat &&
+  a.lng === b.lng &&
+  a.batteryPct === b.batteryPct &&
+  a.locked === b.locked &&
+  a.speedKmh === b.speedKmh;
+
+/** Writes last reports behind, so that a process that starts has a map before any vehicle speaks. */
+export class ReportSaver {
+  private readonly db: Db;
+  private unsaved = new Set<TrackedVehicle>();
+
+  constructor(platform: Platform) {
+    this.db = platform.db;
+    platform.jobs.chore('save vehicle reports', SAVE_EVERY_MS, () => this.save());
+    platform.onClose(() =>
+      this.save().catch((err: unknown) =>
+        platform.log.warn({ err }, 'last vehicle reports not saved'),
+      ),
+    );
+  }
+
+  note(vehicle: TrackedVehicle, report: Report, previous: Report | null): void {
+    const isRecentlySaved = report.reportedAtMs - vehicle.savedAtMs < RESAVE_AFTER_MS;
+    if (previous && isRecentlySaved && saysTheSame(report, previous)) return;
+    vehicle.savedAtMs = report.reportedAtMs;
+    this.unsaved.add(vehicle);
+  }
+
+  private async save(): Promise<void> {
+    const waiting = [...this.unsaved];
+    this.unsaved = new Set();
+    try {
+      while (waiting.length > 0) {
+        await this.write(waiting.slice(-BATCH_SIZE));
+        waiting.splice(-BATCH_SIZE);
+        await setImmediate();
+      }
+    } finally {
+      for (const vehicle of waiting) this.unsaved.add(vehicle);
+    }
+  }
+
+  /** Every process saves what it hears: the id order avoids deadlocks, and the guard repeated work. */
+  private async write(batch: TrackedVehicle[]): Promise<void> {
+    const rows = JSON.stringify(batch.map(({ id, report }) => ({ id, ...report })));
+    await this.db.execute(sql`
+      insert into ${vehicleReports} as saved
+        (vehicle_id, lat, lng, battery_pct, locked, speed_kmh, ordinal, reported_at)
+      select id, lat, lng, "batteryPct", locked, "speedKmh", ordinal, to_timestamp("reportedAtMs" / 1000)
+      from json_to_recordset(${rows}::text::json) as heard (
+        id uuid, lat float8, lng float8, "batteryPct" int, locked boolean, "speedKmh" float8,
+        ordinal bigint, "reportedAtMs" float8)
+      order by id
+      on conflict (vehicle_id) do update set
+        lat = excluded.lat, lng = excluded.lng, battery_pct = excluded.battery_pct,
+        locked = excluded.locked, speed_kmh = excluded.speed_kmh, ordinal = excluded.ordinal,
+        reported_at = excluded.reported_at
+      where excluded.ordinal > saved.ordinal`);
+  }
+}

@@ -1,0 +1,53 @@
+import { RecencyList } from './recency-list';
+import type { MapRules } from './types';
+import { isSilent, type TrackedVehicle } from './vehicle';
+
+const heardAtMs = (vehicle: TrackedVehicle): number => vehicle.report?.reportedAtMs ?? 0;
+
+/** One city's vehicles, kept so that those falling silent are found without looking at the rest. */
+export class Roster {
+  readonly vehicles: TrackedVehicle[] = [];
+  private readonly audible = new RecencyList<TrackedVehicle>();
+  private appliedRules: MapRules | null = null;
+  private sortedByPlate: TrackedVehicle[] = [];
+
+  add(vehicle: TrackedVehicle): void {
+    this.vehicles.push(vehicle);
+    if (vehicle.report) this.heard(vehicle);
+  }
+
+  heard(vehicle: TrackedVehicle): void {
+    this.audible.touch(vehicle);
+  }
+
+  /** Vehicles are never removed and keep their plates, so only additions spoil the order. */
+  byPlate(): readonly TrackedVehicle[] {
+    if (this.sortedByPlate.length !== this.vehicles.length) {
+      this.sortedByPlate = this.vehicles.toSorted((a, b) => (a.plate < b.plate ? -1 : 1));
+    }
+    return this.sortedByPlate;
+  }
+
+  /** The vehicles that time, or a change of rules, may have affected since the last call. */
+  takeAffected(rules: MapRules, nowMs: number): readonly TrackedVehicle[] {
+    const rulesChanged = this.applyRules(rules);
+    const fallenSilent: TrackedVehicle[] = [];
+    const { audible } = this;
+    while (audible.oldest && isSilent(audible.oldest, rules, nowMs)) {
+      fallenSilent.push(audible.oldest);
+      audible.remove(audible.oldest);
+    }
+    return rulesChanged ? this.vehicles : fallenSilent;
+  }
+
+  private applyRules(rules: MapRules): boolean {
+    const { minBatteryPct, silentMinutes } = this.appliedRules ?? {};
+    if (rules.minBatteryPct === minBatteryPct && rules.silentMinutes === silentMinutes)
+      return false;
+    this.appliedRules = rules;
+    for (const vehicle of this.vehicles.toSorted((a, b) => heardAtMs(a) - heardAtMs(b))) {
+      this.audible.touch(vehicle);
+    }
+    return true;
+  }
+}

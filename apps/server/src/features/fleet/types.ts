@@ -1,0 +1,82 @@
+import type { VehicleState, VehicleType } from '@scooter/core';
+import type { CitySettings } from '@scooter/core/api';
+
+export type MapRules = Pick<CitySettings, 'minBatteryPct' | 'silentMinutes'>;
+
+/** All that the fleet needs to know of cities. It is asked on every report. */
+export interface CityDirectory {
+  get(id: string): { settings: MapRules } | undefined;
+}
+
+/** What a vehicle last said about itself. */
+export interface Report {
+  readonly lat: number;
+  readonly lng: number;
+  readonly batteryPct: number;
+  readonly locked: boolean;
+  readonly speedKmh: number;
+  /** When it arrived, on the server's clock. */
+  readonly reportedAtMs: number;
+  /** Grows with each of a vehicle's reports and is the same on every process. Needs a bigint column. */
+  readonly ordinal: number;
+}
+
+/** A live view: its fields follow the vehicle, so copy what must not change across an `await`. */
+export interface LiveVehicle {
+  readonly id: string;
+  readonly cityId: string;
+  /** For open data feeds. It is replaced whenever the vehicle leaves a trip. */
+  readonly publicId: string;
+  readonly type: VehicleType;
+  readonly plate: string;
+  /** As stored, which may lag another process by a moment. Guarded updates decide races. */
+  readonly state: VehicleState;
+  readonly fullRangeKm: number;
+  /** From the last report, or from the import until there is one. */
+  readonly lat: number;
+  readonly lng: number;
+  readonly batteryPct: number;
+  readonly report: Report | null;
+}
+
+/**
+ * `moving`: the vehicle refused to lock. `no_answer`: it said nothing in time. `broker_down`: our
+ * own connection failed at some point of the wait, which is no fault of vehicle or rider. After
+ * either of the last two the vehicle may still obey, and a report then says so.
+ */
+export type CommandOutcome = 'confirmed' | 'moving' | 'no_answer' | 'broker_down';
+
+/**
+ * Runs on every process for every accepted report, thousands of times a second, so it should
+ * return at once unless the vehicle concerns it. A returned promise is logged if it fails, and
+ * must not wait for a vehicle.
+ */
+export type ReportListener = (
+  vehicle: LiveVehicle,
+  report: Report,
+  previous: Report | null,
+) => Promise<void> | undefined;
+
+export interface VehicleRow {
+  plate: string;
+  type: VehicleType;
+  lat: number;
+  lng: number;
+  batteryPct?: number;
+  fullRangeKm?: number;
+  /** The state that a new vehicle starts in. A known one keeps its own. */
+  state?: 'available' | 'maintenance';
+}
+
+export interface ImportCounts {
+  added: number;
+  updated: number;
+}
+
+/** Where an import put a vehicle. */
+export interface Placement {
+  id: string;
+  lat: number;
+  lng: number;
+  batteryPct?: number;
+}

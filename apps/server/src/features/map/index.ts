@@ -1,0 +1,2 @@
+export { LiveMap } from './live-map';
+export { addMapRoutes } from './routes';

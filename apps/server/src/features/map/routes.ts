@@ -1,0 +1,32 @@
+import { latLng, MAX_NEAREST_VEHICLES } from '@scooter/core/api';
+import { parseInput, type Platform, RawJson } from '../../platform';
+import type { Cities } from '../cities';
+import { withJsonArray } from '../fleet';
+import type { LiveMap } from './live-map';
+import type { Pin } from './pin';
+
+const jsonIfShown = (pin: Pin): string | null => (pin.isShown ? pin.json : null);
+
+export function addMapRoutes({ http, changes }: Platform, cities: Cities, map: LiveMap): void {
+  http.route('GET /vehicles', async ({ query: { cityId, type, lat, lng, limit } }) => {
+    await changes.fresh();
+    const city = cities.require(cityId);
+    const hasPlace = lat !== undefined || lng !== undefined;
+    const cityMap = map.of(city.id);
+    if (!hasPlace && limit === undefined)
+      return withJsonArray({}, 'items', cityMap.shown(type), jsonIfShown);
+    const from = hasPlace ? parseInput(latLng, { lat, lng }) : city.centre;
+    const pins = cityMap.nearest(from, limit ?? MAX_NEAREST_VEHICLES, type);
+    return new RawJson(`{"items":[${pins.map((pin) => pin.json).join(',')}]}`);
+  });
+
+  http.route('GET /vehicles/changes', async ({ query }) => {
+    await changes.fresh();
+    const cityMap = map.of(cities.require(query.cityId).id);
+    const since = map.timeline.since(query.cursor);
+    const pins = since === null ? cityMap.shown() : cityMap.changedSince(since);
+    const removedIds = pins.filter((pin) => !pin.isShown).map((pin) => pin.vehicle.id);
+    const fields = { cursor: map.timeline.nextCursor(), reset: since === null, removedIds };
+    return withJsonArray(fields, 'vehicles', pins, jsonIfShown);
+  });
+}

@@ -1,0 +1,1 @@
+export { addVehicleAdminRoutes } from './routes';

@@ -1,0 +1,4 @@
+export * from './connection';
+export * from './credentials';
+export * from './link';
+export * from './protocol';

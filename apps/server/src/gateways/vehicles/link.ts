@@ -1,0 +1,134 @@
+import { randomUUID } from 'node:crypto';
+import { EventEmitter, once } from 'node:events';
+import type { MqttClient } from 'mqtt';
+import type { Logger } from 'pino';
+import { connectToBroker, roundTrip } from './connection';
+import {
+  CONTROL_RESPONSE_TOPIC,
+  CONTROL_TOPIC,
+  controlResponse,
+  type ControlResponse,
+  errorsIn,
+  newCredentials,
+  requestFor,
+  type VehicleCredentials,
+} from './credentials';
+import {
+  ALL_REPORTS,
+  type CommandMessage,
+  commandTopic,
+  decode,
+  reportMessage,
+  type ReportMessage,
+  vehicleIdOf,
+} from './protocol';
+
+const CONTROL_TIMEOUT_MS = 5_000;
+
+/** `report` is null when the payload was malformed. */
+export type ReportHandler = (vehicleId: string, report: ReportMessage | null) => void;
+
+export interface LinkOptions {
+  /** With the username and password, as in `mqtts://server:secret@broker.example:8883`. */
+  url: string;
+  nowMs: () => number;
+  log: Pick<Logger, 'info' | 'warn' | 'error'>;
+}
+
+/** The server's one connection to the broker. */
+export class VehicleLink {
+  /** Since when no report can have been missed, or null while the broker is out of reach. */
+  listeningSinceMs: number | null = null;
+  /** Tells a wait that an outage interrupted from one that the vehicle left unanswered. */
+  outages = 0;
+
+  private client: MqttClient | null = null;
+  private readonly controlResponses = new EventEmitter<Record<string, [ControlResponse]>>();
+  private lastError = '';
+
+  constructor(private readonly options: LinkOptions) {}
+
+  /** Resolves once the first attempt has worked or failed. Later ones follow by themselves. */
+  open(onReport: ReportHandler): Promise<void> {
+    const client = connectToBroker(this.options.url, { clientId: `server-${randomUUID()}` });
+    this.client = client;
+    client.on('message', (topic, payload) => {
+      if (topic === CONTROL_RESPONSE_TOPIC) this.takeControlResponse(payload);
+      else onReport(vehicleIdOf(topic), decode(reportMessage, payload));
+    });
+    client.on('error', (error) => this.logOnce(error));
+    return new Promise((resolve) => {
+      client.on('connect', () => void this.listen(client).then(resolve));
+      client.on('close', () => {
+        this.noteOutage(client);
+        resolve();
+      });
+    });
+  }
+
+  async close(): Promise<void> {
+    await this.client?.endAsync(true);
+  }
+
+  /** A command that an outage cuts off is resent on return, and by then may have expired. */
+  send(vehicleId: string, command: CommandMessage): void {
+    if (!this.client?.connected) return;
+    this.client.publish(commandTopic(vehicleId), JSON.stringify(command), { qos: 1 });
+  }
+
+  /** A round trip to the broker, by the end of which it has all that was sent before. */
+  async drain(): Promise<void> {
+    if (this.client?.connected) await roundTrip(this.client);
+  }
+
+  /** Throws unless the broker says that the new password is in force. */
+  async issueCredentials(vehicleId: string): Promise<VehicleCredentials> {
+    const client = this.connected();
+    const credentials = newCredentials(vehicleId);
+    const requestId = randomUUID();
+    const signal = AbortSignal.timeout(CONTROL_TIMEOUT_MS);
+    const answer = once(this.controlResponses, requestId, { signal }) as Promise<[ControlResponse]>;
+    // At most once: a copy resent after an outage would set a password that nobody was shown.
+    client.publish(CONTROL_TOPIC, JSON.stringify(requestFor(credentials, requestId)), { qos: 0 });
+    const errors = errorsIn((await answer)[0]);
+    if (errors.length > 0) throw new Error(`The broker refused: ${errors.join('; ')}`);
+    return credentials;
+  }
+
+  private connected(): MqttClient {
+    if (!this.client?.connected) throw new Error('The broker is out of reach');
+    return this.client;
+  }
+
+  private async listen(client: MqttClient): Promise<void> {
+    try {
+      await client.subscribeAsync([ALL_REPORTS, CONTROL_RESPONSE_TOPIC], { qos: 1 });
+      this.listeningSinceMs = this.options.nowMs();
+      this.lastError = '';
+      this.options.log.info('Listening to vehicles');
+    } catch (error) {
+      this.options.log.error({ err: error }, 'The broker refused our subscription');
+      // Hanging up makes the client try again, so a corrected role needs no restart.
+      client.stream.destroy();
+    }
+  }
+
+  private noteOutage(client: MqttClient): void {
+    if (this.listeningSinceMs === null) return;
+    this.listeningSinceMs = null;
+    this.outages += 1;
+    if (!client.disconnecting) this.options.log.warn('Lost the broker');
+  }
+
+  private logOnce(error: Error): void {
+    if (error.message === this.lastError) return;
+    this.lastError = error.message;
+    this.options.log.warn({ err: error }, 'The broker connection failed');
+  }
+
+  private takeControlResponse(payload: Buffer): void {
+    const response = decode(controlResponse, payload);
+    const requestId = response?.responses[0]?.correlationData;
+    if (response && requestId) this.controlResponses.emit(requestId, response);
+  }
+}

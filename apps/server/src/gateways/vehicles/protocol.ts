@@ -1,0 +1,81 @@
+import { lat, lng } from '@scooter/core/api';
+import { z } from 'zod';
+
+export const MAX_MESSAGE_BYTES = 1024;
+export const MAX_REPORT_AGE_MS = 60_000;
+export const MAX_REPORT_LEAD_MS = 30_000;
+
+const TOPIC_ROOT = 'vehicles/';
+
+export const reportTopic = (vehicleId: string): string => `${TOPIC_ROOT}${vehicleId}/report`;
+export const commandTopic = (vehicleId: string): string => `${TOPIC_ROOT}${vehicleId}/command`;
+export const ALL_REPORTS = reportTopic('+');
+export const ALL_COMMANDS = commandTopic('+');
+
+export const vehicleIdOf = (topic: string): string =>
+  topic.slice(TOPIC_ROOT.length, topic.lastIndexOf('/'));
+
+const action = z.enum(['unlock', 'lock', 'horn', 'open_top_case']);
+const commandId = z.string().min(1).max(64);
+
+export const commandMessage = z.object({ id: commandId, action, expiresAt: z.int() });
+
+export const reportMessage = z.object({
+  sentAt: z.int(),
+  /** Any number that differs from one power-on to the next. */
+  boot: z.int(),
+  /** Counts up within a boot. */
+  seq: z.int().min(0),
+  lat,
+  lng,
+  batteryPct: z.number().min(0).max(100),
+  locked: z.boolean(),
+  speedKmh: z.number().min(0).max(300),
+  ack: z.object({ id: commandId, action, result: z.enum(['done', 'moving']) }).optional(),
+});
+
+export type Action = z.infer<typeof action>;
+export type CommandMessage = z.infer<typeof commandMessage>;
+export type ReportMessage = z.infer<typeof reportMessage>;
+
+/** The message that a payload holds, or null if it holds anything else. */
+export function decode<Message>(schema: z.ZodType<Message>, payload: Buffer): Message | null {
+  if (payload.length > MAX_MESSAGE_BYTES) return null;
+  try {
+    return schema.parse(JSON.parse(payload.toString()));
+  } catch {
+    return null;
+  }
+}
+
+export type Stamp = Pick<ReportMessage, 'sentAt' | 'boot' | 'seq'>;
+
+const ORDINALS_PER_MS = 1024;
+
+/** One number to order reports by, where a database has to. It fits a double until the year 2248. */
+export const ordinalOf = ({ sentAt, seq }: Stamp): number =>
+  sentAt * ORDINALS_PER_MS + (seq % ORDINALS_PER_MS);
+
+/** An ordinal does not keep the boot, so this stamp matches none, and the clock alone decides. */
+export const stampOf = (ordinal: number): Stamp => ({
+  sentAt: Math.floor(ordinal / ORDINALS_PER_MS),
+  boot: NaN,
+  seq: 0,
+});
+
+/**
+ * Why a report must not replace the previous one, or null if it may. Within a boot the counter
+ * decides, since a vehicle's clock can stand still or be corrected backwards.
+ */
+export function findTimingFault(
+  report: Stamp,
+  previous: Stamp | null,
+  nowMs: number,
+): 'stale' | 'future' | 'reordered' | null {
+  if (report.sentAt < nowMs - MAX_REPORT_AGE_MS) return 'stale';
+  if (report.sentAt > nowMs + MAX_REPORT_LEAD_MS) return 'future';
+  if (!previous) return null;
+  const isNewer =
+    report.boot === previous.boot ? report.seq > previous.seq : report.sentAt >= previous.sentAt;
+  return isNewer ? null : 'reordered';
+}

@@ -1,0 +1,18 @@
+#!/usr/bin/env bash
+# Creates the account that server processes use, on a running broker. See docs/vehicles.md.
+set -euo pipefail
+: "${ADMIN_PASSWORD:?Set ADMIN_PASSWORD to the one given to mosquitto_ctrl dynsec init}"
+: "${SERVER_PASSWORD:?Set SERVER_PASSWORD to the one that MQTT_URL will hold}"
+
+dynsec() {
+  mosquitto_ctrl -h "${BROKER_HOST:-127.0.0.1}" -p "${BROKER_PORT:-1883}" \
+    -u admin -P "$ADMIN_PASSWORD" dynsec "$@"
+}
+
+dynsec createRole server
+dynsec addRoleACL server subscribeLiteral 'vehicles/+/report' allow
+dynsec addRoleACL server publishClientSend 'vehicles/+/command' allow
+dynsec addRoleACL server publishClientSend '$CONTROL/dynamic-security/v1' allow
+dynsec addRoleACL server subscribeLiteral '$CONTROL/dynamic-security/v1/response' allow
+dynsec createClient server -p "$SERVER_PASSWORD"
+dynsec addClientRole server server

@@ -1,0 +1,111 @@
+import { join } from 'node:path';
+import { lat, lng } from '@scooter/core/api';
+import { found, type LiveVehicle, type Placement, type Server } from '@scooter/server';
+import { z } from 'zod';
+import type { Host, StandIn, StandInOptions } from '../stand-in';
+import { type Broker, startBroker } from './broker';
+import { Deliveries } from './deliveries';
+import { FleetMemory } from './memory';
+import { Simulator } from './simulator';
+import { FAULTS, type SimulatedVehicle } from './vehicle';
+
+/** A late vehicle misses the server's first wait, and answers within the second. */
+const LATENESS = 1.25;
+
+const adjustment = z
+  .object({
+    lat,
+    lng,
+    batteryPct: z.number().min(0).max(100),
+    speedKmh: z.number().min(0).max(120),
+    locked: z.boolean(),
+    fault: z.enum(FAULTS),
+  })
+  .partial();
+
+export async function startFleet({
+  dataDir,
+  clock,
+  vehicleTimeoutMs,
+}: StandInOptions): Promise<SandboxFleet> {
+  const memory = new FleetMemory(join(dataDir, 'vehicles.json'));
+  const broker = await startBroker(join(dataDir, 'broker-accounts.json'));
+  const simulator = await Simulator.start({
+    brokerUrl: broker.operatorUrl,
+    nowMs: () => clock.now().getTime(),
+    lateMs: vehicleTimeoutMs * LATENESS,
+  });
+  return new SandboxFleet(broker, simulator, memory);
+}
+
+/** A broker, and a simulated twin for every vehicle that the server knows. */
+export class SandboxFleet implements StandIn {
+  readonly settings: StandIn['settings'];
+  private deliveries: Deliveries | undefined;
+
+  constructor(
+    readonly broker: Broker,
+    readonly simulator: Simulator,
+    private readonly memory: FleetMemory,
+  ) {
+    this.settings = { MQTT_URL: broker.operatorUrl };
+    simulator.on('changed', (vehicle) => memory.keep(vehicle));
+  }
+
+  attach(host: Host): void {
+    const { fleet } = host.server;
+    const deliveries = new Deliveries(this.simulator, fleet);
+    this.deliveries = deliveries;
+    for (const vehicle of fleet.all()) this.addTwin(vehicle);
+
+    fleet.onImport(async (placements) => {
+      await this.simulator.inBursts(placements, (placement) => this.place(fleet, placement));
+      await deliveries.settle();
+    });
+
+    host.route('POST /sandbox/vehicles/:id', adjustment, async ({ input, params }) => {
+      const twin = found(this.simulator.get(params.id ?? ''));
+      this.simulator.adjust(twin, input);
+      await deliveries.settle();
+      return { id: twin.id, ...twin.condition };
+    });
+  }
+
+  async settle(): Promise<void> {
+    await this.simulator.catchUp();
+    await this.deliveries?.settle();
+  }
+
+  async close(): Promise<void> {
+    await this.simulator.stop();
+    this.memory.write();
+    await this.broker.close();
+  }
+
+  private addTwin({
+    id,
+    fullRangeKm,
+    lat,
+    lng,
+    batteryPct,
+    report,
+  }: LiveVehicle): SimulatedVehicle {
+    const locked = report?.locked ?? true;
+    return this.simulator.add({
+      id,
+      fullRangeKm,
+      lat,
+      lng,
+      batteryPct,
+      locked,
+      ...this.memory.recall(id),
+    });
+  }
+
+  /** Here a crew has really put each vehicle where the imported file says. */
+  private place(fleet: Server['fleet'], { id, lat, lng, batteryPct }: Placement): void {
+    const twin = this.simulator.get(id);
+    if (twin) this.simulator.adjust(twin, { lat, lng, batteryPct });
+    else this.simulator.report(this.addTwin(found(fleet.get(id))));
+  }
+}

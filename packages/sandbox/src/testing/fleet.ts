@@ -1,0 +1,85 @@
+import { setTimeout } from 'node:timers/promises';
+import type { LatLng } from '@scooter/core/api';
+import type { VehicleRow } from '@scooter/server';
+import { connectToBroker, reportTopic, roundTrip } from '@scooter/server/vehicles';
+import type { TestSandbox } from './test-sandbox';
+import { openCity, pointAt } from './zones';
+
+export { startBroker } from '../fleet/broker';
+
+const POLL_MS = 20;
+
+export interface TestFleet {
+  cityId: string;
+  /** In the order of the rows. */
+  ids: string[];
+}
+
+export const rowAt = (
+  plate: string,
+  place: LatLng,
+  more: Partial<VehicleRow> = {},
+): VehicleRow => ({ plate, type: 'scooter', ...place, ...more });
+
+/** A new city whose vehicles stand in a line going east, 100 m apart. */
+export async function openFleet(
+  sandbox: TestSandbox,
+  rows: Partial<VehicleRow>[],
+): Promise<TestFleet> {
+  const { fleet } = sandbox.server;
+  const { id: cityId } = await openCity(await sandbox.admin());
+  await fleet.importVehicles(
+    cityId,
+    rows.map((row, index) =>
+      rowAt(`T${String(index).padStart(5, '0')}`, pointAt(index * 100, 0), row),
+    ),
+  );
+  return { cityId, ids: fleet.inCityByPlate(cityId).map(({ id }) => id) };
+}
+
+/** A new city with one vehicle. */
+export async function openFleetOfOne(
+  sandbox: TestSandbox,
+  row: Partial<VehicleRow> = {},
+): Promise<{ cityId: string; id: string }> {
+  const {
+    cityId,
+    ids: [id = ''],
+  } = await openFleet(sandbox, [row]);
+  return { cityId, id };
+}
+
+/** Publishes on a vehicle's report topic, past the simulator. */
+export async function publishAs(
+  sandbox: TestSandbox,
+  vehicleId: string,
+  payloads: (object | string)[],
+): Promise<void> {
+  const client = connectToBroker(sandbox.server.platform.config.mqttUrl);
+  await new Promise((resolve) => client.once('connect', resolve));
+  for (const payload of payloads) {
+    client.publish(
+      reportTopic(vehicleId),
+      typeof payload === 'string' ? payload : JSON.stringify(payload),
+    );
+  }
+  await roundTrip(client);
+  await client.endAsync();
+  await sandbox.server.fleet.idle();
+}
+
+/** Resolves once the server and the simulated vehicles have both lost the broker, or found it again. */
+export async function setBrokerDown(
+  { standIns, server }: TestSandbox,
+  isDown: boolean,
+): Promise<void> {
+  const { broker, simulator } = standIns.fleet;
+  broker.setDown(isDown);
+  while (
+    (server.fleet.listeningSinceMs() === null) !== isDown ||
+    simulator.isConnected === isDown
+  ) {
+    await setTimeout(POLL_MS);
+  }
+  await simulator.drain();
+}
