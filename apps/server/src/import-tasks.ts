@@ -12,8 +12,8 @@ export const importZones: ImportTasks['importZones'] = ({ bytes, role, centre, c
     return { zonesJson: JSON.stringify(result.zones), answerJson: JSON.stringify(result) };
   });
 
-export const importFleet: ImportTasks['importFleet'] = ({ bytes, city }) =>
-  attempt(() => readFleetFile(bytes, city));
+export const importFleet: ImportTasks['importFleet'] = ({ bytes, centre }) =>
+  attempt(() => readFleetFile(bytes, centre));
 
 /** An error loses its class between threads, so a refusal travels as a value. */
 function attempt<Value>(task: () => Value): TaskOutcome<Value> {

@@ -1,6 +1,6 @@
 import { type Edge, sideOf } from './edges';
 
-/** How far beside an edge to look for legal ground: less than the precision of stored zones. */
+/** How far beside an edge to look for legal ground: far less than any real gap between zones. */
 const PROBE_M = 0.001;
 
 type IsLegal = (x: number, y: number) => boolean;

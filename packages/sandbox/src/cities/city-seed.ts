@@ -9,7 +9,6 @@ export interface CitySeed {
 /** Adds whatever an earlier run has not, so a run that was stopped halfway is finished. */
 export async function plant({ cities, fleet }: Server, seed: CitySeed): Promise<void> {
   const city = cities.findBySource(seed.city.source) ?? (await cities.create(seed.city));
-  if (!('inCity' in fleet)) return;
-  const hasVehicles = [...fleet.inCity(city.id)].length > 0;
+  const hasVehicles = fleet.inCity(city.id).length > 0;
   if (!hasVehicles) await fleet.importVehicles(city.id, seed.vehicles);
 }

@@ -1,2 +1,2 @@
 export { readFleetFile } from './read-fleet-file';
-export type { FleetRow, FleetTarget } from './row';
+export { type FleetRow, plateKey } from './row';

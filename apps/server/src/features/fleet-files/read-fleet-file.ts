@@ -1,9 +1,10 @@
+import type { LatLng } from '@scooter/core/api';
 import Papa from 'papaparse';
 import { decodeText, FileProblem } from '../text-files';
 import { findHeader, type Header } from './header';
-import { type FleetRow, type FleetTarget, readRow } from './row';
+import { type FleetRow, plateKey, readRow } from './row';
 
-export const MAX_FLEET_ROWS = 50_000;
+const MAX_FLEET_ROWS = 50_000;
 /** The refusal's `fields` name every bad row. Its message stops at this many. */
 const MAX_ROWS_IN_MESSAGE = 20;
 
@@ -13,7 +14,7 @@ interface NumberedRow {
 }
 
 /** Every vehicle of a CSV file, or a FileProblem that names every bad row. */
-export function readFleetFile(bytes: Uint8Array, city: FleetTarget): FleetRow[] {
+export function readFleetFile(bytes: Uint8Array, centre: LatLng): FleetRow[] {
   const text = decodeText(bytes).replace(/\r\n?/g, '\n');
   const header = findHeader(text);
   const vehicles: FleetRow[] = [];
@@ -21,14 +22,14 @@ export function readFleetFile(bytes: Uint8Array, city: FleetTarget): FleetRow[] 
   const rowByPlate = new Map<string, number>();
 
   for (const { number, cells } of rowsBelow(header, text)) {
-    const vehicle = readRow(cells, header, city);
+    const vehicle = readRow(cells, header, centre);
     if (Array.isArray(vehicle)) {
       problemsByRow.set(`row ${number}`, vehicle.join(', and '));
-    } else if (rowByPlate.has(vehicle.plate)) {
-      const firstRow = rowByPlate.get(vehicle.plate);
+    } else if (rowByPlate.has(plateKey(vehicle.plate))) {
+      const firstRow = rowByPlate.get(plateKey(vehicle.plate));
       problemsByRow.set(`row ${number}`, `plate ${vehicle.plate} is also in row ${firstRow}`);
     } else {
-      rowByPlate.set(vehicle.plate, number);
+      rowByPlate.set(plateKey(vehicle.plate), number);
       vehicles.push(vehicle);
     }
   }

@@ -8,10 +8,6 @@ export interface FleetRow extends LatLng {
   type: VehicleType;
 }
 
-export interface FleetTarget {
-  centre: LatLng;
-}
-
 const MAX_PLATE_LENGTH = 40;
 const MAX_DEGREES = { lat: 90, lng: 180 };
 const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
@@ -25,7 +21,7 @@ const TYPES = new Map<string, VehicleType>([
 ]);
 
 /** A row's vehicle, or everything that is wrong with the row. */
-export function readRow(cells: string[], header: Header, city: FleetTarget): FleetRow | string[] {
+export function readRow(cells: string[], header: Header, centre: LatLng): FleetRow | string[] {
   if (cells.slice(header.width).some((cell) => cell.trim() !== '')) {
     return ['it has more cells than the header; put quotes around decimal commas'];
   }
@@ -38,23 +34,25 @@ export function readRow(cells: string[], header: Header, city: FleetTarget): Fle
     lat: readDegrees('lat', cell('lat'), problems),
     lng: readDegrees('lng', cell('lng'), problems),
   };
-  if (!Number.isNaN(point.lat + point.lng) && !isWithinReach(point, city.centre)) {
-    problems.push(`the position is ${describeFarPoint(point, city.centre)}`);
+  if (!Number.isNaN(point.lat + point.lng) && !isWithinReach(point, centre)) {
+    problems.push(`the position is ${describeFarPoint(point, centre)}`);
   }
   return type && problems.length === 0 ? { plate, type, ...point } : problems;
 }
 
+/** Plates that differ only in case are one vehicle's. */
+export function plateKey(plate: string): string {
+  return plate.toUpperCase();
+}
+
 function readPlate(text: string, problems: string[]): string {
-  const plate = text
-    .replace(/\p{Cf}/gu, '')
-    .normalize()
-    .toUpperCase();
+  const plate = text.replace(/\p{Cf}/gu, '').normalize();
   if (plate === '') problems.push('plate is missing');
   else if (plate.length > MAX_PLATE_LENGTH) {
     problems.push(`plate is longer than ${MAX_PLATE_LENGTH} characters`);
   } else if (/[\p{Cc}\uFFFD]/u.test(plate)) {
     problems.push('plate has an unreadable character; save the file as "CSV UTF-8"');
-  } else if (/^\d[.,]\d+E\+\d+$/.test(plate)) {
+  } else if (/^\d[.,]\d+E\+\d+$/i.test(plate)) {
     problems.push(`plate ${quote(text)} was rounded by a spreadsheet; format the column as text`);
   }
   return plate;

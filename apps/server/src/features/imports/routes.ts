@@ -1,6 +1,7 @@
 import { type Platform, RawJson } from '../../platform';
 import type { Cities } from '../cities';
-import type { Fleet } from '../fleet';
+import type { Fleet, LiveVehicle } from '../fleet';
+import { type FleetRow, plateKey } from '../fleet-files';
 import { ImportWorker } from './import-worker';
 
 /** Importing a file twice gives the same result, and the answers are too large to keep for replays. */
@@ -32,10 +33,16 @@ export function addImportRoutes(platform: Platform, cities: Cities, fleet: Fleet
     'POST /ops/cities/:id/vehicles',
     async ({ params: { id }, query: { dryRun }, body: bytes }) => {
       await changes.catchUp();
-      const vehicles = await worker.run('importFleet', { bytes, city: cities.require(id) });
+      const rows = await worker.run('importFleet', { bytes, centre: cities.require(id).centre });
+      const vehicles = withKnownSpelling(rows, fleet.inCity(id));
       const counts = await fleet.importVehicles(id, vehicles, { dryRun });
       return new RawJson(JSON.stringify({ vehicles, ...counts }));
     },
     NO_REPLAY,
   );
+}
+
+function withKnownSpelling(rows: FleetRow[], known: readonly LiveVehicle[]): FleetRow[] {
+  const spellings = new Map(known.map(({ plate }) => [plateKey(plate), plate]));
+  return rows.map((row) => ({ ...row, plate: spellings.get(plateKey(row.plate)) ?? row.plate }));
 }

@@ -1,12 +1,12 @@
 import type { LatLng } from '@scooter/core/api';
-import type { FleetRow, FleetTarget } from '../fleet-files';
+import type { FleetRow } from '../fleet-files';
 import type { FileProblemDetails } from '../text-files';
 import type { ZoneRole } from '../zone-files';
 
 /** Zones cross between threads as text, which costs the main thread far less than objects do. */
 export interface TaskInputs {
   importZones: { bytes: Uint8Array; role: ZoneRole; centre: LatLng; currentJson: string };
-  importFleet: { bytes: Uint8Array; city: FleetTarget };
+  importFleet: { bytes: Uint8Array; centre: LatLng };
 }
 
 export interface TaskResults {

@@ -1,3 +1,3 @@
 export { FileProblem, type FileProblemDetails } from './file-problem';
-export { CITY_REACH_KM, describeFarPoint, isWithinReach } from './reach';
+export { describeFarPoint, isWithinReach } from './reach';
 export { decodeText, isRecord, parseJson } from './text';

@@ -2,7 +2,7 @@ import { distanceM } from '@scooter/core';
 import type { LatLng } from '@scooter/core/api';
 
 /** Wide enough for any metropolitan area, and narrow enough to catch another city's file. */
-export const CITY_REACH_KM = 100;
+const CITY_REACH_KM = 100;
 
 export function isWithinReach(point: LatLng, centre: LatLng): boolean {
   return distanceM(point, centre) <= CITY_REACH_KM * 1000;

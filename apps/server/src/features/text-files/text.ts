@@ -13,7 +13,10 @@ export function parseJson(text: string): unknown {
     return JSON.parse(text);
   } catch (error) {
     const cause = error instanceof Error ? error.message : String(error);
-    throw new FileProblem('invalid_json', `The file is not valid JSON: ${cause}.`);
+    throw new FileProblem(
+      'invalid_json',
+      `The file is not valid JSON: ${cause.replace(/\s+/g, ' ')}.`,
+    );
   }
 }
 

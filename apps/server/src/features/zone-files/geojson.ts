@@ -39,7 +39,11 @@ export function readGeoJson(node: unknown, depth = 0): Shapes {
     case 'Topology':
       throw notGeoJson('it is TopoJSON, which must be converted first');
     default:
-      throw notGeoJson('it has an object whose "type" is missing or unknown');
+      throw notGeoJson(
+        typeof node.type === 'string'
+          ? `it has the unknown type "${node.type.slice(0, 30)}"`
+          : 'it has an object with no "type"',
+      );
   }
 }
 

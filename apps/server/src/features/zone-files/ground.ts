@@ -17,8 +17,8 @@ import type { LngLat } from './shapes';
  */
 export type Ground = Paths64;
 
-/** About a centimetre. */
-const UNITS_PER_DEGREE = 1e7;
+/** About 0.1 mm, so that rounding changes no answer that a GPS position could get. */
+const UNITS_PER_DEGREE = 1e9;
 
 export function toPath(ring: number[][]): Path64 {
   return ring.map(([lng = 0, lat = 0]) => ({

@@ -69,7 +69,7 @@ function readRing(text: string): LngLat[] {
   // KML forbids spaces around a tuple's commas, but Google Earth takes them, so people type them.
   const tuples = text.replace(/\s+/g, ' ').replace(/ ?, ?/g, ',').split(' ').filter(Boolean);
   return tuples.map((tuple) => {
-    const numbers = tuple.split(',').map((part) => (part === '' ? NaN : Number(part)));
+    const numbers = tuple.split(',');
     const [x, y] = numbers.length <= 3 ? numbers : [];
     return toLngLat(x, y);
   });

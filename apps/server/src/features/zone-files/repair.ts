@@ -9,7 +9,7 @@ export interface RepairedShapes {
 }
 
 /** About 100 cm². Rounding can tangle a ring by less than this, and that is no fault of the file. */
-const NEGLIGIBLE_AREA_UNITS = 100;
+const NEGLIGIBLE_AREA_UNITS = 1e6;
 
 /** The ground that shapes cover, whatever their winding. A polygon with no area is skipped. */
 export function repairShapes({ polygons, skipped }: Shapes): RepairedShapes {

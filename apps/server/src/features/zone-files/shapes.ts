@@ -10,14 +10,15 @@ export interface Shapes {
   skipped: number;
 }
 
-export const MAX_NESTING = 64;
+const MAX_NESTING = 64;
 export const EXPORT_AS_WGS84 = 'Export it as WGS 84 (EPSG:4326), in longitude and latitude.';
 
 /** Past the antimeridian too, since a mask drawn over the whole world often overshoots it. */
 const MAX_DEGREES = 360;
 
-export function toLngLat(x: unknown, y: unknown): LngLat {
-  if (typeof x !== 'number' || typeof y !== 'number' || Number.isNaN(x) || Number.isNaN(y)) {
+export function toLngLat(first: unknown, second: unknown): LngLat {
+  const [x, y] = [toNumber(first), toNumber(second)];
+  if (Number.isNaN(x) || Number.isNaN(y)) {
     throw new FileProblem(
       'invalid_coordinates',
       'A polygon has coordinates that are not pairs of numbers, longitude then latitude.',
@@ -30,6 +31,11 @@ export function toLngLat(x: unknown, y: unknown): LngLat {
     );
   }
   return [x, y];
+}
+
+function toNumber(value: unknown): number {
+  if (typeof value === 'number') return value;
+  return typeof value === 'string' && value.trim() !== '' ? Number(value) : NaN;
 }
 
 export function checkNesting(depth: number): void {

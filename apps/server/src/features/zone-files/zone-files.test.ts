@@ -33,6 +33,10 @@ describe('GeoJSON', () => {
     ['a clockwise ring', polygon(square.toReversed())],
     ['an unclosed ring', polygon(square.slice(0, -1))],
     ['repeated points', polygon(square.flatMap((point) => [point, point]))],
+    [
+      'numbers as text',
+      { type: 'Polygon', coordinates: [square.map((point) => point.map(String))] },
+    ],
     ['altitudes', polygon(square.map((point) => [...point, 12]))],
     ['a named WGS 84', { ...polygon(square), crs: { properties: { name: 'EPSG:4326' } } }],
     ['UTF-16', Buffer.from(`\uFEFF${JSON.stringify(polygon(square))}`, 'utf16le')],
