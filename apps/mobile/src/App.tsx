@@ -7,6 +7,9 @@ import { ToastHost } from './components/ui/ToastHost';
 import { ApiProvider } from './contexts/api/ApiContext';
 import { CityProvider } from './contexts/city/CityContext';
 import { LanguageProvider } from './contexts/language/LanguageContext';
+import { FinishProvider } from './contexts/outbox/FinishContext';
+import { PhotoQueueProvider } from './contexts/outbox/PhotoQueueContext';
+import { PositionProvider } from './contexts/position/PositionContext';
 import { QueryProvider } from './contexts/query/QueryProvider';
 import { SessionProvider } from './contexts/session/SessionContext';
 import { ThemeProvider } from './contexts/theme/ThemeContext';
@@ -24,7 +27,10 @@ const PROVIDERS = [
   CityProvider,
   SessionProvider,
   ApiProvider,
+  PositionProvider,
+  PhotoQueueProvider,
   QueryProvider,
+  FinishProvider,
 ];
 
 export function App(): ReactNode {

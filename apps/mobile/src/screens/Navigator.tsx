@@ -1,18 +1,58 @@
 import { NavigationContainer } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { BRAND_NAME } from '@scooter/core';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactElement } from 'react';
+import { QueryView } from '../components/ui/QueryView';
+import { useLanguageSync } from '../hooks/useLanguageSync';
+import { useMe } from '../hooks/useMe';
+import { useSession } from '../hooks/useSession';
+import { accountScreens } from './accountScreens';
 import { rentalScreens } from './rentals/rentalScreens';
 import { rideScreens } from './ride/rideScreens';
+import { signUpScreens } from './signUp/signUpScreens';
 import { Stack } from './Stack';
+import { useNavigationTheme } from './useNavigationTheme';
 import { walletScreens } from './wallet/walletScreens';
 
+const SCREEN_OPTIONS = { headerShown: false };
+const DOCUMENT_TITLE = { formatter: () => BRAND_NAME };
+
 export function Navigator(): ReactElement {
+  const { token } = useSession();
+  const theme = useNavigationTheme();
+
+  useEffect(() => hideSplashScreen(), []);
+
   return (
-    <NavigationContainer>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {rideScreens()}
-        {walletScreens()}
-        {rentalScreens()}
-      </Stack.Navigator>
+    <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
+      <StatusBar style="auto" />
+      {token ? (
+        <RiderStack />
+      ) : (
+        <Stack.Navigator screenOptions={SCREEN_OPTIONS}>{signUpScreens()}</Stack.Navigator>
+      )}
     </NavigationContainer>
+  );
+}
+
+function RiderStack(): ReactElement {
+  const me = useMe();
+  useLanguageSync();
+  if (!me.data) return <QueryView query={me}>{() => null}</QueryView>;
+
+  const { name, birthDate, acceptedTermsVersion } = me.data;
+  const hasSignedUp = name !== null && birthDate !== null && acceptedTermsVersion !== null;
+
+  return (
+    <Stack.Navigator
+      initialRouteName={hasSignedUp ? 'Map' : 'SignUpDetails'}
+      screenOptions={SCREEN_OPTIONS}
+    >
+      {rideScreens()}
+      {accountScreens()}
+      {walletScreens()}
+      {rentalScreens()}
+    </Stack.Navigator>
   );
 }

@@ -1,9 +1,10 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Contact } from './accountForms';
 
 type AccountParams = {
   Welcome: undefined;
-  SignUpContact: undefined;
-  SignUpCode: { contact: { email: string } | { phone: string } };
+  SignUpContact: { isReturning: boolean };
+  SignUpCode: { contact: Contact; isReturning: boolean };
   SignUpDetails: undefined;
   Licence: { onboarding: true } | undefined;
   Drawer: undefined;
@@ -18,11 +19,9 @@ type AccountParams = {
 
 type RideParams = {
   Map: undefined;
-  Reservation: undefined;
-  TripStart: undefined;
-  ActiveTrip: undefined;
-  Finish: undefined;
+  Ride: undefined;
   Receipt: { tripId: string };
+  TripReport: { tripId: string; kind: 'damage' | 'dispute' };
   TripHistory: undefined;
 };
 

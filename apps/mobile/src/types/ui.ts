@@ -19,6 +19,11 @@ export interface DateFieldProps {
   error?: string;
 }
 
+export interface HtmlPageProps {
+  title: string;
+  html: string;
+}
+
 export interface ProviderProps {
   children: ReactNode;
 }

@@ -14,6 +14,8 @@ interface ChipProps {
   /** `radio` for one of several, `checkbox` for any number. */
   role?: 'radio' | 'checkbox';
   icon?: IconDefinition;
+  /** Shares out the spare width of its row. */
+  grow?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -23,6 +25,7 @@ export function Chip({
   onPress,
   role = 'radio',
   icon,
+  grow,
   style,
 }: ChipProps): ReactElement {
   const { colors } = useTheme();
@@ -36,7 +39,7 @@ export function Chip({
       role={role}
       aria-checked={selected}
       onPress={onPress}
-      style={[styles.chip, look, style]}
+      style={[styles.chip, look, grow && styles.grow, style]}
     >
       {icon && <Icon icon={icon} color={ink} size={18} />}
       <Text variant="strong" color={ink}>
@@ -58,4 +61,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderRadius: FIELD_RADIUS,
   },
+  grow: { flexGrow: 1 },
 });

@@ -1,5 +1,5 @@
 import { faCalendarDays } from '@fortawesome/free-solid-svg-icons/faCalendarDays';
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, Platform, StyleSheet } from 'react-native';
@@ -23,23 +23,30 @@ export function DateField(props: DateFieldProps): ReactElement {
   const format = useFormat();
   const today = useToday();
   const box = useInputBox(error !== undefined);
-  const [isOpen, setIsOpen] = useState(false);
+  const [showsWheels, setShowsWheels] = useState(false);
 
-  // iOS shows wheels under the field. Android opens a dialog.
-  const isInline = Platform.OS === 'ios';
   const shown = value || (startAt ?? min ?? today);
   const text = value ? format.calendarDate(value) : t('common.chooseDate');
-
-  const toggle = (): void => {
-    Keyboard.dismiss();
-    // Wheels report only a change, so the day that they open on could not be picked otherwise.
-    if (isInline && !value) onChange(shown);
-    setIsOpen(!isOpen);
+  const picker = {
+    mode: 'date' as const,
+    value: toLocalDate(shown),
+    minimumDate: min ? toLocalDate(min) : undefined,
+    maximumDate: max ? toLocalDate(max) : undefined,
+    onValueChange: (_: unknown, date: Date) => onChange(toCalendarDate(date)),
   };
 
-  const pick = (date: Date): void => {
-    setIsOpen(isInline);
-    onChange(toCalendarDate(date));
+  // As a component, Android's dialog would open anew at each render.
+  const openDialog = (): void =>
+    DateTimePickerAndroid.open({
+      ...picker,
+      startOnYearSelection: !value && startAt !== undefined,
+    });
+
+  const toggleWheels = (): void => {
+    Keyboard.dismiss();
+    // Wheels report only a change, so the day that they open on could not be picked otherwise.
+    if (!value) onChange(shown);
+    setShowsWheels(!showsWheels);
   };
 
   return (
@@ -47,25 +54,15 @@ export function DateField(props: DateFieldProps): ReactElement {
       <Touchable
         aria-label={label}
         aria-valuetext={text}
-        aria-expanded={isOpen}
-        onPress={toggle}
+        accessibilityHint={error ?? hint}
+        onPress={Platform.OS === 'android' ? openDialog : toggleWheels}
         style={[styles.field, box]}
       >
         <Text color={value ? 'text' : 'muted'}>{text}</Text>
         <Icon icon={faCalendarDays} color="muted" />
       </Touchable>
-      {isOpen && (
-        <DateTimePicker
-          mode="date"
-          display={isInline ? 'spinner' : 'default'}
-          value={toLocalDate(shown)}
-          minimumDate={min ? toLocalDate(min) : undefined}
-          maximumDate={max ? toLocalDate(max) : undefined}
-          locale={locale}
-          themeVariant={scheme}
-          onValueChange={(_, date) => pick(date)}
-          onDismiss={() => setIsOpen(false)}
-        />
+      {showsWheels && (
+        <DateTimePicker {...picker} display="spinner" locale={locale} themeVariant={scheme} />
       )}
     </FieldFrame>
   );

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastProvider } from 'react-native-toast-notifications';
 import { space } from '../../contexts/theme/tokens';
@@ -15,7 +15,8 @@ export function ToastHost({ children }: ProviderProps): ReactElement {
     <ToastProvider
       placement="top"
       duration={SHOW_MS}
-      offsetTop={insets.top + space.sm}
+      // On iOS the library keeps clear of the status bar by itself.
+      offsetTop={space.sm + (Platform.OS === 'android' ? insets.top : 0)}
       renderToast={({ type, message }) => (
         <View style={styles.toast}>
           <Notice tone={type === 'success' ? 'good' : 'danger'} message={message as string} />

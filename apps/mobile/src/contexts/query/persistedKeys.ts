@@ -1,2 +1,11 @@
 /** The reads that stay on the phone for use offline, by the first item of their query key. */
-export const PERSISTED_KEYS: readonly unknown[] = ['app-config', 'cities', 'me'];
+export const PERSISTED_KEYS: readonly unknown[] = [
+  'app-config',
+  'cities',
+  'me',
+  'terms',
+  'ride',
+  'trip',
+  'trips',
+  'wallet',
+];

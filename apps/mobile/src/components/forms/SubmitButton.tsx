@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+
+interface SubmitButtonProps {
+  label: string;
+  form: { submit: () => void; isSubmitting: boolean; refusal: string | undefined };
+}
+
+/** A form's main action, with any refusal right above it. */
+export function SubmitButton({ label, form }: SubmitButtonProps): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  return (
+    <>
+      {form.refusal !== undefined && <Notice message={form.refusal} />}
+      <Button
+        label={label}
+        onPress={form.submit}
+        busy={form.isSubmitting}
+        disabledReason={isOnline ? undefined : t('common.needsConnection')}
+      />
+    </>
+  );
+}

@@ -1,0 +1,73 @@
+import type { account as english } from '../en/account';
+
+export const account: typeof english = {
+  menu: {
+    title: 'Menú',
+    close: 'Cerrar el menú',
+    wallet: 'Monedero',
+    history: 'Mis viajes',
+    promotions: 'Promociones',
+    rentalPoints: 'Puntos de alquiler',
+    bookings: 'Alquileres',
+  },
+  city: {
+    title: 'Ciudad',
+    rate: '{{vehicle}} {{price}}/min',
+    minAge: 'Desde {{age}} años',
+    none: 'Aún no hay ciudades',
+    noneNext: 'Vuelve pronto para ver dónde puedes conducir.',
+  },
+  profile: {
+    title: 'Perfil',
+    since: 'En Lampo desde el {{date}}',
+    settings: 'Ajustes',
+    privacy: 'Condiciones y privacidad',
+    notifications: 'Notificaciones',
+    notificationsDetail: 'Ofertas y novedades de Lampo',
+    language: 'Idioma',
+    download: 'Descargar mis datos',
+    downloading: 'Reuniendo tus datos…',
+    downloadFailed: 'No se ha podido guardar el archivo. Reinténtalo.',
+  },
+  personal: {
+    title: 'Datos personales',
+    saved: 'Tus datos se han guardado.',
+  },
+  terms: {
+    title: 'Condiciones de uso',
+    changedTitle: 'Nuevas condiciones',
+    changed: 'Nuestras condiciones han cambiado. Acéptalas antes de tu próxima reserva.',
+    toAccept: 'Por aceptar',
+    accept: 'Aceptar las condiciones',
+    accepted: 'Condiciones aceptadas.',
+  },
+  signOut: {
+    action: 'Cerrar sesión',
+    question: '¿Cerrar sesión?',
+    warning: 'Cerrar sesión no termina un viaje. Necesitarás otro código para volver a entrar.',
+  },
+  deletion: {
+    title: 'Eliminar cuenta',
+    intro: 'Eliminar tu cuenta no se puede deshacer.',
+    erased: 'Qué borramos',
+    erasedDetail: 'Tu nombre, datos de contacto, carné, fotos, rutas y tarjetas guardadas.',
+    kept: 'Qué conservamos',
+    keptDetail:
+      'Registros contables sin tu nombre y una huella de tu número de carné, que impide usar una oferta dos veces.',
+    first: 'Antes de irte',
+    firstDetail:
+      'No puede haber viajes, alquileres ni pagos pendientes. Si tienes una reserva, se cancela.',
+    losesCredit: 'Perderás {{amount}} de saldo sin usar.',
+    losesPass: 'Perderás lo que queda de tu pase.',
+    action: 'Eliminar mi cuenta',
+    question: '¿Eliminar tu cuenta?',
+    confirm: 'Eliminar para siempre',
+    keep: 'Conservar mi cuenta',
+  },
+  leave: {
+    question: '¿Salir sin guardar?',
+    warning: 'Se perderá lo que has introducido.',
+    discard: 'Descartar',
+    stay: 'Seguir editando',
+  },
+};

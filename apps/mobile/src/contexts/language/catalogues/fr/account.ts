@@ -1,0 +1,74 @@
+import type { account as english } from '../en/account';
+
+export const account: typeof english = {
+  menu: {
+    title: 'Menu',
+    close: 'Fermer le menu',
+    wallet: 'Portefeuille',
+    history: 'Mes trajets',
+    promotions: 'Promotions',
+    rentalPoints: 'Points de location',
+    bookings: 'Locations',
+  },
+  city: {
+    title: 'Ville',
+    rate: '{{vehicle}} {{price}}/min',
+    minAge: 'Dès {{age}} ans',
+    none: 'Aucune ville pour l’instant',
+    noneNext: 'Revenez bientôt pour savoir où rouler.',
+  },
+  profile: {
+    title: 'Profil',
+    since: 'Membre depuis le {{date}}',
+    settings: 'Réglages',
+    privacy: 'Conditions et vie privée',
+    notifications: 'Notifications',
+    notificationsDetail: 'Offres et nouveautés de Lampo',
+    language: 'Langue',
+    download: 'Télécharger mes données',
+    downloading: 'Préparation de vos données…',
+    downloadFailed: 'Le fichier n’a pas pu être enregistré. Réessayez.',
+  },
+  personal: {
+    title: 'Données personnelles',
+    saved: 'Vos informations sont enregistrées.',
+  },
+  terms: {
+    title: 'Conditions d’utilisation',
+    changedTitle: 'Nouvelles conditions',
+    changed: 'Nos conditions ont changé. Acceptez-les avant votre prochaine réservation.',
+    toAccept: 'À accepter',
+    accept: 'Accepter les conditions',
+    accepted: 'Conditions acceptées.',
+  },
+  signOut: {
+    action: 'Se déconnecter',
+    question: 'Se déconnecter\u00a0?',
+    warning:
+      'Se déconnecter ne termine pas un trajet. Il vous faudra un nouveau code pour revenir.',
+  },
+  deletion: {
+    title: 'Supprimer le compte',
+    intro: 'La suppression de votre compte est définitive.',
+    erased: 'Ce que nous effaçons',
+    erasedDetail: 'Vos nom, coordonnées, permis, photos, itinéraires et cartes enregistrées.',
+    kept: 'Ce que nous conservons',
+    keptDetail:
+      'Des écritures comptables anonymes et une empreinte de votre numéro de permis, qui empêche d’utiliser deux fois une offre.',
+    first: 'Avant de partir',
+    firstDetail:
+      'Trajets, locations et paiements doivent être soldés. Une réservation en cours est annulée.',
+    losesCredit: 'Vous perdrez {{amount}} de crédit non utilisé.',
+    losesPass: 'Vous perdrez le reste de votre pass.',
+    action: 'Supprimer mon compte',
+    question: 'Supprimer votre compte\u00a0?',
+    confirm: 'Supprimer définitivement',
+    keep: 'Garder mon compte',
+  },
+  leave: {
+    question: 'Quitter sans enregistrer\u00a0?',
+    warning: 'Votre saisie sera perdue.',
+    discard: 'Abandonner',
+    stay: 'Continuer la saisie',
+  },
+};

@@ -1,0 +1,64 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import {
+  useForm,
+  type Control,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+  type Resolver,
+} from 'react-hook-form';
+import type { ObjectSchema } from 'yup';
+import { ApiError, toApiError } from '../../contexts/api/ApiError';
+
+interface Options<Values extends FieldValues> {
+  schema: ObjectSchema<Values>;
+  defaultValues: DefaultValues<Values>;
+  send: (values: Values) => Promise<unknown>;
+}
+
+export interface ApiForm<Values extends FieldValues> {
+  control: Control<Values>;
+  submit: () => void;
+  isSubmitting: boolean;
+  hasUnsavedChanges: boolean;
+  /** A failure that belongs to no one field. */
+  refusal: string | undefined;
+}
+
+/** A form whose errors, the server's included, appear beside their fields. What was typed stays. */
+export function useApiForm<Values extends FieldValues>({
+  schema,
+  defaultValues,
+  send,
+}: Options<Values>): ApiForm<Values> {
+  const { control, handleSubmit, setError, formState } = useForm<Values>({
+    resolver: yupResolver(schema) as unknown as Resolver<Values>,
+    defaultValues,
+  });
+  const { isSubmitting, isDirty, errors } = formState;
+
+  const showFailure = ({ fields, message }: ApiError): void => {
+    const wrong = Object.entries(fields).filter(([name]) => name in defaultValues);
+    if (wrong.length === 0) setError('root', { message });
+    wrong.forEach(([name, reason], index) => {
+      setError(name as Path<Values>, { message: reason }, { shouldFocus: index === 0 });
+    });
+  };
+
+  const validateAndSend = handleSubmit((values) =>
+    send(values).catch((error: unknown) =>
+      showFailure(error instanceof ApiError ? error : toApiError(error)),
+    ),
+  );
+
+  return {
+    control,
+    submit: () => {
+      // The keyboard's own key still works while the button is busy.
+      if (!isSubmitting) void validateAndSend();
+    },
+    isSubmitting,
+    hasUnsavedChanges: isDirty && !isSubmitting,
+    refusal: errors.root?.message,
+  };
+}

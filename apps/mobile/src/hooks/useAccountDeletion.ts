@@ -1,0 +1,37 @@
+import type { Wallet } from '@scooter/core/api';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { ApiError } from '../contexts/api/ApiError';
+import { useApi } from './useApi';
+import { useCities } from './useCities';
+import { usePhotoQueue } from './usePhotoQueue';
+import { useSession } from './useSession';
+
+export function useDeleteAccount(): UseMutationResult<void, ApiError, void> {
+  const api = useApi();
+  const session = useSession();
+  const photoQueue = usePhotoQueue();
+  return useMutation({
+    mutationFn: async () => {
+      await api.call('DELETE /me');
+      session.end('deleted');
+      await photoQueue.clear();
+    },
+  });
+}
+
+/** A balance for each currency that a city uses, since deleting forfeits them all. */
+export function useAllWallets(): UseQueryResult<Wallet[]> {
+  const api = useApi();
+  const { data: cities } = useCities();
+  const currencies = [...new Set(cities?.map(({ currency }) => currency))];
+  return useQuery({
+    queryKey: ['all-wallets', currencies],
+    queryFn: () =>
+      Promise.all(currencies.map((currency) => api.call('GET /wallet', { query: { currency } }))),
+  });
+}

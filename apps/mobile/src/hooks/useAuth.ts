@@ -1,0 +1,31 @@
+import { normaliseCode } from '@scooter/core';
+import type { Contact } from '../types/accountForms';
+import { useApi } from './useApi';
+import { useSession } from './useSession';
+
+interface Auth {
+  sendCode: (contact: Contact) => Promise<unknown>;
+  signIn: (contact: Contact, code: string) => Promise<void>;
+  signOut: () => void;
+}
+
+export function useAuth(): Auth {
+  const api = useApi();
+  const session = useSession();
+
+  return {
+    sendCode: (contact) => api.call('POST /auth/otp', { body: contact }),
+
+    async signIn(contact, code) {
+      const body = { ...contact, code: normaliseCode(code) };
+      const { token } = await api.call('POST /auth/verify', { body });
+      await session.begin(token);
+    },
+
+    signOut() {
+      // The phone forgets the rider whether or not the server can be told.
+      api.call('POST /auth/sign-out').catch(() => undefined);
+      session.end('signedOut');
+    },
+  };
+}

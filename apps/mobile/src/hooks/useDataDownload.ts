@@ -1,0 +1,15 @@
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { deviceFiles } from '../contexts/files/deviceFiles';
+import { useApi } from './useApi';
+
+const FILE_NAME = 'lampo-my-data.json';
+
+export function useDataDownload(): UseMutationResult<void, Error, void> {
+  const api = useApi();
+  return useMutation<void, Error>({
+    mutationFn: async () => {
+      const data = await api.call('GET /me/export');
+      await deviceFiles.offerJson(FILE_NAME, JSON.stringify(data, null, 2));
+    },
+  });
+}

@@ -1,0 +1,76 @@
+import { faCalendarCheck } from '@fortawesome/free-solid-svg-icons/faCalendarCheck';
+import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
+import { faGift } from '@fortawesome/free-solid-svg-icons/faGift';
+import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
+import { faMotorcycle } from '@fortawesome/free-solid-svg-icons/faMotorcycle';
+import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
+import { faWallet } from '@fortawesome/free-solid-svg-icons/faWallet';
+import { faXmark } from '@fortawesome/free-solid-svg-icons/faXmark';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { DrawerFrame } from '../../components/account/DrawerFrame';
+import { RiderPanel } from '../../components/account/RiderPanel';
+import { Wordmark } from '../../components/account/Wordmark';
+import { LicenceRow } from '../../components/licence/LicenceRow';
+import { IconButton } from '../../components/ui/IconButton';
+import { ListRow } from '../../components/ui/ListRow';
+import { space } from '../../contexts/theme/tokens';
+import { useCity } from '../../hooks/useCity';
+import { useMe } from '../../hooks/useMe';
+import type { ScreenProps } from '../../types/navigation';
+
+const DESTINATIONS = [
+  { screen: 'Wallet', label: 'account.menu.wallet', icon: faWallet },
+  { screen: 'TripHistory', label: 'account.menu.history', icon: faClockRotateLeft },
+  { screen: 'Promotions', label: 'account.menu.promotions', icon: faGift },
+  { screen: 'RentalPoints', label: 'account.menu.rentalPoints', icon: faMotorcycle },
+  { screen: 'Bookings', label: 'account.menu.bookings', icon: faCalendarCheck },
+  { screen: 'Profile', label: 'account.profile.title', icon: faUser },
+] as const;
+
+/** Each destination takes the drawer's place, so that going back leads past it. */
+export function DrawerScreen({ navigation }: ScreenProps<'Drawer'>): ReactElement {
+  const { t } = useTranslation();
+  const { data: rider } = useMe();
+  const { city } = useCity();
+
+  return (
+    <DrawerFrame title={t('account.menu.title')} onClose={navigation.goBack}>
+      <View style={styles.header}>
+        <Wordmark />
+        <IconButton icon={faXmark} label={t('account.menu.close')} onPress={navigation.goBack} />
+      </View>
+      {rider && <RiderPanel rider={rider} />}
+      <View>
+        {rider && rider.licence?.status !== 'approved' && (
+          <LicenceRow licence={rider.licence} onPress={() => navigation.replace('Licence')} />
+        )}
+        {DESTINATIONS.map(({ screen, label, icon }) => (
+          <ListRow
+            key={screen}
+            icon={icon}
+            title={t(label)}
+            onPress={() => navigation.replace(screen)}
+          />
+        ))}
+        <ListRow
+          icon={faLocationDot}
+          title={t('account.city.title')}
+          value={city?.name}
+          valueColor="muted"
+          onPress={() => navigation.replace('CityPicker')}
+        />
+      </View>
+    </DrawerFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginRight: -space.lg,
+  },
+});

@@ -1,0 +1,74 @@
+import { faBoxArchive } from '@fortawesome/free-solid-svg-icons/faBoxArchive';
+import { faEraser } from '@fortawesome/free-solid-svg-icons/faEraser';
+import { faListCheck } from '@fortawesome/free-solid-svg-icons/faListCheck';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ForfeitWarnings } from '../../components/account/ForfeitWarnings';
+import { Button } from '../../components/ui/Button';
+import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
+import { ListRow } from '../../components/ui/ListRow';
+import { Notice } from '../../components/ui/Notice';
+import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { useAllWallets, useDeleteAccount } from '../../hooks/useAccountDeletion';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { ScreenProps } from '../../types/navigation';
+
+const FACTS = [
+  { key: 'erased', icon: faEraser },
+  { key: 'kept', icon: faBoxArchive },
+  { key: 'first', icon: faListCheck },
+] as const;
+
+export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
+  const { t } = useTranslation();
+  const wallets = useAllWallets();
+  const deletion = useDeleteAccount();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const offlineReason = useIsOnline() ? undefined : t('common.needsConnection');
+  const closeDialog = (): void => setIsConfirming(false);
+
+  const footer = (
+    <>
+      {deletion.error && <Notice message={deletion.error.message} />}
+      <Button
+        variant="danger"
+        label={t('account.deletion.action')}
+        // Nobody deletes before seeing what they would lose.
+        busy={wallets.isFetching}
+        disabledReason={offlineReason}
+        onPress={() => setIsConfirming(true)}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('account.deletion.title')} onBack={navigation.goBack} footer={footer}>
+      <Text>{t('account.deletion.intro')}</Text>
+      <ForfeitWarnings wallets={wallets.data ?? []} />
+      <View>
+        {FACTS.map(({ key, icon }) => (
+          <ListRow
+            key={key}
+            icon={icon}
+            title={t(`account.deletion.${key}`)}
+            detail={t(`account.deletion.${key}Detail`)}
+          />
+        ))}
+      </View>
+      <ConfirmDialog
+        visible={isConfirming}
+        title={t('account.deletion.question')}
+        message={t('account.deletion.intro')}
+        confirmLabel={t('account.deletion.confirm')}
+        cancelLabel={t('account.deletion.keep')}
+        destructive
+        busy={deletion.isPending}
+        disabledReason={offlineReason}
+        onConfirm={() => deletion.mutate(undefined, { onError: closeDialog })}
+        onCancel={closeDialog}
+      />
+    </Screen>
+  );
+}

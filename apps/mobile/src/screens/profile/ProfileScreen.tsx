@@ -1,0 +1,141 @@
+import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
+import { faDownload } from '@fortawesome/free-solid-svg-icons/faDownload';
+import { faFileLines } from '@fortawesome/free-solid-svg-icons/faFileLines';
+import { faGlobe } from '@fortawesome/free-solid-svg-icons/faGlobe';
+import { faRightFromBracket } from '@fortawesome/free-solid-svg-icons/faRightFromBracket';
+import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
+import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
+import type { User } from '@scooter/core/api';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { RiderPanel } from '../../components/account/RiderPanel';
+import { LicenceRow } from '../../components/licence/LicenceRow';
+import { Button } from '../../components/ui/Button';
+import { ListRow } from '../../components/ui/ListRow';
+import { QueryView } from '../../components/ui/QueryView';
+import { Screen } from '../../components/ui/Screen';
+import { Section } from '../../components/ui/Section';
+import { SwitchRow } from '../../components/ui/SwitchRow';
+import { ApiError } from '../../contexts/api/ApiError';
+import { LANGUAGE_NAMES } from '../../contexts/language/languageNames';
+import { useDataDownload } from '../../hooks/useDataDownload';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useMe, useUpdateMe } from '../../hooks/useMe';
+import { useToast } from '../../hooks/useToast';
+import type { ScreenProps } from '../../types/navigation';
+import { useSignOutPrompt } from './useSignOutPrompt';
+
+export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElement {
+  const { t } = useTranslation();
+  const { language } = useLanguage();
+  const me = useMe();
+  const signOut = useSignOutPrompt();
+
+  return (
+    <Screen title={t('account.profile.title')} onBack={navigation.goBack}>
+      <QueryView query={me}>
+        {(rider) => (
+          <>
+            <RiderPanel rider={rider} />
+            <View>
+              <ListRow
+                icon={faUser}
+                title={t('account.personal.title')}
+                onPress={() => navigation.navigate('PersonalData')}
+              />
+              <LicenceRow licence={rider.licence} onPress={() => navigation.navigate('Licence')} />
+              <NotificationsRow rider={rider} />
+              <ListRow
+                icon={faGlobe}
+                title={t('account.profile.language')}
+                value={LANGUAGE_NAMES[language]}
+                valueColor="muted"
+                onPress={() => navigation.navigate('Language')}
+              />
+            </View>
+            <Section title={t('account.profile.privacy')}>
+              <TermsRow rider={rider} open={navigation.navigate} />
+              <DownloadRow />
+              <ListRow
+                icon={faTrashCan}
+                title={t('account.deletion.title')}
+                titleColor="danger"
+                onPress={() => navigation.navigate('DeleteAccount')}
+              />
+            </Section>
+          </>
+        )}
+      </QueryView>
+      <Button
+        variant="secondary"
+        icon={faRightFromBracket}
+        label={t('account.signOut.action')}
+        onPress={signOut.ask}
+      />
+      {signOut.dialog}
+    </Screen>
+  );
+}
+
+function NotificationsRow({ rider }: { rider: User }): ReactElement {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const isOnline = useIsOnline();
+  const update = useUpdateMe();
+  const wanted = update.isPending ? update.variables.notificationsOn : undefined;
+
+  return (
+    <SwitchRow
+      icon={faBell}
+      title={t('account.profile.notifications')}
+      detail={t(isOnline ? 'account.profile.notificationsDetail' : 'common.needsConnection')}
+      value={wanted ?? rider.notificationsOn}
+      disabled={!isOnline}
+      onChange={(notificationsOn) =>
+        update.mutate({ notificationsOn }, { onError: ({ message }) => toast.fail(message) })
+      }
+    />
+  );
+}
+
+interface TermsRowProps {
+  rider: User;
+  open: (screen: 'Terms' | 'AcceptTerms') => void;
+}
+
+function TermsRow({ rider, open }: TermsRowProps): ReactElement {
+  const { t } = useTranslation();
+  const haveChanged = rider.acceptedTermsVersion !== rider.currentTermsVersion;
+  return (
+    <ListRow
+      icon={faFileLines}
+      title={t('account.terms.title')}
+      value={haveChanged ? t('account.terms.toAccept') : undefined}
+      valueColor="warning"
+      onPress={() => open(haveChanged ? 'AcceptTerms' : 'Terms')}
+    />
+  );
+}
+
+function DownloadRow(): ReactElement {
+  const { t } = useTranslation();
+  const toast = useToast();
+  const isOnline = useIsOnline();
+  const download = useDataDownload();
+  const progress = download.isPending ? t('account.profile.downloading') : undefined;
+
+  const onError = (error: Error): void =>
+    toast.fail(error instanceof ApiError ? error.message : t('account.profile.downloadFailed'));
+
+  return (
+    <ListRow
+      icon={faDownload}
+      title={t('account.profile.download')}
+      detail={isOnline ? progress : t('common.needsConnection')}
+      disabled={!isOnline || download.isPending}
+      onPress={() => download.mutate(undefined, { onError })}
+    />
+  );
+}
