@@ -16,3 +16,8 @@ export function checkBirthDate(
   if (age < 0 || age > MAX_AGE) return 'implausible';
   return age < MIN_AGE ? 'too_young' : 'ok';
 }
+
+/** The date for checks that belong to no city, such as a birth date at sign-up. */
+export function utcDateOf(instant: Date): string {
+  return instant.toISOString().slice(0, 10);
+}

@@ -132,6 +132,13 @@ export const accountEndpoints = {
     query: z.object({ language: language.optional() }),
     download: 'text/html',
   },
+  'POST /delete-account': {
+    access: 'public',
+    summary: 'The deletion page’s form: `contact` sends a code, and with `code` it deletes',
+    query: z.object({ language: language.optional() }),
+    upload: { as: 'bytes', maxBytes: 4096 },
+    download: 'text/html',
+  },
 
   'GET /ops/licences': {
     access: 'agent',

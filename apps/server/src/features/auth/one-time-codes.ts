@@ -1,0 +1,100 @@
+import { createHmac, randomInt } from 'node:crypto';
+import {
+  normaliseCode,
+  ONE_TIME_CODE_LENGTH,
+  ONE_TIME_CODE_MINUTES,
+  type Language,
+} from '@scooter/core';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { addMs, MINUTE_MS, type Platform } from '../../platform';
+import type { Messenger } from '../messenger';
+import type { Contact } from '../riders';
+import { spendCodeRequest, spendSmsBudget } from './code-limits';
+import { codeMessage } from './code-message';
+import { refuse } from './refusals';
+import { oneTimeCodes } from './tables';
+
+/** A code opens only the door that it was asked for. */
+export type CodePurpose = 'rider' | 'staff' | 'deletion';
+
+export interface CodeRequest {
+  purpose: CodePurpose;
+  contact: Contact;
+  language: Language;
+  ip: string;
+  /** Goes through every step but the sending, so that the answers do not tell who has an account. */
+  withhold?: boolean;
+}
+
+const TRIES = 5;
+
+export class OneTimeCodes {
+  constructor(
+    private readonly platform: Platform,
+    private readonly messenger: Messenger,
+  ) {}
+
+  /** Replaces any earlier code, and resolves once the mail server or Twilio has taken the new one. */
+  async send({ purpose, contact, language, ip, withhold }: CodeRequest): Promise<void> {
+    const contactHash = this.hash(purpose, contact.address);
+    await spendCodeRequest(this.platform, contactHash, ip);
+    if (contact.kind === 'phone') await spendSmsBudget(this.platform, contact);
+    const code = String(randomInt(10 ** ONE_TIME_CODE_LENGTH)).padStart(ONE_TIME_CODE_LENGTH, '0');
+    await this.store(contactHash, code);
+    if (withhold) return;
+    const outcome = await this.messenger(
+      contact,
+      codeMessage(code, purpose === 'deletion', language),
+    ).catch((err: unknown) => {
+      this.platform.log.error({ err }, 'a one-time code was not sent');
+      throw refuse.code_not_sent();
+    });
+    if (outcome === 'refused')
+      throw contact.kind === 'email' ? refuse.email_unreachable() : refuse.phone_unreachable();
+  }
+
+  /** Uses the code up, or throws. */
+  async redeem(purpose: CodePurpose, contact: Contact, typedCode: string): Promise<void> {
+    const { db, clock } = this.platform;
+    const contactHash = this.hash(purpose, contact.address);
+    const isTheirs = eq(oneTimeCodes.contactHash, contactHash);
+    // The try is counted before the code is compared, so simultaneous guesses gain nothing.
+    const tried = await db
+      .update(oneTimeCodes)
+      .set({ triesLeft: sql`${oneTimeCodes.triesLeft} - 1` })
+      .where(and(isTheirs, gt(oneTimeCodes.triesLeft, 0), gt(oneTimeCodes.expiresAt, clock.now())))
+      .returning();
+    if (tried.length === 0) throw refuse.code_expired();
+    const matched = await db
+      .delete(oneTimeCodes)
+      .where(
+        and(isTheirs, eq(oneTimeCodes.codeHash, this.hash(contactHash, normaliseCode(typedCode)))),
+      )
+      .returning();
+    if (matched.length === 0) throw refuse.code_wrong();
+  }
+
+  async prune(): Promise<void> {
+    const { db, clock } = this.platform;
+    await db.delete(oneTimeCodes).where(lte(oneTimeCodes.expiresAt, clock.now()));
+  }
+
+  private async store(contactHash: string, code: string): Promise<void> {
+    const { db, clock } = this.platform;
+    const fresh = {
+      codeHash: this.hash(contactHash, code),
+      triesLeft: TRIES,
+      expiresAt: addMs(clock.now(), ONE_TIME_CODE_MINUTES * MINUTE_MS),
+    };
+    await db
+      .insert(oneTimeCodes)
+      .values({ contactHash, ...fresh })
+      .onConflictDoUpdate({ target: oneTimeCodes.contactHash, set: fresh });
+  }
+
+  private hash(scope: string, value: string): string {
+    return createHmac('sha256', this.platform.config.secretKey)
+      .update(`code ${scope} ${value}`)
+      .digest('base64url');
+  }
+}

@@ -1,0 +1,46 @@
+import { ONE_TIME_CODE_MINUTES } from '@scooter/core';
+import { addMs, DAY_MS, type Platform } from '../../platform';
+import { readContact } from '../riders';
+import type { Staff } from '../staff';
+import type { OneTimeCodes } from './one-time-codes';
+import { refuse } from './refusals';
+import type { SignIns } from './sign-ins';
+
+const CODE_SENT = { expiresInSeconds: ONE_TIME_CODE_MINUTES * 60 };
+const STAFF_SIGN_IN_MS = 7 * DAY_MS;
+
+interface Needs {
+  codes: OneTimeCodes;
+  signIns: SignIns;
+  staff: Staff;
+}
+
+export function addAuthRoutes({ http, clock }: Platform, { codes, signIns, staff }: Needs): void {
+  http.route('POST /auth/otp', async ({ body, language, request }) => {
+    await codes.send({ purpose: 'rider', contact: readContact(body), language, ip: request.ip });
+    return CODE_SENT;
+  });
+  http.route('POST /auth/verify', async ({ body, language }) => {
+    const contact = readContact(body);
+    await codes.redeem('rider', contact, body.code);
+    return signIns.beginForRider(contact, language);
+  });
+  http.route('POST /auth/sign-out', ({ sessionId }) => signIns.end(sessionId), { replay: false });
+
+  http.route('POST /ops/auth/otp', async ({ body, language, request }) => {
+    const contact = readContact(body);
+    const withhold = !(await staff.findActive(contact.address));
+    await codes.send({ purpose: 'staff', contact, language, ip: request.ip, withhold });
+    return CODE_SENT;
+  });
+  http.route('POST /ops/auth/verify', async ({ body }) => {
+    const contact = readContact(body);
+    await codes.redeem('staff', contact, body.code);
+    const member = await staff.findActive(contact.address);
+    if (!member) throw refuse.code_wrong();
+    return { token: await signIns.beginForStaff(member.id, addMs(clock.now(), STAFF_SIGN_IN_MS)) };
+  });
+  http.route('POST /ops/auth/sign-out', ({ sessionId }) => signIns.end(sessionId), {
+    replay: false,
+  });
+}

@@ -1,0 +1,1 @@
+export { Photos } from './photos';

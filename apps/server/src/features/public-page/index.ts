@@ -1,0 +1,2 @@
+export { html, type Html } from './html';
+export { sendPage, type PublicPage } from './page';

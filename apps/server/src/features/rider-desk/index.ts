@@ -1,0 +1,1 @@
+export { addRiderDeskRoutes } from './routes';

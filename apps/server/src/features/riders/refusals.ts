@@ -1,0 +1,78 @@
+import { defineRefusals } from '../../platform';
+
+export const refuse = defineRefusals({
+  one_contact_needed: {
+    status: 400,
+    en: 'Give either an email or a phone number',
+    es: 'Indica un correo o un teléfono, solo uno',
+    fr: 'Indiquez soit un e-mail, soit un numéro de téléphone',
+    it: 'Indica un’email oppure un numero di telefono',
+  },
+  bad_email: {
+    status: 400,
+    field: 'email',
+    en: 'Enter an email such as name@example.com',
+    es: 'Escribe un correo como nombre@example.com',
+    fr: 'Saisissez un e-mail comme nom@example.com',
+    it: 'Inserisci un’email come nome@example.com',
+  },
+  bad_phone: {
+    status: 400,
+    field: 'phone',
+    en: 'Enter the whole number with its country code, such as +34',
+    es: 'Escribe el número completo con su prefijo, como +34',
+    fr: 'Saisissez le numéro complet avec son indicatif, comme +33',
+    it: 'Inserisci il numero completo con il prefisso, come +39',
+  },
+  bad_name: {
+    status: 400,
+    field: 'name',
+    en: 'Enter your name as it appears on your licence',
+    es: 'Escribe tu nombre tal como aparece en tu permiso',
+    fr: 'Saisissez votre nom tel qu’il figure sur votre permis',
+    it: 'Inserisci il nome come appare sulla patente',
+  },
+  bad_birth_date: {
+    status: 400,
+    field: 'birthDate',
+    en: 'Check your date of birth',
+    es: 'Revisa tu fecha de nacimiento',
+    fr: 'Vérifiez votre date de naissance',
+    it: 'Controlla la data di nascita',
+  },
+  under_age: {
+    field: 'birthDate',
+    en: 'You must be at least {age} to ride',
+    es: 'Debes tener al menos {age} años para conducir',
+    fr: 'Vous devez avoir au moins {age} ans pour conduire',
+    it: 'Devi avere almeno {age} anni per guidare',
+  },
+  referral_code_unknown: {
+    field: 'referredByCode',
+    en: 'We do not know that referral code',
+    es: 'No reconocemos ese código de invitación',
+    fr: 'Ce code de parrainage est inconnu',
+    it: 'Non riconosciamo questo codice invito',
+  },
+  referral_code_own: {
+    field: 'referredByCode',
+    en: 'You cannot use your own referral code',
+    es: 'No puedes usar tu propio código de invitación',
+    fr: 'Vous ne pouvez pas utiliser votre propre code',
+    it: 'Non puoi usare il tuo codice invito',
+  },
+  already_referred: {
+    field: 'referredByCode',
+    en: 'You have already used a referral code',
+    es: 'Ya has usado un código de invitación',
+    fr: 'Vous avez déjà utilisé un code de parrainage',
+    it: 'Hai già usato un codice invito',
+  },
+  referral_circular: {
+    field: 'referredByCode',
+    en: 'That code belongs to someone who joined through you',
+    es: 'Ese código es de alguien que se unió gracias a ti',
+    fr: 'Ce code appartient à une personne arrivée grâce à vous',
+    it: 'Questo codice è di una persona arrivata grazie a te',
+  },
+});

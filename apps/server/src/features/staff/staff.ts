@@ -1,0 +1,86 @@
+import { and, eq } from 'drizzle-orm';
+import { found, onlyRow, staffRefusal, type Db, type Platform } from '../../platform';
+import { readEmail } from '../riders';
+import { staffMembers, type StaffMember } from './tables';
+
+type AccessListener = (tx: Db, member: StaffMember) => Promise<void>;
+
+const ADMINISTRATOR = { role: 'admin', active: true } as const;
+const isAdministrator = and(eq(staffMembers.role, 'admin'), eq(staffMembers.active, true));
+
+export class Staff {
+  private readonly accessListeners: AccessListener[] = [];
+
+  constructor(private readonly platform: Platform) {}
+
+  /** The listener runs inside the transaction that changed a member's role or access. */
+  onAccessChanged(listener: AccessListener): void {
+    this.accessListeners.push(listener);
+  }
+
+  async findActive(email: string): Promise<StaffMember | undefined> {
+    const [member] = await this.platform.db
+      .select()
+      .from(staffMembers)
+      .where(and(eq(staffMembers.email, email), eq(staffMembers.active, true)));
+    return member;
+  }
+
+  async add({
+    email,
+    name,
+    role,
+  }: Pick<StaffMember, 'email' | 'name' | 'role'>): Promise<StaffMember> {
+    const { db, clock } = this.platform;
+    const [member] = await db
+      .insert(staffMembers)
+      .values({ email: readEmail(email), name, role, createdAt: clock.now() })
+      .onConflictDoNothing()
+      .returning();
+    if (member) return member;
+    const message = 'A member of staff already has this email';
+    throw staffRefusal(409, 'staff_exists', message, { email: message });
+  }
+
+  /** Someone who is already on the staff becomes an administrator, so this also undoes a lock-out. */
+  createAdministrator(email: string, name: string): Promise<StaffMember> {
+    const { db, clock } = this.platform;
+    return db.transaction(async (tx) => {
+      const rows = await tx
+        .insert(staffMembers)
+        .values({ email: readEmail(email), name, ...ADMINISTRATOR, createdAt: clock.now() })
+        .onConflictDoUpdate({ target: staffMembers.email, set: ADMINISTRATOR })
+        .returning();
+      return this.announce(tx, onlyRow(rows));
+    });
+  }
+
+  changeAccess(
+    id: string,
+    access: Partial<Pick<StaffMember, 'role' | 'active'>>,
+  ): Promise<StaffMember> {
+    return this.platform.db.transaction(async (tx) => {
+      // Locked, so that two administrators cannot each remove the other.
+      await tx
+        .select()
+        .from(staffMembers)
+        .where(isAdministrator)
+        .orderBy(staffMembers.id)
+        .for('no key update');
+      const [member] = await tx
+        .update(staffMembers)
+        .set({ role: access.role ?? staffMembers.role, active: access.active })
+        .where(eq(staffMembers.id, id))
+        .returning();
+      if ((await tx.$count(staffMembers, isAdministrator)) === 0) {
+        throw staffRefusal(409, 'last_administrator', 'Make someone else an administrator first');
+      }
+      return this.announce(tx, found(member));
+    });
+  }
+
+  private async announce(tx: Db, member: StaffMember): Promise<StaffMember> {
+    for (const listener of this.accessListeners) await listener(tx, member);
+    return member;
+  }
+}

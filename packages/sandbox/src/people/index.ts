@@ -1,0 +1,31 @@
+import { z } from 'zod';
+import type { StandIn } from '../stand-in';
+import { createRider } from './rider';
+
+const riderOptions = z.object({
+  testCard: z.string().max(100).nullable().default('pm_card_visa'),
+  referredByCode: z
+    .string()
+    .max(100)
+    .regex(/^[^\0]*$/)
+    .nullish(),
+});
+
+/** Ready-made riders and an administrator, for tests and the demo page. */
+export function startPeople(): StandIn {
+  return {
+    attach(host) {
+      const { server } = host;
+      const { staff, signIns } = server.accounts;
+      host.route('POST /sandbox/riders', riderOptions, ({ input }) => createRider(server, input));
+      host.route('POST /sandbox/staff', z.object({}), async () => {
+        const { id } = await staff.createAdministrator(
+          'admin@lampo.example',
+          'Sandbox administrator',
+        );
+        // It never lapses, since skipping time would otherwise sign it out.
+        return { token: await signIns.beginForStaff(id, null) };
+      });
+    },
+  };
+}

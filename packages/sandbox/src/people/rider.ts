@@ -1,0 +1,54 @@
+import { randomBytes } from 'node:crypto';
+import { LICENCE_CATEGORIES, utcDateOf } from '@scooter/core';
+import { updateRider, type Server } from '@scooter/server';
+import { licencePicture } from './licence-picture';
+
+export interface RiderOptions {
+  testCard: string | null;
+  referredByCode?: string | null;
+}
+
+const LICENCE_YEARS = 5;
+
+/** Takes a rider through the server's own sign-up, short of the one-time code and the approval email. */
+export async function createRider(
+  server: Server,
+  options: RiderOptions,
+): Promise<{ token: string; userId: string }> {
+  const tag = randomBytes(6).toString('hex');
+  const contact = { kind: 'email', address: `rider-${tag}@lampo.example` } as const;
+  const { token, userId } = await server.accounts.signIns.beginForRider(contact, 'en');
+  await fillProfile(server, userId, `Rider ${tag}`, options.referredByCode ?? undefined);
+  await addApprovedLicence(server, userId, `SANDBOX${tag.toUpperCase()}`);
+  return { token, userId };
+}
+
+async function fillProfile(
+  { accounts, platform }: Server,
+  userId: string,
+  name: string,
+  referredByCode?: string,
+): Promise<void> {
+  const profile = { name, birthDate: '1990-01-01', acceptTerms: true, referredByCode };
+  await platform.db.transaction(async (tx) =>
+    updateRider(tx, await accounts.lockRider(tx, userId), profile, platform.clock.now()),
+  );
+}
+
+async function addApprovedLicence(
+  { accounts: { licences }, platform }: Server,
+  userId: string,
+  number: string,
+): Promise<void> {
+  const expiry = platform.clock.now();
+  expiry.setUTCFullYear(expiry.getUTCFullYear() + LICENCE_YEARS);
+  const picture = await licencePicture();
+  const { id } = await licences.submit(userId, {
+    front: picture,
+    back: picture,
+    number,
+    expiry: utcDateOf(expiry),
+    categories: [...LICENCE_CATEGORIES],
+  });
+  await platform.db.transaction((tx) => licences.approve(tx, id));
+}
