@@ -1,6 +1,7 @@
 export * from './account';
 export * from './geo';
 export * from './http';
+export * from './money';
 export * from './palette';
 export * from './rental';
 export * from './ride';

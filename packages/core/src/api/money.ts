@@ -79,6 +79,8 @@ export const walletTx = z.object({
   ]),
   /** What the rider gained (above zero) or was billed (below). */
   amountCents: cents,
+  /** The part of it that changed the credit balance. Over all rows, these add up to that balance. */
+  creditCents: cents,
   currency,
   createdAt: instant,
   refId: z.string(),

@@ -78,7 +78,10 @@ export const tripSummary = z.object({
   cardChargeCents: cents,
 });
 
-/** How a fare was met. Credit, card, pending, debt and carried add up to the cost. */
+/**
+ * How a fare was met. Credit, card, pending, debt, carried and waived add up to the cost plus what
+ * was brought forward.
+ */
 export const tripPayment = z.object({
   status: z.enum(['paid', 'pending', 'debt', 'carried']),
   pendingCents: cents,
@@ -87,6 +90,8 @@ export const tripPayment = z.object({
   carriedCents: cents,
   /** Carried from earlier trips, and charged to the card with this one. */
   broughtForwardCents: cents,
+  /** Was owed, until a waiver or a refund dropped it. */
+  waivedCents: cents,
   refundedCents: cents,
   card: z.object({ brand: z.string(), last4: z.string() }).nullable(),
 });

@@ -1,0 +1,53 @@
+import { and, eq, getTableColumns, sql } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
+import type { Db } from '../../platform';
+import { lockWallet, post, type Owner } from '../ledger';
+import { callOffPayments } from '../payments';
+import { Purse } from './purse';
+import { bills, cardRefunds, walletTransactions } from './tables';
+
+const TAKE_NEW_VALUES = Object.fromEntries(
+  Object.keys(getTableColumns(bills)).map((name) => [
+    name,
+    sql.raw(`excluded.${toSnakeCase(name)}`),
+  ]),
+);
+
+export async function loadPurse(tx: Db, owner: Owner): Promise<Purse> {
+  const balances = await lockWallet(tx, owner);
+  const owesNothing = balances.pendingCents + balances.debtCents + balances.carriedCents === 0;
+  if (owesNothing) return new Purse(balances, []);
+  const owing = await tx
+    .select()
+    .from(bills)
+    .where(
+      and(
+        eq(bills.userId, owner.userId),
+        eq(bills.currency, owner.currency),
+        sql`${bills.owedCents} > 0`,
+      ),
+    )
+    .orderBy(bills.id);
+  return new Purse(balances, owing);
+}
+
+export async function savePurse(tx: Db, purse: Purse, now: Date): Promise<void> {
+  await post(tx, purse.opening, purse.transfers, now);
+  await callOffPayments(tx, [...purse.outdatedPaymentIds], now);
+  if (purse.changedBills.size > 0) {
+    await tx
+      .insert(bills)
+      .values([...purse.changedBills])
+      .onConflictDoUpdate({ target: bills.id, set: TAKE_NEW_VALUES });
+  }
+  if (purse.lines.length > 0) {
+    await tx
+      .insert(walletTransactions)
+      .values(purse.lines.map((line) => ({ ...line, ...purse.owner, createdAt: now })));
+  }
+  for (const order of purse.cardRefunds) {
+    await tx
+      .insert(cardRefunds)
+      .values({ ...order, status: 'pending', dueAt: now, createdAt: now });
+  }
+}

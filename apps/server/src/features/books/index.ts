@@ -1,0 +1,2 @@
+export { checkLedger } from './ledger-checks';
+export { reconcile, type StripeRecord, type StripeRecords } from './reconcile';

@@ -1,0 +1,47 @@
+import { commonRefusals, HOUR_MS, type Platform } from '../../platform';
+import { orUnavailable } from '../stripe-work';
+import { lockLiveRider } from '../riders';
+import { refuse } from './refusals';
+import { cardsOf, makeDefault, removeCard, requireCard } from './saved-cards';
+import type { CardSetups } from './setups';
+
+/** Keeps an account from being used to try out stolen cards. */
+const SETUP_LIMIT = { max: 20, windowMs: HOUR_MS };
+
+export function addCardRoutes({ http, db, clock, limits }: Platform, setups: CardSetups): void {
+  http.route('GET /wallet/cards', async ({ userId }) => ({ items: await cardsOf(db, userId) }));
+
+  http.route(
+    'POST /wallet/cards/setup',
+    async ({ userId }) => {
+      await limits.spend(`card setups ${userId}`, SETUP_LIMIT);
+      return orUnavailable(setups.begin(userId));
+    },
+    { replay: false },
+  );
+
+  http.route(
+    'POST /wallet/cards',
+    async ({ userId, body }) => {
+      const setup = await orUnavailable(setups.complete(body.setupIntentId));
+      if (setup?.userId !== userId) throw commonRefusals.not_found();
+      if (!setup.card) throw refuse.card_not_saved();
+      return setup.card;
+    },
+    { replay: false },
+  );
+
+  http.route('POST /wallet/cards/:id/default', ({ userId, params }) =>
+    db.transaction(async (tx) => {
+      await lockLiveRider(tx, userId);
+      return makeDefault(tx, await requireCard(tx, userId, params.id));
+    }),
+  );
+
+  http.route('DELETE /wallet/cards/:id', ({ userId, params }) =>
+    db.transaction(async (tx) => {
+      await lockLiveRider(tx, userId);
+      await removeCard(tx, await requireCard(tx, userId, params.id), clock.now());
+    }),
+  );
+}

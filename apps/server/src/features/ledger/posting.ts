@@ -1,0 +1,88 @@
+import type { Currency } from '@scooter/core';
+import { and, eq } from 'drizzle-orm';
+import { newId, onlyRow, type Db } from '../../platform';
+import type { Account } from './accounts';
+import { ledgerEntries, wallets } from './tables';
+
+export interface Owner {
+  userId: string;
+  currency: Currency;
+}
+
+export type Balances = typeof wallets.$inferSelect;
+
+export interface Transfer {
+  from: Account;
+  to: Account;
+  amountCents: number;
+  refId: string;
+}
+
+/** Opens the wallet if need be, and holds it until the transaction ends. */
+export async function lockWallet(tx: Db, { userId, currency }: Owner): Promise<Balances> {
+  const rows = await tx
+    .insert(wallets)
+    .values({ userId, currency })
+    .onConflictDoUpdate({ target: [wallets.userId, wallets.currency], set: { currency } })
+    .returning();
+  return onlyRow(rows);
+}
+
+export function balancesOf(db: Db, userId: string): Promise<Balances[]> {
+  return db.select().from(wallets).where(eq(wallets.userId, userId)).orderBy(wallets.currency);
+}
+
+export function balancesAfter(before: Balances, transfers: Transfer[]): Balances {
+  const change = netByAccount(transfers);
+  return {
+    ...before,
+    creditCents: before.creditCents + (change.get('credit') ?? 0),
+    pendingCents: before.pendingCents - (change.get('pending') ?? 0),
+    debtCents: before.debtCents - (change.get('debt') ?? 0),
+    carriedCents: before.carriedCents - (change.get('carried') ?? 0),
+  };
+}
+
+/** The only way that a balance changes. One statement writes the entries and the new totals. */
+export async function post(
+  tx: Db,
+  locked: Balances,
+  transfers: Transfer[],
+  createdAt: Date,
+): Promise<void> {
+  const { userId, currency, ...totals } = balancesAfter(locked, transfers);
+  const entries = toEntries(transfers).map((entry) => ({ ...entry, userId, currency, createdAt }));
+  if (entries.length === 0) return;
+  const written = tx
+    .$with('written')
+    .as(tx.insert(ledgerEntries).values(entries).returning({ id: ledgerEntries.id }));
+  await tx
+    .with(written)
+    .update(wallets)
+    .set(totals)
+    .where(and(eq(wallets.userId, userId), eq(wallets.currency, currency)));
+}
+
+type Entry = Pick<
+  typeof ledgerEntries.$inferInsert,
+  'postingId' | 'refId' | 'account' | 'amountCents'
+>;
+
+/** One posting a cause, leaving out accounts that the money only passed through. */
+function toEntries(transfers: Transfer[]): Entry[] {
+  return [...new Set(transfers.map(({ refId }) => refId))].flatMap((refId) => {
+    const postingId = newId();
+    return [...netByAccount(transfers.filter((transfer) => transfer.refId === refId))]
+      .filter(([, amountCents]) => amountCents !== 0)
+      .map(([account, amountCents]) => ({ postingId, refId, account, amountCents }));
+  });
+}
+
+function netByAccount(transfers: Transfer[]): Map<Account, number> {
+  const net = new Map<Account, number>();
+  for (const { from, to, amountCents } of transfers) {
+    net.set(from, (net.get(from) ?? 0) - amountCents);
+    net.set(to, (net.get(to) ?? 0) + amountCents);
+  }
+  return net;
+}

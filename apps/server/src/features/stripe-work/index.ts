@@ -1,0 +1,2 @@
+export { orUnavailable, within } from './patience';
+export { retryDueRows } from './retries';

@@ -1,0 +1,33 @@
+import { isStripeFailure } from '../../gateways/stripe';
+import { defineRefusals } from '../../platform';
+
+const refuse = defineRefusals({
+  payments_unavailable: {
+    status: 503,
+    en: 'Card payments are unavailable for a moment. Try again shortly',
+    es: 'Los pagos con tarjeta no están disponibles ahora. Inténtalo en un momento',
+    fr: 'Le paiement par carte est momentanément indisponible. Réessayez bientôt',
+    it: 'I pagamenti con carta non sono disponibili al momento. Riprova tra poco',
+  },
+});
+
+/** For a request that cannot go on without Stripe. */
+export async function orUnavailable<Result>(call: Promise<Result>): Promise<Result> {
+  try {
+    return await call;
+  } catch (error) {
+    throw isStripeFailure(error) ? refuse.payments_unavailable() : error;
+  }
+}
+
+/** Gives undefined if the work is not done in time. The work goes on regardless. */
+export async function within<Result>(
+  waitMs: number,
+  work: Promise<Result>,
+): Promise<Result | undefined> {
+  let timer: NodeJS.Timeout | undefined;
+  const timeUp = new Promise<undefined>((resolve) => {
+    timer = setTimeout(() => resolve(undefined), waitMs);
+  });
+  return Promise.race([work, timeUp]).finally(() => clearTimeout(timer));
+}

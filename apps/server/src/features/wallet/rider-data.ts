@@ -1,0 +1,30 @@
+import type { RiderDataHolder } from '../../platform';
+import { requireNoDebt, wholeStatement, type Billing, type Purse } from '../bills';
+import { balancesOf } from '../ledger';
+
+export function walletData(billing: Billing): RiderDataHolder {
+  return {
+    name: 'wallet',
+    checkDeletable: requireNoDebt,
+    export: async (tx, userId) => ({
+      balances: await balancesOf(tx, userId),
+      transactions: await wholeStatement(tx, userId),
+    }),
+    async erase(tx, userId) {
+      for (const wallet of await balancesOf(tx, userId)) await billing.withPurse(tx, wallet, empty);
+    },
+  };
+}
+
+function empty(purse: Purse): void {
+  for (const bill of purse.owing('carried')) purse.waive(bill, bill.owedCents, 'written_off');
+  const { creditCents, userId: refId } = purse.balances;
+  if (creditCents === 0) return;
+  purse.move('credit', 'forfeited', creditCents, refId);
+  purse.lines.push({
+    type: 'goodwill',
+    amountCents: -creditCents,
+    creditCents: -creditCents,
+    refId,
+  });
+}

@@ -1,0 +1,54 @@
+import Stripe from 'stripe';
+import { validate as isUuid } from 'uuid';
+
+/**
+ * Events come late, twice and out of order, so one only says what to look at. The state is always
+ * fetched afresh.
+ */
+export type StripeEvent =
+  | { about: 'payment'; paymentId: string; intentId: string }
+  | { about: 'refund'; refundId: string; stripeRefundId: string }
+  | { about: 'setup'; setupIntentId: string }
+  | { about: 'something else' };
+
+export function readEvent(
+  stripe: Stripe,
+  body: Buffer,
+  signature: string,
+  secret: string,
+): StripeEvent | null {
+  try {
+    return subjectOf(stripe.webhooks.constructEvent(body, signature, secret));
+  } catch (error) {
+    if (error instanceof Stripe.errors.StripeSignatureVerificationError) return null;
+    throw error;
+  }
+}
+
+function subjectOf(event: Stripe.Event): StripeEvent {
+  switch (event.type) {
+    case 'payment_intent.succeeded':
+    case 'payment_intent.payment_failed':
+    case 'payment_intent.canceled': {
+      const { id: intentId, metadata } = event.data.object;
+      const { paymentId } = metadata;
+      if (isOurs(paymentId)) return { about: 'payment', paymentId, intentId };
+      break;
+    }
+    case 'refund.updated':
+    case 'refund.failed': {
+      const { id: stripeRefundId, metadata } = event.data.object;
+      const refundId = metadata?.refundId;
+      if (isOurs(refundId)) return { about: 'refund', refundId, stripeRefundId };
+      break;
+    }
+    case 'setup_intent.succeeded':
+      return { about: 'setup', setupIntentId: event.data.object.id };
+  }
+  return { about: 'something else' };
+}
+
+/** The Stripe account may also hold payments that were made by hand or by another system. */
+function isOurs(id: string | undefined): id is string {
+  return isUuid(id);
+}

@@ -1,0 +1,43 @@
+import { createBilling } from '../features/bills';
+import { createCards, type CardSetups } from '../features/cards';
+import { createFares, type Fares } from '../features/fares';
+import { addPacks } from '../features/packs';
+import { createPasses, type Passes } from '../features/passes';
+import { createPayments } from '../features/payments';
+import { addPromotions } from '../features/promotions';
+import { createPurchases, type Purchases } from '../features/purchases';
+import { addReferrals } from '../features/referrals';
+import { addStripeWebhook } from '../features/stripe-events';
+import { createWallet, type WalletService } from '../features/wallet';
+import { createStripeGateway } from '../gateways/stripe';
+import type { Platform } from '../platform';
+import type { Accounts } from './accounts';
+
+export interface Money {
+  wallet: WalletService;
+  passes: Passes;
+  fares: Fares;
+  purchases: Purchases;
+  cardSetups: CardSetups;
+}
+
+export function wireMoney(platform: Platform, { accounts }: { accounts: Accounts }): Money {
+  const { licences, notifications } = accounts;
+  const stripe = createStripeGateway(platform.config.stripe);
+  const cardSetups = createCards(platform, stripe);
+  const collector = createPayments(platform, stripe);
+  const { billing, cardRefunds } = createBilling(platform, { stripe, collector });
+  const purchases = createPurchases(platform, { billing, collector });
+
+  addStripeWebhook(platform, { stripe, collector, cardRefunds, cardSetups });
+  addPacks(platform, { billing, purchases });
+  addPromotions(platform, { billing, licences, notifications });
+  addReferrals(platform, { billing, licences });
+  return {
+    wallet: createWallet(platform, { billing, collector }),
+    passes: createPasses(platform, purchases),
+    fares: createFares(platform, { billing, collector }),
+    purchases,
+    cardSetups,
+  };
+}

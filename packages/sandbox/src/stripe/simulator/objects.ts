@@ -1,0 +1,89 @@
+import { randomBytes } from 'node:crypto';
+
+// The fields of Stripe's objects that this product reads, under Stripe's names.
+
+export interface ErrorBody {
+  type: 'api_error' | 'card_error' | 'idempotency_error' | 'invalid_request_error';
+  message: string;
+  code?: string;
+  decline_code?: string;
+  param?: string;
+  payment_intent?: PaymentIntent;
+}
+
+export interface Customer {
+  object: 'customer';
+  id: string;
+  metadata: Record<string, string>;
+  deleted?: true;
+}
+
+export interface PaymentMethod {
+  object: 'payment_method';
+  id: string;
+  type: 'card';
+  customer: string | null;
+  card: { brand: string; last4: string; exp_month: number; exp_year: number };
+  metadata: { testCard: string };
+}
+
+export interface SetupIntent {
+  object: 'setup_intent';
+  id: string;
+  client_secret: string;
+  customer: string;
+  payment_method: string | null;
+  status: 'requires_payment_method' | 'requires_action' | 'succeeded';
+  last_setup_error: ErrorBody | null;
+}
+
+export interface PaymentIntent {
+  object: 'payment_intent';
+  id: string;
+  client_secret: string;
+  amount: number;
+  currency: string;
+  customer: string;
+  payment_method: string | null;
+  status: 'requires_payment_method' | 'succeeded' | 'canceled';
+  last_payment_error: ErrorBody | null;
+  metadata: Record<string, string>;
+}
+
+export interface Refund {
+  object: 'refund';
+  id: string;
+  amount: number;
+  currency: string;
+  payment_intent: string;
+  status: 'pending' | 'succeeded' | 'failed';
+  metadata: Record<string, string>;
+}
+
+export interface Answer {
+  status: number;
+  body: unknown;
+}
+
+/** The first answer given under an idempotency key. Stripe keeps these but does not show them. */
+export interface Replay {
+  object: 'replay';
+  id: string;
+  request: string;
+  answer: Answer;
+  atMs: number;
+}
+
+export type StoredObject = Customer | PaymentMethod | SetupIntent | PaymentIntent | Refund | Replay;
+
+export function newId(prefix: string): string {
+  return `${prefix}_${randomBytes(12).toString('hex')}`;
+}
+
+export function newClientSecret(intentId: string): string {
+  return newId(`${intentId}_secret`);
+}
+
+export function intentIdOf(clientSecret: string): string {
+  return clientSecret.replace(/_secret_.*/s, '');
+}

@@ -1,0 +1,79 @@
+import { z } from 'zod';
+import type { Account } from './account';
+import { createCustomer, deleteCustomer, detachPaymentMethod } from './customers';
+import type { StoredObject } from './objects';
+import { cancelPayment, charge, chargeParams } from './payment-intents';
+import { createRefund, refundParams } from './refunds';
+import { createSetupIntent } from './setup-intents';
+
+export type Operation = (account: Account, call: { id: string; params: unknown }) => unknown;
+
+const customerParams = z.strictObject({ metadata: z.record(z.string(), z.string()).default({}) });
+const setupParams = z.strictObject({
+  customer: z.string(),
+  usage: z.literal('off_session'),
+  allowed_payment_method_types: z.array(z.literal('card')).optional(),
+});
+const expandParams = z.strictObject({ expand: z.array(z.literal('payment_method')).optional() });
+const listParams = z.strictObject({
+  customer: z.string().optional(),
+  payment_intent: z.string().optional(),
+  limit: z.coerce.number().int().min(1).max(100).default(10),
+  starting_after: z.string().optional(),
+});
+
+const retrieve =
+  (kind: StoredObject['object']): Operation =>
+  ({ store }, { id }) =>
+    store.get(kind, id);
+
+const list =
+  (kind: 'payment_intent' | 'refund'): Operation =>
+  ({ store }, { params }) => {
+    const { limit, starting_after: after, customer, payment_intent } = listParams.parse(params);
+    const parentId = customer ?? payment_intent;
+    const newestFirst = (parentId ? store.childrenOf(parentId, kind) : store.all(kind)).reverse();
+    const start = newestFirst.findIndex((object) => object.id === after) + 1;
+    const data = newestFirst.slice(start, start + limit);
+    return { object: 'list', data, has_more: start + limit < newestFirst.length };
+  };
+
+const retrieveSetup: Operation = ({ store }, { id, params }) => {
+  const intent = store.get('setup_intent', id);
+  if (!expandParams.parse(params).expand || !intent.payment_method) return intent;
+  return { ...intent, payment_method: store.get('payment_method', intent.payment_method) };
+};
+
+/** The part of Stripe's API that this product calls. An unknown parameter is refused, as there. */
+export const OPERATIONS: [method: 'GET' | 'POST' | 'DELETE', url: string, Operation][] = [
+  [
+    'POST',
+    '/v1/customers',
+    (account, { params }) => createCustomer(account, customerParams.parse(params).metadata),
+  ],
+  ['GET', '/v1/customers/:id', retrieve('customer')],
+  ['DELETE', '/v1/customers/:id', (account, { id }) => deleteCustomer(account, id)],
+  ['GET', '/v1/payment_methods/:id', retrieve('payment_method')],
+  ['POST', '/v1/payment_methods/:id/detach', (account, { id }) => detachPaymentMethod(account, id)],
+  [
+    'POST',
+    '/v1/setup_intents',
+    (account, { params }) => createSetupIntent(account, setupParams.parse(params).customer),
+  ],
+  ['GET', '/v1/setup_intents/:id', retrieveSetup],
+  [
+    'POST',
+    '/v1/payment_intents',
+    (account, call) => charge(account, chargeParams.parse(call.params)),
+  ],
+  ['GET', '/v1/payment_intents', list('payment_intent')],
+  ['GET', '/v1/payment_intents/:id', retrieve('payment_intent')],
+  ['POST', '/v1/payment_intents/:id/cancel', (account, { id }) => cancelPayment(account, id)],
+  [
+    'POST',
+    '/v1/refunds',
+    (account, { params }) => createRefund(account, refundParams.parse(params)),
+  ],
+  ['GET', '/v1/refunds', list('refund')],
+  ['GET', '/v1/refunds/:id', retrieve('refund')],
+];

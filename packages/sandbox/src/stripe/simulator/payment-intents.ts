@@ -1,0 +1,114 @@
+import { CURRENCIES, MINIMUM_CHARGE_CENTS } from '@scooter/core';
+import { z } from 'zod';
+import type { Account, SheetResult } from './account';
+import { liveCustomer } from './customers';
+import {
+  ApiError,
+  AUTHENTICATION_REQUIRED,
+  authenticationFailed,
+  cardDeclined,
+  invalidRequest,
+} from './errors';
+import { newClientSecret, newId, type PaymentIntent } from './objects';
+import { testCard } from './test-cards';
+
+const MAX_AMOUNT = 99_999_999;
+
+/** Only the kind of charge that this product makes: a saved card, confirmed off session. */
+export const chargeParams = z.strictObject({
+  amount: z.coerce.number().int(),
+  currency: z.string().toUpperCase().pipe(z.enum(CURRENCIES)),
+  customer: z.string(),
+  payment_method: z.string(),
+  allowed_payment_method_types: z.array(z.literal('card')).optional(),
+  off_session: z.literal('true'),
+  confirm: z.literal('true'),
+  metadata: z.record(z.string(), z.string()).default({}),
+});
+
+export function charge(account: Account, params: z.output<typeof chargeParams>): PaymentIntent {
+  const { amount, currency, customer, metadata } = params;
+  if (amount < MINIMUM_CHARGE_CENTS[currency]) {
+    throw invalidRequest('The amount is under the minimum.', 'amount_too_small', 'amount');
+  }
+  if (amount > MAX_AMOUNT) {
+    throw invalidRequest('The amount is over the maximum.', 'amount_too_large', 'amount');
+  }
+  const id = newId('pi');
+  const draft: PaymentIntent = {
+    object: 'payment_intent',
+    id,
+    client_secret: newClientSecret(id),
+    amount,
+    currency: currency.toLowerCase(),
+    customer: liveCustomer(account, customer).id,
+    payment_method: null,
+    status: 'requires_payment_method',
+    last_payment_error: null,
+    metadata,
+  };
+  const intent = confirm(account, draft, params.payment_method, 'absent');
+  if (!intent.last_payment_error) return intent;
+  throw new ApiError(402, { ...intent.last_payment_error, payment_intent: intent });
+}
+
+/** A failed intent has forgotten its card, so the app must name it again, as with Stripe. */
+export function authenticatePayment(
+  account: Account,
+  intent: PaymentIntent,
+  { paymentMethodToken, approve }: { paymentMethodToken?: string; approve: boolean },
+): SheetResult {
+  if (intent.status === 'succeeded') return { status: 'succeeded' };
+  if (intent.status === 'canceled') throw unexpectedState(intent);
+  if (!paymentMethodToken) throw invalidRequest('This payment has no payment method.');
+  const answer = approve ? 'approved' : 'refused';
+  const { last_payment_error: error } = confirm(account, intent, paymentMethodToken, answer);
+  return error ? { status: 'failed', message: error.message } : { status: 'succeeded' };
+}
+
+export function cancelPayment({ store, emit }: Account, id: string): PaymentIntent {
+  const intent = store.get('payment_intent', id);
+  if (intent.status !== 'requires_payment_method') throw unexpectedState(intent);
+  const cancelled = store.put({ ...intent, status: 'canceled' });
+  emit('payment_intent.canceled', cancelled);
+  return cancelled;
+}
+
+type Cardholder = 'absent' | 'approved' | 'refused';
+
+function confirm(
+  account: Account,
+  intent: PaymentIntent,
+  methodId: string,
+  cardholder: Cardholder,
+): PaymentIntent {
+  const method = account.store.get('payment_method', methodId);
+  if (method.customer !== intent.customer) {
+    throw invalidRequest('This payment method is not the customer’s.', undefined, 'payment_method');
+  }
+  const error = bankError(account, method.metadata.testCard, cardholder);
+  const confirmed = account.store.put({
+    ...intent,
+    status: error ? 'requires_payment_method' : 'succeeded',
+    payment_method: error ? null : methodId,
+    last_payment_error: error,
+  });
+  account.emit(error ? 'payment_intent.payment_failed' : 'payment_intent.succeeded', confirmed);
+  return confirmed;
+}
+
+function bankError(
+  { faults }: Account,
+  testCardId: string,
+  cardholder: Cardholder,
+): PaymentIntent['last_payment_error'] {
+  const { behaviour } = testCard(testCardId);
+  if (cardholder === 'refused') return authenticationFailed('payment_intent');
+  if (faults.decline || behaviour === 'declines_charges') return cardDeclined('generic_decline');
+  const needsCardholder = behaviour === 'always_authenticate' && cardholder === 'absent';
+  return needsCardholder ? AUTHENTICATION_REQUIRED : null;
+}
+
+function unexpectedState({ status }: PaymentIntent): ApiError {
+  return invalidRequest(`This payment’s status is ${status}.`, 'payment_intent_unexpected_state');
+}
