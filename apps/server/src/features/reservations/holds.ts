@@ -1,0 +1,73 @@
+import { and, eq, gt } from 'drizzle-orm';
+import { found, type Db } from '../../platform';
+import type { Fleet } from '../fleet';
+import { reservations, type ReservationRow } from './tables';
+
+/** A reservation is over at its deadline, whether or not the sweep has stored that yet. */
+export function statusAt(
+  { status, expiresAt }: ReservationRow,
+  now: Date,
+): ReservationRow['status'] {
+  return status === 'active' && expiresAt <= now ? 'expired' : status;
+}
+
+/** Someone else's reservation is as missing as an unknown one. */
+export async function ownReservation(db: Db, userId: string, id: string): Promise<ReservationRow> {
+  const [row] = await db
+    .select()
+    .from(reservations)
+    .where(and(eq(reservations.id, id), eq(reservations.userId, userId)));
+  return found(row);
+}
+
+/** The reservation by which a rider holds a vehicle, also once it has become a trip. */
+export async function holdOf(db: Db, userId: string): Promise<ReservationRow | undefined> {
+  const [row] = await db
+    .select()
+    .from(reservations)
+    .where(and(eq(reservations.userId, userId), reservations.holding));
+  return row;
+}
+
+/** Puts the vehicle back on the map, unless the reservation is no longer active. */
+export async function giveUp(
+  tx: Db,
+  fleet: Fleet,
+  id: string,
+  status: 'cancelled' | 'expired',
+): Promise<void> {
+  const [released] = await tx
+    .update(reservations)
+    .set({ status, holding: false, unused: true })
+    .where(and(eq(reservations.id, id), eq(reservations.status, 'active')))
+    .returning({ vehicleId: reservations.vehicleId });
+  if (released) await fleet.changeState(tx, released.vehicleId, 'reserved', 'available');
+}
+
+/** Passes the hold on to a trip. False if the reservation is no longer active. */
+export async function convertReservation(tx: Db, id: string, now: Date): Promise<boolean> {
+  const converted = await tx
+    .update(reservations)
+    .set({ status: 'converted' })
+    .where(
+      and(
+        eq(reservations.id, id),
+        eq(reservations.status, 'active'),
+        gt(reservations.expiresAt, now),
+      ),
+    )
+    .returning({ id: reservations.id });
+  return converted.length > 0;
+}
+
+/** Lets go of a trip's hold on its vehicle and its rider. */
+export async function releaseHold(
+  tx: Db,
+  vehicleId: string,
+  { unused }: { unused: boolean },
+): Promise<void> {
+  await tx
+    .update(reservations)
+    .set({ holding: false, unused })
+    .where(and(eq(reservations.vehicleId, vehicleId), reservations.holding));
+}

@@ -1,0 +1,48 @@
+import { asc, eq } from 'drizzle-orm';
+import { SECOND_MS } from '../../platform';
+import type { ReservationContext } from './context';
+import { expireReservations, remindRiders } from './deadlines';
+import { giveUp, holdOf, statusAt } from './holds';
+import { addReservationRoutes } from './routes';
+import { reservations, type ReservationRow } from './tables';
+import { viewReservation, type ReservationView } from './view';
+
+export { requireFitToRide } from './fitness';
+export { convertReservation, holdOf, ownReservation, releaseHold, statusAt } from './holds';
+export { refuse as reservationRefusals } from './refusals';
+export type { ReservationRow } from './tables';
+
+export interface Reservations {
+  viewIfActive(reservation: ReservationRow): ReservationView | null;
+}
+
+export function openReservations(context: ReservationContext): Reservations {
+  const { clock, jobs, fleet, riderData } = context;
+  addReservationRoutes(context);
+  jobs.sweep('expire reservations', SECOND_MS, () => expireReservations(context));
+  jobs.sweep('remind of reservations', 5 * SECOND_MS, () => remindRiders(context));
+
+  riderData.add({
+    name: 'reservations',
+    export: (tx, userId) => {
+      const { id, vehicleId, status, lat, lng, createdAt, expiresAt } = reservations;
+      return tx
+        .select({ id, vehicleId, status, lat, lng, createdAt, expiresAt })
+        .from(reservations)
+        .where(eq(reservations.userId, userId))
+        .orderBy(asc(createdAt));
+    },
+    async erase(tx, userId) {
+      const hold = await holdOf(tx, userId);
+      if (hold) await giveUp(tx, fleet, hold.id, 'cancelled');
+      await tx.delete(reservations).where(eq(reservations.userId, userId));
+    },
+  });
+
+  return {
+    viewIfActive: (reservation) =>
+      statusAt(reservation, clock.now()) === 'active'
+        ? viewReservation(context, reservation)
+        : null,
+  };
+}

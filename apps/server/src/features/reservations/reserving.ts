@@ -1,0 +1,164 @@
+import { RESERVATION_MINUTES } from '@scooter/core';
+import { and, eq, or, sql } from 'drizzle-orm';
+import {
+  addMs,
+  brokenConstraint,
+  commonRefusals,
+  found,
+  HOUR_MS,
+  MINUTE_MS,
+  newId,
+  onlyRow,
+  Refusal,
+  type Db,
+} from '../../platform';
+import type { ReservationContext } from './context';
+import { requireFitToRide } from './fitness';
+import { giveUp, statusAt } from './holds';
+import { refuse } from './refusals';
+import { reservations, type ReservationRow } from './tables';
+
+export interface ReservationRequest {
+  userId: string;
+  vehicleId: string;
+  requestKey: string;
+}
+
+const REFUSAL_BY_CONSTRAINT: Record<string, (() => Refusal) | undefined> = {
+  reservations_one_per_rider: refuse.ride_in_progress,
+  reservations_one_per_vehicle: refuse.vehicle_unavailable,
+  reservations_request: commonRefusals.idempotency_key_reused,
+};
+
+/**
+ * Tries first and asks questions only after a refusal, which keeps the usual case short. The
+ * obstacle may be an earlier copy of this request, or a hold whose time is up.
+ */
+export async function reserve(
+  context: ReservationContext,
+  request: ReservationRequest,
+): Promise<ReservationRow> {
+  const first = await attempt(context, request);
+  if (!(first instanceof Refusal)) return first;
+  const repeated = await findEarlierCopy(context, request);
+  if (repeated) return repeated;
+
+  await endOverdueHolds(context, request);
+  await context.changes.catchUp();
+  const second = await attempt(context, request);
+  if (!(second instanceof Refusal)) return second;
+  const overtaken = await findEarlierCopy(context, request);
+  if (overtaken) return overtaken;
+  throw second;
+}
+
+async function attempt(
+  context: ReservationContext,
+  request: ReservationRequest,
+): Promise<ReservationRow | Refusal> {
+  const { db, cities, fleet, wallet } = context;
+  const { userId, vehicleId } = request;
+  const vehicle = found(fleet.get(vehicleId));
+  const city = cities.require(vehicle.cityId);
+  try {
+    return await db.transaction(async (tx) => {
+      await requireFitToRide(context, tx, { userId, city, needsCurrentTerms: true });
+      await wallet.requireNoDebt(tx, userId);
+      if (!fleet.isRentable(vehicleId)) throw refuse.vehicle_unavailable();
+      const row = newReservation(request, vehicle, context.clock.now());
+      await hold(tx, row, city.settings.unusedReservationsPerHour);
+      return row;
+    });
+  } catch (error) {
+    const refusal =
+      error instanceof Refusal ? error : REFUSAL_BY_CONSTRAINT[brokenConstraint(error) ?? '']?.();
+    if (!refusal) throw error;
+    return refusal;
+  }
+}
+
+function newReservation(
+  request: ReservationRequest,
+  { lat, lng }: Pick<ReservationRow, 'lat' | 'lng'>,
+  now: Date,
+): ReservationRow {
+  return {
+    ...request,
+    id: newId(),
+    status: 'active',
+    holding: true,
+    unused: false,
+    reminded: false,
+    lat,
+    lng,
+    createdAt: now,
+    expiresAt: addMs(now, RESERVATION_MINUTES * MINUTE_MS),
+  };
+}
+
+/** Stores the reservation, takes the vehicle and counts the rider's unused ones, in one round trip. */
+async function hold(tx: Db, row: ReservationRow, unusedLimit: number): Promise<void> {
+  const hourAgo = addMs(row.createdAt, -HOUR_MS);
+  const { rows } = await tx.execute<{ taken: boolean; waitSeconds: number | null }>(sql`
+    with held as (
+      insert into reservations (id, request_key, user_id, vehicle_id, status, holding, lat, lng, created_at, expires_at)
+      values (${row.id}, ${row.requestKey}, ${row.userId}, ${row.vehicleId}, 'active', true, ${row.lat}, ${row.lng}, ${row.createdAt}, ${row.expiresAt})
+      returning vehicle_id
+    ), taken as (
+      update vehicles set state = 'reserved'
+      where id = (select vehicle_id from held) and state = 'available'
+      returning id
+    )
+    select exists (select from taken) as taken, (
+      select extract(epoch from created_at - ${hourAgo})::float8 from reservations
+      where user_id = ${row.userId} and unused and created_at > ${hourAgo}
+      order by created_at desc offset ${unusedLimit - 1} limit 1
+    ) as "waitSeconds"`);
+  const { taken, waitSeconds } = onlyRow(rows);
+  if (waitSeconds !== null)
+    throw refuse.too_many_unused_reservations({ minutes: Math.ceil(waitSeconds / 60) });
+  if (!taken) throw refuse.vehicle_unavailable();
+}
+
+/** The reservation made under this key, or else the one that the rider already has on this vehicle. */
+async function findEarlierCopy(
+  { db, clock }: ReservationContext,
+  { userId, vehicleId, requestKey }: ReservationRequest,
+): Promise<ReservationRow | undefined> {
+  const rows = await db
+    .select()
+    .from(reservations)
+    .where(
+      or(
+        eq(reservations.requestKey, requestKey),
+        and(eq(reservations.userId, userId), reservations.holding),
+      ),
+    );
+  const keyed = rows.find((row) => row.requestKey === requestKey);
+  if (keyed && keyed.vehicleId !== vehicleId) throw commonRefusals.idempotency_key_reused();
+  return (
+    keyed ??
+    rows.find((row) => row.vehicleId === vehicleId && statusAt(row, clock.now()) === 'active')
+  );
+}
+
+async function endOverdueHolds(
+  context: ReservationContext,
+  { userId, vehicleId }: ReservationRequest,
+): Promise<void> {
+  const { db, clock, fleet } = context;
+  const holds = await db
+    .select()
+    .from(reservations)
+    .where(
+      and(
+        reservations.holding,
+        or(eq(reservations.userId, userId), eq(reservations.vehicleId, vehicleId)),
+      ),
+    );
+  for (const held of holds) {
+    const status = statusAt(held, clock.now());
+    if (status === 'expired') await db.transaction((tx) => giveUp(tx, fleet, held.id, status));
+    if (status === 'converted') await context.endOverdueTrip(held.vehicleId);
+  }
+}

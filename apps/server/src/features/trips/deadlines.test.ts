@@ -1,0 +1,110 @@
+import { useSandbox, type Rider } from '@scooter/sandbox/testing';
+import { beginRide, legalSpotNear, uploadPhoto, type Ride } from '@scooter/sandbox/testing/ride';
+import { isLocked, openAlertsOf, readTrip } from '@scooter/sandbox/testing/ride-checks';
+import { describe, expect, it } from 'vitest';
+
+const sandbox = await useSandbox();
+const MINUTE = 60;
+const HOUR = 60 * MINUTE;
+
+async function messagesTo(rider: Rider): Promise<string> {
+  const { email } = await rider.call('GET /me');
+  const { messages } = await sandbox.sandbox<{ messages: object[] }>(
+    `inbox?to=${encodeURIComponent(email ?? '')}`,
+  );
+  return JSON.stringify(messages);
+}
+
+const finish = ({ rider, params }: Ride, photoAt: Date) =>
+  rider.call('POST /trips/:id/finish', {
+    params,
+    body: { helmetStored: true, photoTakenAt: photoAt.toISOString() },
+  });
+
+describe('a vehicle left standing', () => {
+  it('is paused and locked 30 minutes after it last moved, and its rider is told', async () => {
+    const ride = await beginRide(sandbox);
+    await sandbox.advance(20 * MINUTE);
+    await sandbox.setVehicle(ride.vehicle.id, await legalSpotNear(sandbox, ride.vehicle, 100));
+    await sandbox.advance(29 * MINUTE);
+    expect((await readTrip(ride)).state).toBe('riding');
+
+    await sandbox.advance(11 * MINUTE);
+
+    expect(await readTrip(ride)).toMatchObject({ state: 'paused', pausedSeconds: 10 * MINUTE });
+    await expect.poll(() => isLocked(sandbox, ride.vehicle)).toBe(true);
+    expect(await messagesTo(ride.rider)).toContain('We paused your trip');
+    expect((await ride.rider.call('POST /trips/:id/resume', ride)).state).toBe('riding');
+  });
+
+  it.each(['none', 'silent'] as const)(
+    'costs 30 minutes and a 6 hour pause however late that is noticed, with fault %s',
+    async (fault) => {
+      const ride = await beginRide(sandbox);
+      await sandbox.setVehicle(ride.vehicle.id, { fault });
+
+      await sandbox.advance(72 * HOUR);
+
+      expect(await readTrip(ride)).toMatchObject({
+        endReason: 'paused_too_long',
+        costCents: 50 + 30 * 33 + 360 * 15,
+      });
+      expect(await openAlertsOf(sandbox, ride)).toEqual(['abandoned_trip']);
+      expect(await messagesTo(ride.rider)).toContain('We ended your trip');
+    },
+  );
+
+  it('is billed to a photo that arrived, when no finish follows it', async () => {
+    const ride = await beginRide(sandbox);
+    await ride.rider.call('POST /trips/:id/park', { ...ride, body: {} });
+    await sandbox.advance(61);
+    await uploadPhoto(ride);
+
+    await sandbox.advance(HOUR);
+
+    expect(await readTrip(ride)).toMatchObject({ endReason: 'abandoned', costCents: 116 });
+  });
+});
+
+describe('a finish that arrives after the server ended the trip', () => {
+  async function abandonedRide(meanwhile?: (ride: Ride) => Promise<void>): Promise<Ride> {
+    const ride = await beginRide(sandbox);
+    await sandbox.advance(61);
+    await ride.rider.call('POST /trips/:id/park', { ...ride, body: {} });
+    await meanwhile?.(ride);
+    await sandbox.advance(2 * HOUR);
+    return { ...ride, trip: await readTrip(ride) };
+  }
+
+  it('is priced to the photo, no earlier than the slide, and refunded once', async () => {
+    const ride = await abandonedRide();
+    expect(ride.trip).toMatchObject({ endReason: 'abandoned', costCents: 50 + 32 * 33 });
+
+    await Promise.all([1, 2, 3].map(() => finish(ride, new Date(0))));
+
+    expect(await readTrip(ride)).toMatchObject({
+      costCents: 116,
+      payment: { refundedCents: 30 * 33 },
+    });
+  });
+
+  it('refunds nothing when the vehicle moved after the claimed photo', async () => {
+    const ride = await abandonedRide(async ({ vehicle }) => {
+      await sandbox.advance(10 * MINUTE);
+      await sandbox.setVehicle(vehicle.id, await legalSpotNear(sandbox, vehicle, 100));
+    });
+
+    expect(await finish(ride, new Date(0))).toMatchObject({
+      costCents: ride.trip.costCents,
+      payment: { refundedCents: 0 },
+    });
+  });
+
+  it('refunds nothing when the rider never slid to finish', async () => {
+    const ride = await beginRide(sandbox);
+    await ride.rider.call('POST /trips/:id/pause', ride);
+    await sandbox.advance(7 * HOUR);
+
+    expect((await finish(ride, new Date(0))).costCents).toBe(50 + 360 * 15);
+  });
+});

@@ -1,0 +1,128 @@
+import { clampPhotoTime, isLiveTrip, mayPark } from '@scooter/core';
+import type { LatLng } from '@scooter/core/api';
+import { found, MINUTE_MS } from '../../platform';
+import { changeTrip } from './change';
+import { awaitVehicle, sendUnawaited } from './commands';
+import type { TripContext } from './context';
+import { repriceLateFinish } from './late-finish';
+import {
+  askForLock,
+  closePause,
+  dropRequest,
+  end,
+  leaveFinishing,
+  note,
+  standAt,
+  stayedPutSince,
+} from './lifecycle/steps';
+import { requireUnderWay } from './pausing';
+import { refuse } from './refusals';
+import type { Parking, TripRow } from './tables';
+
+/** After this long without a report, the phone says where the vehicle is. */
+const FRESH_POSITION_MS = MINUTE_MS;
+
+export interface FinishRequest {
+  position?: LatLng;
+  helmetStored?: boolean;
+  photoTakenAt?: Date | null;
+}
+
+type Finishing = TripRow & { parking: Parking };
+
+interface Fix {
+  spot: LatLng;
+  isLegal: boolean;
+  reportOrdinal: number;
+}
+
+/** The slide to finish. */
+export async function parkTrip(
+  context: TripContext,
+  stored: TripRow,
+  phone: LatLng | undefined,
+): Promise<TripRow> {
+  const parked = await changeTrip(context, stored, (trip, now) => {
+    requireUnderWay(trip);
+    if (isAwaitingLock(trip)) return trip;
+    const fix = locate(context, trip, phone, now);
+    return fix.isLegal ? slide(trip, fix, now) : turnAway(trip, now);
+  });
+  if (parked.state !== 'finishing') throw refuse.parking_not_allowed();
+  if (parked.vehicleType === 'scooter') sendUnawaited(context, parked, 'open_top_case');
+  return parked;
+}
+
+export async function finishTrip(
+  context: TripContext,
+  stored: TripRow,
+  request: FinishRequest,
+): Promise<TripRow> {
+  const asked = await changeTrip(context, stored, (trip, now) => {
+    if (trip.startAt && !isLiveTrip(trip.state)) return trip;
+    requireUnderWay(trip);
+    if (isAwaitingLock(trip)) return trip;
+    const fix = locate(context, trip, request.position, now);
+    if (!fix.isLegal) return turnAway(trip, now);
+    return askToFinish(isFinishing(trip) ? trip : slide(trip, fix, now), request, now);
+  });
+  if (!isLiveTrip(asked.state)) return repriceLateFinish(context, asked, request.photoTakenAt);
+  if (asked.state !== 'finishing') throw refuse.parking_not_allowed();
+  return awaitVehicle(context, asked, 'finish');
+}
+
+export function isFinishing(trip: TripRow): trip is Finishing {
+  return trip.state === 'finishing' && trip.parking !== null;
+}
+
+/** A finish that was accepted stands until the vehicle moves, so that a retry can lose nothing. */
+function isAwaitingLock(trip: TripRow): boolean {
+  return trip.request?.kind === 'finish' && stayedPutSince(trip, trip.request.at);
+}
+
+function locate(
+  { fleet, cities }: TripContext,
+  trip: TripRow,
+  phone: LatLng | undefined,
+  now: number,
+): Fix {
+  const vehicle = found(fleet.get(trip.vehicleId));
+  const isFresh = now - (vehicle.report?.reportedAtMs ?? -Infinity) <= FRESH_POSITION_MS;
+  const spot = isFresh || !phone ? vehicle : phone;
+  return {
+    spot,
+    isLegal: mayPark(cities.parking(trip.cityId), { vehicle: spot, phone }),
+    reportOrdinal: Math.max(trip.reportOrdinal, vehicle.report?.ordinal ?? 0),
+  };
+}
+
+function turnAway(trip: TripRow, now: number): TripRow {
+  return trip.state === 'finishing' ? leaveFinishing(trip, now) : trip;
+}
+
+function slide(trip: TripRow, { spot, reportOrdinal }: Fix, now: number): Finishing {
+  const standing = dropRequest(closePause(standAt(trip, spot), now));
+  return {
+    ...(trip.state === 'finishing' ? standing : note(standing, 'parked', now)),
+    state: 'finishing',
+    parking: { slidAt: now, photoAt: null },
+    idleSince: new Date(now),
+    reportOrdinal,
+  };
+}
+
+function askToFinish(
+  trip: Finishing,
+  { helmetStored, photoTakenAt }: FinishRequest,
+  now: number,
+): TripRow {
+  const { slidAt, photoAt: uploadedAt } = trip.parking;
+  const photoAt = photoTakenAt ? clampPhotoTime(photoTakenAt.getTime(), slidAt, now) : uploadedAt;
+  if (photoAt === null) throw refuse.photo_required();
+  if (trip.vehicleType === 'scooter' && !helmetStored) throw refuse.helmet_not_stored();
+  const photographed = { ...trip, parking: { slidAt, photoAt } };
+  // The vehicle has moved since any earlier request, whose count of attempts still holds.
+  const request = trip.request && { ...trip.request, at: now };
+  const asked = askForLock({ ...photographed, request }, 'finish', now);
+  return trip.locked ? end(asked, 'finished', now) : asked;
+}

@@ -1,0 +1,88 @@
+import { distanceM, meterStop, type Pause } from '@scooter/core';
+import type { LatLng } from '@scooter/core/api';
+import type { EndReason, TripEvent, TripRow, VehicleRequest } from '../tables';
+
+// A trip's life is a series of pure steps from one row to the next, with times in epoch
+// milliseconds. A step that has nothing to do returns the row it was given, which saves the write.
+
+/** How long a lock may go unconfirmed before the server sends it again by itself. */
+export const RELOCK_MS = 60_000;
+
+export function note(trip: TripRow, kind: TripEvent['kind'], at: number): TripRow {
+  return { ...trip, timeline: [...trip.timeline, { kind, at }] };
+}
+
+export function runningPause({ pauses }: TripRow): Pause | undefined {
+  return pauses.find((pause) => pause.to === null);
+}
+
+export function openPause(trip: TripRow, at: number): TripRow {
+  return runningPause(trip) ? trip : { ...trip, pauses: [...trip.pauses, { from: at, to: null }] };
+}
+
+export function closePause(trip: TripRow, at: number): TripRow {
+  const pauses = trip.pauses.map(({ from, to }) => ({ from, to: to ?? Math.max(from, at) }));
+  return { ...trip, pauses };
+}
+
+/** Records what the rider wants of the vehicle. A retry keeps the first time and the count. */
+export function ask(trip: TripRow, kind: VehicleRequest['kind'], at: number): TripRow {
+  return trip.request?.kind === kind ? trip : { ...trip, request: { kind, at, unanswered: 0 } };
+}
+
+export function askForLock(trip: TripRow, kind: 'pause' | 'finish', at: number): TripRow {
+  return { ...ask(trip, kind, at), relockAt: new Date(at + RELOCK_MS) };
+}
+
+export function dropRequest(trip: TripRow): TripRow {
+  return { ...trip, request: null, relockAt: null };
+}
+
+export function rideOn(trip: TripRow, at: number): TripRow {
+  const riding: TripRow = {
+    ...dropRequest(closePause(trip, at)),
+    state: 'riding',
+    parking: null,
+    idleSince: new Date(at),
+  };
+  return trip.state === 'riding' && !runningPause(trip) ? riding : note(riding, 'resumed', at);
+}
+
+/** Back to where the slide to finish came from: a locked vehicle means a pause. */
+export function leaveFinishing(trip: TripRow, at: number): TripRow {
+  if (!trip.locked) return rideOn(trip, at);
+  return note({ ...openPause(trip, at), state: 'paused', parking: null }, 'paused', at);
+}
+
+/** Makes this the spot that later reports are measured from. It is also a point of the route. */
+export function standAt(trip: TripRow, { lat, lng }: LatLng): TripRow {
+  const stepM = trip.spot ? distanceM(trip.spot, { lat, lng }) : 0;
+  if (trip.spot && stepM === 0) return trip;
+  return { ...trip, spot: { lat, lng }, distanceM: trip.distanceM + stepM };
+}
+
+export function stayedPutSince(trip: TripRow, at: number): boolean {
+  return trip.movedAt.getTime() <= at;
+}
+
+/** Where the meter stops for a trip that closes at this moment. */
+export function meterStopAt(trip: TripRow, closedAt: number): Date {
+  const { request, parking, movedAt, startAt } = trip;
+  // Waiting for a vehicle that would not unlock again is not the rider's time.
+  const stop =
+    request?.kind === 'resume'
+      ? Math.min(request.at, closedAt)
+      : meterStop({
+          photoAt: parking?.photoAt ?? null,
+          lockRequestedAt: request?.kind === 'finish' ? request.at : null,
+          movedAt: movedAt.getTime(),
+          closedAt,
+        });
+  return new Date(Math.max(stop, startAt?.getTime() ?? stop));
+}
+
+export function end(trip: TripRow, endReason: EndReason, at: number): TripRow {
+  const endAt = meterStopAt(trip, at);
+  const closed = dropRequest(closePause(trip, endAt.getTime()));
+  return note({ ...closed, state: 'ended', endReason, endAt, closedAt: new Date(at) }, 'ended', at);
+}

@@ -1,0 +1,33 @@
+import { isLiveTrip } from '@scooter/core';
+import { changeTrip } from './change';
+import { awaitVehicle, sendUnawaited } from './commands';
+import type { TripContext } from './context';
+import { ask, askForLock, leaveFinishing, openPause, rideOn } from './lifecycle/steps';
+import { refuse } from './refusals';
+import type { TripRow } from './tables';
+
+export function requireUnderWay({ state }: TripRow): void {
+  if (state === 'starting') throw refuse.trip_not_started();
+  if (!isLiveTrip(state)) throw refuse.trip_over();
+}
+
+/** The paused rate runs from the request. The state follows once the vehicle has locked. */
+export async function pauseTrip(context: TripContext, stored: TripRow): Promise<TripRow> {
+  const asked = await changeTrip(context, stored, (trip, now) => {
+    requireUnderWay(trip);
+    if (trip.state === 'finishing') throw refuse.trip_finishing();
+    return trip.locked ? trip : askForLock(openPause(trip, now), 'pause', now);
+  });
+  return awaitVehicle(context, asked, 'pause');
+}
+
+export async function resumeTrip(context: TripContext, stored: TripRow): Promise<TripRow> {
+  const asked = await changeTrip(context, stored, (trip, now) => {
+    requireUnderWay(trip);
+    if (!trip.locked) return rideOn(trip, now);
+    return ask(trip.state === 'finishing' ? leaveFinishing(trip, now) : trip, 'resume', now);
+  });
+  // A lock that is still on its way would strand a rider who has just been told to ride on.
+  if (stored.relockAt && asked.state === 'riding') sendUnawaited(context, asked, 'unlock');
+  return awaitVehicle(context, asked, 'resume');
+}

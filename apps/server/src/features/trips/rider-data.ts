@@ -1,0 +1,59 @@
+import { and, asc, eq, inArray, isNull, sql } from 'drizzle-orm';
+import type { Db, RiderDataHolder } from '../../platform';
+import type { TripContext } from './context';
+import { refuse } from './refusals';
+import { tripPoints, trips } from './tables';
+
+export function tripData({ photos }: TripContext): RiderDataHolder {
+  return {
+    name: 'trips',
+    async checkDeletable(tx, userId) {
+      const live = await tx.$count(trips, and(eq(trips.userId, userId), isNull(trips.closedAt)));
+      if (live > 0) throw refuse.trip_active();
+    },
+    export: exportTrips,
+    async erase(tx, userId) {
+      const own = await tx
+        .select({ photoKey: trips.photoKey })
+        .from(trips)
+        .where(eq(trips.userId, userId));
+      await photos.discard(
+        tx,
+        own.flatMap(({ photoKey }) => photoKey ?? []),
+      );
+      await anonymiseTrips(tx, userId);
+    },
+  };
+}
+
+async function exportTrips(tx: Db, userId: string): Promise<unknown> {
+  const { id, plate, state, startAt, endAt, distanceM, currency, costCents, dispute } = trips;
+  const route = sql`json_agg(json_build_object('lat', ${tripPoints.lat}, 'lng', ${tripPoints.lng}) order by ${tripPoints.version}) filter (where ${tripPoints.tripId} is not null)`;
+  return tx
+    .select({ id, plate, state, startAt, endAt, distanceM, currency, costCents, dispute, route })
+    .from(trips)
+    .leftJoin(tripPoints, eq(tripPoints.tripId, id))
+    .where(eq(trips.userId, userId))
+    .groupBy(id)
+    .orderBy(asc(id));
+}
+
+/** Keeps what the accounts need: times, distance and amounts. An open dispute ends with its author. */
+async function anonymiseTrips(tx: Db, userId: string): Promise<void> {
+  const ownIds = tx.select({ id: trips.id }).from(trips).where(eq(trips.userId, userId));
+  await tx.delete(tripPoints).where(inArray(tripPoints.tripId, ownIds));
+  await tx
+    .update(trips)
+    .set({
+      version: sql`${trips.version} + 1`,
+      state: 'ended',
+      spot: null,
+      startLat: null,
+      startLng: null,
+      photoKey: null,
+      photoDueAt: null,
+      photoReview: null,
+      dispute: null,
+    })
+    .where(eq(trips.userId, userId));
+}

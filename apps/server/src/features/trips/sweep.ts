@@ -1,0 +1,33 @@
+import { asc, lte } from 'drizzle-orm';
+import { changeTrip } from './change';
+import { sendUnawaited } from './commands';
+import type { TripContext } from './context';
+import { RELOCK_MS } from './lifecycle/steps';
+import { trips, type TripRow } from './tables';
+
+const BATCH_SIZE = 10;
+
+/** Passes deadlines, and sends again each lock that is unconfirmed, as a killed process leaves it. */
+export async function sweepTrips(context: TripContext): Promise<boolean> {
+  const due = await context.db
+    .select()
+    .from(trips)
+    .where(lte(trips.dueAt, context.clock.now()))
+    .orderBy(asc(trips.dueAt))
+    .limit(BATCH_SIZE);
+  const results = await Promise.allSettled(due.map((trip) => attend(context, trip)));
+  for (const result of results) {
+    if (result.status === 'rejected') context.log.error({ err: result.reason }, 'trip not swept');
+  }
+  return results.some(({ status }) => status === 'fulfilled');
+}
+
+async function attend(context: TripContext, stored: TripRow): Promise<void> {
+  let isLockDue = false;
+  const swept = await changeTrip(context, stored, (trip, now) => {
+    isLockDue = trip.relockAt !== null && trip.relockAt.getTime() <= now;
+    // Always a new row, so that the due time is renewed even if the city's settings moved it.
+    return { ...trip, relockAt: isLockDue ? new Date(now + RELOCK_MS) : trip.relockAt };
+  });
+  if (isLockDue) sendUnawaited(context, swept, 'lock');
+}

@@ -1,0 +1,25 @@
+import type { AlertKind, Trip, Vehicle } from '@scooter/core/api';
+import type { Driver } from './driver';
+import type { Ride } from './ride';
+import type { TestSandbox } from './test-sandbox';
+
+export function readTrip({ rider, params }: Ride): Promise<Trip> {
+  return rider.call('GET /trips/:id', { params });
+}
+
+export async function isOnMap(driver: Driver, { id, cityId }: Vehicle): Promise<boolean> {
+  const onlooker = await driver.rider({ testCard: null });
+  const { items } = await onlooker.call('GET /vehicles', { query: { cityId } });
+  return items.some((vehicle) => vehicle.id === id);
+}
+
+/** What the simulated vehicle's lock really is, whatever the server believes. */
+export function isLocked({ standIns }: TestSandbox, { id }: Vehicle): boolean | undefined {
+  return standIns.fleet.simulator.get(id)?.condition.locked;
+}
+
+export async function openAlertsOf(driver: Driver, { trip }: Ride): Promise<AlertKind[]> {
+  const admin = await driver.admin();
+  const { items } = await admin.call('GET /ops/alerts', { query: { limit: 100 } });
+  return items.filter(({ tripId }) => tripId === trip.id).map(({ kind }) => kind);
+}
