@@ -1,3 +1,92 @@
 import type { ride as english } from '../en/ride';
 
-export const ride: typeof english = {};
+export const ride: typeof english = {
+  camera: {
+    shutter: 'Prendre la photo',
+    deniedTitle: 'L’appareil photo est désactivé',
+    denied: 'Ouvrez les réglages, autorisez l’appareil photo pour Lampo, puis revenez ici.',
+    unavailableTitle: 'L’appareil photo n’a pas démarré',
+    unavailable: 'Fermez les autres applis qui l’utilisent, puis réessayez.',
+    failed: 'La photo n’a pas été prise. Réessayez.',
+  },
+  sliderHint: 'Glissez jusqu’au bout ou activez pour confirmer',
+  backToMap: 'Retour à la carte',
+  waitingForVehicle: 'En attente du véhicule…',
+  reservation: {
+    title: 'Réservé pour vous',
+    timeLeft: 'Temps restant',
+    walk: '{{distance}} · {{time}} à pied',
+    routeBeta: 'Les itinéraires à pied sont en bêta : trottoirs ou chemins peuvent manquer.',
+    horn: 'Klaxonner',
+    hornDone: 'Le klaxon retentit. Tendez l’oreille.',
+    cancel: 'Annuler',
+    slide: 'Glisser pour démarrer',
+    tooFar: 'Vous êtes à {{distance}}. Approchez à moins de {{limit}} pour démarrer.',
+    imprecise: 'Rapprochez-vous ou activez la localisation précise',
+    locating: 'Recherche de votre position…',
+    denied: 'Autorisez la localisation pour démarrer.',
+    expiredTitle: 'Votre réservation a expiré',
+    endedTitle: 'Votre réservation est terminée',
+    ended: 'Le véhicule est de nouveau disponible. Vous n’avez rien payé.',
+  },
+  start: {
+    title: 'Avant de partir',
+    helmetTitle: 'Portez un casque',
+    helmet: 'Les tailles M et L sont dans le top-case.',
+    bikeHelmet: 'Les vélos n’en ont pas : prenez le vôtre.',
+    checkTitle: 'Vérifiez le véhicule',
+    check: 'Testez les deux freins, regardez les pneus et les feux.',
+    rulesTitle: 'Respectez le code de la route',
+    rules: 'Ne roulez ni sur les trottoirs ni après avoir bu.',
+    parkTitle: 'Garez-vous dans la zone de service',
+    park: 'Évitez les zones rouges. Vous prendrez une photo à la fin.',
+    action: 'DÉMARRER',
+    note: 'Vous payez dès le déverrouillage. Démarrez d’ici {{time}}.',
+    cancel: 'Annuler sans frais',
+    noUnlockTitle: 'Le véhicule ne s’est pas déverrouillé',
+    noUnlock:
+      'Nous avons essayé deux fois, sans réponse. Vous n’avez rien payé. Choisissez-en un autre.',
+    lapsedTitle: 'Le trajet n’a pas commencé',
+    lapsed: 'Le véhicule n’a pas été déverrouillé : vous n’avez rien payé.',
+  },
+  offline: {
+    start: 'Hors ligne. Il faut une connexion pour démarrer.',
+    trip: 'Hors ligne. Le compteur tourne ; il faut une connexion pour faire une pause ou terminer.',
+  },
+  trip: {
+    riding: 'En route',
+    paused: 'En pause et verrouillé',
+    finishing: 'Le compteur tourne encore',
+    time: 'Durée du trajet',
+    cost: 'Coût actuel',
+    pause: 'Pause et verrouillage',
+    pauseRate: '{{price}}/min en pause',
+    autoPaused:
+      'Le véhicule était à l’arrêt depuis un moment : nous l’avons verrouillé, au tarif pause.',
+    mayPark: 'Vous pouvez vous garer ici',
+    noParking: 'Stationnement interdit ici',
+    slide: 'Glisser pour terminer',
+  },
+  finish: {
+    title: 'Terminez votre trajet',
+    helmet: 'Les casques sont rangés dans le top-case',
+    helmetFirst: 'Rangez les casques et confirmez pour prendre la photo.',
+    hint: 'Cadrez tout le véhicule garé. La photo arrête le compteur.',
+    shutter: 'Photographier le stationnement',
+    back: 'Reprendre le trajet',
+    notSaved:
+      'Impossible d’enregistrer la photo sur ce téléphone. Libérez de l’espace et réessayez.',
+    stopped: 'Le compteur est arrêté',
+    lockingTitle: 'Verrouillage du véhicule…',
+    locking: 'Vous ne payez que jusqu’à votre photo de {{time}}, quel que soit le délai.',
+    keptTitle: 'Votre trajet s’est terminé à {{time}}',
+    kept: 'Vous êtes hors ligne : la photo et l’heure de fin sont gardées sur ce téléphone. Au retour du réseau, nous verrouillerons le véhicule et afficherons votre reçu. Laissez-le sur place et vous ne paierez rien de plus.',
+  },
+  browserSettings: {
+    title: 'Les réglages du navigateur',
+    camera:
+      'Appuyez sur l’icône près de l’adresse, autorisez la caméra pour ce site, puis réessayez.',
+    location:
+      'Appuyez sur l’icône près de l’adresse, autorisez la localisation pour ce site, puis réessayez.',
+  },
+};

@@ -1,0 +1,60 @@
+import { memo, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
+import type { FleetMapProps, Viewport } from '../../types/map';
+import { Text } from '../ui/Text';
+import { NO_INSET } from './camera';
+import { usePins } from './usePins';
+import type { WebMap } from './web/WebMap';
+
+export const FleetMap = memo(function FleetMap(props: FleetMapProps): ReactElement {
+  const { focus, zones, route, position, inset = NO_INSET, styleUrl } = props;
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const container = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<WebMap | null>(null);
+  const [hasFailed, setFailed] = useState(false);
+  const [viewport, setViewport] = useState<Viewport | null>(null);
+  const pins = usePins(props, viewport);
+
+  const onSelect = useEffectEvent((id: string) => props.onSelect?.(id));
+  const onPressGround = useEffectEvent(() => props.onPressGround?.());
+  const start = useEffectEvent(() => ({ focus, inset, title: t('map.title') }));
+
+  useEffect(() => {
+    let created: WebMap | undefined;
+    let isWanted = true;
+    // MapLibre is a megabyte, which the screens before the map should not wait for.
+    import('./web/WebMap')
+      .then(({ WebMap }) => {
+        if (!isWanted || !container.current) return;
+        const events = { onSelect, onPressGround, onViewport: setViewport };
+        created = new WebMap(container.current, { ...start(), ...events, colors, styleUrl });
+        setMap(created);
+      })
+      .catch(() => setFailed(true));
+    return () => {
+      isWanted = false;
+      created?.remove();
+      setMap(null);
+    };
+  }, [colors, styleUrl]);
+
+  const { top, bottom } = inset;
+  useEffect(() => map?.setInset({ top, bottom }), [map, top, bottom]);
+  useEffect(() => map?.moveTo(focus), [map, focus]);
+  useEffect(() => map?.overlays.setZones(zones), [map, zones]);
+  useEffect(() => map?.overlays.setRoute(route), [map, route]);
+  useEffect(() => map?.markers.setPins(pins), [map, pins]);
+  useEffect(() => map?.markers.setPosition(position, t('map.you')), [map, position, t]);
+
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.ground, { backgroundColor: colors.ground }]}>
+      <div ref={container} style={{ position: 'absolute', inset: 0 }} />
+      {hasFailed && <Text color="muted">{t('map.cannotDraw')}</Text>}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ ground: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,0 +1,66 @@
+import type { LatLng } from '@scooter/core/api';
+import Supercluster from 'supercluster';
+import type { Bounds, MapVehicle, Viewport } from '../../types/map';
+
+/** Native maps stutter past about this many markers. */
+export const MAX_MARKERS = 150;
+/** The selected pin, its outline and the rider's dot are markers too. */
+const MAX_GROUPS = MAX_MARKERS - 3;
+const CLUSTER_RADIUS_PT = 68;
+/** From this zoom on, neighbours in one parking bay get a pin each. */
+const STREET_ZOOM = 18;
+/** The share of the view that is filled beyond each edge, so that a short pan shows no gap. */
+const MARGIN = 0.2;
+
+/** One vehicle, or a cluster. A cluster's `leader` gives it a key that outlives most updates. */
+export interface VehicleGroup {
+  leader: MapVehicle;
+  count: number;
+  at: LatLng;
+}
+
+interface Led {
+  leader: MapVehicle;
+}
+
+export function withMargin([west, south, east, north]: Bounds): Bounds {
+  const x = (east - west) * MARGIN;
+  const y = (north - south) * MARGIN;
+  return [west - x, south - y, east + x, north + y];
+}
+
+/** Indexes the one zoom in view: every change to the fleet needs a new index, so it must be cheap. */
+function indexAt(vehicles: readonly MapVehicle[], zoom: number): Supercluster<Led, Led> {
+  const index = new Supercluster<Led, Led>({
+    minZoom: zoom,
+    maxZoom: zoom,
+    radius: zoom < STREET_ZOOM ? CLUSTER_RADIUS_PT : 0,
+    minPoints: zoom < STREET_ZOOM ? 2 : Infinity,
+    map: ({ leader }) => ({ leader }),
+    reduce: (cluster, { leader }) => {
+      if (leader.id < cluster.leader.id) cluster.leader = leader;
+    },
+  });
+  return index.load(
+    vehicles.map((leader) => ({
+      type: 'Feature',
+      properties: { leader },
+      geometry: { type: 'Point', coordinates: [leader.lng, leader.lat] },
+    })),
+  );
+}
+
+/** The pins for a view. Where they would be too many, they are clustered as if from further out. */
+export function groupVehicles(vehicles: readonly MapVehicle[], viewport: Viewport): VehicleGroup[] {
+  const zoom = Math.max(0, Math.floor(viewport.zoom));
+  const features = indexAt(vehicles, zoom).getClusters(withMargin(viewport.bounds), zoom);
+  if (features.length > MAX_GROUPS && zoom > 0) {
+    return groupVehicles(vehicles, { ...viewport, zoom: zoom - 1 });
+  }
+  return features.map(({ properties, geometry: { coordinates } }) => {
+    const { leader } = properties;
+    if (!('cluster' in properties)) return { leader, count: 1, at: leader };
+    const [lng = leader.lng, lat = leader.lat] = coordinates;
+    return { leader, count: properties.point_count, at: { lat, lng } };
+  });
+}

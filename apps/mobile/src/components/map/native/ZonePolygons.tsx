@@ -1,0 +1,92 @@
+import type { Zones } from '@scooter/core/api';
+import { memo, useMemo, type ReactElement } from 'react';
+import { Polygon, type LatLng as Coordinate } from 'react-native-maps';
+import { useTheme } from '../../../hooks/useTheme';
+import type { Bounds, Viewport } from '../../../types/map';
+import { boundsOf, CITY_ZOOM } from '../camera';
+import { withMargin } from '../clustering';
+import {
+  NO_PARKING_OPACITY,
+  noParkingPolygons,
+  OUTSIDE_OPACITY,
+  outsidePolygons,
+  ringPoints,
+  type Polygon as Rings,
+} from '../zoneShapes';
+import { toCoordinate } from './googleCamera';
+
+interface Shape {
+  key: number;
+  bounds: Bounds;
+  outline: Coordinate[];
+  holes: Coordinate[][];
+}
+
+function toShape(rings: Rings, key: number): Shape {
+  const [outline = [], ...holes] = rings.map(ringPoints);
+  return {
+    key,
+    bounds: boundsOf(outline),
+    outline: outline.map(toCoordinate),
+    holes: holes.map((hole) => hole.map(toCoordinate)),
+  };
+}
+
+function overlaps(a: Bounds, b: Bounds): boolean {
+  return a[0] <= b[2] && b[0] <= a[2] && a[1] <= b[3] && b[1] <= a[3];
+}
+
+function withOpacity(hexColor: string, opacity: number): string {
+  return (
+    hexColor +
+    Math.round(opacity * 255)
+      .toString(16)
+      .padStart(2, '0')
+  );
+}
+
+/** A city can have over a thousand no-parking areas, so only those in a close view are mounted. */
+export const ZonePolygons = memo(function ZonePolygons({
+  zones,
+  viewport,
+}: {
+  zones: Zones;
+  viewport: Viewport;
+}): ReactElement {
+  const { colors } = useTheme();
+  const outside = useMemo(() => outsidePolygons(zones).map(toShape), [zones]);
+  const noParking = useMemo(() => noParkingPolygons(zones).map(toShape), [zones]);
+  const view = withMargin(viewport.bounds);
+  const isInView = ({ bounds }: Shape): boolean => overlaps(bounds, view);
+  const isClose = Math.round(viewport.zoom) >= CITY_ZOOM;
+  return (
+    <>
+      {outside.filter(isInView).map(({ key, outline, holes }) => (
+        <Polygon
+          key={key}
+          coordinates={outline}
+          holes={holes}
+          fillColor={withOpacity(colors.muted, OUTSIDE_OPACITY)}
+          strokeColor={colors.brand}
+          strokeWidth={2}
+          zIndex={1}
+        />
+      ))}
+      {isClose &&
+        noParking
+          .filter(isInView)
+          .map(({ key, outline, holes }) => (
+            <Polygon
+              key={key}
+              coordinates={outline}
+              holes={holes}
+              fillColor={withOpacity(colors.danger, NO_PARKING_OPACITY)}
+              strokeColor={colors.danger}
+              strokeWidth={1.5}
+              lineDashPattern={[8, 6]}
+              zIndex={2}
+            />
+          ))}
+    </>
+  );
+});

@@ -1,0 +1,109 @@
+import type { Palette } from '@scooter/core';
+import { AttributionControl, Map as MapLibre, ScaleControl, setWorkerUrl } from 'maplibre-gl';
+import 'maplibre-gl/dist/maplibre-gl.css';
+import type { MapFocus, MapInset, Viewport } from '../../../types/map';
+import {
+  boundsToFit,
+  CAMERA_MOVE_MS,
+  CLUSTER_ZOOM_STEP,
+  FIT_PADDING_PT,
+  startingCamera,
+} from '../camera';
+import type { Pin } from '../usePins';
+import './map.css';
+import { Markers } from './Markers';
+import { Overlays, plainStyle } from './Overlays';
+
+// metro.config.js copies the worker into `public`, so that it comes from our own origin.
+setWorkerUrl(`${process.env.EXPO_BASE_URL ?? ''}/maplibre-gl-worker.mjs`);
+
+interface Options {
+  focus: MapFocus;
+  inset: MapInset;
+  title: string;
+  colors: Palette;
+  styleUrl?: string | null;
+  onViewport: (viewport: Viewport) => void;
+  onSelect: (id: string) => void;
+  onPressGround: () => void;
+}
+
+/** A MapLibre map, driven by `FleetMap`'s effects. */
+export class WebMap {
+  readonly overlays: Overlays;
+  readonly markers: Markers;
+  private readonly map: MapLibre;
+  private inset: MapInset;
+  private hasMoved = false;
+
+  constructor(
+    container: HTMLElement,
+    private readonly options: Options,
+  ) {
+    const { centre, zoom } = startingCamera(options.focus);
+    this.inset = options.inset;
+    this.map = new MapLibre({
+      container,
+      style: options.styleUrl ?? plainStyle(options.colors),
+      center: centre,
+      zoom,
+      maxZoom: 20,
+      dragRotate: false,
+      touchPitch: false,
+      attributionControl: false,
+      locale: { 'Map.Title': options.title },
+    });
+    this.map.touchZoomRotate.disableRotation();
+    this.map.keyboard.disableRotation();
+    this.map.addControl(new ScaleControl({ maxWidth: 80 }), 'bottom-left');
+    if (options.styleUrl) this.map.addControl(new AttributionControl(), 'bottom-left');
+    container.style.setProperty('--map-ink', options.colors.muted);
+    container.style.setProperty('--map-rider', options.colors.bike);
+
+    this.overlays = new Overlays(this.map, options.colors, {
+      hasStreets: Boolean(options.styleUrl),
+    });
+    this.markers = new Markers(this.map, (pin) => this.press(pin));
+    this.map.on('click', options.onPressGround);
+    this.map.on('moveend', () => this.reportViewport());
+  }
+
+  setInset(inset: MapInset): void {
+    this.inset = inset;
+    this.map.getContainer().style.setProperty('--map-inset-bottom', `${inset.bottom}px`);
+  }
+
+  moveTo(focus: MapFocus): void {
+    const { top, bottom } = this.inset;
+    const motion = { duration: this.hasMoved ? CAMERA_MOVE_MS : 0 };
+    this.hasMoved = true;
+    if ('centre' in focus) {
+      const { centre, zoom = this.map.getZoom() } = focus;
+      this.map.easeTo({ ...motion, center: centre, zoom, offset: [0, (top - bottom) / 2] });
+      return;
+    }
+    // MapLibre refuses padding that leaves no room, as it would on a short screen.
+    const freeHeight = this.map.getContainer().clientHeight - top - bottom;
+    if (freeHeight <= 0) return this.reportViewport();
+    const pad = Math.min(FIT_PADDING_PT, freeHeight / 3);
+    const padding = { top: top + pad, bottom: bottom + pad / 2, left: pad, right: pad };
+    this.map.fitBounds(boundsToFit(focus.fit), { ...motion, padding, linear: true });
+  }
+
+  remove(): void {
+    this.map.remove();
+  }
+
+  private press({ id, lat, lng, look }: Pin): void {
+    if (look.kind !== 'cluster') return this.options.onSelect(id);
+    this.moveTo({ centre: { lat, lng }, zoom: this.map.getZoom() + CLUSTER_ZOOM_STEP });
+  }
+
+  private reportViewport(): void {
+    const view = this.map.getBounds();
+    this.options.onViewport({
+      bounds: [view.getWest(), view.getSouth(), view.getEast(), view.getNorth()],
+      zoom: this.map.getZoom(),
+    });
+  }
+}

@@ -1,0 +1,101 @@
+import type { receipt as english } from '../en/receipt';
+
+export const receipt: typeof english = {
+  title: 'Recibo',
+  total: 'Total',
+  duration: 'Duración',
+  fare: 'Tarifa',
+  line: {
+    unlock: 'Desbloqueo',
+    riding: 'En marcha',
+    paused: 'En pausa',
+  },
+  minutesAtRate: '{{minutes}} min × {{rate}}',
+  pass: 'Cubierto por tu pase',
+  unbilled: 'No cobrado',
+  unbilledWhy: '{{time}} tras pararse el contador',
+  fareNote: 'Los minutos se redondean al alza. IVA y seguro incluidos.',
+  payment: 'Pago',
+  part: {
+    credit: 'Saldo usado',
+    card: 'Cargo en tarjeta',
+    broughtForward: 'Añadido de viajes anteriores',
+    pending: 'Pago pendiente',
+    debt: 'Sin pagar',
+    carried: 'Pasa a un cargo posterior',
+    waived: 'Condonado',
+    refunded: 'Reembolsado',
+  },
+  status: {
+    pending:
+      'Aún no hemos podido contactar con el banco. Seguiremos intentándolo y solo cobraremos una vez.',
+    debt: 'No hemos podido cobrar {{amount}}. Págalo antes de tu próximo viaje.',
+    carried:
+      '{{amount}} es muy poco para cobrarlo con tarjeta y se suma a tu próximo cargo. No bloquea nada.',
+  },
+  retryPayment: 'Reintentar el pago',
+  ending: {
+    no_lock:
+      'El vehículo no confirmó el bloqueo. El contador se ha detenido y nuestro equipo está avisado: puedes irte.',
+    no_resume:
+      'El vehículo no volvió a desbloquearse, así que terminamos el viaje en tu primer intento.',
+    abandoned: 'El vehículo estuvo parado mucho tiempo, así que terminamos el viaje.',
+    paused_too_long: 'La pausa llegó a su límite, así que terminamos el viaje.',
+    staff: 'Nuestro equipo terminó este viaje.',
+  },
+  dispute: {
+    open: 'Estamos revisando este viaje.',
+    refunded: 'Revisamos este viaje y te hicimos un reembolso.',
+    upheld: 'Revisamos este viaje y el importe se mantiene.',
+  },
+  photoQueued: 'Tu foto está guardada y se subirá sola.',
+  timeline: 'Cronología',
+  event: {
+    unlocked: 'Desbloqueado',
+    paused: 'En pausa',
+    auto_paused: 'Pausa automática',
+    resumed: 'Reanudado',
+    parked: 'Aparcado',
+    photo_taken: 'Foto hecha',
+    locked: 'Bloqueado',
+    lock_unanswered: 'Bloqueo sin confirmar',
+    ended: 'Viaje terminado',
+    disputed: 'Revisión solicitada',
+    refunded: 'Reembolsado',
+    upheld: 'Importe confirmado',
+  },
+  report: {
+    damage: {
+      title: 'Informar de daños',
+      field: '¿Qué has notado?',
+      sent: 'Revisaremos el vehículo.',
+    },
+    dispute: {
+      title: 'Esto no es correcto',
+      field: '¿Qué está mal en este recibo?',
+      sent: 'Nuestro equipo lo revisará y verás la respuesta en el recibo.',
+    },
+    thanks: 'Gracias',
+    partLabel: '¿Qué parte?',
+    part: {
+      brakes: 'Frenos',
+      tyres: 'Neumáticos',
+      lights: 'Luces',
+      mirrors: 'Retrovisores',
+      bodywork: 'Carrocería',
+      helmet: 'Casco',
+      other: 'Otra',
+    },
+    required: 'Cuéntanoslo en pocas palabras.',
+    send: 'Enviar',
+    back: 'Volver al recibo',
+  },
+  history: {
+    title: 'Historial de viajes',
+    emptyTitle: 'Aún no hay viajes',
+    empty: 'Aquí verás tus viajes y sus recibos.',
+    findVehicle: 'Buscar un vehículo',
+    notStarted: 'No iniciado',
+    disputed: 'En revisión',
+  },
+};
