@@ -1,0 +1,30 @@
+import { isLiveTrip } from '@scooter/core';
+import type { ResponseOf, Trip } from '@scooter/core/api';
+import type { QueryClient } from '@tanstack/react-query';
+
+export type Ride = ResponseOf<'GET /me/ride'>;
+
+export const RIDE_KEY = ['ride'];
+export const TRIPS_KEY = ['trips'];
+export const WALLET_KEY = ['wallet'];
+export const NO_RIDE: Ride = { reservation: null, trip: null };
+
+export const tripKey = (tripId: string): string[] => ['trip', tripId];
+
+export async function storeRide(queryClient: QueryClient, ride: Ride): Promise<void> {
+  // A poll that began before the change must not undo it.
+  await queryClient.cancelQueries({ queryKey: RIDE_KEY });
+  queryClient.setQueryData(RIDE_KEY, ride);
+}
+
+/** Shows a trip that the server has just changed, wherever it appears. */
+export async function storeTrip(queryClient: QueryClient, trip: Trip): Promise<void> {
+  if (isLiveTrip(trip.state)) return storeRide(queryClient, { reservation: null, trip });
+  await queryClient.cancelQueries({ queryKey: tripKey(trip.id) });
+  queryClient.setQueryData(tripKey(trip.id), trip);
+  if (queryClient.getQueryData<Ride>(RIDE_KEY)?.trip?.id === trip.id) {
+    await storeRide(queryClient, NO_RIDE);
+  }
+  void queryClient.invalidateQueries({ queryKey: TRIPS_KEY });
+  void queryClient.invalidateQueries({ queryKey: WALLET_KEY });
+}
