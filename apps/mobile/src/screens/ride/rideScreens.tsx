@@ -1,5 +1,21 @@
 import type { ReactElement } from 'react';
+import { TripHistoryScreen } from '../history/TripHistoryScreen';
+import { MapScreen } from '../map/MapScreen';
+import { Stack } from '../Stack';
+import { ReceiptScreen } from './ReceiptScreen';
+import { RideScreen } from './RideScreen';
+import { TripReportScreen } from './TripReportScreen';
 
 export function rideScreens(): ReactElement {
-  return <></>;
+  return (
+    <>
+      <Stack.Screen name="Map" component={MapScreen} />
+      <Stack.Screen name="TripHistory" component={TripHistoryScreen} />
+      <Stack.Group screenOptions={{ presentation: 'fullScreenModal', gestureEnabled: false }}>
+        <Stack.Screen name="Ride" component={RideScreen} />
+        <Stack.Screen name="Receipt" component={ReceiptScreen} />
+        <Stack.Screen name="TripReport" component={TripReportScreen} />
+      </Stack.Group>
+    </>
+  );
 }

@@ -49,4 +49,7 @@ export const map = {
     terms: 'Read terms',
     location: 'Open settings',
   },
+  charge: '{{battery}}% battery · {{range}} km range',
+  noCityTitle: 'No city is open yet',
+  noCity: 'Vehicles will show here as soon as one opens.',
 };

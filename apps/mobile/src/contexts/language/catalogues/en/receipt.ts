@@ -93,5 +93,7 @@ export const receipt = {
     findVehicle: 'Find a vehicle',
     notStarted: 'Not started',
     disputed: 'Under review',
+    live: 'Under way',
+    older: 'Older trips',
   },
 };

@@ -8,16 +8,14 @@ export const ride = {
     failed: 'The photo wasn’t taken. Try again.',
   },
   sliderHint: 'Slide to the end, or activate to confirm',
-  backToMap: 'Back to the map',
   waitingForVehicle: 'Waiting for the vehicle…',
   reservation: {
     title: 'Reserved for you',
     timeLeft: 'Time left',
-    walk: '{{distance}} · {{time}} on foot',
+    walk: '{{time}} on foot',
     routeBeta: 'Walking routes are in beta and may lack pavements or paths.',
     horn: 'Ring horn',
-    hornDone: 'The horn is sounding. Listen for it.',
-    cancel: 'Cancel',
+    cancel: 'Cancel reservation',
     slide: 'Slide to start',
     tooFar: 'You are {{distance}} away. Get within {{limit}} to start.',
     imprecise: 'Move closer or enable precise location',
@@ -26,6 +24,7 @@ export const ride = {
     expiredTitle: 'Your reservation has expired',
     endedTitle: 'Your reservation has ended',
     ended: 'The vehicle is free for others again. You paid nothing.',
+    away: '{{distance}} away',
   },
   start: {
     title: 'Before you ride',
@@ -53,9 +52,8 @@ export const ride = {
   trip: {
     riding: 'Riding',
     paused: 'Paused and locked',
-    finishing: 'The meter is still running',
     time: 'Trip time',
-    cost: 'Cost so far',
+    cost: 'Cost',
     pause: 'Pause and lock',
     pauseRate: '{{price}}/min while paused',
     autoPaused:

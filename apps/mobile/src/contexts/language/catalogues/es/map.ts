@@ -51,4 +51,7 @@ export const map: typeof english = {
     terms: 'Leer condiciones',
     location: 'Abrir ajustes',
   },
+  charge: '{{battery}} % de batería · {{range}} km',
+  noCityTitle: 'Aún no hay ninguna ciudad',
+  noCity: 'Los vehículos aparecerán aquí en cuanto abra una.',
 };

@@ -97,5 +97,7 @@ export const receipt: typeof english = {
     findVehicle: 'Buscar un vehículo',
     notStarted: 'No iniciado',
     disputed: 'En revisión',
+    live: 'En curso',
+    older: 'Viajes anteriores',
   },
 };

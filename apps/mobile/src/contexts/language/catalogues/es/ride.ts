@@ -10,16 +10,14 @@ export const ride: typeof english = {
     failed: 'No se ha hecho la foto. Inténtalo de nuevo.',
   },
   sliderHint: 'Desliza hasta el final o activa para confirmar',
-  backToMap: 'Volver al mapa',
   waitingForVehicle: 'Esperando al vehículo…',
   reservation: {
     title: 'Reservado para ti',
     timeLeft: 'Tiempo restante',
-    walk: '{{distance}} · {{time}} a pie',
+    walk: '{{time}} a pie',
     routeBeta: 'Las rutas a pie están en beta y pueden no tener aceras o caminos.',
     horn: 'Tocar claxon',
-    hornDone: 'El claxon está sonando. Presta atención.',
-    cancel: 'Cancelar',
+    cancel: 'Cancelar la reserva',
     slide: 'Desliza para empezar',
     tooFar: 'Estás a {{distance}}. Acércate a menos de {{limit}} para empezar.',
     imprecise: 'Acércate o activa la ubicación precisa',
@@ -28,6 +26,7 @@ export const ride: typeof english = {
     expiredTitle: 'Tu reserva ha caducado',
     endedTitle: 'Tu reserva ha terminado',
     ended: 'El vehículo vuelve a estar libre. No has pagado nada.',
+    away: 'A {{distance}}',
   },
   start: {
     title: 'Antes de salir',
@@ -55,9 +54,8 @@ export const ride: typeof english = {
   trip: {
     riding: 'En marcha',
     paused: 'En pausa y bloqueado',
-    finishing: 'El contador sigue en marcha',
     time: 'Tiempo de viaje',
-    cost: 'Coste actual',
+    cost: 'Coste',
     pause: 'Pausar y bloquear',
     pauseRate: '{{price}}/min en pausa',
     autoPaused:

@@ -52,4 +52,7 @@ export const map: typeof english = {
     terms: 'Lire les conditions',
     location: 'Ouvrir les réglages',
   },
+  charge: 'Batterie à {{battery}} % · {{range}} km',
+  noCityTitle: 'Aucune ville n’est encore ouverte',
+  noCity: 'Les véhicules apparaîtront ici dès la première ouverture.',
 };

@@ -96,5 +96,7 @@ export const receipt: typeof english = {
     findVehicle: 'Trouver un véhicule',
     notStarted: 'Non commencé',
     disputed: 'En cours d’examen',
+    live: 'En cours',
+    older: 'Trajets plus anciens',
   },
 };

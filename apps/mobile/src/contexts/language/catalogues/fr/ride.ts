@@ -10,16 +10,14 @@ export const ride: typeof english = {
     failed: 'La photo n’a pas été prise. Réessayez.',
   },
   sliderHint: 'Glissez jusqu’au bout ou activez pour confirmer',
-  backToMap: 'Retour à la carte',
   waitingForVehicle: 'En attente du véhicule…',
   reservation: {
     title: 'Réservé pour vous',
     timeLeft: 'Temps restant',
-    walk: '{{distance}} · {{time}} à pied',
+    walk: '{{time}} à pied',
     routeBeta: 'Les itinéraires à pied sont en bêta : trottoirs ou chemins peuvent manquer.',
     horn: 'Klaxonner',
-    hornDone: 'Le klaxon retentit. Tendez l’oreille.',
-    cancel: 'Annuler',
+    cancel: 'Annuler la réservation',
     slide: 'Glisser pour démarrer',
     tooFar: 'Vous êtes à {{distance}}. Approchez à moins de {{limit}} pour démarrer.',
     imprecise: 'Rapprochez-vous ou activez la localisation précise',
@@ -28,6 +26,7 @@ export const ride: typeof english = {
     expiredTitle: 'Votre réservation a expiré',
     endedTitle: 'Votre réservation est terminée',
     ended: 'Le véhicule est de nouveau disponible. Vous n’avez rien payé.',
+    away: 'À {{distance}}',
   },
   start: {
     title: 'Avant de partir',
@@ -56,9 +55,8 @@ export const ride: typeof english = {
   trip: {
     riding: 'En route',
     paused: 'En pause et verrouillé',
-    finishing: 'Le compteur tourne encore',
     time: 'Durée du trajet',
-    cost: 'Coût actuel',
+    cost: 'Coût',
     pause: 'Pause et verrouillage',
     pauseRate: '{{price}}/min en pause',
     autoPaused:

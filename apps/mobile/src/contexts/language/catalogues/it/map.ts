@@ -52,4 +52,7 @@ export const map: typeof english = {
     terms: 'Leggi le condizioni',
     location: 'Apri le impostazioni',
   },
+  charge: 'Batteria al {{battery}}% · {{range}} km',
+  noCityTitle: 'Nessuna città è ancora attiva',
+  noCity: 'I veicoli compariranno qui appena ne apre una.',
 };

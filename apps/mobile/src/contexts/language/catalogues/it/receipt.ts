@@ -95,5 +95,7 @@ export const receipt: typeof english = {
     findVehicle: 'Trova un veicolo',
     notStarted: 'Non iniziata',
     disputed: 'In verifica',
+    live: 'In corso',
+    older: 'Corse precedenti',
   },
 };

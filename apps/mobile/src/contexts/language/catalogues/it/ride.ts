@@ -10,16 +10,14 @@ export const ride: typeof english = {
     failed: 'La foto non è stata scattata. Riprova.',
   },
   sliderHint: 'Scorri fino in fondo o attiva per confermare',
-  backToMap: 'Torna alla mappa',
   waitingForVehicle: 'In attesa del veicolo…',
   reservation: {
     title: 'Prenotato per te',
     timeLeft: 'Tempo rimasto',
-    walk: '{{distance}} · {{time}} a piedi',
+    walk: '{{time}} a piedi',
     routeBeta: 'I percorsi a piedi sono in beta e possono mancare marciapiedi o sentieri.',
     horn: 'Suona il clacson',
-    hornDone: 'Il clacson sta suonando. Ascolta.',
-    cancel: 'Annulla',
+    cancel: 'Annulla la prenotazione',
     slide: 'Scorri per iniziare',
     tooFar: 'Sei a {{distance}}. Avvicinati entro {{limit}} per iniziare.',
     imprecise: 'Avvicinati o attiva la posizione precisa',
@@ -28,6 +26,7 @@ export const ride: typeof english = {
     expiredTitle: 'La prenotazione è scaduta',
     endedTitle: 'La prenotazione è terminata',
     ended: 'Il veicolo è di nuovo libero. Non hai pagato nulla.',
+    away: 'A {{distance}}',
   },
   start: {
     title: 'Prima di partire',
@@ -55,9 +54,8 @@ export const ride: typeof english = {
   trip: {
     riding: 'In corsa',
     paused: 'In pausa e bloccato',
-    finishing: 'Il contatore è ancora attivo',
     time: 'Durata della corsa',
-    cost: 'Costo finora',
+    cost: 'Costo',
     pause: 'Pausa e blocco',
     pauseRate: '{{price}}/min in pausa',
     autoPaused:

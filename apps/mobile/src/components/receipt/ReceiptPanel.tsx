@@ -1,0 +1,41 @@
+import type { Trip } from '@scooter/core/api';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../contexts/theme/tokens';
+import { useFormat } from '../../hooks/useFormat';
+import { Panel } from '../ui/Panel';
+import { Readout } from '../ui/Readout';
+import { Text } from '../ui/Text';
+import { tripSeconds } from './tripSeconds';
+
+export function ReceiptPanel({ trip }: { trip: Trip }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  return (
+    <Panel>
+      <Readout
+        size="display"
+        label={t('receipt.total')}
+        value={format.money(trip.costCents, trip.currency)}
+      />
+      <View style={styles.readouts}>
+        <Readout label={t('receipt.duration')} value={format.clock(tripSeconds(trip))} />
+        <Readout label={t('map.distance')} value={format.distance(trip.distanceKm * 1000)} />
+        <Readout label={t(`common.${trip.vehicleType}`)} value={trip.plate} />
+      </View>
+      <Text variant="caption" color="muted">
+        {format.dateTime(trip.startAt ?? trip.createdAt)}
+      </Text>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  readouts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    gap: space.sm,
+  },
+});

@@ -1,0 +1,62 @@
+import { priceTrip } from '@scooter/core';
+import type { Trip } from '@scooter/core/api';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../contexts/theme/tokens';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import { Readout } from '../ui/Readout';
+import { Text } from '../ui/Text';
+
+function readMeter(trip: Trip, at: number): { seconds: number; costCents: number } {
+  const startAt = trip.startAt ? Date.parse(trip.startAt) : at;
+  const { costCents } = priceTrip({
+    tariff: trip.tariff,
+    startAt,
+    endAt: at,
+    pauses: trip.pauses.map(({ from, to }) => ({
+      from: Date.parse(from),
+      to: to ? Date.parse(to) : null,
+    })),
+    passes: trip.passes.map(({ from, to }) => ({ from: Date.parse(from), to: Date.parse(to) })),
+  });
+  return { seconds: (at - startAt) / 1000, costCents };
+}
+
+interface MeterProps {
+  trip: Trip;
+  /** Freezes the meter at this instant. */
+  stoppedAt?: string;
+  compact?: boolean;
+}
+
+/** The time and the cost so far. It ticks by itself, so that the map beside it is left alone. */
+export function Meter({ trip, stoppedAt, compact }: MeterProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const now = useNow();
+  const { seconds, costCents } = readMeter(trip, stoppedAt ? Date.parse(stoppedAt) : now);
+  const clock = format.clock(seconds);
+
+  return (
+    <View style={styles.meter}>
+      <View accessible role="timer" aria-label={`${t('ride.trip.time')}: ${clock}`}>
+        <Text variant={compact ? 'title' : 'display'}>{clock}</Text>
+      </View>
+      <Readout
+        label={t('ride.trip.cost')}
+        value={format.money(costCents, trip.currency)}
+        size={compact ? 'heading' : 'title'}
+        color="brand"
+        align="right"
+        style={styles.cost}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  meter: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  cost: { marginLeft: 'auto' },
+});

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../ui/Button';
+import { EmptyState } from '../ui/EmptyState';
+import { Screen } from '../ui/Screen';
+
+interface OutcomeProps {
+  /** The vehicle's plate. */
+  plate: string;
+  title: string;
+  message: string;
+  action?: { label: string; onPress: () => void };
+  onDone: () => void;
+}
+
+/** How a reservation or a start came to nothing. */
+export function Outcome({ plate, onDone, ...state }: OutcomeProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <Screen title={plate} footer={<Button label={t('common.done')} onPress={onDone} />}>
+      <EmptyState {...state} />
+    </Screen>
+  );
+}

@@ -1,0 +1,21 @@
+import type { ReactNode } from 'react';
+import type { ApiError } from '../../contexts/api/ApiError';
+import { isVehicleSilent } from '../../contexts/api/askVehicle';
+import { useSupport } from '../../hooks/useSupport';
+import { Notice } from '../ui/Notice';
+
+interface Action {
+  error: ApiError | null;
+  submittedAt: number;
+}
+
+/** Why the rider's latest action failed, with the link to support if the vehicle is at fault. */
+export function RideFailure({ actions }: { actions: readonly Action[] }): ReactNode {
+  const support = useSupport();
+  const error = [...actions].sort((a, b) => b.submittedAt - a.submittedAt)[0]?.error;
+  return (
+    error && (
+      <Notice message={error.message} action={isVehicleSilent(error) ? support : undefined} />
+    )
+  );
+}

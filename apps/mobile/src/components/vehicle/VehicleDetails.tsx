@@ -1,0 +1,82 @@
+import { faShieldHalved } from '@fortawesome/free-solid-svg-icons/faShieldHalved';
+import { distanceM } from '@scooter/core';
+import type { City, LatLng, Vehicle, Wallet } from '@scooter/core/api';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../contexts/theme/tokens';
+import { useFormat } from '../../hooks/useFormat';
+import { Panel } from '../ui/Panel';
+import { Readout } from '../ui/Readout';
+import { Text } from '../ui/Text';
+import { VehicleDrawing } from '../ui/VehicleDrawing';
+import { Fact } from './Fact';
+import { FareCover } from './FareCover';
+import { HELMET_ICON } from './vehicleIcons';
+
+interface VehicleDetailsProps {
+  vehicle: Vehicle;
+  city: City;
+  position: LatLng | null;
+  wallet: Wallet | undefined;
+}
+
+export function VehicleDetails({
+  vehicle,
+  city,
+  position,
+  wallet,
+}: VehicleDetailsProps): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const tariff = city.tariffs[vehicle.type] ?? city.tariffs.scooter;
+  const money = (cents: number): string => format.money(cents, city.currency);
+
+  return (
+    <>
+      <Panel>
+        <View style={styles.price}>
+          <View style={styles.priceWords}>
+            <Text variant="title">
+              {t('map.perMinute', { price: money(tariff.perMinuteCents) })}
+            </Text>
+            <Text variant="caption" color="muted">
+              {t('map.otherPrices', {
+                unlock: money(tariff.unlockFeeCents),
+                paused: money(tariff.pausedPerMinuteCents),
+              })}
+            </Text>
+          </View>
+          <VehicleDrawing type={vehicle.type} width={92} />
+        </View>
+        <View style={styles.readouts}>
+          <Readout label={t('map.battery')} value={`${vehicle.batteryPct}%`} />
+          <Readout label={t('map.range')} value={`${Math.floor(vehicle.rangeKm)} km`} />
+          {position && (
+            <Readout
+              label={t('map.distance')}
+              value={format.distance(distanceM(position, vehicle))}
+            />
+          )}
+        </View>
+      </Panel>
+      <View style={styles.facts}>
+        {wallet && <FareCover wallet={wallet} />}
+        <Fact icon={faShieldHalved} text={t('map.insurance')} />
+        {vehicle.helmetCount === 2 && <Fact icon={HELMET_ICON} text={t('map.helmets')} />}
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  price: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  priceWords: { flex: 1 },
+  readouts: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.sm,
+  },
+  facts: { gap: space.xs },
+});

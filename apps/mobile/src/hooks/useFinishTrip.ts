@@ -1,0 +1,29 @@
+import type { Position, Trip } from '@scooter/core/api';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useFinishes } from './useFinishes';
+import { usePhotoQueue } from './usePhotoQueue';
+import { useSimulatedVehicle } from './useSimulatedVehicle';
+
+interface ParkingPhoto {
+  uri: string;
+  takenAt: number;
+  position: Position | null;
+}
+
+/** Stores the photo and the finish, which then send themselves. It fails only if storing does. */
+export function useFinishTrip(trip: Trip): UseMutationResult<void, Error, ParkingPhoto> {
+  const photos = usePhotoQueue();
+  const finishes = useFinishes();
+  const vehicle = useSimulatedVehicle(trip);
+  return useMutation({
+    async mutationFn({ uri, takenAt, position }) {
+      await photos.add({ tripId: trip.id, uploadToken: trip.photoUploadToken }, uri);
+      await vehicle.bringTo(position);
+      await finishes.send({
+        tripId: trip.id,
+        photoTakenAt: new Date(takenAt).toISOString(),
+        position: position ?? undefined,
+      });
+    },
+  });
+}

@@ -1,0 +1,28 @@
+import { distanceM } from '@scooter/core';
+import type { City, LatLng } from '@scooter/core/api';
+import { useEffect } from 'react';
+import { useCities } from './useCities';
+import { useCity } from './useCity';
+
+/** A rider further than this from a city's centre is not in that city. */
+const CITY_RADIUS_M = 30_000;
+
+export function isInCity(position: LatLng, city: City): boolean {
+  return distanceM(position, city.centre) <= CITY_RADIUS_M;
+}
+
+/** The city on the map. Until the rider picks one, the one that they stand in is picked for them. */
+export function useMapCity(position: LatLng | null): City | undefined {
+  const { city, hasChosen, choose } = useCity();
+  const { data: cities } = useCities();
+
+  useEffect(() => {
+    if (hasChosen || !position || !cities) return;
+    const [nearest] = cities
+      .filter((candidate) => isInCity(position, candidate))
+      .sort((a, b) => distanceM(position, a.centre) - distanceM(position, b.centre));
+    if (nearest) choose(nearest.id);
+  }, [hasChosen, position, cities, choose]);
+
+  return city;
+}

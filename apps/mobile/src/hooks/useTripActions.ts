@@ -1,0 +1,53 @@
+import type { Position, Trip } from '@scooter/core/api';
+import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
+import type { ApiError } from '../contexts/api/ApiError';
+import { askVehicle } from '../contexts/api/askVehicle';
+import { RIDE_KEY, storeTrip } from '../contexts/query/rideCache';
+import { useApi } from './useApi';
+import { useIntent } from './useIntent';
+import { useSimulatedVehicle } from './useSimulatedVehicle';
+
+export type TripAction<Input = void> = UseMutationResult<Trip, ApiError, Input>;
+
+/** Any call that answers with the changed trip. */
+export function useTripAction<Input = void>(
+  call: (input: Input) => Promise<Trip>,
+): TripAction<Input> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: call,
+    onSuccess: (trip) => storeTrip(queryClient, trip),
+    // A failure can change the trip too: a second unanswered unlock ends it.
+    onError: () => void queryClient.invalidateQueries({ queryKey: RIDE_KEY }),
+  });
+}
+
+export function useBeginTrip(reservationId: string): TripAction<Position> {
+  const api = useApi();
+  const intent = useIntent();
+  return useTripAction((position) =>
+    api.call('POST /trips', { body: { reservationId, position } }, { intent }),
+  );
+}
+
+export function useCancelTrip(id: string): TripAction {
+  const api = useApi();
+  return useTripAction(() => api.call('POST /trips/:id/cancel', { params: { id } }));
+}
+
+export function useVehicleCommand(id: string): TripAction<'start' | 'pause' | 'resume'> {
+  const api = useApi();
+  return useTripAction((command) =>
+    askVehicle(() => api.call(`POST /trips/:id/${command}`, { params: { id } })),
+  );
+}
+
+export function usePark(trip: Trip): TripAction<Position | null> {
+  const api = useApi();
+  const vehicle = useSimulatedVehicle(trip);
+  return useTripAction(async (position) => {
+    await vehicle.bringTo(position);
+    const body = { position: position ?? undefined };
+    return api.call('POST /trips/:id/park', { params: { id: trip.id }, body });
+  });
+}

@@ -1,0 +1,59 @@
+import { isLiveTrip } from '@scooter/core';
+import type { DamageReport, RequestOf, Trip, TripSummary } from '@scooter/core/api';
+import {
+  useInfiniteQuery,
+  useMutation,
+  useQuery,
+  type UseInfiniteQueryResult,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { ApiError } from '../contexts/api/ApiError';
+import { tripKey, TRIPS_KEY } from '../contexts/query/rideCache';
+import { useApi } from './useApi';
+import { useIntent } from './useIntent';
+import { useTripAction, type TripAction } from './useTripActions';
+
+const UNSETTLED_POLL_MS = 3000;
+
+export type Damage = RequestOf<'POST /trips/:id/damage'>['body'];
+
+function isUnsettled(trip: Trip | undefined): boolean {
+  return trip !== undefined && (isLiveTrip(trip.state) || trip.payment?.status === 'pending');
+}
+
+export function useTrip(id: string): UseQueryResult<Trip> {
+  const api = useApi();
+  return useQuery({
+    queryKey: tripKey(id),
+    queryFn: () => api.call('GET /trips/:id', { params: { id } }),
+    refetchInterval: ({ state }) => isUnsettled(state.data) && UNSETTLED_POLL_MS,
+  });
+}
+
+export function useTripHistory(): UseInfiniteQueryResult<TripSummary[]> {
+  const api = useApi();
+  return useInfiniteQuery({
+    queryKey: TRIPS_KEY,
+    queryFn: ({ pageParam }) => api.call('GET /trips', { query: { cursor: pageParam } }),
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor,
+    select: ({ pages }) => pages.flatMap((page) => page.items),
+  });
+}
+
+export function useReportDamage(id: string): UseMutationResult<DamageReport, ApiError, Damage> {
+  const api = useApi();
+  const intent = useIntent();
+  return useMutation({
+    mutationFn: (body) => api.call('POST /trips/:id/damage', { params: { id }, body }, { intent }),
+  });
+}
+
+export function useDispute(id: string): TripAction<string> {
+  const api = useApi();
+  const intent = useIntent();
+  return useTripAction((reason) =>
+    api.call('POST /trips/:id/dispute', { params: { id }, body: { reason } }, { intent }),
+  );
+}

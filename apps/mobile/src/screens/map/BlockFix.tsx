@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { SettingsOpener } from '../../components/ui/SettingsOpener';
+import { usePosition } from '../../hooks/usePosition';
+import type { BlockKind, RidingBlock } from '../../hooks/useRidingBlock';
+import type { ScreenProps } from '../../types/navigation';
+
+const MENDED_ON = {
+  noLicence: 'Licence',
+  pending: 'Licence',
+  rejected: 'Licence',
+  expired: 'Licence',
+  terms: 'AcceptTerms',
+  debt: 'Wallet',
+} as const satisfies Record<Exclude<BlockKind, 'location'>, string>;
+
+interface BlockFixProps {
+  block: RidingBlock;
+  children: (action: { label: string; onPress: () => void }) => ReactNode;
+}
+
+/** Gives its child the action that leads to where a block is mended. */
+export function BlockFix({ block: { kind, fixLabel }, children }: BlockFixProps): ReactElement {
+  const navigation = useNavigation<ScreenProps<'Map'>['navigation']>();
+  const { retry } = usePosition();
+  return (
+    <SettingsOpener permission="location" onRetry={retry}>
+      {(openSettings) =>
+        children({
+          label: fixLabel,
+          onPress: kind === 'location' ? openSettings : () => navigation.navigate(MENDED_ON[kind]),
+        })
+      }
+    </SettingsOpener>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Notice } from '../../components/ui/Notice';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import type { RidingBlock } from '../../hooks/useRidingBlock';
+import { BlockFix } from './BlockFix';
+
+interface MapNoticeProps {
+  block: RidingBlock | undefined;
+  /** Why the vehicles did not load. The map keeps trying by itself. */
+  failure: string | undefined;
+}
+
+/** The one thing that most stands between the rider and a ride. */
+export function MapNotice({ block, failure }: MapNoticeProps): ReactNode {
+  const { t } = useTranslation();
+  if (!useIsOnline()) {
+    return <Notice tone="warning" title={t('common.offline')} message={t('map.offlineHint')} />;
+  }
+  if (failure) return <Notice message={failure} />;
+  if (!block) return null;
+  const tone = block.kind === 'debt' || block.kind === 'rejected' ? 'danger' : 'warning';
+  return (
+    <BlockFix block={block}>
+      {(action) => <Notice tone={tone} message={block.reason} action={action} />}
+    </BlockFix>
+  );
+}

@@ -1,0 +1,64 @@
+import { RESERVATION_MINUTES } from '@scooter/core';
+import type { City, LatLng, Vehicle } from '@scooter/core/api';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../components/ui/Button';
+import { Notice } from '../../components/ui/Notice';
+import { Text } from '../../components/ui/Text';
+import { VehicleDetails } from '../../components/vehicle/VehicleDetails';
+import { GreyedThemeProvider } from '../../contexts/theme/ThemeContext';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useReserve } from '../../hooks/useReservation';
+import type { RidingBlock } from '../../hooks/useRidingBlock';
+import { useWallet } from '../../hooks/useWallet';
+import { BlockFix } from './BlockFix';
+
+interface VehicleOfferProps {
+  vehicle: Vehicle;
+  city: City;
+  position: LatLng | null;
+  block: RidingBlock | undefined;
+  /** It has left the map since it was picked. */
+  isTaken: boolean;
+  onReserved: () => void;
+  onFindAnother: () => void;
+}
+
+/** The vehicle sheet's content: what it is, what it costs, and Reserve. */
+export function VehicleOffer(props: VehicleOfferProps): ReactElement {
+  const { vehicle, city, position, block } = props;
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { data: wallet } = useWallet(city.currency);
+  const reserve = useReserve();
+  // The rider's own reservation takes the pin away too.
+  const isTaken = props.isTaken && !reserve.isPending && !reserve.isSuccess;
+  const takenReason = isTaken ? t('map.block.taken') : undefined;
+  const reason = isOnline ? (block?.reason ?? takenReason) : t('map.block.offline');
+
+  return (
+    <>
+      <GreyedThemeProvider isGreyed={!isOnline}>
+        <VehicleDetails {...{ vehicle, city, position, wallet }} />
+      </GreyedThemeProvider>
+      {reserve.error && !reason && <Notice message={reserve.error.message} />}
+      {!reason && (
+        <Text variant="caption" color="muted" align="center">
+          {t('map.reserveNote', { minutes: RESERVATION_MINUTES })}
+        </Text>
+      )}
+      <Button
+        label={t('map.reserve')}
+        busy={reserve.isPending}
+        disabledReason={reason}
+        onPress={() => reserve.mutate(vehicle.id, { onSuccess: props.onReserved })}
+      />
+      {block && (
+        <BlockFix block={block}>{(action) => <Button variant="secondary" {...action} />}</BlockFix>
+      )}
+      {!block && isTaken && (
+        <Button variant="secondary" label={t('map.fix.taken')} onPress={props.onFindAnother} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
+import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
+import type { Trip } from '@scooter/core/api';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Meter } from '../../components/ride/Meter';
+import { Button } from '../../components/ui/Button';
+import { EmptyState } from '../../components/ui/EmptyState';
+import { Panel } from '../../components/ui/Panel';
+import { Screen } from '../../components/ui/Screen';
+import { useFormat } from '../../hooks/useFormat';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSupport } from '../../hooks/useSupport';
+
+interface LockingScreenProps {
+  trip: Trip;
+  photoTakenAt: string;
+}
+
+/** Between the photo and the receipt: a moment as a rule, and as long as it takes offline. */
+export function LockingScreen({ trip, photoTakenAt }: LockingScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const support = useSupport();
+  const time = useFormat().time(photoTakenAt);
+  const stage = isOnline ? 'locking' : 'kept';
+
+  return (
+    <Screen
+      title={t('ride.finish.stopped')}
+      footer={support && <Button variant="quiet" {...support} />}
+    >
+      <Panel>
+        <Meter trip={trip} stoppedAt={photoTakenAt} />
+      </Panel>
+      <EmptyState
+        icon={isOnline ? faLock : faCircleCheck}
+        title={t(`ride.finish.${stage}Title`, { time })}
+        message={t(`ride.finish.${stage}`, { time })}
+      />
+    </Screen>
+  );
+}

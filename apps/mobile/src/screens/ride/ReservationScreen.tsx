@@ -1,0 +1,121 @@
+import { faBullhorn } from '@fortawesome/free-solid-svg-icons/faBullhorn';
+import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
+import { checkStartPosition, distanceM, START_RADIUS_M } from '@scooter/core';
+import type { LatLng, Reservation } from '@scooter/core/api';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { MapLayout } from '../../components/map/MapLayout';
+import { Dock } from '../../components/ride/Dock';
+import { ReservationPanel } from '../../components/ride/ReservationPanel';
+import { RideFailure } from '../../components/ride/RideFailure';
+import { RideMap } from '../../components/ride/RideMap';
+import { Slider } from '../../components/ride/Slider';
+import { Walk } from '../../components/ride/Walk';
+import { Button } from '../../components/ui/Button';
+import { SettingsOpener } from '../../components/ui/SettingsOpener';
+import { space } from '../../contexts/theme/tokens';
+import { useAppConfig } from '../../hooks/useAppConfig';
+import { useFormat } from '../../hooks/useFormat';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePosition } from '../../hooks/usePosition';
+import { useCancelReservation, useHorn, useWalkingRoute } from '../../hooks/useReservation';
+import { useBeginTrip } from '../../hooks/useTripActions';
+import { useZones } from '../../hooks/useZones';
+
+interface ReservationScreenProps {
+  reservation: Reservation;
+  onCancelled: () => void;
+}
+
+/** Why the rider cannot slide to start yet. */
+function useStartBlock(vehicle: LatLng): string | undefined {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { status, position } = usePosition();
+  if (!useIsOnline()) return t('ride.offline.start');
+  if (!position) return t(`ride.reservation.${status}`);
+  const check = checkStartPosition(position, vehicle);
+  if (check === 'ok') return undefined;
+  if (check === 'imprecise') return t('ride.reservation.imprecise');
+  return t('ride.reservation.tooFar', {
+    distance: format.distance(distanceM(position, vehicle)),
+    limit: format.distance(START_RADIUS_M),
+  });
+}
+
+export function ReservationScreen({
+  reservation,
+  onCancelled,
+}: ReservationScreenProps): ReactElement {
+  const { id, vehicle } = reservation;
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const { status, position, retry } = usePosition();
+  const zones = useZones(vehicle.cityId);
+  const styleUrl = useAppConfig().data?.mapStyleUrl;
+  const route = useWalkingRoute(reservation, position);
+  const startBlock = useStartBlock(vehicle);
+  const begin = useBeginTrip(id);
+  const horn = useHorn(id);
+  const cancel = useCancelReservation(id, onCancelled);
+  const walk = useMemo(
+    () => (position ? (route?.points ?? [position, vehicle]) : undefined),
+    [position, route, vehicle],
+  );
+
+  const slider = (
+    <Slider
+      label={t('ride.reservation.slide')}
+      busy={begin.isPending}
+      disabled={cancel.isPending}
+      disabledReason={startBlock}
+      onComplete={() => position && begin.mutate(position)}
+    />
+  );
+
+  return (
+    <MapLayout
+      map={(inset) => <RideMap {...{ vehicle, position, zones, walk, inset, styleUrl }} />}
+      top={<ReservationPanel reservation={reservation} />}
+      bottom={
+        <Dock action={slider}>
+          <RideFailure actions={[begin, cancel, horn]} />
+          {position && <Walk route={route} straightM={distanceM(position, vehicle)} />}
+          {status === 'denied' && (
+            <SettingsOpener permission="location" onRetry={retry}>
+              {(open) => (
+                <Button variant="secondary" label={t('common.openSettings')} onPress={open} />
+              )}
+            </SettingsOpener>
+          )}
+          <View style={styles.actions}>
+            <Button
+              variant="secondary"
+              icon={horn.isSuccess ? faCheck : faBullhorn}
+              label={t('ride.reservation.horn')}
+              busy={horn.isPending}
+              disabled={!isOnline}
+              onPress={() => horn.mutate()}
+              style={styles.action}
+            />
+            <Button
+              variant="secondary"
+              label={t('common.cancel')}
+              aria-label={t('ride.reservation.cancel')}
+              busy={cancel.isPending}
+              disabled={!isOnline || begin.isPending}
+              onPress={() => cancel.mutate()}
+              style={styles.action}
+            />
+          </View>
+        </Dock>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
+  action: { flexGrow: 1 },
+});

@@ -1,0 +1,76 @@
+import { faPowerOff } from '@fortawesome/free-solid-svg-icons/faPowerOff';
+import type { Trip } from '@scooter/core/api';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Checklist } from '../../components/ride/Checklist';
+import { RideFailure } from '../../components/ride/RideFailure';
+import { Button } from '../../components/ui/Button';
+import { Panel } from '../../components/ui/Panel';
+import { Readout } from '../../components/ui/Readout';
+import { Screen } from '../../components/ui/Screen';
+import { Text } from '../../components/ui/Text';
+import { VehicleDrawing } from '../../components/ui/VehicleDrawing';
+import { Battery } from '../../components/vehicle/Battery';
+import { space } from '../../contexts/theme/tokens';
+import { useFormat } from '../../hooks/useFormat';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useSecondsUntil } from '../../hooks/useSecondsUntil';
+import { useCancelTrip, useVehicleCommand } from '../../hooks/useTripActions';
+
+function StartNote({ lapsesAt }: { lapsesAt: string }): ReactElement {
+  const { t } = useTranslation();
+  const time = useFormat().clock(useSecondsUntil(lapsesAt));
+  return (
+    <Text variant="caption" color="muted" align="center">
+      {t('ride.start.note', { time })}
+    </Text>
+  );
+}
+
+export function TripStartScreen({ trip }: { trip: Trip }): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const command = useVehicleCommand(trip.id);
+  const cancel = useCancelTrip(trip.id);
+
+  const footer = (
+    <>
+      <RideFailure actions={[command, cancel]} />
+      {isOnline && trip.lapsesAt && <StartNote lapsesAt={trip.lapsesAt} />}
+      <Button
+        label={command.isPending ? t('ride.waitingForVehicle') : t('ride.start.action')}
+        icon={faPowerOff}
+        busy={command.isPending}
+        disabled={cancel.isPending}
+        disabledReason={isOnline ? undefined : t('ride.offline.start')}
+        onPress={() => command.mutate('start')}
+      />
+      <Button
+        variant="quiet"
+        label={t('ride.start.cancel')}
+        busy={cancel.isPending}
+        disabled={!isOnline || command.isPending}
+        onPress={() => cancel.mutate()}
+      />
+    </>
+  );
+
+  return (
+    <Screen title={t('ride.start.title')} footer={footer}>
+      <Panel style={styles.vehicle}>
+        <View style={styles.plate}>
+          <Readout label={t(`common.${trip.vehicleType}`)} value={trip.plate} />
+          {trip.vehicle && <Battery pct={trip.vehicle.batteryPct} />}
+        </View>
+        <VehicleDrawing type={trip.vehicleType} width={136} />
+      </Panel>
+      <Checklist type={trip.vehicleType} />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  vehicle: { flexDirection: 'row', alignItems: 'center' },
+  plate: { flex: 1, gap: space.xs },
+});
