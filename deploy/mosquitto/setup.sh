@@ -14,5 +14,6 @@ dynsec addRoleACL server subscribeLiteral 'vehicles/+/report' allow
 dynsec addRoleACL server publishClientSend 'vehicles/+/command' allow
 dynsec addRoleACL server publishClientSend '$CONTROL/dynamic-security/v1' allow
 dynsec addRoleACL server subscribeLiteral '$CONTROL/dynamic-security/v1/response' allow
+dynsec addRoleACL server publishClientReceive '$CONTROL/dynamic-security/v1/response' allow
 dynsec createClient server -p "$SERVER_PASSWORD"
 dynsec addClientRole server server

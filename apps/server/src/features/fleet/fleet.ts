@@ -71,10 +71,10 @@ export class Fleet {
     return this.registry.roster(cityId).byPlate();
   }
 
-  /** Whether it is on the map now: available, locked, charged enough and heard from lately. */
+  /** Whether it is on the map now: available, locked, priced, charged enough and heard from lately. */
   isRentable(id: string): boolean {
     const vehicle = this.registry.get(id);
-    const rules = vehicle && this.cities.get(vehicle.cityId)?.settings;
+    const rules = vehicle && this.cities.get(vehicle.cityId);
     return (
       rules !== undefined &&
       vehicle !== undefined &&

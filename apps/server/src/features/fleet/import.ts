@@ -7,7 +7,7 @@ import { vehicles } from './tables';
 import type { ImportCounts, Placement, VehicleRow } from './types';
 
 const BATCH_SIZE = 1000;
-const DEFAULT_FULL_RANGE_KM: Record<VehicleType, number> = { scooter: 80, bike: 60 };
+export const DEFAULT_FULL_RANGE_KM: Record<VehicleType, number> = { scooter: 80, bike: 60 };
 const FULL_BATTERY_PCT = 100;
 const UNHELD_STATES: VehicleState[] = ['available', 'maintenance'];
 

@@ -31,10 +31,6 @@ export class Registry {
     return roster;
   }
 
-  rulesOf(cityId: string): MapRules | undefined {
-    return this.cities.get(cityId)?.settings;
-  }
-
   onChange(listener: ChangeListener): void {
     this.listeners.push(listener);
   }
@@ -60,7 +56,7 @@ export class Registry {
 
   /** Tells the listeners what time and the city's settings have changed. Cheap when that is nothing. */
   refresh(cityId: string): void {
-    const rules = this.rulesOf(cityId);
+    const rules = this.cities.get(cityId);
     if (!rules) return;
     const nowMs = this.clock.now().getTime();
     for (const vehicle of this.roster(cityId).takeAffected(rules, nowMs))
@@ -72,7 +68,7 @@ export class Registry {
   }
 
   private announce(vehicle: TrackedVehicle, nowMs: number): void {
-    const rules = this.rulesOf(vehicle.cityId);
+    const rules = this.cities.get(vehicle.cityId);
     if (rules) for (const listener of this.listeners) listener(vehicle, rules, nowMs);
   }
 }

@@ -4,6 +4,11 @@ import { isSilent, type TrackedVehicle } from './vehicle';
 
 const heardAtMs = (vehicle: TrackedVehicle): number => vehicle.report?.reportedAtMs ?? 0;
 
+const showTheSame = (a: MapRules, b: MapRules): boolean =>
+  a.settings.minBatteryPct === b.settings.minBatteryPct &&
+  a.settings.silentMinutes === b.settings.silentMinutes &&
+  !a.tariffs.bike === !b.tariffs.bike;
+
 /** One city's vehicles, kept so that those falling silent are found without looking at the rest. */
 export class Roster {
   readonly vehicles: TrackedVehicle[] = [];
@@ -41,10 +46,9 @@ export class Roster {
   }
 
   private applyRules(rules: MapRules): boolean {
-    const { minBatteryPct, silentMinutes } = this.appliedRules ?? {};
-    if (rules.minBatteryPct === minBatteryPct && rules.silentMinutes === silentMinutes)
-      return false;
+    const applied = this.appliedRules;
     this.appliedRules = rules;
+    if (applied && showTheSame(applied, rules)) return false;
     for (const vehicle of this.vehicles.toSorted((a, b) => heardAtMs(a) - heardAtMs(b))) {
       this.audible.touch(vehicle);
     }

@@ -1,11 +1,11 @@
 import type { VehicleState, VehicleType } from '@scooter/core';
-import type { CitySettings } from '@scooter/core/api';
+import type { CityWithSettings } from '@scooter/core/api';
 
-export type MapRules = Pick<CitySettings, 'minBatteryPct' | 'silentMinutes'>;
+export type MapRules = Pick<CityWithSettings, 'settings' | 'tariffs'>;
 
 /** All that the fleet needs to know of cities. It is asked on every report. */
 export interface CityDirectory {
-  get(id: string): { settings: MapRules } | undefined;
+  get(id: string): MapRules | undefined;
 }
 
 /** What a vehicle last said about itself. */

@@ -56,18 +56,19 @@ export class TrackedVehicle implements LiveVehicle, Linked<TrackedVehicle> {
   }
 }
 
-export const silentFromMs = (report: Report, rules: MapRules): number =>
-  report.reportedAtMs + rules.silentMinutes * MINUTE_MS;
+const silentFromMs = (report: Report, rules: MapRules): number =>
+  report.reportedAtMs + rules.settings.silentMinutes * MINUTE_MS;
 
 export const isSilent = ({ report }: LiveVehicle, rules: MapRules, nowMs: number): boolean =>
   !report || nowMs >= silentFromMs(report, rules);
 
 export const isLowOnBattery = (vehicle: LiveVehicle, rules: MapRules): boolean =>
-  vehicle.batteryPct < rules.minBatteryPct;
+  vehicle.batteryPct < rules.settings.minBatteryPct;
 
 export const isRentable = (vehicle: LiveVehicle, rules: MapRules, nowMs: number): boolean =>
   vehicle.state === 'available' &&
   vehicle.report?.locked === true &&
+  rules.tariffs[vehicle.type] !== undefined &&
   !isLowOnBattery(vehicle, rules) &&
   !isSilent(vehicle, rules, nowMs);
 

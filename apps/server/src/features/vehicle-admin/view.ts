@@ -17,8 +17,8 @@ export class StaffView {
   /** A vehicle that would be available if only it spoke shows as offline. */
   stateOf(vehicle: LiveVehicle): VehicleState {
     if (vehicle.state !== 'available') return vehicle.state;
-    const { settings } = this.cities.require(vehicle.cityId);
-    return isSilent(vehicle, settings, this.clock.now().getTime()) ? 'offline' : 'available';
+    const city = this.cities.require(vehicle.cityId);
+    return isSilent(vehicle, city, this.clock.now().getTime()) ? 'offline' : 'available';
   }
 
   describe(vehicle: LiveVehicle): StaffVehicle {

@@ -1,0 +1,56 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { decode, findTimingFault, ordinalOf, reportMessage, stampOf } from './protocol';
+
+const NOW = Date.UTC(2030, 2, 4);
+const last = { sentAt: NOW, boot: 1, seq: 5 };
+const report = { ...last, lat: 45, lng: 9, batteryPct: 50, locked: true, speedKmh: 0 };
+const decodeJson = (value: unknown): unknown =>
+  decode(reportMessage, Buffer.from(JSON.stringify(value)));
+
+describe('the order of reports', () => {
+  it.each([
+    ['the next count at the same instant', { seq: 6 }, null],
+    ['the next count after the clock was set back', { seq: 6, sentAt: NOW - 5000 }, null],
+    ['a reboot at the same instant', { boot: 2, seq: 0 }, null],
+    ['a duplicate', {}, 'reordered'],
+    ['an earlier count', { seq: 4, sentAt: NOW + 1 }, 'reordered'],
+    ['a straggler from an earlier boot', { boot: 0, seq: 900, sentAt: NOW - 1 }, 'reordered'],
+    ['a report over a minute old', { seq: 6, sentAt: NOW - 60_001 }, 'stale'],
+    ['a report over 30 seconds ahead', { seq: 6, sentAt: NOW + 30_001 }, 'future'],
+  ])('judges %s', (_name, change, fault) => {
+    expect(findTimingFault({ ...last, ...change }, last, NOW)).toBe(fault);
+  });
+
+  it('goes by the clock against a report that was read back from the database', () => {
+    const restored = stampOf(ordinalOf(last));
+    expect(findTimingFault({ ...last, seq: 0 }, restored, NOW)).toBeNull();
+    expect(findTimingFault({ ...last, sentAt: NOW - 1 }, restored, NOW)).toBe('reordered');
+  });
+});
+
+describe('decoding a report', () => {
+  it('ignores fields that it does not know', () => {
+    expect(decodeJson({ ...report, firmware: '2.1' })).toEqual(report);
+  });
+
+  it.each([{ lat: 91 }, { batteryPct: -1 }, { locked: 'yes' }, { seq: 0.5 }, { ack: {} }])(
+    'refuses one with %o',
+    (change) => expect(decodeJson({ ...report, ...change })).toBeNull(),
+  );
+
+  it('refuses one over a kilobyte', () => {
+    expect(decodeJson({ ...report, pad: 'x'.repeat(1024) })).toBeNull();
+  });
+
+  it('refuses any other bytes or JSON without throwing', () => {
+    const payloads = fc.oneof(
+      fc.uint8Array().map((bytes) => Buffer.from(bytes)),
+      fc.json().map((json) => Buffer.from(json)),
+    );
+    fc.assert(
+      fc.property(payloads, (payload) => decode(reportMessage, payload) === null),
+      { seed: 1, numRuns: 500 },
+    );
+  });
+});
