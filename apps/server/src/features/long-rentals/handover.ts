@@ -1,0 +1,46 @@
+import { MIN_AGE } from '@scooter/core';
+import { staffRefusal } from '../../platform';
+import { findPoint, releaseStock, todayAt } from '../rental-points';
+import { lockRider } from '../riders';
+import { lockBooking, updateBooking, viewBooking } from './records';
+import type { Booking } from './tables';
+import type { RentalDesk } from './types';
+
+function requireStatus({ status }: Booking, needed: Booking['status']): void {
+  if (status !== needed)
+    throw staffRefusal(409, 'wrong_booking_status', `This booking is ${status}, not ${needed}`);
+}
+
+export function pickUp({ db, clock, eligibility }: RentalDesk, id: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    await lockRider(tx, (await viewBooking(tx, id, clock.now())).userId);
+    const booking = await lockBooking(tx, id);
+    requireStatus(booking, 'confirmed');
+    const { userId, startDate, endDate, categories } = booking;
+    const today = todayAt(await findPoint(tx, booking.pointId), clock.now());
+    if (today < startDate || today >= endDate) {
+      throw staffRefusal(
+        409,
+        'outside_booked_days',
+        `Pick-up is from ${startDate} and before ${endDate}`,
+      );
+    }
+    await eligibility.require(tx, userId, {
+      onDate: today,
+      validThrough: endDate,
+      minAge: MIN_AGE,
+      categories,
+    });
+    await updateBooking(tx, id, { status: 'active' });
+  });
+}
+
+/** An early return frees the remaining days for other riders. */
+export function takeBack({ db }: RentalDesk, id: string): Promise<void> {
+  return db.transaction(async (tx) => {
+    const booking = await lockBooking(tx, id);
+    requireStatus(booking, 'active');
+    await releaseStock(tx, booking);
+    await updateBooking(tx, id, { status: 'returned' });
+  });
+}

@@ -1,0 +1,11 @@
+import { DateTime } from 'luxon';
+import type { Point } from './tables';
+
+export function todayAt({ timeZone }: Point, now: Date): string {
+  return DateTime.fromJSDate(now, { zone: timeZone }).toFormat('yyyy-MM-dd');
+}
+
+/** The instant at which the point's wall clock shows `time` on `date`. */
+export function instantAt({ timeZone }: Point, date: string, time: string): Date {
+  return DateTime.fromISO(`${date}T${time}`, { zone: timeZone }).toJSDate();
+}
