@@ -1,0 +1,49 @@
+import { SimpleGrid } from '@mantine/core';
+import type { CityWithSettings } from '@scooter/core/api';
+import type { ReactNode } from 'react';
+import { useSubmitForm } from '../../hooks/useSubmitForm';
+import type { Submit } from '../../types/data';
+import { FieldGroup } from '../forms/Fields';
+import { FormDialog } from '../forms/FormDialog';
+import { WholeInput } from '../forms/inputs';
+import { isWhole } from '../forms/rules';
+import { PlaceFields, placeRules } from './PlaceFields';
+import { SETTINGS } from './settings';
+
+type Values = Pick<CityWithSettings, 'name' | 'timeZone' | 'centre' | 'minAge' | 'settings'>;
+
+const settingRules = Object.fromEntries(SETTINGS.map(({ key }) => [key, isWhole]));
+
+interface Props {
+  city: CityWithSettings;
+  onSubmit: Submit<Values>;
+}
+
+export function SettingsDialog({ city, onSubmit }: Props): ReactNode {
+  const { name, timeZone, centre, minAge, settings } = city;
+  const form = useSubmitForm<Values>({
+    initialValues: { name, timeZone, centre, minAge, settings },
+    validate: { ...placeRules, minAge: isWhole, settings: settingRules },
+    onSubmit,
+  });
+  return (
+    <FormDialog form={form} wide title={`Settings in ${name}`} submitLabel="Save settings">
+      <PlaceFields form={form}>
+        <WholeInput label="Minimum age" {...form.getInputProps('minAge')} />
+      </PlaceFields>
+      <FieldGroup title="Limits">
+        <SimpleGrid cols={{ base: 1, sm: 3 }} spacing="sm">
+          {SETTINGS.map(({ key, label, unit, effect }) => (
+            <WholeInput
+              key={key}
+              label={label}
+              unit={unit}
+              description={effect}
+              {...form.getInputProps(`settings.${key}`)}
+            />
+          ))}
+        </SimpleGrid>
+      </FieldGroup>
+    </FormDialog>
+  );
+}

@@ -1,0 +1,81 @@
+import type { Language, StaffRole, TripState, VehicleState, VehicleType } from '@scooter/core';
+import type { Licence, RiderSummary, StaffRental } from '@scooter/core/api';
+import type { Status } from '../../types/look';
+import type { ZoneRole } from '../../types/zones';
+
+export const ZONE_ROLE_LABELS: Record<ZoneRole, string> = {
+  service: 'Service area',
+  'no-parking': 'No-parking areas',
+};
+
+export const VEHICLE_TYPE_LABELS: Record<VehicleType, string> = { scooter: 'Moped', bike: 'Bike' };
+
+export const ROLE_LABELS: Record<StaffRole, string> = { agent: 'Agent', admin: 'Administrator' };
+
+export const LANGUAGE_LABELS: Record<Language, string> = {
+  en: 'English',
+  es: 'Spanish',
+  fr: 'French',
+  it: 'Italian',
+};
+
+export const VEHICLE_STATUSES: Record<VehicleState, Status> = {
+  available: { label: 'Available', tone: 'good' },
+  reserved: { label: 'Reserved', tone: 'bike' },
+  in_trip: { label: 'In a trip', tone: 'brand' },
+  maintenance: { label: 'Maintenance', tone: 'warning' },
+  offline: { label: 'Offline', tone: 'muted' },
+};
+
+export const TRIP_STATUSES: Record<TripState, Status> = {
+  starting: { label: 'Starting', tone: 'bike' },
+  riding: { label: 'Riding', tone: 'brand' },
+  paused: { label: 'Paused', tone: 'warning' },
+  finishing: { label: 'Finishing', tone: 'bike' },
+  ended: { label: 'Ended', tone: 'muted' },
+  disputed: { label: 'Disputed', tone: 'danger' },
+};
+
+export const LICENCE_STATUSES: Record<Licence['status'], Status> = {
+  pending: { label: 'Awaiting review', tone: 'warning' },
+  approved: { label: 'Approved', tone: 'good' },
+  rejected: { label: 'Rejected', tone: 'danger' },
+  expired: { label: 'Expired', tone: 'danger' },
+};
+
+export const BOOKING_STATUSES: Record<StaffRental['status'], Status> = {
+  requested: { label: 'Awaiting payment', tone: 'warning' },
+  confirmed: { label: 'Confirmed', tone: 'good' },
+  active: { label: 'Picked up', tone: 'brand' },
+  returned: { label: 'Returned', tone: 'muted' },
+  cancelled: { label: 'Cancelled', tone: 'muted' },
+};
+
+export function riderStatus(rider: RiderSummary): Status {
+  if (rider.deletedAt) return { label: 'Deleted', tone: 'muted' };
+  if (rider.blockedReason) return { label: 'Blocked', tone: 'danger' };
+  return { label: 'Active', tone: 'good' };
+}
+
+export function saleStatus(isOnSale: boolean): Status {
+  return isOnSale ? { label: 'On sale', tone: 'good' } : { label: 'Not on sale', tone: 'muted' };
+}
+
+export function riderName(name: string | null): string {
+  return name ?? 'Unnamed rider';
+}
+
+/** A key such as `lock_unanswered` as words. */
+export function sentence(key: string): string {
+  return key.charAt(0).toUpperCase() + key.slice(1).replaceAll('_', ' ');
+}
+
+/** The options of a select, from a table of labels or statuses. */
+export function optionsOf(
+  table: Record<string, string | { label: string }>,
+): { value: string; label: string }[] {
+  return Object.entries(table).map(([value, entry]) => ({
+    value,
+    label: typeof entry === 'string' ? entry : entry.label,
+  }));
+}

@@ -1,0 +1,82 @@
+import { VEHICLE_STATES, type Palette } from '@scooter/core';
+import type { GeoJSONSource, LayerSpecification } from 'maplibre-gl';
+import { useEffect, useMemo, useRef } from 'react';
+import { useMap } from '../../hooks/useContexts';
+import { useGeoJsonLayers } from '../../hooks/useGeoJsonLayers';
+import { usePalette } from '../../hooks/usePalette';
+import type { MapVehicle } from '../../types/fleet';
+import { VEHICLE_STATUSES } from '../format/labels';
+import { fleetChanges } from './fleetChanges';
+
+const source = 'fleet';
+const LAYER_IDS = ['fleet-dots', 'fleet-pins'];
+/** Further out, vehicles are dots, which cost the same to draw however many overlap. */
+const PIN_ZOOM = 14;
+
+function fleetLayers(palette: Palette): LayerSpecification[] {
+  const colours = Object.fromEntries(
+    VEHICLE_STATES.map((state) => [state, palette[VEHICLE_STATUSES[state].tone]]),
+  );
+  return [
+    {
+      id: 'fleet-dots',
+      type: 'circle',
+      source,
+      maxzoom: PIN_ZOOM,
+      paint: {
+        'circle-color': ['to-color', ['get', ['get', 'state'], ['literal', colours]]],
+        'circle-radius': ['interpolate', ['linear'], ['zoom'], 9, 2, PIN_ZOOM, 6],
+        'circle-stroke-color': palette.surface,
+        'circle-stroke-width': 0.75,
+      },
+    },
+    {
+      id: 'fleet-pins',
+      type: 'symbol',
+      source,
+      minzoom: PIN_ZOOM,
+      layout: {
+        'icon-image': ['get', 'pin'],
+        'icon-allow-overlap': true,
+        'icon-ignore-placement': true,
+      },
+    },
+  ];
+}
+
+function useVehicleClicks(onOpen: ((vehicleId: string) => void) | undefined): void {
+  const map = useMap();
+  useEffect(() => {
+    if (!onOpen) return;
+    const setCursor = (cursor: string) => () => (map.getCanvas().style.cursor = cursor);
+    const listeners = [
+      map.on('click', LAYER_IDS, ({ features }) => onOpen(String(features?.[0]?.id))),
+      map.on('mouseenter', LAYER_IDS, setCursor('pointer')),
+      map.on('mouseleave', LAYER_IDS, setCursor('')),
+    ];
+    return () => listeners.forEach((listener) => listener.unsubscribe());
+  }, [map, onOpen]);
+}
+
+interface Props {
+  vehicles: MapVehicle[];
+  onOpen?: (vehicleId: string) => void;
+}
+
+export function FleetLayer({ vehicles, onOpen }: Props): null {
+  const map = useMap();
+  const palette = usePalette();
+  const layers = useMemo(() => fleetLayers(palette), [palette]);
+  const drawn = useRef<{ on?: GeoJSONSource; vehicles: MapVehicle[] }>({ vehicles: [] });
+  useGeoJsonLayers(source, layers);
+  useVehicleClicks(onOpen);
+
+  useEffect(() => {
+    const on = map.getSource<GeoJSONSource>(source);
+    const changes = fleetChanges(drawn.current.on === on ? drawn.current.vehicles : [], vehicles);
+    drawn.current = { on, vehicles };
+    if (changes.add.length + changes.remove.length > 0) void on?.updateData(changes);
+  }, [map, layers, vehicles]);
+
+  return null;
+}

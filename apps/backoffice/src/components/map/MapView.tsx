@@ -1,0 +1,80 @@
+import type { MapLibreMap } from 'maplibre-gl';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { MapContext } from '../../contexts/MapContext';
+import { useWorkspace } from '../../hooks/useContexts';
+import { usePalette } from '../../hooks/usePalette';
+import { Empty } from '../data/Empty';
+import { createMap } from './createMap';
+import type { Frame } from './geometry';
+import classes from './MapView.module.css';
+
+const FIT = { padding: 48, maxZoom: 16, animate: false };
+
+interface Props {
+  label: string;
+  /** What the map shows first, and again whenever it changes. */
+  frame: Frame;
+  /** The layers, lowest first. */
+  children: ReactNode;
+}
+
+function Canvas({ label, frame, children }: Props): ReactNode {
+  const container = useRef<HTMLDivElement>(null);
+  const [map, setMap] = useState<MapLibreMap | null>(null);
+  const { mapStyleUrl: styleUrl } = useWorkspace();
+  const palette = usePalette();
+  const [west, south, east, north] = frame;
+
+  useEffect(() => {
+    if (!container.current) return;
+    const created = createMap({
+      container: container.current,
+      label,
+      styleUrl,
+      palette,
+      onReady: setMap,
+    });
+    // React cleans a parent up before its children, and they still need the map to leave it.
+    return () => queueMicrotask(() => created.remove());
+  }, [label, styleUrl, palette]);
+
+  useEffect(() => {
+    map?.fitBounds([west, south, east, north], FIT);
+  }, [map, west, south, east, north]);
+
+  return (
+    <>
+      <div ref={container} className={classes.canvas} aria-busy={!map} />
+      {map && <MapContext value={map}>{children}</MapContext>}
+    </>
+  );
+}
+
+const unavailable = (
+  <Empty
+    title="The map cannot be drawn"
+    hint="It needs WebGL. Turn on hardware acceleration in the browser’s settings, then reload."
+  />
+);
+
+/** A map that fills the room left in its column. */
+export function MapView(props: Props): ReactNode {
+  const palette = usePalette();
+  return (
+    <div className={classes.map}>
+      <ErrorBoundary key={palette.ground} fallback={unavailable}>
+        <Canvas {...props} />
+      </ErrorBoundary>
+    </div>
+  );
+}
+
+/** Controls that float at the map's top left. */
+export function MapOverlay({ label, children }: { label: string; children: ReactNode }): ReactNode {
+  return (
+    <div className={classes.overlay} role="group" aria-label={label}>
+      {children}
+    </div>
+  );
+}

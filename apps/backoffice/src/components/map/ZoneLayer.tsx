@@ -1,0 +1,72 @@
+import type { Palette } from '@scooter/core';
+import type { Zones } from '@scooter/core/api';
+import type { FeatureCollection } from 'geojson';
+import type { FilterSpecification, LayerSpecification } from 'maplibre-gl';
+import { useMemo } from 'react';
+import { useGeoJsonLayers } from '../../hooks/useGeoJsonLayers';
+import { usePalette } from '../../hooks/usePalette';
+import type { Shape } from '../../types/zones';
+import { shapesOf, toFeature } from './geometry';
+
+const source = 'zones';
+// prettier-ignore
+const WORLD = [[-180, -85], [180, -85], [180, 85], [-180, 85], [-180, -85]];
+
+/** The world with each service area cut out of it, and each area's own holes put back. */
+function outside(service: Shape[]): Shape[] {
+  if (service.length === 0) return [];
+  const holes = service.flatMap((shape) => shape.slice(1)).map((ring) => [ring]);
+  return [[WORLD, ...service.flatMap((shape) => shape.slice(0, 1))], ...holes];
+}
+
+function toFeatures(zones: Zones): FeatureCollection {
+  const service = shapesOf(zones, 'service');
+  const areas = { outside: outside(service), service, 'no-parking': shapesOf(zones, 'no-parking') };
+  return {
+    type: 'FeatureCollection',
+    features: Object.entries(areas).map(([area, coordinates]) =>
+      toFeature({ type: 'MultiPolygon', coordinates }, { area }),
+    ),
+  };
+}
+
+function only(area: string): { source: string; filter: FilterSpecification } {
+  return { source, filter: ['==', ['get', 'area'], area] };
+}
+
+function zoneLayers({ line, brand, danger }: Palette): LayerSpecification[] {
+  return [
+    {
+      id: 'outside',
+      type: 'fill',
+      ...only('outside'),
+      paint: { 'fill-color': line, 'fill-opacity': 0.5 },
+    },
+    {
+      id: 'no-parking',
+      type: 'fill',
+      ...only('no-parking'),
+      paint: { 'fill-color': danger, 'fill-opacity': 0.16 },
+    },
+    {
+      id: 'no-parking-edge',
+      type: 'line',
+      ...only('no-parking'),
+      paint: { 'line-color': danger, 'line-width': 1.5, 'line-dasharray': [3, 2] },
+    },
+    {
+      id: 'service-edge',
+      type: 'line',
+      ...only('service'),
+      paint: { 'line-color': brand, 'line-width': 2 },
+    },
+  ];
+}
+
+export function ZoneLayer({ zones }: { zones: Zones | undefined }): null {
+  const palette = usePalette();
+  const layers = useMemo(() => zoneLayers(palette), [palette]);
+  const data = useMemo(() => zones && toFeatures(zones), [zones]);
+  useGeoJsonLayers(source, layers, data);
+  return null;
+}

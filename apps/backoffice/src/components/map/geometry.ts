@@ -1,0 +1,58 @@
+import type { LatLng, Zones } from '@scooter/core/api';
+import type { Feature, Geometry, Position } from 'geojson';
+import type { Shape, ZoneRole } from '../../types/zones';
+
+/** West, south, east and north. */
+export type Frame = [number, number, number, number];
+
+const CITY_RADIUS_DEGREES = 0.03;
+
+export function toPosition({ lat, lng }: LatLng): Position {
+  return [lng, lat];
+}
+
+export function toFeature<G extends Geometry>(geometry: G, properties: object = {}): Feature<G> {
+  return { type: 'Feature', geometry, properties };
+}
+
+export function frameOf(positions: Position[]): Frame {
+  return positions.reduce<Frame>(
+    ([west, south, east, north], [lng = 0, lat = 0]) => [
+      Math.min(west, lng),
+      Math.min(south, lat),
+      Math.max(east, lng),
+      Math.max(north, lat),
+    ],
+    [180, 90, -180, -90],
+  );
+}
+
+/** The service area, or the streets round the centre while there is none. */
+export function frameOfCity(centre: LatLng, zones: Zones): Frame {
+  const outline = zones.zonePolygon.coordinates.flat(2);
+  if (outline.length > 0) return frameOf(outline);
+  const { lat, lng } = centre;
+  const radius = CITY_RADIUS_DEGREES;
+  return [lng - radius, lat - radius, lng + radius, lat + radius];
+}
+
+export function shapesOf(zones: Zones, role: ZoneRole): Shape[] {
+  return role === 'service'
+    ? zones.zonePolygon.coordinates
+    : zones.noParkingPolygons.flatMap((area) => area.coordinates);
+}
+
+/** The same zones with those of one role swapped for other shapes. */
+export function withShapes(zones: Zones, role: ZoneRole, shapes: Shape[]): Zones {
+  const area = { type: 'MultiPolygon', coordinates: shapes } as const;
+  return role === 'service'
+    ? { ...zones, zonePolygon: area }
+    : { ...zones, noParkingPolygons: [area] };
+}
+
+/** Drawn shapes go to the server as a file would. An empty one clears the role. */
+export function toGeoJsonFile(shapes: Shape[]): File {
+  const features = shapes.map((coordinates) => toFeature({ type: 'Polygon', coordinates }));
+  const text = JSON.stringify({ type: 'FeatureCollection', features });
+  return new File([text], 'drawn.geojson', { type: 'application/geo+json' });
+}

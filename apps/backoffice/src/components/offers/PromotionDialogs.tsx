@@ -1,0 +1,121 @@
+import { Checkbox, TextInput } from '@mantine/core';
+import type { Currency } from '@scooter/core';
+import type { StaffPromotion } from '@scooter/core/api';
+import type { ReactNode } from 'react';
+import { useSubmitForm } from '../../hooks/useSubmitForm';
+import type { BodyOf, Submit } from '../../types/data';
+import { daysAfter, fromLocalInput, toLocalInput } from '../format/dates';
+import { FieldRow } from '../forms/Fields';
+import { FormDialog } from '../forms/FormDialog';
+import { CurrencySelect, MoneyInput, WholeInput } from '../forms/inputs';
+import { isFilled, isPositiveAmount, isWhole } from '../forms/rules';
+
+const DEFAULT_DAYS = 30;
+
+interface NewProps {
+  now: Date;
+  currency: Currency;
+  onSubmit: Submit<BodyOf<'POST /ops/promotions'>>;
+}
+
+export function NewPromotionDialog({ now, currency, onSubmit }: NewProps): ReactNode {
+  const form = useSubmitForm({
+    initialValues: {
+      code: '',
+      title: '',
+      creditCents: NaN,
+      currency,
+      validFrom: toLocalInput(now),
+      validTo: toLocalInput(daysAfter(now, DEFAULT_DAYS)),
+      maxUsesPerUser: 1,
+    },
+    validate: {
+      code: isFilled,
+      title: isFilled,
+      creditCents: isPositiveAmount,
+      validFrom: isFilled,
+      validTo: (to, { validFrom }) =>
+        isFilled(to) ?? (to <= validFrom ? 'Choose a time after the start' : null),
+      maxUsesPerUser: isWhole,
+    },
+    onSubmit: ({ validFrom, validTo, ...values }) =>
+      onSubmit({
+        ...values,
+        validFrom: fromLocalInput(validFrom),
+        validTo: fromLocalInput(validTo),
+      }),
+  });
+  return (
+    <FormDialog
+      form={form}
+      wide
+      title="New promotion"
+      effect="The app lists it once you publish it."
+      submitLabel="Create promotion"
+    >
+      <FieldRow>
+        <TextInput label="Code" data-autofocus {...form.getInputProps('code')} />
+        <TextInput label="Title" {...form.getInputProps('title')} />
+      </FieldRow>
+      <FieldRow>
+        <MoneyInput
+          label="Credit"
+          currency={form.values.currency}
+          {...form.getInputProps('creditCents')}
+        />
+        <CurrencySelect {...form.getInputProps('currency')} />
+        <WholeInput label="Uses for each rider" {...form.getInputProps('maxUsesPerUser')} />
+      </FieldRow>
+      <FieldRow>
+        <TextInput type="datetime-local" label="Starts" {...form.getInputProps('validFrom')} />
+        <TextInput type="datetime-local" label="Ends" {...form.getInputProps('validTo')} />
+      </FieldRow>
+    </FormDialog>
+  );
+}
+
+interface EditProps {
+  promotion: StaffPromotion;
+  onSubmit: Submit<BodyOf<'PATCH /ops/promotions/:id'>>;
+}
+
+export function EditPromotionDialog({ promotion, onSubmit }: EditProps): ReactNode {
+  const form = useSubmitForm({
+    initialValues: { title: promotion.title, validTo: toLocalInput(new Date(promotion.validTo)) },
+    validate: { title: isFilled, validTo: isFilled },
+    onSubmit: ({ title, validTo }) => onSubmit({ title, validTo: fromLocalInput(validTo) }),
+  });
+  return (
+    <FormDialog form={form} title={`Edit ${promotion.code}`} submitLabel="Save promotion">
+      <TextInput label="Title" data-autofocus {...form.getInputProps('title')} />
+      <TextInput
+        type="datetime-local"
+        label="Ends"
+        description="To stop it early, bring this forward."
+        {...form.getInputProps('validTo')}
+      />
+    </FormDialog>
+  );
+}
+
+interface PublishProps {
+  promotion: StaffPromotion;
+  onSubmit: Submit<{ notify: boolean }>;
+}
+
+export function PublishDialog({ promotion, onSubmit }: PublishProps): ReactNode {
+  const form = useSubmitForm({ initialValues: { notify: false }, onSubmit });
+  return (
+    <FormDialog
+      form={form}
+      title={`Publish ${promotion.code}?`}
+      effect={`Every rider will see “${promotion.title}” and its code in the app.`}
+      submitLabel="Publish"
+    >
+      <Checkbox
+        label="Also notify riders who agreed to offers"
+        {...form.getInputProps('notify', { type: 'checkbox' })}
+      />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react';
+import { useSubmitForm } from '../../hooks/useSubmitForm';
+import type { BodyOf, Submit } from '../../types/data';
+import { FormDialog } from '../forms/FormDialog';
+import { MoneyInput } from '../forms/inputs';
+import { isAmount } from '../forms/rules';
+
+type Reward = BodyOf<'PUT /ops/referral-rewards'>;
+
+export function ReferralDialog({
+  reward,
+  onSubmit,
+}: {
+  reward: Reward;
+  onSubmit: Submit<Reward>;
+}): ReactNode {
+  const form = useSubmitForm({
+    initialValues: reward,
+    validate: { rewardCents: isAmount },
+    onSubmit,
+  });
+  return (
+    <FormDialog form={form} title="Referral reward" submitLabel="Save reward">
+      <MoneyInput
+        label="Reward"
+        description="Zero turns rewards off."
+        currency={reward.currency}
+        data-autofocus
+        {...form.getInputProps('rewardCents')}
+      />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,20 @@
+import type { Licence } from '@scooter/core/api';
+import type { ReactNode } from 'react';
+import { Facts } from '../data/Facts';
+import { StatusTag } from '../data/StatusTag';
+import { formatDate } from '../format/dates';
+import { LICENCE_STATUSES } from '../format/labels';
+
+export function LicenceFacts({ licence }: { licence: Licence }): ReactNode {
+  return (
+    <Facts
+      of={{
+        Number: licence.number,
+        Expires: formatDate(licence.expiry),
+        Categories: licence.categories.join(', '),
+        Status: <StatusTag {...LICENCE_STATUSES[licence.status]} />,
+        'Rejected because': licence.rejectReason,
+      }}
+    />
+  );
+}

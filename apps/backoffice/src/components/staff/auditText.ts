@@ -1,0 +1,63 @@
+import type { Endpoints, EndpointKey } from '@scooter/core/api';
+
+type Change = Exclude<
+  Extract<keyof Endpoints, `${string} /ops/${string}`>,
+  `GET ${string}` | `${string}/auth/${string}`
+>;
+
+/** Every change must have words here, or this does not compile. */
+const ACTIONS: Record<Change, string> & Partial<Record<EndpointKey, string>> = {
+  'GET /ops/licences/:id/photos/:side': 'Looked at a licence photo',
+  'GET /ops/trips/:id/photo': 'Looked at a parking photo',
+  'GET /ops/exports/trips': 'Exported trips',
+  'GET /ops/exports/transactions': 'Exported transactions',
+  'POST /ops/auth/sign-out': 'Signed out',
+  'POST /ops/licences/:id/approve': 'Approved a licence',
+  'POST /ops/licences/:id/reject': 'Rejected a licence',
+  'POST /ops/terms': 'Published terms',
+  'POST /ops/cities': 'Opened a city',
+  'PATCH /ops/cities/:id': 'Changed a city',
+  'POST /ops/cities/:id/zones': 'Sent zones',
+  'POST /ops/cities/:id/vehicles': 'Sent a fleet file',
+  'POST /ops/vehicles/:id/maintenance': 'Changed maintenance',
+  'POST /ops/vehicles/:id/lock': 'Locked a vehicle',
+  'POST /ops/vehicles/:id/horn': 'Sounded a horn',
+  'POST /ops/vehicles/:id/credentials': 'Issued vehicle credentials',
+  'POST /ops/alerts/:id/resolve': 'Closed an alert',
+  'POST /ops/damage-reports/:id/resolve': 'Closed a damage report',
+  'POST /ops/trips/:id/end': 'Ended a trip',
+  'POST /ops/trips/:id/photo-review': 'Reviewed a parking photo',
+  'POST /ops/trips/:id/refund': 'Refunded a trip',
+  'POST /ops/trips/:id/uphold': 'Upheld a fare',
+  'POST /ops/riders/:id/goodwill': 'Gave goodwill credit',
+  'POST /ops/riders/:id/waive-debt': 'Waived a debt',
+  'POST /ops/riders/:id/block': 'Blocked a rider',
+  'POST /ops/riders/:id/unblock': 'Lifted a block',
+  'POST /ops/packs': 'Added a pack',
+  'PATCH /ops/packs/:id': 'Changed a pack',
+  'PUT /ops/passes': 'Changed a pass',
+  'PUT /ops/referral-rewards': 'Changed the referral reward',
+  'POST /ops/promotions': 'Created a promotion',
+  'PATCH /ops/promotions/:id': 'Changed a promotion',
+  'POST /ops/promotions/:id/publish': 'Published a promotion',
+  'POST /ops/rental-points': 'Opened a rental point',
+  'PUT /ops/rental-points/:id': 'Changed a rental point',
+  'POST /ops/long-rentals/:id/pick-up': 'Handed a rental over',
+  'POST /ops/long-rentals/:id/return': 'Took a rental back',
+  'POST /ops/staff': 'Added a member of staff',
+  'PATCH /ops/staff/:id': 'Changed a member of staff',
+};
+
+export function describeAction(action: string): string {
+  return ACTIONS[action as EndpointKey] ?? action;
+}
+
+/** Nested details as "name: value" pairs on one line. */
+export function describeDetails(details: unknown, path = ''): string {
+  if (details === null || details === undefined) return '';
+  if (typeof details !== 'object') return `${path}: ${JSON.stringify(details)}`;
+  return Object.entries(details)
+    .map(([name, value]) => describeDetails(value, path ? `${path}.${name}` : name))
+    .filter(Boolean)
+    .join(', ');
+}

@@ -1,0 +1,49 @@
+import { NativeSelect, TextInput } from '@mantine/core';
+import type { ReactNode } from 'react';
+import type { ExportRequest } from '../../hooks/api/useExport';
+import { useSubmitForm } from '../../hooks/useSubmitForm';
+import type { Submit } from '../../types/data';
+import { daysAfter, toUtcDate } from '../format/dates';
+import { optionsOf } from '../format/labels';
+import { FieldRow } from '../forms/Fields';
+import { FormDialog } from '../forms/FormDialog';
+import { isFilled } from '../forms/rules';
+
+const DEFAULT_DAYS = 30;
+const KINDS = optionsOf({ trips: 'Trips', transactions: 'Transactions' });
+
+export function ExportDialog({
+  now,
+  onSubmit,
+}: {
+  now: Date;
+  onSubmit: Submit<ExportRequest>;
+}): ReactNode {
+  const form = useSubmitForm<ExportRequest>({
+    initialValues: {
+      kind: 'trips',
+      from: toUtcDate(daysAfter(now, -DEFAULT_DAYS)),
+      to: toUtcDate(now),
+    },
+    validate: {
+      from: isFilled,
+      to: (to, { from }) =>
+        isFilled(to) ?? (to < from ? 'Choose the first day or a later one' : null),
+    },
+    onSubmit,
+  });
+  return (
+    <FormDialog
+      form={form}
+      title="Export as CSV"
+      effect="The file covers every city. Days are counted in UTC."
+      submitLabel="Download"
+    >
+      <NativeSelect label="Records" data={KINDS} data-autofocus {...form.getInputProps('kind')} />
+      <FieldRow>
+        <TextInput type="date" label="First day" {...form.getInputProps('from')} />
+        <TextInput type="date" label="Last day" {...form.getInputProps('to')} />
+      </FieldRow>
+    </FormDialog>
+  );
+}

@@ -1,0 +1,48 @@
+import { TextInput } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { useSubmitForm } from '../../hooks/useSubmitForm';
+import type { BodyOf, Submit } from '../../types/data';
+import { formatMoney } from '../format/numbers';
+import { FormDialog } from '../forms/FormDialog';
+import { MoneyInput } from '../forms/inputs';
+import { MAX_REASON_LENGTH } from '../forms/ReasonDialog';
+import { isPositiveAmount } from '../forms/rules';
+
+interface Props {
+  refundableCents: number;
+  currency: string;
+  onSubmit: Submit<BodyOf<'POST /ops/trips/:id/refund'>>;
+}
+
+export function RefundDialog({ refundableCents, currency, onSubmit }: Props): ReactNode {
+  const most = formatMoney(refundableCents, currency);
+  const form = useSubmitForm({
+    initialValues: { amountCents: refundableCents, note: '' },
+    validate: {
+      amountCents: (cents) =>
+        cents > refundableCents ? `Enter ${most} or less` : isPositiveAmount(cents),
+    },
+    onSubmit: ({ amountCents, note }) => onSubmit({ amountCents, note: note.trim() || undefined }),
+  });
+  return (
+    <FormDialog
+      form={form}
+      title="Refund this trip"
+      effect={`Up to ${most} can go back to where it came from. A refund cannot be undone.`}
+      submitLabel="Refund"
+    >
+      <MoneyInput
+        label="Amount"
+        currency={currency}
+        data-autofocus
+        {...form.getInputProps('amountCents')}
+        onFocus={({ currentTarget }) => currentTarget.select()}
+      />
+      <TextInput
+        label="Note for the rider (optional)"
+        maxLength={MAX_REASON_LENGTH}
+        {...form.getInputProps('note')}
+      />
+    </FormDialog>
+  );
+}

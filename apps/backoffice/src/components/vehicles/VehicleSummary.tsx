@@ -1,0 +1,59 @@
+import type { FleetVehicle, Zones } from '@scooter/core/api';
+import { useMemo, type ReactNode } from 'react';
+import { BatteryGauge } from '../data/BatteryGauge';
+import { Facts, Readouts } from '../data/Facts';
+import { StatusTag } from '../data/StatusTag';
+import { formatInstant } from '../format/dates';
+import { VEHICLE_STATUSES, VEHICLE_TYPE_LABELS } from '../format/labels';
+import { formatNumber } from '../format/numbers';
+import { FleetLayer } from '../map/FleetLayer';
+import { frameOf, toPosition } from '../map/geometry';
+import { MapView } from '../map/MapView';
+import { ZoneLayer } from '../map/ZoneLayer';
+
+function lockLabel(locked: boolean | null): string {
+  if (locked === null) return 'Unknown';
+  return locked ? 'Locked' : 'Unlocked';
+}
+
+export function VehicleReadouts({ vehicle }: { vehicle: FleetVehicle }): ReactNode {
+  return (
+    <Readouts
+      of={{
+        Battery: <BatteryGauge pct={vehicle.batteryPct} />,
+        Range: `${formatNumber(vehicle.rangeKm)} km`,
+        Lock: lockLabel(vehicle.locked),
+      }}
+    />
+  );
+}
+
+export function VehicleFacts({ vehicle }: { vehicle: FleetVehicle }): ReactNode {
+  return (
+    <Facts
+      of={{
+        State: <StatusTag {...VEHICLE_STATUSES[vehicle.state]} />,
+        Type: VEHICLE_TYPE_LABELS[vehicle.type],
+        Helmets: vehicle.helmetCount,
+        Position: `${vehicle.lat.toFixed(5)}, ${vehicle.lng.toFixed(5)}`,
+        'Last report': vehicle.reportedAt ? formatInstant(vehicle.reportedAt) : 'Never',
+      }}
+    />
+  );
+}
+
+export function VehicleMap({
+  vehicle,
+  zones,
+}: {
+  vehicle: FleetVehicle;
+  zones: Zones | undefined;
+}): ReactNode {
+  const vehicles = useMemo(() => [vehicle], [vehicle]);
+  return (
+    <MapView label="Where the vehicle is" frame={frameOf([toPosition(vehicle)])}>
+      <ZoneLayer zones={zones} />
+      <FleetLayer vehicles={vehicles} />
+    </MapView>
+  );
+}

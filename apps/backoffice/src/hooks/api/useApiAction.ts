@@ -1,0 +1,53 @@
+import { notifications } from '@mantine/notifications';
+import type { EndpointKey, RequestOf, ResponseOf } from '@scooter/core/api';
+import { useQueryClient } from '@tanstack/react-query';
+import { useRef } from 'react';
+import { v4 as uuid } from 'uuid';
+import { isRefusal } from '../../contexts/apiClient';
+import { useSession } from '../useContexts';
+import { RECORDS } from './useApiQuery';
+
+export type Action<K extends EndpointKey> = (request: RequestOf<K>) => Promise<ResponseOf<K>>;
+
+function fingerprint(request: object): string {
+  return JSON.stringify(request, (_, value: unknown) =>
+    value instanceof File ? [value.name, value.size, value.lastModified] : value,
+  );
+}
+
+/**
+ * Sends a request. While its outcome is unknown, sending it again reuses its idempotency key, so
+ * a lost answer never becomes a second refund.
+ */
+export function useApiCall<K extends EndpointKey>(key: K): Action<K> {
+  const { api } = useSession();
+  const unsettledKeys = useRef(new Map<string, string>());
+
+  return async (request) => {
+    const attempt = fingerprint(request);
+    const idempotencyKey = unsettledKeys.current.get(attempt) ?? uuid();
+    unsettledKeys.current.set(attempt, idempotencyKey);
+    try {
+      const response = await api.call(key, request, { idempotencyKey });
+      unsettledKeys.current.delete(attempt);
+      return response;
+    } catch (error) {
+      if (isRefusal(error)) unsettledKeys.current.delete(attempt);
+      throw error;
+    }
+  };
+}
+
+/** Makes a change, and resolves once whatever is on screen shows it. */
+export function useApiAction<K extends EndpointKey>(key: K, doneMessage: string): Action<K> {
+  const call = useApiCall(key);
+  const queryClient = useQueryClient();
+
+  return async (request) => {
+    const response = await call(request);
+    await queryClient.invalidateQueries({ queryKey: [RECORDS] });
+    notifications.clean();
+    notifications.show({ message: doneMessage, role: 'status', withCloseButton: false });
+    return response;
+  };
+}

@@ -1,0 +1,74 @@
+import type { City, Tariff } from '@scooter/core/api';
+import type { ReactNode } from 'react';
+import { useNavigate } from 'react-router';
+import { NewCityDialog } from '../../components/cities/NewCityDialog';
+import { DataTable, type Column } from '../../components/data/DataTable';
+import { formatMoney } from '../../components/format/numbers';
+import { DialogButton } from '../../components/forms/buttons';
+import { AdminOnly } from '../../components/layout/AdminOnly';
+import { Page } from '../../components/layout/Page';
+import { Plate } from '../../components/layout/Plate';
+import { useApiAction } from '../../hooks/api/useApiAction';
+import { useApiList } from '../../hooks/api/useApiList';
+import { useWorkspace } from '../../hooks/useContexts';
+import type { BodyOf } from '../../types/data';
+import { paths } from '../paths';
+import { RowLink } from '../shared/links';
+
+function price(tariff: Tariff | undefined, currency: string): string {
+  if (!tariff) return '–';
+  return `${formatMoney(tariff.unlockFeeCents, currency)} + ${formatMoney(tariff.perMinuteCents, currency)}/min`;
+}
+
+const columns: Column<City>[] = [
+  { header: 'City', cell: ({ id, name }) => <RowLink to={paths.city(id)}>{name}</RowLink> },
+  { header: 'Time zone', cell: ({ timeZone }) => timeZone },
+  { header: 'Currency', cell: ({ currency }) => currency },
+  {
+    header: 'Moped',
+    kind: 'figure',
+    cell: ({ tariffs, currency }) => price(tariffs.scooter, currency),
+  },
+  {
+    header: 'Bike',
+    kind: 'figure',
+    cell: ({ tariffs, currency }) => price(tariffs.bike, currency),
+  },
+];
+
+export default function CitiesScreen(): ReactNode {
+  const navigate = useNavigate();
+  const { chooseCity } = useWorkspace();
+  const cities = useApiList('GET /ops/cities');
+  const create = useApiAction('POST /ops/cities', 'City opened');
+
+  async function open(body: BodyOf<'POST /ops/cities'>): Promise<void> {
+    const { id } = await create({ body });
+    chooseCity(id);
+    await navigate(paths.city(id));
+  }
+
+  const actions = (
+    <AdminOnly>
+      <DialogButton label="Open a city" primary>
+        <NewCityDialog onSubmit={open} />
+      </DialogButton>
+    </AdminOnly>
+  );
+  return (
+    <Page title="Cities" actions={actions}>
+      <Plate flush>
+        <DataTable
+          label="Cities"
+          list={cities}
+          columns={columns}
+          rowKey={({ id }) => id}
+          empty={{
+            title: 'No city is open yet',
+            hint: 'An administrator opens one, then adds its zones and vehicles.',
+          }}
+        />
+      </Plate>
+    </Page>
+  );
+}

@@ -1,0 +1,58 @@
+import type { CityWithSettings } from '@scooter/core/api';
+import type { ReactNode } from 'react';
+import { Loaded } from '../../components/data/Loaded';
+import { Page } from '../../components/layout/Page';
+import { Split } from '../../components/layout/Split';
+import { ZoneMap } from '../../components/zones/ZoneMap';
+import { useZones } from '../../hooks/api/useCityMap';
+import { useZoneEditor } from '../../hooks/api/useZoneEditor';
+import { useWorkspace } from '../../hooks/useContexts';
+import { NotFoundScreen } from '../frame/ProblemScreens';
+import { paths } from '../paths';
+import { useRecordId } from '../shared/address';
+import { LeaveGuard } from '../shared/LeaveGuard';
+import { ParentLink } from '../shared/links';
+import { ImportVehicles } from '../vehicles/ImportVehicles';
+import { CityRules } from './CityRules';
+import { ZoneSteps } from './ZoneSteps';
+
+function CityPage({ city }: { city: CityWithSettings }): ReactNode {
+  const zones = useZones(city.id);
+  const editor = useZoneEditor(city.id);
+  const { draft, preview } = editor;
+  return (
+    <Page
+      title={city.name}
+      parent={<ParentLink to={paths.cities}>Cities</ParentLink>}
+      summary={`${city.currency}, ${city.timeZone}`}
+      actions={<ImportVehicles city={city} />}
+    >
+      <Loaded query={zones}>
+        {(saved) => (
+          <Split
+            aside={
+              <>
+                <ZoneSteps zones={saved} editor={editor} />
+                {!draft && !preview && <CityRules city={city} />}
+              </>
+            }
+          >
+            <ZoneMap
+              centre={city.centre}
+              zones={preview?.zones ?? saved}
+              draft={preview ? undefined : draft}
+              onDraw={(shapes) => draft && editor.setDraft({ ...draft, shapes, isChanged: true })}
+            />
+          </Split>
+        )}
+      </Loaded>
+      {editor.hasUnsavedWork && <LeaveGuard effect="Your changes to the zones will be lost." />}
+    </Page>
+  );
+}
+
+export default function CityScreen(): ReactNode {
+  const cityId = useRecordId();
+  const city = useWorkspace().cities.find(({ id }) => id === cityId);
+  return city ? <CityPage key={city.id} city={city} /> : <NotFoundScreen />;
+}

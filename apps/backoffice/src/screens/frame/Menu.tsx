@@ -1,0 +1,69 @@
+import {
+  CalendarDays,
+  FileText,
+  Gauge,
+  History,
+  KeyRound,
+  LandPlot,
+  Megaphone,
+  Motorbike,
+  Route,
+  Store,
+  Ticket,
+  Users,
+  type LucideIcon,
+} from 'lucide-react';
+import type { ReactNode } from 'react';
+import { NavLink } from 'react-router';
+import { AdminOnly } from '../../components/layout/AdminOnly';
+import { MenuCount, MenuGroup } from '../../components/layout/Shell';
+import { useQueueCounts } from '../../hooks/api/useQueueCounts';
+import { paths } from '../paths';
+import { QUEUES } from './queues';
+
+interface ItemProps {
+  to: string;
+  label: string;
+  icon: LucideIcon;
+  count?: string;
+}
+
+function Item({ to, label, icon: Icon, count }: ItemProps): ReactNode {
+  return (
+    <NavLink to={to} end={to === paths.today}>
+      <Icon size={16} strokeLinecap="square" strokeLinejoin="miter" />
+      {label} <MenuCount count={count} />
+    </NavLink>
+  );
+}
+
+export function Menu(): ReactNode {
+  const counts = useQueueCounts();
+  return (
+    <>
+      <MenuGroup>
+        <Item to={paths.today} label="Today" icon={Gauge} />
+        <Item to={paths.vehicles} label="Vehicles" icon={Motorbike} />
+        <Item to={paths.riders} label="Riders" icon={Users} />
+        <Item to={paths.trips} label="Trips" icon={Route} />
+        <Item to={paths.bookings} label="Bookings" icon={CalendarDays} />
+      </MenuGroup>
+      <MenuGroup title="Queues">
+        {QUEUES.map(({ name, ...item }) => (
+          <Item key={name} to={paths.queue(name)} count={counts[name]} {...item} />
+        ))}
+      </MenuGroup>
+      <MenuGroup title="Set-up">
+        <Item to={paths.cities} label="Cities" icon={LandPlot} />
+        <Item to={paths.pricing} label="Packs and passes" icon={Ticket} />
+        <Item to={paths.promotions} label="Promotions" icon={Megaphone} />
+        <Item to={paths.rentalPoints} label="Rental points" icon={Store} />
+        <Item to={paths.terms} label="Terms" icon={FileText} />
+        <AdminOnly>
+          <Item to={paths.staff} label="Staff" icon={KeyRound} />
+          <Item to={paths.audit} label="Audit log" icon={History} />
+        </AdminOnly>
+      </MenuGroup>
+    </>
+  );
+}

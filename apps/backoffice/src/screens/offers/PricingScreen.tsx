@@ -1,0 +1,32 @@
+import { CURRENCIES } from '@scooter/core';
+import type { ReactNode } from 'react';
+import { FilterSelect } from '../../components/forms/filters';
+import { Page } from '../../components/layout/Page';
+import { Split } from '../../components/layout/Split';
+import { useHomeCurrency } from '../../hooks/useContexts';
+import { useFilter } from '../shared/address';
+import { Packs } from './Packs';
+import { Passes } from './Passes';
+import { ReferralReward } from './ReferralReward';
+
+const CHOICES = Object.fromEntries(CURRENCIES.map((currency) => [currency, currency]));
+
+export default function PricingScreen(): ReactNode {
+  const homeCurrency = useHomeCurrency();
+  const [chosen, choose] = useFilter('currency');
+  const currency = CURRENCIES.find((known) => known === chosen) ?? homeCurrency;
+  return (
+    <Page
+      title="Packs and passes"
+      summary={`These apply in every city that charges in ${currency}.`}
+      actions={
+        <FilterSelect label="Currency" choices={CHOICES} value={currency} onChange={choose} />
+      }
+    >
+      <Split aside={<ReferralReward currency={currency} />}>
+        <Packs currency={currency} />
+        <Passes currency={currency} />
+      </Split>
+    </Page>
+  );
+}

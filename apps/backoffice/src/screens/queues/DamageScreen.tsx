@@ -1,0 +1,36 @@
+import { Text } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { Notice } from '../../components/data/Notice';
+import { formatInstant } from '../../components/format/dates';
+import { sentence } from '../../components/format/labels';
+import { Queue } from '../../components/queue/Queue';
+import { useApiAction } from '../../hooks/api/useApiAction';
+import { useApiList } from '../../hooks/api/useApiList';
+import { VehicleCase } from './VehicleCase';
+
+export default function DamageScreen(): ReactNode {
+  const resolve = useApiAction('POST /ops/damage-reports/:id/resolve', 'Report closed');
+  return (
+    <Queue
+      title="Damage"
+      list={useApiList('GET /ops/damage-reports', undefined, { isQueue: true })}
+      empty={{ title: 'No damage report is open', hint: 'Riders report damage from the app.' }}
+      describe={({ plate, part, createdAt }) => ({
+        title: `${sentence(part)}, ${plate}`,
+        detail: formatInstant(createdAt),
+      })}
+    >
+      {(report) => (
+        <VehicleCase
+          subject={report}
+          closeLabel="Close report"
+          onClose={() => resolve({ params: { id: report.id } })}
+        >
+          <Notice tone="warning" title={`The rider reports: ${report.part}`}>
+            <Text>“{report.description}”</Text>
+          </Notice>
+        </VehicleCase>
+      )}
+    </Queue>
+  );
+}

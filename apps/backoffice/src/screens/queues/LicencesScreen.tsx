@@ -1,0 +1,104 @@
+import { SimpleGrid } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { Facts } from '../../components/data/Facts';
+import { Photo } from '../../components/data/Photo';
+import { formatDate, formatInstant } from '../../components/format/dates';
+import { riderName } from '../../components/format/labels';
+import { ActionButton, DialogButton } from '../../components/forms/buttons';
+import { ReasonDialog } from '../../components/forms/ReasonDialog';
+import { Plate } from '../../components/layout/Plate';
+import { Split } from '../../components/layout/Split';
+import { Decisions, Queue } from '../../components/queue/Queue';
+import { LicenceFacts } from '../../components/riders/LicenceFacts';
+import { useApiAction } from '../../hooks/api/useApiAction';
+import { useApiList } from '../../hooks/api/useApiList';
+import { usePhoto } from '../../hooks/api/usePhoto';
+import type { ItemOf } from '../../types/data';
+import { paths } from '../paths';
+import { TextLink } from '../shared/links';
+
+const COMMON_REASONS = [
+  'The photos are too blurred to read.',
+  'Part of the licence is cut off.',
+  'The details do not match the photos.',
+  'The licence has expired.',
+  'This is not a driving licence.',
+];
+
+function Review({ licence }: { licence: ItemOf<'GET /ops/licences'> }): ReactNode {
+  const params = { id: licence.id };
+  const front = usePhoto('GET /ops/licences/:id/photos/:side', {
+    params: { ...params, side: 'front' },
+  });
+  const back = usePhoto('GET /ops/licences/:id/photos/:side', {
+    params: { ...params, side: 'back' },
+  });
+  const approve = useApiAction('POST /ops/licences/:id/approve', 'Licence approved');
+  const reject = useApiAction('POST /ops/licences/:id/reject', 'Licence rejected');
+  const hasPhotos = Boolean(front.data && back.data);
+
+  const details = (
+    <Plate title="As typed">
+      <Facts
+        of={{
+          Name: <TextLink to={paths.rider(licence.userId)}>{riderName(licence.name)}</TextLink>,
+          Born: licence.birthDate && formatDate(licence.birthDate),
+        }}
+      />
+      <LicenceFacts licence={licence} />
+    </Plate>
+  );
+  return (
+    <>
+      <Split aside={details}>
+        <Plate>
+          <SimpleGrid style={{ '--photo-height': 'max(11rem, 50dvh - 10.5rem)' }}>
+            <Photo photo={front} caption="Licence front" />
+            <Photo photo={back} caption="Licence back" />
+          </SimpleGrid>
+        </Plate>
+      </Split>
+      <Decisions
+        hint={
+          hasPhotos
+            ? 'Approve if both photos match what was typed.'
+            : 'Approving needs both photos on screen.'
+        }
+      >
+        <DialogButton label="Reject" hotkey="R">
+          <ReasonDialog
+            title="Reject this licence"
+            effect="The rider reads your reason, and can send the licence again."
+            submitLabel="Reject licence"
+            destructive
+            suggestions={COMMON_REASONS}
+            onSubmit={(reason) => reject({ params, body: { reason } })}
+          />
+        </DialogButton>
+        <ActionButton
+          label="Approve"
+          hotkey="A"
+          primary
+          disabled={!hasPhotos}
+          onRun={() => approve({ params })}
+        />
+      </Decisions>
+    </>
+  );
+}
+
+export default function LicencesScreen(): ReactNode {
+  return (
+    <Queue
+      title="Licences"
+      list={useApiList('GET /ops/licences', undefined, { isQueue: true })}
+      empty={{ title: 'No licence is waiting', hint: 'New ones appear here as riders send them.' }}
+      describe={({ name, createdAt }) => ({
+        title: riderName(name),
+        detail: formatInstant(createdAt),
+      })}
+    >
+      {(licence) => <Review licence={licence} />}
+    </Queue>
+  );
+}

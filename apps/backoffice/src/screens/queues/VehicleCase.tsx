@@ -1,0 +1,48 @@
+import type { ReactNode } from 'react';
+import { Facts } from '../../components/data/Facts';
+import { Loaded } from '../../components/data/Loaded';
+import { ActionButton } from '../../components/forms/buttons';
+import { Plate } from '../../components/layout/Plate';
+import { Decisions } from '../../components/queue/Queue';
+import { useVehicle } from '../../hooks/api/useVehicle';
+import { paths } from '../paths';
+import { TextLink } from '../shared/links';
+import { VehicleActions } from '../vehicles/VehicleActions';
+import { VehicleOverview } from '../vehicles/VehicleOverview';
+
+interface Props {
+  subject: { vehicleId: string; plate: string; tripId: string | null };
+  closeLabel: string;
+  onClose: () => Promise<unknown>;
+  /** What was reported. */
+  children: ReactNode;
+}
+
+/** A queue item about a vehicle: what was reported, how the vehicle is now, and what can be done. */
+export function VehicleCase({ subject, closeLabel, onClose, children }: Props): ReactNode {
+  const { vehicleId, plate, tripId } = subject;
+  const vehicle = useVehicle(vehicleId);
+  return (
+    <>
+      {children}
+      <Loaded query={vehicle}>
+        {(loaded) => (
+          <VehicleOverview vehicle={loaded}>
+            <Plate title="Records">
+              <Facts
+                of={{
+                  Vehicle: <TextLink to={paths.vehicle(vehicleId)}>{plate}</TextLink>,
+                  Trip: tripId && <TextLink to={paths.trip(tripId)}>Open the trip</TextLink>,
+                }}
+              />
+            </Plate>
+          </VehicleOverview>
+        )}
+      </Loaded>
+      <Decisions hint="Close it once it is dealt with.">
+        {vehicle.data && <VehicleActions vehicle={vehicle.data} />}
+        <ActionButton label={closeLabel} hotkey="C" primary onRun={onClose} />
+      </Decisions>
+    </>
+  );
+}

@@ -1,0 +1,93 @@
+import { Text } from '@mantine/core';
+import type { RentalOffer, RentalPoint } from '@scooter/core/api';
+import type { ReactNode } from 'react';
+import { RowTable, type Column } from '../../components/data/DataTable';
+import { Empty } from '../../components/data/Empty';
+import { Loaded } from '../../components/data/Loaded';
+import { formatMoney } from '../../components/format/numbers';
+import { DialogButton } from '../../components/forms/buttons';
+import { AdminOnly } from '../../components/layout/AdminOnly';
+import { Page } from '../../components/layout/Page';
+import { Plate } from '../../components/layout/Plate';
+import { blankPoint, valuesOf } from '../../components/rentals/pointForm';
+import { RentalPointDialog } from '../../components/rentals/RentalPointDialog';
+import { useApiAction } from '../../hooks/api/useApiAction';
+import { useApiList } from '../../hooks/api/useApiList';
+import { useHomeCurrency, useWorkspace } from '../../hooks/useContexts';
+
+const columnsIn = (currency: string): Column<RentalOffer>[] => [
+  { header: 'Model', cell: ({ model }) => <b>{model}</b> },
+  { header: 'Licence', cell: ({ categories }) => categories.join(', ') },
+  {
+    header: 'Free today',
+    kind: 'figure',
+    cell: ({ availableToday, stock }) => `${availableToday} of ${stock}`,
+  },
+  { header: 'Day', kind: 'figure', cell: ({ dayCents }) => formatMoney(dayCents, currency) },
+  { header: 'Month', kind: 'figure', cell: ({ monthCents }) => formatMoney(monthCents, currency) },
+];
+
+function Point({ point }: { point: RentalPoint }): ReactNode {
+  const save = useApiAction('PUT /ops/rental-points/:id', 'Rental point saved');
+  const actions = (
+    <AdminOnly>
+      <DialogButton label="Edit" compact>
+        <RentalPointDialog
+          title={`Edit ${point.name}`}
+          initialValues={valuesOf(point)}
+          onSubmit={(body) => save({ params: { id: point.id }, body })}
+        />
+      </DialogButton>
+    </AdminOnly>
+  );
+  return (
+    <Plate title={point.name} actions={actions} flush>
+      <Text size="sm" c="dimmed" px="md">
+        {point.address} · Open {point.openingHours}
+      </Text>
+      <RowTable
+        label={`Models at ${point.name}`}
+        rows={point.offers}
+        columns={columnsIn(point.currency)}
+        rowKey={({ model }) => model}
+      />
+    </Plate>
+  );
+}
+
+const noPoints = (
+  <Plate>
+    <Empty
+      title="No rental points yet"
+      hint="Riders book motorcycles from them by the day or the month."
+    />
+  </Plate>
+);
+
+export default function RentalPointsScreen(): ReactNode {
+  const blank = blankPoint(useHomeCurrency(), useWorkspace().city?.timeZone);
+  const points = useApiList('GET /ops/rental-points');
+  const create = useApiAction('POST /ops/rental-points', 'Rental point opened');
+  const actions = (
+    <AdminOnly>
+      <DialogButton label="Open a rental point" primary>
+        <RentalPointDialog
+          title="Open a rental point"
+          initialValues={blank}
+          onSubmit={(body) => create({ body })}
+        />
+      </DialogButton>
+    </AdminOnly>
+  );
+  return (
+    <Page title="Rental points" actions={actions}>
+      <Loaded query={points}>
+        {(loaded) =>
+          loaded.length > 0
+            ? loaded.map((point) => <Point key={point.id} point={point} />)
+            : noPoints
+        }
+      </Loaded>
+    </Page>
+  );
+}

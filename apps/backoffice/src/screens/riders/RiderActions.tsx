@@ -1,0 +1,35 @@
+import type { RiderSummary } from '@scooter/core/api';
+import type { ReactNode } from 'react';
+import { ActionButton, DialogButton } from '../../components/forms/buttons';
+import { ReasonDialog } from '../../components/forms/ReasonDialog';
+import { GoodwillDialog } from '../../components/riders/GoodwillDialog';
+import { useApiAction } from '../../hooks/api/useApiAction';
+import { useHomeCurrency } from '../../hooks/useContexts';
+
+export function RiderActions({ rider }: { rider: RiderSummary }): ReactNode {
+  const params = { id: rider.id };
+  const currency = useHomeCurrency();
+  const block = useApiAction('POST /ops/riders/:id/block', 'Rider blocked');
+  const unblock = useApiAction('POST /ops/riders/:id/unblock', 'Block lifted');
+  const give = useApiAction('POST /ops/riders/:id/goodwill', 'Credit given');
+  return (
+    <>
+      {rider.blockedReason ? (
+        <ActionButton label="Lift block" onRun={() => unblock({ params })} />
+      ) : (
+        <DialogButton label="Block">
+          <ReasonDialog
+            title="Block this rider?"
+            effect="They can finish a trip under way, but cannot reserve or book."
+            submitLabel="Block rider"
+            destructive
+            onSubmit={(reason) => block({ params, body: { reason } })}
+          />
+        </DialogButton>
+      )}
+      <DialogButton label="Give credit" primary>
+        <GoodwillDialog currency={currency} onSubmit={(body) => give({ params, body })} />
+      </DialogButton>
+    </>
+  );
+}

@@ -1,0 +1,114 @@
+import { Group, Text } from '@mantine/core';
+import type { Wallet, WalletTx } from '@scooter/core/api';
+import type { ReactNode } from 'react';
+import { DataTable, type Column } from '../../components/data/DataTable';
+import { Readouts } from '../../components/data/Facts';
+import { Loaded } from '../../components/data/Loaded';
+import { Notice } from '../../components/data/Notice';
+import { formatInstant } from '../../components/format/dates';
+import { formatMoney } from '../../components/format/numbers';
+import { DialogButton } from '../../components/forms/buttons';
+import { ReasonDialog } from '../../components/forms/ReasonDialog';
+import { useApiAction } from '../../hooks/api/useApiAction';
+import { useApiList } from '../../hooks/api/useApiList';
+
+function Debt({
+  riderId,
+  wallet: { debtCents, currency },
+}: {
+  riderId: string;
+  wallet: Wallet;
+}): ReactNode {
+  const waive = useApiAction('POST /ops/riders/:id/waive-debt', 'Debt waived');
+  const debt = formatMoney(debtCents, currency);
+  return (
+    <Notice tone="danger">
+      <Group justify="space-between">
+        A debt of {debt} stops this rider from reserving.
+        <DialogButton label="Waive debt" compact>
+          <ReasonDialog
+            title={`Waive ${debt}?`}
+            effect="The rider no longer owes it. This cannot be undone."
+            submitLabel="Waive debt"
+            destructive
+            onSubmit={(reason) => waive({ params: { id: riderId }, body: { currency, reason } })}
+          />
+        </DialogButton>
+      </Group>
+    </Notice>
+  );
+}
+
+function Balance({ riderId, wallet }: { riderId: string; wallet: Wallet }): ReactNode {
+  const { currency, activePass, carriedCents } = wallet;
+  return (
+    <>
+      <Readouts
+        of={{
+          Credit: formatMoney(wallet.creditCents, currency),
+          Debt: formatMoney(wallet.debtCents, currency),
+          Carried: carriedCents > 0 && formatMoney(carriedCents, currency),
+          Pass: activePass ? `${activePass.durationHours} h` : 'None',
+        }}
+      />
+      {wallet.debtCents > 0 && <Debt riderId={riderId} wallet={wallet} />}
+    </>
+  );
+}
+
+export function Wallets({ riderId }: { riderId: string }): ReactNode {
+  return (
+    <Loaded query={useApiList('GET /ops/riders/:id/wallets', { params: { id: riderId } })}>
+      {(wallets) =>
+        wallets.map((wallet) => <Balance key={wallet.currency} riderId={riderId} wallet={wallet} />)
+      }
+    </Loaded>
+  );
+}
+
+const ENTRY_LABELS: Record<WalletTx['type'], string> = {
+  pack: 'Pack',
+  referral: 'Referral reward',
+  promo: 'Promotion',
+  trip: 'Trip',
+  refund: 'Refund',
+  pass: 'Pass',
+  booking: 'Booking',
+  debt: 'Debt paid',
+  goodwill: 'Goodwill',
+};
+
+const columns: Column<WalletTx>[] = [
+  { header: 'When', cell: ({ createdAt }) => formatInstant(createdAt) },
+  { header: 'What', cell: ({ type }) => ENTRY_LABELS[type] },
+  {
+    header: 'Change in credit',
+    kind: 'figure',
+    cell: ({ creditCents, currency }) =>
+      creditCents ? formatMoney(creditCents, currency, { signed: true }) : '–',
+  },
+  {
+    header: 'Amount',
+    kind: 'figure',
+    cell: ({ amountCents, currency }) => (
+      <Text span inherit c={amountCents > 0 ? 'good' : undefined}>
+        {formatMoney(amountCents, currency, { signed: true })}
+      </Text>
+    ),
+  },
+];
+
+export function Ledger({ riderId }: { riderId: string }): ReactNode {
+  return (
+    <DataTable
+      label="Ledger"
+      list={useApiList('GET /ops/riders/:id/transactions', { params: { id: riderId } })}
+      columns={columns}
+      rowKey={({ id }) => id}
+      empty={{
+        title: 'No transactions',
+        hint: 'Fares, purchases, refunds and credit appear here.',
+      }}
+    />
+  );
+}

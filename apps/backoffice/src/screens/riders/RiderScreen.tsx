@@ -1,0 +1,95 @@
+import { Tabs, Text } from '@mantine/core';
+import type { ResponseOf } from '@scooter/core/api';
+import type { ReactNode } from 'react';
+import { Facts } from '../../components/data/Facts';
+import { Loaded } from '../../components/data/Loaded';
+import { Notice } from '../../components/data/Notice';
+import { StatusTag } from '../../components/data/StatusTag';
+import { formatDate, formatInstant } from '../../components/format/dates';
+import { riderName, riderStatus } from '../../components/format/labels';
+import { Page } from '../../components/layout/Page';
+import { Plate } from '../../components/layout/Plate';
+import { Split } from '../../components/layout/Split';
+import { LicenceFacts } from '../../components/riders/LicenceFacts';
+import { useApiQuery } from '../../hooks/api/useApiQuery';
+import { paths } from '../paths';
+import { useRecordId } from '../shared/address';
+import { ParentLink } from '../shared/links';
+import { TripTable } from '../trips/TripTable';
+import { RiderActions } from './RiderActions';
+import { Ledger, Wallets } from './RiderMoney';
+
+type Rider = ResponseOf<'GET /ops/riders/:id'>;
+
+function Identity({ rider }: { rider: Rider }): ReactNode {
+  return (
+    <>
+      <Plate title="Account">
+        <Facts
+          of={{
+            Email: rider.email,
+            Phone: rider.phone,
+            Born: rider.birthDate && formatDate(rider.birthDate),
+            Joined: formatInstant(rider.createdAt),
+            Deleted: rider.deletedAt && formatInstant(rider.deletedAt),
+          }}
+        />
+      </Plate>
+      <Plate title="Licence">
+        {rider.licence ? (
+          <LicenceFacts licence={rider.licence} />
+        ) : (
+          <Text size="sm" c="dimmed">
+            None is on file.
+          </Text>
+        )}
+      </Plate>
+    </>
+  );
+}
+
+function History({ riderId }: { riderId: string }): ReactNode {
+  return (
+    <Plate flush>
+      <Tabs defaultValue="trips" keepMounted={false}>
+        <Tabs.List px="md" pt="xs">
+          <Tabs.Tab value="trips">Trips</Tabs.Tab>
+          <Tabs.Tab value="ledger">Ledger</Tabs.Tab>
+        </Tabs.List>
+        <Tabs.Panel value="trips">
+          <TripTable query={{ userId: riderId }} hint="This rider has not ridden yet." />
+        </Tabs.Panel>
+        <Tabs.Panel value="ledger">
+          <Ledger riderId={riderId} />
+        </Tabs.Panel>
+      </Tabs>
+    </Plate>
+  );
+}
+
+export default function RiderScreen(): ReactNode {
+  const query = useApiQuery('GET /ops/riders/:id', { params: { id: useRecordId() } });
+  const rider = query.data;
+  return (
+    <Page
+      title={rider ? riderName(rider.name) : 'Rider'}
+      parent={<ParentLink to={paths.riders}>Riders</ParentLink>}
+      status={rider && <StatusTag {...riderStatus(rider)} />}
+      actions={rider && !rider.deletedAt && <RiderActions rider={rider} />}
+    >
+      <Loaded query={query}>
+        {(loaded) => (
+          <Split aside={<Identity rider={loaded} />}>
+            {loaded.blockedReason && (
+              <Notice tone="danger" title="Blocked from reserving and booking">
+                {loaded.blockedReason}
+              </Notice>
+            )}
+            <Wallets riderId={loaded.id} />
+            <History riderId={loaded.id} />
+          </Split>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

@@ -1,0 +1,53 @@
+import type { RiderSummary } from '@scooter/core/api';
+import type { ReactNode } from 'react';
+import { DataTable, type Column } from '../../components/data/DataTable';
+import { StatusTag } from '../../components/data/StatusTag';
+import { formatInstant } from '../../components/format/dates';
+import { riderName, riderStatus } from '../../components/format/labels';
+import { SearchInput } from '../../components/forms/SearchInput';
+import { Page } from '../../components/layout/Page';
+import { Plate } from '../../components/layout/Plate';
+import { useApiList } from '../../hooks/api/useApiList';
+import { paths } from '../paths';
+import { useFilter } from '../shared/address';
+import { RowLink } from '../shared/links';
+
+const columns: Column<RiderSummary>[] = [
+  {
+    header: 'Name',
+    cell: ({ id, name }) => <RowLink to={paths.rider(id)}>{riderName(name)}</RowLink>,
+  },
+  { header: 'Contact', cell: ({ email, phone }) => email ?? phone },
+  { header: 'Joined', cell: ({ createdAt }) => formatInstant(createdAt) },
+  { header: 'Status', cell: (rider) => <StatusTag {...riderStatus(rider)} /> },
+];
+
+const NO_MATCH = {
+  title: 'No rider matches',
+  hint: 'Try the start of a name, an email, a phone number or an id.',
+};
+const NO_RIDERS = { title: 'No riders yet', hint: 'They appear here as they sign up in the app.' };
+
+export default function RidersScreen(): ReactNode {
+  const [search, setSearch] = useFilter('search');
+  const riders = useApiList('GET /ops/riders', { query: { search: search || undefined } });
+  return (
+    <Page title="Riders">
+      <SearchInput
+        label="Search by name, email or phone"
+        maxLength={100}
+        defaultValue={search}
+        onSearch={setSearch}
+      />
+      <Plate flush>
+        <DataTable
+          label="Riders"
+          list={riders}
+          columns={columns}
+          rowKey={({ id }) => id}
+          empty={search ? NO_MATCH : NO_RIDERS}
+        />
+      </Plate>
+    </Page>
+  );
+}

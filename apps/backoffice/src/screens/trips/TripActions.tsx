@@ -1,0 +1,52 @@
+import { isLiveTrip } from '@scooter/core';
+import type { StaffTrip } from '@scooter/core/api';
+import type { ReactNode } from 'react';
+import { DialogButton } from '../../components/forms/buttons';
+import { ReasonDialog } from '../../components/forms/ReasonDialog';
+import { RefundDialog } from '../../components/trips/RefundDialog';
+import { useApiAction } from '../../hooks/api/useApiAction';
+
+export function TripActions({ trip }: { trip: StaffTrip }): ReactNode {
+  const params = { id: trip.id };
+  const end = useApiAction('POST /ops/trips/:id/end', 'Trip ended');
+  const uphold = useApiAction('POST /ops/trips/:id/uphold', 'Fare upheld');
+  const refund = useApiAction('POST /ops/trips/:id/refund', 'Refund made');
+  const refundableCents = trip.costCents - (trip.payment?.refundedCents ?? 0);
+
+  if (isLiveTrip(trip.state)) {
+    return (
+      <DialogButton label="End trip" primary>
+        <ReasonDialog
+          title="End this trip?"
+          effect="Use this for a trip that the rider cannot finish. The meter stops and the fare is billed."
+          submitLabel="End trip"
+          destructive
+          onSubmit={(reason) => end({ params, body: { reason } })}
+        />
+      </DialogButton>
+    );
+  }
+  return (
+    <>
+      {trip.dispute?.status === 'open' && (
+        <DialogButton label="Uphold fare" hotkey="U">
+          <ReasonDialog
+            title="Uphold this fare"
+            effect="The rider reads your reason on the receipt."
+            submitLabel="Uphold fare"
+            onSubmit={(note) => uphold({ params, body: { note } })}
+          />
+        </DialogButton>
+      )}
+      {refundableCents > 0 && (
+        <DialogButton label="Refund" hotkey="R" primary>
+          <RefundDialog
+            refundableCents={refundableCents}
+            currency={trip.currency}
+            onSubmit={(body) => refund({ params, body })}
+          />
+        </DialogButton>
+      )}
+    </>
+  );
+}

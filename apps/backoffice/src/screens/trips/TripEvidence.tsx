@@ -1,0 +1,79 @@
+import { SimpleGrid } from '@mantine/core';
+import type { StaffTrip } from '@scooter/core/api';
+import type { ReactNode } from 'react';
+import { Facts } from '../../components/data/Facts';
+import { Photo } from '../../components/data/Photo';
+import { formatInstant } from '../../components/format/dates';
+import { riderName } from '../../components/format/labels';
+import { Plate } from '../../components/layout/Plate';
+import { Split } from '../../components/layout/Split';
+import { DisputeNotice } from '../../components/trips/DisputeNotice';
+import { TripFare, TripReadouts } from '../../components/trips/TripFare';
+import { TripRoute } from '../../components/trips/TripRoute';
+import { TripTimeline } from '../../components/trips/TripTimeline';
+import { useZones } from '../../hooks/api/useCityMap';
+import { usePhoto } from '../../hooks/api/usePhoto';
+import { useWorkspace } from '../../hooks/useContexts';
+import { paths } from '../paths';
+import { TextLink } from '../shared/links';
+
+interface Props {
+  trip: StaffTrip;
+  /** Away from the trip's own screen, its start time leads there. */
+  linked?: boolean;
+}
+
+export function TripFacts({ trip, linked }: Props): ReactNode {
+  const { cities } = useWorkspace();
+  const started = formatInstant(trip.createdAt);
+  return (
+    <Plate title="Details">
+      <Facts
+        of={{
+          Rider: <TextLink to={paths.rider(trip.userId)}>{riderName(trip.riderName)}</TextLink>,
+          Vehicle: <TextLink to={paths.vehicle(trip.vehicleId)}>{trip.plate}</TextLink>,
+          City: cities.find(({ id }) => id === trip.cityId)?.name,
+          Started: linked ? <TextLink to={paths.trip(trip.id)}>{started}</TextLink> : started,
+        }}
+      />
+    </Plate>
+  );
+}
+
+export function TripMap({ trip }: { trip: StaffTrip }): ReactNode {
+  return <TripRoute trip={trip} zones={useZones(trip.cityId).data} />;
+}
+
+function ParkingPhoto({ tripId }: { tripId: string }): ReactNode {
+  return (
+    <Plate>
+      <Photo
+        photo={usePhoto('GET /ops/trips/:id/photo', { params: { id: tripId } })}
+        caption="Parking photo"
+      />
+    </Plate>
+  );
+}
+
+/** Everything known about a trip, for its own screen and for judging its dispute. */
+export function TripEvidence({ trip, linked }: Props): ReactNode {
+  const aside = (
+    <>
+      <TripFacts trip={trip} linked={linked} />
+      {trip.parkingPhotoUrl && <ParkingPhoto tripId={trip.id} />}
+    </>
+  );
+  return (
+    <>
+      <DisputeNotice dispute={trip.dispute} />
+      <Split aside={aside}>
+        <TripReadouts trip={trip} />
+        <SimpleGrid cols={{ base: 1, md: 2 }}>
+          <TripTimeline trip={trip} />
+          <TripFare trip={trip} />
+        </SimpleGrid>
+        <TripMap trip={trip} />
+      </Split>
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import { isLiveTrip } from '@scooter/core';
+import type { RequestOf, TripSummary } from '@scooter/core/api';
+import type { ReactNode } from 'react';
+import { DataTable, type Column } from '../../components/data/DataTable';
+import { StatusTag } from '../../components/data/StatusTag';
+import { formatInstant, formatTimeBetween } from '../../components/format/dates';
+import { TRIP_STATUSES } from '../../components/format/labels';
+import { formatMoney, formatNumber } from '../../components/format/numbers';
+import { useApiList } from '../../hooks/api/useApiList';
+import { paths } from '../paths';
+import { RowLink } from '../shared/links';
+
+const columns: Column<TripSummary>[] = [
+  {
+    header: 'Started',
+    cell: ({ id, createdAt }) => <RowLink to={paths.trip(id)}>{formatInstant(createdAt)}</RowLink>,
+  },
+  { header: 'Vehicle', cell: ({ plate }) => plate },
+  { header: 'State', cell: ({ state }) => <StatusTag {...TRIP_STATUSES[state]} /> },
+  {
+    header: 'Time',
+    kind: 'figure',
+    cell: ({ startAt, endAt }) => formatTimeBetween(startAt, endAt),
+  },
+  {
+    header: 'Distance',
+    kind: 'figure',
+    cell: ({ distanceKm }) => `${formatNumber(distanceKm, 1)} km`,
+  },
+  {
+    header: 'Fare',
+    kind: 'figure',
+    cell: ({ state, costCents, currency }) =>
+      isLiveTrip(state) ? '–' : formatMoney(costCents, currency),
+  },
+];
+
+interface Props {
+  query: RequestOf<'GET /ops/trips'>['query'];
+  /** Said when there are none. */
+  hint: string;
+}
+
+export function TripTable({ query, hint }: Props): ReactNode {
+  const trips = useApiList('GET /ops/trips', { query });
+  return (
+    <DataTable
+      label="Trips"
+      list={trips}
+      columns={columns}
+      rowKey={({ id }) => id}
+      empty={{ title: 'No trips', hint }}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { Group } from '@mantine/core';
+import type { ReactNode } from 'react';
+import { DialogButton } from '../../components/forms/buttons';
+import { FilterSelect, namesById } from '../../components/forms/filters';
+import { AdminOnly } from '../../components/layout/AdminOnly';
+import { Page } from '../../components/layout/Page';
+import { Plate } from '../../components/layout/Plate';
+import { ExportDialog } from '../../components/trips/ExportDialog';
+import { useExport } from '../../hooks/api/useExport';
+import { useSession, useWorkspace } from '../../hooks/useContexts';
+import { useChoiceFilter } from '../shared/address';
+import { TripTable } from './TripTable';
+
+const LIVE = { true: 'Under way' };
+
+export default function TripsScreen(): ReactNode {
+  const { api } = useSession();
+  const cities = namesById(useWorkspace().cities);
+  const [cityId, setCityId] = useChoiceFilter('city', cities);
+  const [live, setLive] = useChoiceFilter('live', LIVE);
+  const download = useExport();
+
+  const actions = (
+    <AdminOnly>
+      <DialogButton label="Export CSV">
+        <ExportDialog now={api.now()} onSubmit={download} />
+      </DialogButton>
+    </AdminOnly>
+  );
+  return (
+    <Page title="Trips" actions={actions}>
+      <Group gap="xs">
+        <FilterSelect
+          label="City"
+          all="Every city"
+          choices={cities}
+          value={cityId}
+          onChange={setCityId}
+        />
+        <FilterSelect
+          label="State"
+          all="Every trip"
+          choices={LIVE}
+          value={live}
+          onChange={setLive}
+        />
+      </Group>
+      <Plate flush>
+        <TripTable
+          query={{ cityId, live }}
+          hint={
+            live ? 'Nobody is riding here right now.' : 'They appear here as riders start them.'
+          }
+        />
+      </Plate>
+    </Page>
+  );
+}

@@ -1,0 +1,34 @@
+import type { FleetVehicle } from '@scooter/core/api';
+import type { ReactNode } from 'react';
+import { ActionButton, DialogButton } from '../../components/forms/buttons';
+import { ConfirmDialog } from '../../components/forms/ConfirmDialog';
+import { useApiAction } from '../../hooks/api/useApiAction';
+
+export function VehicleActions({ vehicle }: { vehicle: FleetVehicle }): ReactNode {
+  const params = { id: vehicle.id };
+  const isInMaintenance = vehicle.state === 'maintenance';
+  const horn = useApiAction('POST /ops/vehicles/:id/horn', 'Horn sounded');
+  const lock = useApiAction('POST /ops/vehicles/:id/lock', 'Vehicle locked');
+  const setMaintenance = useApiAction(
+    'POST /ops/vehicles/:id/maintenance',
+    isInMaintenance ? 'Back in service' : 'Taken out of service',
+  );
+  return (
+    <>
+      <ActionButton label="Horn" hotkey="H" onRun={() => horn({ params })} />
+      <DialogButton label="Lock" hotkey="L">
+        <ConfirmDialog
+          title={`Lock ${vehicle.plate}?`}
+          effect="It locks only if it is standing still. Locking does not end a trip."
+          submitLabel="Lock vehicle"
+          onConfirm={() => lock({ params })}
+        />
+      </DialogButton>
+      <ActionButton
+        label={isInMaintenance ? 'Return to service' : 'Maintenance'}
+        hotkey="M"
+        onRun={() => setMaintenance({ params, body: { on: !isInMaintenance } })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,3 @@
+import type { ItemOf } from './data';
+
+export type MapVehicle = ItemOf<'GET /ops/cities/:id/fleet'>;
