@@ -2,6 +2,7 @@ import type { Cities } from '../features/cities';
 import type { Fleet } from '../features/fleet';
 import { addGbfsRoutes } from '../features/gbfs';
 import { addImportRoutes } from '../features/imports';
+import { addReportRoutes } from '../features/reports';
 import type { Platform } from '../platform';
 
 export function wireOperations(
@@ -10,4 +11,5 @@ export function wireOperations(
 ): void {
   addImportRoutes(platform, cities, fleet);
   addGbfsRoutes(platform, cities, fleet);
+  addReportRoutes(platform, cities);
 }

@@ -31,7 +31,9 @@ export function applyZoneFile(file: ZoneFile, target: Target): ZoneImport {
   const legal = subtract(service, banned);
   refuseFarGround(legal, target.centre, 'Parking ground');
 
-  const areaM2 = area({ type: 'MultiPolygon', coordinates: toPolygons(legal) });
+  const zones = toZones(service, banned);
+  const coordinates = banned.length > 0 ? toPolygons(legal) : zones.zonePolygon.coordinates;
+  const areaM2 = area({ type: 'MultiPolygon', coordinates });
   const awaitsServiceArea =
     file.kind === 'shapes' && target.role === 'no-parking' && service.length === 0;
   if (areaM2 < MIN_PARKING_M2 && !awaitsServiceArea) {
@@ -40,7 +42,7 @@ export function applyZoneFile(file: ZoneFile, target: Target): ZoneImport {
       'The file leaves nowhere to park: no ground is both in the service area and outside every no-parking area.',
     );
   }
-  return { areaKm2: Math.round(areaM2) / 1e6, skipped, repaired, zones: toZones(service, banned) };
+  return { areaKm2: Math.round(areaM2) / 1e6, skipped, repaired, zones };
 }
 
 function changeOf(file: ZoneFile, { role, centre, current }: Target): Change {
