@@ -1,7 +1,7 @@
 import { isLiveTrip } from '@scooter/core';
 import type { Db } from '../../platform';
 import { lockRider } from '../riders';
-import { priceEndedTrip, settleEndedTrip } from './closing';
+import { followUpEndedTrip, priceEndedTrip, settleEndedTrip } from './closing';
 import type { TripContext } from './context';
 import { nextDeadline, passDeadlines } from './lifecycle/deadlines';
 import { applyReport } from './lifecycle/reports';
@@ -27,7 +27,7 @@ export async function changeTrip(
   if (next === stored) return stored;
   const saved = await save(context, stored, { ...next, dueAt: dueTime(context, next) });
   if (!saved) return changeTrip(context, await loadTrip(context.db, stored.id), step);
-  if (hasJustEnded(stored, saved) && saved.startAt) await context.fares.collect(saved.id);
+  if (hasJustEnded(stored, saved)) await followUpEndedTrip(context, stored, saved);
   return saved;
 }
 

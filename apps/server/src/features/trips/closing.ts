@@ -4,6 +4,7 @@ import { releaseHold } from '../reservations';
 import type { TripContext } from './context';
 import { priceUntil } from './pricing';
 import type { EndReason, TripRow } from './tables';
+import { sendUnawaited } from './vehicle';
 
 const PHOTO_WAIT_MS = DAY_MS;
 
@@ -49,6 +50,16 @@ export async function settleEndedTrip(
   );
   const kind = endReason && ALERT_BY_END_REASON[endReason];
   if (kind) await alerts.raise(tx, { kind, vehicleId, tripId });
+}
+
+/** What must wait for the commit. A crash loses neither: the fleet and the payment jobs take over. */
+export async function followUpEndedTrip(
+  context: TripContext,
+  before: TripRow,
+  ended: TripRow,
+): Promise<void> {
+  if (mayBeUnlocked(before, ended)) sendUnawaited(context, ended, 'lock');
+  if (ended.startAt) await context.fares.collect(ended.id);
 }
 
 /** An unanswered unlock may yet be obeyed. The fleet keeps such a vehicle off the map until it locks. */

@@ -34,17 +34,6 @@ export async function awaitVehicle(
   throw outcome === 'moving' ? refuse.vehicle_moving() : commonRefusals.vehicle_no_response();
 }
 
-/** For a command that nobody waits for. Whatever the vehicle does then arrives as a report. */
-export function sendUnawaited(
-  { fleet, log }: TripContext,
-  { vehicleId }: TripRow,
-  action: 'lock' | 'unlock' | 'open_top_case',
-): void {
-  fleet
-    .command(vehicleId, action)
-    .catch((err: unknown) => log.warn({ err, action }, 'command not sent'));
-}
-
 /** Calls that overlap, as after a double tap, are one attempt: the first to time out counts it. */
 function isSameAttempt(current: VehicleRequest | null, sent: VehicleRequest): boolean {
   return current?.kind === sent.kind && current.unanswered === sent.unanswered;

@@ -1,8 +1,8 @@
 import { clampPhotoTime, isLiveTrip, mayPark } from '@scooter/core';
 import type { LatLng } from '@scooter/core/api';
-import { found, MINUTE_MS } from '../../platform';
+import { found } from '../../platform';
 import { changeTrip } from './change';
-import { awaitVehicle, sendUnawaited } from './commands';
+import { awaitVehicle } from './commands';
 import type { TripContext } from './context';
 import { repriceLateFinish } from './late-finish';
 import {
@@ -18,9 +18,7 @@ import {
 import { requireUnderWay } from './pausing';
 import { refuse } from './refusals';
 import type { Parking, TripRow } from './tables';
-
-/** After this long without a report, the phone says where the vehicle is. */
-const FRESH_POSITION_MS = MINUTE_MS;
+import { isInTouch, sendUnawaited } from './vehicle';
 
 export interface FinishRequest {
   position?: LatLng;
@@ -87,8 +85,7 @@ function locate(
   now: number,
 ): Fix {
   const vehicle = found(fleet.get(trip.vehicleId));
-  const isFresh = now - (vehicle.report?.reportedAtMs ?? -Infinity) <= FRESH_POSITION_MS;
-  const spot = isFresh || !phone ? vehicle : phone;
+  const spot = isInTouch(vehicle, now) || !phone ? vehicle : phone;
   return {
     spot,
     isLegal: mayPark(cities.parking(trip.cityId), { vehicle: spot, phone }),

@@ -1,10 +1,11 @@
 import { isLiveTrip } from '@scooter/core';
 import { changeTrip } from './change';
-import { awaitVehicle, sendUnawaited } from './commands';
+import { awaitVehicle } from './commands';
 import type { TripContext } from './context';
 import { ask, askForLock, leaveFinishing, openPause, rideOn } from './lifecycle/steps';
 import { refuse } from './refusals';
 import type { TripRow } from './tables';
+import { sendUnawaited } from './vehicle';
 
 export function requireUnderWay({ state }: TripRow): void {
   if (state === 'starting') throw refuse.trip_not_started();

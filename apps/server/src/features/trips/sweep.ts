@@ -1,9 +1,9 @@
 import { asc, lte } from 'drizzle-orm';
 import { changeTrip } from './change';
-import { sendUnawaited } from './commands';
 import type { TripContext } from './context';
 import { RELOCK_MS } from './lifecycle/steps';
 import { trips, type TripRow } from './tables';
+import { isInTouch, sendUnawaited } from './vehicle';
 
 const BATCH_SIZE = 10;
 
@@ -29,5 +29,7 @@ async function attend(context: TripContext, stored: TripRow): Promise<void> {
     // Always a new row, so that the due time is renewed even if the city's settings moved it.
     return { ...trip, relockAt: isLockDue ? new Date(now + RELOCK_MS) : trip.relockAt };
   });
-  if (isLockDue) sendUnawaited(context, swept, 'lock');
+  // A vehicle that is out of touch only seems to stand still: its rider may be waiting at a light.
+  const isSafe = isInTouch(context.fleet.get(swept.vehicleId), context.clock.now().getTime());
+  if (isLockDue && isSafe) sendUnawaited(context, swept, 'lock');
 }

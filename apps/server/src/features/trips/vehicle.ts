@@ -1,0 +1,22 @@
+import { MINUTE_MS } from '../../platform';
+import type { LiveVehicle } from '../fleet';
+import type { TripContext } from './context';
+import type { TripRow } from './tables';
+
+const FRESH_REPORT_MS = MINUTE_MS;
+
+/** Whether the vehicle's last report still says where it is and what it is doing. */
+export function isInTouch(vehicle: LiveVehicle | undefined, now: number): boolean {
+  return now - (vehicle?.report?.reportedAtMs ?? -Infinity) <= FRESH_REPORT_MS;
+}
+
+/** For a command that nobody waits for. Whatever the vehicle does then arrives as a report. */
+export function sendUnawaited(
+  { fleet, log }: TripContext,
+  { vehicleId }: TripRow,
+  action: 'lock' | 'unlock' | 'open_top_case',
+): void {
+  fleet
+    .command(vehicleId, action)
+    .catch((err: unknown) => log.warn({ err, action }, 'command not sent'));
+}
