@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { LICENCE_CATEGORIES, utcDateOf } from '@scooter/core';
 import { updateRider, type Server } from '@scooter/server';
+import { saveTestCard } from '../stripe';
 import { licencePicture } from './licence-picture';
 
 export interface RiderOptions {
@@ -20,6 +21,7 @@ export async function createRider(
   const { token, userId } = await server.accounts.signIns.beginForRider(contact, 'en');
   await fillProfile(server, userId, `Rider ${tag}`, options.referredByCode ?? undefined);
   await addApprovedLicence(server, userId, `SANDBOX${tag.toUpperCase()}`);
+  if (options.testCard !== null) await saveTestCard(server, userId, options.testCard);
   return { token, userId };
 }
 
