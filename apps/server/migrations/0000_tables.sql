@@ -337,11 +337,9 @@ CREATE TABLE "purchases" (
 CREATE TABLE "first_fares" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"user_id" uuid NOT NULL,
-	"currency" text NOT NULL,
 	"licence_fingerprint" text NOT NULL,
 	"referrer_id" uuid,
-	"reward_cents" bigint NOT NULL,
-	"is_referrer_due" boolean NOT NULL,
+	CONSTRAINT "first_fares_userId_unique" UNIQUE("user_id"),
 	CONSTRAINT "first_fares_licenceFingerprint_unique" UNIQUE("licence_fingerprint")
 );
 --> statement-breakpoint
@@ -567,6 +565,7 @@ CREATE INDEX "sign_ins_staff_id_index" ON "sign_ins" USING btree ("staff_id");--
 CREATE INDEX "bills_owed" ON "bills" USING btree ("user_id") WHERE "bills"."owed_cents" > 0;--> statement-breakpoint
 CREATE INDEX "card_refunds_due" ON "card_refunds" USING btree ("due_at") WHERE "card_refunds"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "wallet_transactions_user_id_id_index" ON "wallet_transactions" USING btree ("user_id","id");--> statement-breakpoint
+CREATE INDEX "wallet_transactions_created_at_id_index" ON "wallet_transactions" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "cards_user_id_index" ON "cards" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "cards_one_default" ON "cards" USING btree ("user_id") WHERE "cards"."is_default";--> statement-breakpoint
 CREATE INDEX "stripe_removals_due_at_index" ON "stripe_removals" USING btree ("due_at");--> statement-breakpoint
@@ -591,9 +590,7 @@ CREATE INDEX "loose_photos_remove_at_index" ON "loose_photos" USING btree ("remo
 CREATE INDEX "promotions_valid_to_index" ON "promotions" USING btree ("valid_to") WHERE "promotions"."published_at" is not null;--> statement-breakpoint
 CREATE INDEX "redemptions_user_id_index" ON "redemptions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "redemptions_promotion_id_licence_fingerprint_index" ON "redemptions" USING btree ("promotion_id","licence_fingerprint");--> statement-breakpoint
-CREATE UNIQUE INDEX "first_fares_user_id_index" ON "first_fares" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "first_fares_referrer_id_index" ON "first_fares" USING btree ("referrer_id");--> statement-breakpoint
-CREATE INDEX "first_fares_due" ON "first_fares" USING btree ("id") WHERE "first_fares"."is_referrer_due";--> statement-breakpoint
 CREATE INDEX "rental_days_day_index" ON "rental_days" USING btree ("day");--> statement-breakpoint
 CREATE UNIQUE INDEX "reservations_request" ON "reservations" USING btree ("request_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "reservations_one_per_rider" ON "reservations" USING btree ("user_id") WHERE "reservations"."holding";--> statement-breakpoint
