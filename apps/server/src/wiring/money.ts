@@ -6,7 +6,7 @@ import { createPasses, type Passes } from '../features/passes';
 import { createPayments } from '../features/payments';
 import { addPromotions } from '../features/promotions';
 import { createPurchases, type Purchases } from '../features/purchases';
-import { addReferrals } from '../features/referrals';
+import { createReferrals, type Referrals } from '../features/referrals';
 import { addStripeWebhook } from '../features/stripe-events';
 import { createWallet, type WalletService } from '../features/wallet';
 import { createStripeGateway } from '../gateways/stripe';
@@ -18,13 +18,16 @@ export interface Money {
   passes: Passes;
   fares: Fares;
   purchases: Purchases;
+  referrals: Referrals;
   cardSetups: CardSetups;
+  /** Removes deleted customers and cards at Stripe now. It never rejects; a sweep retries. */
+  removeAtStripe: () => Promise<unknown>;
 }
 
 export function wireMoney(platform: Platform, { accounts }: { accounts: Accounts }): Money {
   const { licences, notifications } = accounts;
   const stripe = createStripeGateway(platform.config.stripe);
-  const cardSetups = createCards(platform, stripe);
+  const { cardSetups, removeAtStripe } = createCards(platform, stripe);
   const collector = createPayments(platform, stripe);
   const { billing, cardRefunds } = createBilling(platform, { stripe, collector });
   const purchases = createPurchases(platform, { billing, collector });
@@ -32,12 +35,13 @@ export function wireMoney(platform: Platform, { accounts }: { accounts: Accounts
   addStripeWebhook(platform, { stripe, collector, cardRefunds, cardSetups });
   addPacks(platform, { billing, purchases });
   addPromotions(platform, { billing, licences, notifications });
-  addReferrals(platform, { billing, licences });
   return {
     wallet: createWallet(platform, { billing, collector }),
     passes: createPasses(platform, purchases),
     fares: createFares(platform, { billing, collector }),
+    referrals: createReferrals(platform, { billing, licences }),
     purchases,
     cardSetups,
+    removeAtStripe,
   };
 }

@@ -54,7 +54,7 @@ export const walletTransactions = pgTable(
     key: text().unique(),
     createdAt: instantColumn().notNull(),
   },
-  (table) => [index().on(table.userId, table.id)],
+  (table) => [index().on(table.userId, table.id), index().on(table.createdAt, table.id)],
 );
 
 /** Money on its way back to a card. It shares its id with its transaction, where it has one. */

@@ -1,6 +1,7 @@
 import type { StripeGateway } from '../../gateways/stripe';
 import type { Platform } from '../../platform';
-import { addRemovals } from './removals';
+import { sweepRemovals } from './removals';
+import { cardData } from './rider-data';
 import { addCardRoutes } from './routes';
 import { CardSetups } from './setups';
 
@@ -8,9 +9,12 @@ export { refuse as cardRefusals } from './refusals';
 export { defaultCardOf, requireDefaultCard, type Card } from './saved-cards';
 export type { CardSetups };
 
-export function createCards(platform: Platform, { vault }: StripeGateway): CardSetups {
-  const setups = new CardSetups(platform, vault);
-  addCardRoutes(platform, setups);
-  addRemovals(platform, vault);
-  return setups;
+export function createCards(
+  platform: Platform,
+  { vault }: StripeGateway,
+): { cardSetups: CardSetups; removeAtStripe: () => Promise<unknown> } {
+  const cardSetups = new CardSetups(platform, vault);
+  addCardRoutes(platform, cardSetups);
+  platform.riderData.add(cardData(platform.clock));
+  return { cardSetups, removeAtStripe: sweepRemovals(platform, vault) };
 }

@@ -1,16 +1,19 @@
 import { eq } from 'drizzle-orm';
-import { found, SECOND_MS, type Platform } from '../../platform';
+import { found, type Db, type Platform } from '../../platform';
 import { users } from '../riders';
-import { noteSettledFare, payDueReferrers, type ReferralNeeds } from './payout';
+import { hasPaidTrip, noteSettledFare, type ReferralNeeds } from './payout';
 import { allRewards, rewardCentsIn, setReferralReward } from './rewards';
 import { firstFares } from './tables';
 
 export { setReferralReward };
 
-export function addReferrals({ http, db, config, jobs }: Platform, needs: ReferralNeeds): void {
-  const { billing } = needs;
-  billing.onFareSettled((tx, fare) => noteSettledFare(tx, needs, fare));
-  billing.followUpWith(jobs.sweep('pay referrers', SECOND_MS, () => payDueReferrers(db, billing)));
+export interface Referrals {
+  /** From then on, naming a referrer can earn nothing. */
+  hasPaidTrip(db: Db, userId: string): Promise<boolean>;
+}
+
+export function createReferrals({ http, db, config }: Platform, needs: ReferralNeeds): Referrals {
+  needs.billing.onFareSettled((tx, fare) => noteSettledFare(tx, needs, fare));
 
   http.route('GET /referrals', async ({ userId, query: { currency = config.defaultCurrency } }) => {
     const [rider] = await db
@@ -26,4 +29,5 @@ export function addReferrals({ http, db, config, jobs }: Platform, needs: Referr
   });
   http.route('GET /ops/referral-rewards', async () => ({ items: await allRewards(db) }));
   http.route('PUT /ops/referral-rewards', ({ body }) => setReferralReward(db, body));
+  return { hasPaidTrip };
 }

@@ -1,4 +1,4 @@
-import { and, eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import type { Db } from '../../platform';
 import type { Billing } from '../bills';
 import type { Owner } from '../ledger';
@@ -12,53 +12,32 @@ export interface ReferralNeeds {
   licences: Licences;
 }
 
-const BATCH_SIZE = 20;
-const isDue = sql`${firstFares.isReferrerDue}`;
+export async function hasPaidTrip(db: Db, userId: string): Promise<boolean> {
+  return (await db.$count(firstFares, eq(firstFares.userId, userId))) > 0;
+}
 
-/**
- * Rewards the friend, and notes what the referrer is due. That is paid in a transaction of its own,
- * because holding two riders' locks at once could deadlock.
- */
+/** Rewards both riders, if this was the first paid trip of the friend's licence. */
 export async function noteSettledFare(
   tx: Db,
   { billing, licences }: ReferralNeeds,
   { userId, currency }: Owner,
 ): Promise<void> {
-  if ((await tx.$count(firstFares, eq(firstFares.userId, userId))) > 0) return;
+  if (await hasPaidTrip(tx, userId)) return;
   const licenceFingerprint = await licences.fingerprintOf(tx, userId);
   if (!licenceFingerprint) return;
 
   const { referredBy } = await lockRider(tx, userId);
-  const rewardCents = referredBy ? await rewardCentsIn(tx, currency) : 0;
-  const isReferrerDue = rewardCents > 0;
-  const referrerId = isReferrerDue ? referredBy : null;
+  const amountCents = referredBy ? await rewardCentsIn(tx, currency) : 0;
   const [first] = await tx
     .insert(firstFares)
-    .values({ userId, currency, licenceFingerprint, referrerId, rewardCents, isReferrerDue })
+    .values({ userId, licenceFingerprint, referrerId: amountCents > 0 ? referredBy : null })
     .onConflictDoNothing()
     .returning();
-  if (first && isReferrerDue) await reward(tx, billing, userId, first);
-}
+  if (!first?.referrerId) return;
 
-export async function payDueReferrers(db: Db, billing: Billing): Promise<boolean> {
-  const due = await db.select().from(firstFares).where(isDue).limit(BATCH_SIZE);
-  for (const first of due) await db.transaction((tx) => payReferrer(tx, billing, first));
-  return due.length > 0;
-}
-
-type FirstFare = typeof firstFares.$inferSelect;
-
-async function payReferrer(tx: Db, billing: Billing, first: FirstFare): Promise<void> {
-  const referrer = first.referrerId ? await lockRider(tx, first.referrerId) : undefined;
-  const [claimed] = await tx
-    .update(firstFares)
-    .set({ isReferrerDue: false })
-    .where(and(eq(firstFares.id, first.id), isDue))
-    .returning();
-  if (claimed && referrer && !referrer.deletedAt) await reward(tx, billing, referrer.id, first);
-}
-
-function reward(tx: Db, billing: Billing, userId: string, first: FirstFare): Promise<void> {
-  const { id: refId, currency, rewardCents: amountCents } = first;
-  return billing.grant(tx, { userId, currency, type: 'referral', amountCents, refId });
+  const reward = { type: 'referral', currency, amountCents, refId: first.id } as const;
+  await billing.grant(tx, { ...reward, userId });
+  // Referrals never form a circle, so locking the friend and then the referrer cannot deadlock.
+  const referrer = await lockRider(tx, first.referrerId);
+  if (!referrer.deletedAt) await billing.grant(tx, { ...reward, userId: referrer.id });
 }

@@ -18,13 +18,5 @@ export function walletData(billing: Billing): RiderDataHolder {
 
 function empty(purse: Purse): void {
   for (const bill of purse.owing('carried')) purse.waive(bill, bill.owedCents, 'written_off');
-  const { creditCents, userId: refId } = purse.balances;
-  if (creditCents === 0) return;
-  purse.move('credit', 'forfeited', creditCents, refId);
-  purse.lines.push({
-    type: 'goodwill',
-    amountCents: -creditCents,
-    creditCents: -creditCents,
-    refId,
-  });
+  purse.move('credit', 'forfeited', purse.balances.creditCents, purse.owner.userId);
 }
