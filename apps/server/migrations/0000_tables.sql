@@ -138,6 +138,12 @@ CREATE TABLE "damage_reports" (
 	"resolved_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "vehicle_import_batches" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"city_id" uuid NOT NULL,
+	"rows" json NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "vehicle_reports" (
 	"vehicle_id" uuid PRIMARY KEY NOT NULL,
 	"lat" double precision NOT NULL,
@@ -154,13 +160,14 @@ CREATE TABLE "vehicles" (
 	"public_id" uuid DEFAULT gen_random_uuid() NOT NULL,
 	"city_id" uuid NOT NULL,
 	"plate" text NOT NULL,
+	"plate_key" text NOT NULL,
 	"type" text NOT NULL,
 	"state" text NOT NULL,
 	"full_range_km" double precision NOT NULL,
 	"placed_lat" double precision NOT NULL,
 	"placed_lng" double precision NOT NULL,
 	"placed_battery_pct" integer NOT NULL,
-	CONSTRAINT "vehicles_city_plate" UNIQUE("city_id","plate")
+	CONSTRAINT "vehicles_city_plate" UNIQUE("city_id","plate_key")
 );
 --> statement-breakpoint
 CREATE TABLE "ledger_entries" (
@@ -526,6 +533,7 @@ ALTER TABLE "cards" ADD CONSTRAINT "cards_user_id_users_id_fk" FOREIGN KEY ("use
 ALTER TABLE "stripe_customers" ADD CONSTRAINT "stripe_customers_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "city_zones" ADD CONSTRAINT "city_zones_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "damage_reports" ADD CONSTRAINT "damage_reports_trip_id_trips_id_fk" FOREIGN KEY ("trip_id") REFERENCES "public"."trips"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "vehicle_import_batches" ADD CONSTRAINT "vehicle_import_batches_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_city_id_cities_id_fk" FOREIGN KEY ("city_id") REFERENCES "public"."cities"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "ledger_entries" ADD CONSTRAINT "ledger_entries_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "wallets" ADD CONSTRAINT "wallets_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
