@@ -25,7 +25,9 @@ const ANDROID_PERMISSIONS = [
 const readJson = (...path) => JSON.parse(readFileSync(join(...path), 'utf8'));
 
 function checkIos({ infoPlist }) {
-  const asked = Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription'));
+  // The development client asks for the local network, and strips that from a release build.
+  const { NSLocalNetworkUsageDescription, ...released } = infoPlist;
+  const asked = Object.entries(released).filter(([key]) => key.endsWith('UsageDescription'));
   const texts = readJson(APP_DIR, 'permission-texts.json');
   assert.deepEqual(Object.fromEntries(asked), texts.en, 'iOS asks for other permissions than ours');
   for (const [language, translated] of Object.entries(texts)) {

@@ -3,11 +3,11 @@ import { BRAND_NAME } from '@scooter/core';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement } from 'react';
-import { QueryView } from '../components/ui/QueryView';
 import { useLanguageSync } from '../hooks/useLanguageSync';
 import { useMe } from '../hooks/useMe';
 import { useSession } from '../hooks/useSession';
 import { accountScreens } from './accountScreens';
+import { AwaitingAccountScreen } from './AwaitingAccountScreen';
 import { rentalScreens } from './rentals/rentalScreens';
 import { rideScreens } from './ride/rideScreens';
 import { signUpScreens } from './signUp/signUpScreens';
@@ -39,7 +39,7 @@ export function Navigator(): ReactElement {
 function RiderStack(): ReactElement {
   const me = useMe();
   useLanguageSync();
-  if (!me.data) return <QueryView query={me}>{() => null}</QueryView>;
+  if (!me.data) return <AwaitingAccountScreen query={me} />;
 
   const { name, birthDate, acceptedTermsVersion } = me.data;
   const hasSignedUp = name !== null && birthDate !== null && acceptedTermsVersion !== null;

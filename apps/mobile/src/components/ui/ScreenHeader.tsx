@@ -7,6 +7,8 @@ import { space, TOUCH_TARGET } from '../../contexts/theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+export const HEADER_HEIGHT = TOUCH_TARGET + 2 * space.sm;
+
 /** About what one letter of a title takes, to tell whether it fits on a line. */
 const TITLE_LETTER_WIDTH = 17;
 
@@ -43,7 +45,7 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: TOUCH_TARGET + 2 * space.sm,
+    minHeight: HEADER_HEIGHT,
     paddingVertical: space.sm,
     paddingHorizontal: space.lg,
     flexDirection: 'row',

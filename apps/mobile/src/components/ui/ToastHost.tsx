@@ -2,13 +2,15 @@ import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastProvider } from 'react-native-toast-notifications';
+import { PanelThemeProvider } from '../../contexts/theme/ThemeContext';
 import { space } from '../../contexts/theme/tokens';
 import type { ProviderProps } from '../../types/ui';
 import { Notice } from './Notice';
+import { HEADER_HEIGHT } from './ScreenHeader';
 
 const SHOW_MS = 3_500;
 
-/** Toasts come from the top, where they cannot cover a screen's main action. */
+/** Toasts appear under the header, where they cover neither the way back nor the main action. */
 export function ToastHost({ children }: ProviderProps): ReactElement {
   const insets = useSafeAreaInsets();
   return (
@@ -16,10 +18,12 @@ export function ToastHost({ children }: ProviderProps): ReactElement {
       placement="top"
       duration={SHOW_MS}
       // On iOS the library keeps clear of the status bar by itself.
-      offsetTop={space.sm + (Platform.OS === 'android' ? insets.top : 0)}
+      offsetTop={HEADER_HEIGHT + (Platform.OS === 'android' ? insets.top : 0)}
       renderToast={({ type, message }) => (
         <View style={styles.toast}>
-          <Notice tone={type === 'success' ? 'good' : 'danger'} message={message as string} />
+          <PanelThemeProvider>
+            <Notice tone={type === 'success' ? 'good' : 'danger'} message={message as string} />
+          </PanelThemeProvider>
         </View>
       )}
     >

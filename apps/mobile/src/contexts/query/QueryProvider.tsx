@@ -21,14 +21,16 @@ onlineManager.setEventListener(() => undefined);
 export function QueryProvider({ children }: ProviderProps): ReactElement {
   const { token } = useRequired(SessionContext);
   return token ? (
-    <RiderCache key={token}>{children}</RiderCache>
+    <RiderCache key={token} token={token}>
+      {children}
+    </RiderCache>
   ) : (
     <GuestCache>{children}</GuestCache>
   );
 }
 
-function RiderCache({ children }: ProviderProps): ReactElement {
-  const [cache] = useState(createAccountCache);
+function RiderCache({ token, children }: ProviderProps & { token: string }): ReactElement {
+  const [cache] = useState(() => createAccountCache(token));
   useEffect(() => cache.open(), [cache]);
   return (
     <PersistQueryClientProvider client={cache.client} persistOptions={cache.persistOptions}>

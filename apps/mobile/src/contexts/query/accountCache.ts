@@ -3,6 +3,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient } from '@tanstack/react-query';
 import type {
   PersistedClient,
+  Persister,
   PersistQueryClientOptions,
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
@@ -10,6 +11,8 @@ import { PERSISTED_KEYS } from './persistedKeys';
 
 const STORAGE_KEY = 'lampo.cache';
 const KEEP_MS = 7 * 24 * 60 * 60 * 1000;
+/** Enough of a token to tell two sign-ins apart, and far too little to use. */
+const TOKEN_TAG_LENGTH = 6;
 
 export interface AccountCache {
   client: QueryClient;
@@ -33,7 +36,7 @@ export function createQueryClient(): QueryClient {
   });
 }
 
-export function createAccountCache(): AccountCache {
+export function createAccountCache(token: string): AccountCache {
   let isOpen = false;
   const persister = createAsyncStoragePersister({
     key: STORAGE_KEY,
@@ -48,9 +51,10 @@ export function createAccountCache(): AccountCache {
   return {
     client: createQueryClient(),
     persistOptions: {
-      persister,
+      persister: skipUnchanged(persister),
       maxAge: KEEP_MS,
-      buster: Constants.expoConfig?.version,
+      // What another release or another sign-in saved is thrown away.
+      buster: `${Constants.expoConfig?.version} ${token.slice(-TOKEN_TAG_LENGTH)}`,
       dehydrateOptions: {
         shouldDehydrateQuery: ({ queryKey, state }) =>
           state.data !== undefined && PERSISTED_KEYS.includes(queryKey[0]),
@@ -68,6 +72,21 @@ export function createAccountCache(): AccountCache {
 
 export function eraseAccountCache(): Promise<void> {
   return AsyncStorage.removeItem(STORAGE_KEY);
+}
+
+/** The map polls every second, and each poll asks for a save whether or not it brought news. */
+function skipUnchanged(persister: Persister): Persister {
+  let saved: unknown[] = [];
+  return {
+    ...persister,
+    persistClient(client) {
+      // A refetch that changes nothing keeps the same object.
+      const latest = client.clientState.queries.map(({ state }) => state.data);
+      if (latest.length === saved.length && latest.every((data, at) => data === saved[at])) return;
+      saved = latest;
+      return persister.persistClient(client);
+    },
+  };
 }
 
 /** A read whose refresh failed is still worth keeping, but its error is not. */
