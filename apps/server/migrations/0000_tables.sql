@@ -613,6 +613,7 @@ CREATE INDEX "trips_by_rider" ON "trips" USING btree ("user_id","id");--> statem
 CREATE INDEX "trips_by_vehicle" ON "trips" USING btree ("vehicle_id","id");--> statement-breakpoint
 CREATE INDEX "trips_by_city" ON "trips" USING btree ("city_id","id");--> statement-breakpoint
 CREATE INDEX "trips_live" ON "trips" USING btree ("id") WHERE "trips"."closed_at" is null;--> statement-breakpoint
+CREATE INDEX "trips_closed" ON "trips" USING btree ("closed_at","id") WHERE "trips"."closed_at" is not null;--> statement-breakpoint
 CREATE INDEX "trips_takings" ON "trips" USING btree ("city_id","closed_at","cost_cents") WHERE "trips"."closed_at" is not null and "trips"."start_at" is not null;--> statement-breakpoint
 CREATE INDEX "trips_due" ON "trips" USING btree ("due_at") WHERE "trips"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "trips_photo_due" ON "trips" USING btree ("photo_due_at") WHERE "trips"."photo_due_at" is not null;--> statement-breakpoint
