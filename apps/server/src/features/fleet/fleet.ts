@@ -2,34 +2,31 @@ import type { Action, VehicleLink } from '../../gateways/vehicles';
 import type { Platform } from '../../platform';
 import { Background } from './background';
 import { Commands } from './commands';
-import { countImport, writeImport } from './import';
+import { Importer } from './importer';
 import { Intake } from './intake';
-import { Loader } from './loader';
+import { followDatabase } from './loader';
 import { type ChangeListener, Registry } from './registry';
 import { changeState } from './states';
 import type {
   CityDirectory,
   CommandOutcome,
   ImportCounts,
+  ImportListener,
   LiveVehicle,
-  Placement,
   ReportListener,
   VehicleRow,
 } from './types';
 import { isRentable } from './vehicle';
-
-type ImportListener = (placements: Placement[]) => Promise<void>;
 
 /** What other features may know of vehicles, and do to them. Reads come from memory. */
 export class Fleet {
   readonly changeState = changeState;
 
   private readonly registry: Registry;
-  private readonly loader: Loader;
   private readonly commands: Commands;
   private readonly background: Background;
   private readonly intake: Intake;
-  private readonly importListeners: ImportListener[] = [];
+  private readonly importer: Importer;
 
   constructor(
     private readonly platform: Platform,
@@ -37,7 +34,7 @@ export class Fleet {
     private readonly link: VehicleLink,
   ) {
     this.registry = new Registry(cities, platform.clock);
-    this.loader = new Loader(platform, this.registry);
+    this.importer = new Importer(platform);
     this.commands = new Commands(platform, link);
     this.background = new Background(platform.log);
     this.intake = new Intake(platform, this.registry, this.commands, this.background);
@@ -45,7 +42,7 @@ export class Fleet {
 
   /** Loads the vehicles and starts listening. Call `onChange` first. */
   async open(): Promise<void> {
-    await this.loader.loadAll();
+    await followDatabase(this.platform, this.registry);
     this.registry.refreshAll();
     this.platform.onClose(async () => {
       await this.link.close();
@@ -118,21 +115,16 @@ export class Fleet {
   }
 
   /** Plates must not repeat. This process knows the vehicles by the time it resolves. */
-  async importVehicles(
+  importVehicles(
     cityId: string,
     rows: VehicleRow[],
     { dryRun = false } = {},
   ): Promise<ImportCounts> {
-    if (dryRun) return countImport(this.platform.db, cityId, rows);
-    const { placements, ...counts } = await writeImport(this.platform, cityId, rows);
-    await this.platform.changes.catchUp();
-    await this.loader.loadImports();
-    for (const listener of this.importListeners) await listener(placements);
-    return counts;
+    return this.importer.run(cityId, rows, dryRun);
   }
 
-  /** An import on this process waits for the listener before it answers. */
+  /** Hears of each batch that this process writes. The import waits for it. */
   onImport(listener: ImportListener): void {
-    this.importListeners.push(listener);
+    this.importer.listeners.push(listener);
   }
 }

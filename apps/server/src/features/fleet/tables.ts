@@ -4,6 +4,7 @@ import {
   boolean,
   doublePrecision,
   integer,
+  json,
   pgTable,
   text,
   unique,
@@ -11,6 +12,7 @@ import {
 } from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn } from '../../platform';
 import { cities } from '../cities/tables';
+import type { VehicleRow } from './types';
 
 /** A trigger announces each change of `state` to every process, and renews `publicId` after a trip. */
 export const vehicles = pgTable(
@@ -22,6 +24,7 @@ export const vehicles = pgTable(
       .notNull()
       .references(() => cities.id),
     plate: text().notNull(),
+    plateKey: text().notNull(),
     type: text().$type<VehicleType>().notNull(),
     /** Stored `offline` means held off the map until the vehicle confirms a lock. */
     state: text().$type<VehicleState>().notNull(),
@@ -30,7 +33,7 @@ export const vehicles = pgTable(
     placedLng: doublePrecision().notNull(),
     placedBatteryPct: integer().notNull(),
   },
-  (table) => [unique('vehicles_city_plate').on(table.cityId, table.plate)],
+  (table) => [unique('vehicles_city_plate').on(table.cityId, table.plateKey)],
 );
 
 /**
@@ -46,4 +49,13 @@ export const vehicleReports = pgTable('vehicle_reports', {
   speedKmh: doublePrecision().notNull(),
   ordinal: bigint({ mode: 'number' }).notNull(),
   reportedAt: instantColumn().notNull(),
+});
+
+/** Imported rows that are accepted and not yet written. */
+export const vehicleImportBatches = pgTable('vehicle_import_batches', {
+  id: idColumn(),
+  cityId: uuid()
+    .notNull()
+    .references(() => cities.id),
+  rows: json().$type<VehicleRow[]>().notNull(),
 });

@@ -80,3 +80,5 @@ export interface Placement {
   lng: number;
   batteryPct?: number;
 }
+
+export type ImportListener = (placements: Placement[]) => Promise<void>;

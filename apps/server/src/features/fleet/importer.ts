@@ -1,0 +1,93 @@
+import { setImmediate } from 'node:timers/promises';
+import { latLng, text, vehicleType } from '@scooter/core/api';
+import { eq, sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { type Db, type Platform, SECOND_MS } from '../../platform';
+import { findKnown, plateKeyOf, writeBatch } from './import-batch';
+import { VEHICLE_TOPIC } from './loader';
+import { vehicleImportBatches } from './tables';
+import type { ImportCounts, ImportListener, Placement, VehicleRow } from './types';
+
+const BATCH_SIZE = 500;
+const RESUME_EVERY_MS = 5 * SECOND_MS;
+
+const writableRows = z.array(
+  latLng.extend({
+    plate: text(100),
+    type: vehicleType,
+    batteryPct: z.number().min(0).max(100).optional(),
+    fullRangeKm: z.number().positive().optional(),
+    state: z.enum(['available', 'maintenance']).optional(),
+  }),
+);
+
+/**
+ * An import is all or nothing, yet no transaction may be long enough to hold up riders. So the rows
+ * are checked and then queued in one quick transaction, and written from the queue a batch at a time.
+ * If the process dies, any other finishes the queue.
+ */
+export class Importer {
+  readonly listeners: ImportListener[] = [];
+  private readonly writeQueued: () => Promise<unknown>;
+
+  constructor(private readonly platform: Platform) {
+    this.writeQueued = platform.jobs.sweep('write imported vehicles', RESUME_EVERY_MS, () =>
+      this.writeNext(),
+    );
+  }
+
+  async run(cityId: string, rows: VehicleRow[], dryRun: boolean): Promise<ImportCounts> {
+    const { db, changes } = this.platform;
+    if (new Set(rows.map(plateKeyOf)).size < rows.length) throw new Error('A plate is repeated');
+    const batches: VehicleRow[][] = [];
+    let updated = 0;
+    for (let start = 0; start < rows.length; start += BATCH_SIZE) {
+      const batch = writableRows.parse(rows.slice(start, start + BATCH_SIZE));
+      batches.push(batch);
+      updated += (await findKnown(db, cityId, batch)).size;
+      await setImmediate();
+    }
+    if (!dryRun) {
+      await db.transaction((tx) => enqueue(tx, cityId, batches));
+      await this.writeQueued();
+      // Another process may have written some of the batches.
+      await changes.catchUp();
+    }
+    return { added: rows.length - updated, updated };
+  }
+
+  private async writeNext(): Promise<boolean> {
+    const { db, changes } = this.platform;
+    if ((await db.$count(vehicleImportBatches)) === 0) return false;
+    const placements = await db.transaction((tx) => this.writeOldest(tx));
+    await changes.catchUp();
+    for (const listener of this.listeners) await listener(placements);
+    return true;
+  }
+
+  private async writeOldest(tx: Db): Promise<Placement[]> {
+    // Processes take turns, or two batches could both add the same new plate.
+    await tx.execute(sql`select pg_advisory_xact_lock(hashtext('vehicle import'))`);
+    const [batch] = await tx
+      .select()
+      .from(vehicleImportBatches)
+      .orderBy(vehicleImportBatches.id)
+      .limit(1);
+    if (!batch) return [];
+    const placements = await writeBatch(tx, batch.cityId, batch.rows);
+    await tx.delete(vehicleImportBatches).where(eq(vehicleImportBatches.id, batch.id));
+    await this.platform.changes.publish(
+      tx,
+      VEHICLE_TOPIC,
+      placements.map(({ id }) => id),
+    );
+    return placements;
+  }
+}
+
+async function enqueue(tx: Db, cityId: string, batches: VehicleRow[][]): Promise<void> {
+  for (const rows of batches) {
+    await tx.insert(vehicleImportBatches).values({ cityId, rows });
+    await setImmediate();
+  }
+}
