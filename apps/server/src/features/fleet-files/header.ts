@@ -20,11 +20,13 @@ const NAMES: Record<Column, string[]> = {
 const COLUMNS: Column[] = ['plate', 'type', 'lat', 'lng'];
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_ROWS_ABOVE_HEADER = 50;
+const MAX_CHARACTERS_TO_HEADER = 100_000;
 
 /** The header also settles the delimiter, which decimal commas and title rows make hard to guess. */
 export function findHeader(text: string): Header {
+  const top = text.slice(0, MAX_CHARACTERS_TO_HEADER);
   const candidates = DELIMITERS.flatMap((delimiter) =>
-    Papa.parse<string[]>(text, { delimiter, preview: MAX_ROWS_ABOVE_HEADER + 1 }).data.map(
+    Papa.parse<string[]>(top, { delimiter, preview: MAX_ROWS_ABOVE_HEADER + 1 }).data.map(
       (cells, index) => {
         const names = cells.map((cell) => cell.toLowerCase().replace(/[^\p{L}\d]/gu, ''));
         const missing = COLUMNS.filter((column) => positionsOf(column, names).length === 0);

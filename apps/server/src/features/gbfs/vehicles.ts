@@ -1,6 +1,6 @@
 import { RESERVATION_MINUTES, VEHICLE_TYPES, type VehicleType } from '@scooter/core';
 import type { City, Tariff } from '@scooter/core/api';
-import type { Fleet, LiveVehicle } from '../fleet';
+import { DEFAULT_FULL_RANGE_KM, type Fleet, type LiveVehicle } from '../fleet';
 import { FEED_LANGUAGE, localised } from './envelope';
 
 const KINDS: Record<VehicleType, { name: string; formFactor: string; propulsion: string }> = {
@@ -86,7 +86,7 @@ function longestRangeKm(vehicles: readonly LiveVehicle[], type: VehicleType): nu
   const longestKm = vehicles
     .filter((vehicle) => vehicle.type === type)
     .reduce((km, vehicle) => Math.max(km, vehicle.fullRangeKm), 0);
-  return longestKm;
+  return longestKm || DEFAULT_FULL_RANGE_KM[type];
 }
 
 function toSixDecimals(degrees: number): number {
