@@ -14,6 +14,6 @@ export function wireProfile(
   });
   addPrivacyRoutes(platform, {
     codes: accounts.codes,
-    removals: [accounts.photos.removeDiscarded, () => money.removeAtStripe()],
+    removals: [accounts.photos.removeDiscarded, money.removeAtStripe],
   });
 }

@@ -5,6 +5,7 @@ import { beforeEach, expect, it } from 'vitest';
 const sandbox = await useSandbox({
   demo: false,
   settings: {
+    LOG_LEVEL: 'silent',
     CODES_PER_ADDRESS_PER_HOUR: '30',
     SMS_CODES_PER_HOUR: '3',
     SMS_CALLING_CODES: '34,39',

@@ -3,7 +3,7 @@ import { newEmail, requestCode, signIn } from '@scooter/sandbox/testing/accounts
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { oneTimeCodes, signIns } from './tables';
 
-const sandbox = await useSandbox({ demo: false });
+const sandbox = await useSandbox({ demo: false, settings: { LOG_LEVEL: 'silent' } });
 const { inbox } = sandbox.standIns.messages;
 
 const ask = (body: { email?: string; phone?: string }) => sandbox.send('POST /auth/otp', { body });
