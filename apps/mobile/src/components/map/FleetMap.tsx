@@ -28,13 +28,18 @@ export const FleetMap = memo(function FleetMap(props: FleetMapProps): ReactEleme
     if (isReady && map.current) moveCamera(map.current, focus, isAnimated);
   }, [isReady, focus, isAnimated]);
 
+  // Markers are memoised, so the handler that they get must outlast the caller's renders.
+  const select = useRef(onSelect);
+  useEffect(() => {
+    select.current = onSelect;
+  });
   const pressPin = useCallback(
     (pin: Pin) => {
-      if (pin.look.kind !== 'cluster') return onSelect?.(pin.id);
+      if (pin.look.kind !== 'cluster') return select.current?.(pin.id);
       const closer = { centre: pin, zoom: zoom.current + CLUSTER_ZOOM_STEP };
       if (map.current) moveCamera(map.current, closer, isAnimated);
     },
-    [onSelect, isAnimated],
+    [isAnimated],
   );
 
   return (

@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { space } from '../../contexts/theme/tokens';
 import type { Damage } from '../../hooks/useTrips';
 import { Chip } from '../ui/Chip';
+import { ChipGroup } from '../ui/ChipGroup';
 import { FieldFrame } from '../ui/FieldFrame';
 
 type Part = Damage['part'];
@@ -21,7 +20,7 @@ export function DamagePartPicker({
   const label = t('receipt.report.partLabel');
   return (
     <FieldFrame label={label}>
-      <View role="radiogroup" aria-label={label} style={styles.parts}>
+      <ChipGroup label={label}>
         {PARTS.map((part) => (
           <Chip
             key={part}
@@ -30,11 +29,7 @@ export function DamagePartPicker({
             onPress={() => onChange(part)}
           />
         ))}
-      </View>
+      </ChipGroup>
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  parts: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-});

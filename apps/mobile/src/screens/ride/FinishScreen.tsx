@@ -38,7 +38,6 @@ export function FinishScreen({ trip }: { trip: Trip }): ReactElement {
         </Panel>
         <RideFailure actions={[command]} />
         {refusal !== undefined && <Notice message={refusal} />}
-        {finish.isError && <Notice message={t('ride.finish.notSaved')} />}
       </View>
       <PhotoCapture
         frame="vehicle"

@@ -1,45 +1,40 @@
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
-import { yupResolver } from '@hookform/resolvers/yup';
 import type { ReactElement } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { mixed, object, string } from 'yup';
+import { FormField } from '../../components/forms/FormField';
+import { SubmitButton } from '../../components/forms/SubmitButton';
 import { DamagePartPicker } from '../../components/receipt/DamagePartPicker';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { Field } from '../../components/ui/Field';
-import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useApiForm } from '../../hooks/forms/useApiForm';
 import { useDispute, useReportDamage, type Damage } from '../../hooks/useTrips';
 import type { ScreenProps } from '../../types/navigation';
+import { LeaveGuard } from '../LeaveGuard';
 
 const MAX_LENGTH = 1000;
-
-const schema = object({
-  part: mixed<Damage['part']>().required(),
-  description: string().trim().required().max(MAX_LENGTH),
-});
 
 /** A damage report, or the rider's word that a receipt is wrong. */
 export function TripReportScreen({ route, navigation }: ScreenProps<'TripReport'>): ReactElement {
   const { tripId, kind } = route.params;
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
   const damage = useReportDamage(tripId);
   const dispute = useDispute(tripId);
-  const report = kind === 'damage' ? damage : dispute;
-  const { control, handleSubmit } = useForm<Damage>({
-    resolver: yupResolver(schema),
+  const form = useApiForm<Damage>({
+    schema: object({
+      part: mixed<Damage['part']>().required(),
+      description: string().trim().required(t('receipt.report.required')),
+    }),
     defaultValues: { part: 'other', description: '' },
+    send: (values) =>
+      kind === 'damage' ? damage.mutateAsync(values) : dispute.mutateAsync(values.description),
   });
   const title = t(`receipt.report.${kind}.title`);
   const close = (): void => navigation.goBack();
-  const send = handleSubmit((form) =>
-    kind === 'damage' ? damage.mutate(form) : dispute.mutate(form.description),
-  );
 
-  if (report.isSuccess) {
+  if (damage.isSuccess || dispute.isSuccess) {
     return (
       <Screen title={title} footer={<Button label={t('receipt.report.back')} onPress={close} />}>
         <EmptyState
@@ -50,43 +45,27 @@ export function TripReportScreen({ route, navigation }: ScreenProps<'TripReport'
       </Screen>
     );
   }
-
-  const footer = (
-    <>
-      {report.error && <Notice message={report.error.message} />}
-      <Button
-        label={t('receipt.report.send')}
-        busy={report.isPending}
-        disabledReason={isOnline ? undefined : t('common.needsConnection')}
-        onPress={() => void send()}
-      />
-    </>
-  );
-
   return (
-    <Screen title={title} onClose={close} footer={footer}>
+    <Screen
+      title={title}
+      onClose={close}
+      footer={<SubmitButton label={t('receipt.report.send')} form={form} />}
+    >
       {kind === 'damage' && (
         <Controller
-          control={control}
+          control={form.control}
           name="part"
           render={({ field }) => <DamagePartPicker value={field.value} onChange={field.onChange} />}
         />
       )}
-      <Controller
-        control={control}
+      <FormField
+        control={form.control}
         name="description"
-        render={({ field, fieldState }) => (
-          <Field
-            ref={field.ref}
-            label={t(`receipt.report.${kind}.field`)}
-            multiline
-            maxLength={MAX_LENGTH}
-            value={field.value}
-            error={fieldState.error && t('receipt.report.required')}
-            onChangeText={field.onChange}
-          />
-        )}
+        label={t(`receipt.report.${kind}.field`)}
+        multiline
+        maxLength={MAX_LENGTH}
       />
+      <LeaveGuard when={form.hasUnsavedChanges} />
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ export const ride: typeof english = {
     denied: 'Ouvrez les réglages, autorisez l’appareil photo pour Lampo, puis revenez ici.',
     unavailableTitle: 'L’appareil photo n’a pas démarré',
     unavailable: 'Fermez les autres applis qui l’utilisent, puis réessayez.',
-    failed: 'La photo n’a pas été prise. Réessayez.',
+    failed: 'La photo n’a pas été enregistrée. Vérifiez l’espace libre, puis réessayez.',
   },
   sliderHint: 'Glissez jusqu’au bout ou activez pour confirmer',
   waitingForVehicle: 'En attente du véhicule…',
@@ -72,8 +72,6 @@ export const ride: typeof english = {
     hint: 'Cadrez tout le véhicule garé. La photo arrête le compteur.',
     shutter: 'Photographier le stationnement',
     back: 'Reprendre le trajet',
-    notSaved:
-      'Impossible d’enregistrer la photo sur ce téléphone. Libérez de l’espace et réessayez.',
     stopped: 'Le compteur est arrêté',
     lockingTitle: 'Verrouillage du véhicule…',
     locking: 'Vous ne payez que jusqu’à votre photo de {{time}}, quel que soit le délai.',
