@@ -1,16 +1,13 @@
 import { RESERVATION_MINUTES } from '@scooter/core';
-import { and, eq, or, sql } from 'drizzle-orm';
+import { and, eq, or } from 'drizzle-orm';
 import {
   addMs,
   brokenConstraint,
   commonRefusals,
   found,
-  HOUR_MS,
   MINUTE_MS,
   newId,
-  onlyRow,
   Refusal,
-  type Db,
 } from '../../platform';
 import type { ReservationContext } from './context';
 import { requireFitToRide } from './fitness';
@@ -56,25 +53,40 @@ async function attempt(
   context: ReservationContext,
   request: ReservationRequest,
 ): Promise<ReservationRow | Refusal> {
-  const { db, cities, fleet, wallet } = context;
-  const { userId, vehicleId } = request;
-  const vehicle = found(fleet.get(vehicleId));
-  const city = cities.require(vehicle.cityId);
   try {
-    return await db.transaction(async (tx) => {
-      await requireFitToRide(context, tx, { userId, city, needsCurrentTerms: true });
-      await wallet.requireNoDebt(tx, userId);
-      if (!fleet.isRentable(vehicleId)) throw refuse.vehicle_unavailable();
-      const row = newReservation(request, vehicle, context.clock.now());
-      await hold(tx, row, city.settings.unusedReservationsPerHour);
-      return row;
-    });
+    return await checkAndTake(context, request);
   } catch (error) {
     const refusal =
       error instanceof Refusal ? error : REFUSAL_BY_CONSTRAINT[brokenConstraint(error) ?? '']?.();
     if (!refusal) throw error;
     return refusal;
   }
+}
+
+async function checkAndTake(
+  context: ReservationContext,
+  request: ReservationRequest,
+): Promise<ReservationRow> {
+  const { clock, cities, fleet } = context;
+  const vehicle = found(fleet.get(request.vehicleId));
+  const city = cities.require(vehicle.cityId);
+  await requireFitToRide(context, context.db, {
+    userId: request.userId,
+    city,
+    needsCurrentTerms: true,
+  });
+  await context.wallet.requireNoDebt(context.db, request.userId);
+  if (!fleet.isRentable(vehicle.id)) throw refuse.vehicle_unavailable();
+
+  const reservation = newReservation(request, vehicle, clock.now());
+  const { isTaken, waitSeconds } = await context.takeVehicle(
+    reservation,
+    city.settings.unusedReservationsPerHour,
+  );
+  if (waitSeconds !== null)
+    throw refuse.too_many_unused_reservations({ minutes: Math.ceil(waitSeconds / 60) });
+  if (!isTaken) throw refuse.vehicle_unavailable();
+  return reservation;
 }
 
 function newReservation(
@@ -94,30 +106,6 @@ function newReservation(
     createdAt: now,
     expiresAt: addMs(now, RESERVATION_MINUTES * MINUTE_MS),
   };
-}
-
-/** Stores the reservation, takes the vehicle and counts the rider's unused ones, in one round trip. */
-async function hold(tx: Db, row: ReservationRow, unusedLimit: number): Promise<void> {
-  const hourAgo = addMs(row.createdAt, -HOUR_MS);
-  const { rows } = await tx.execute<{ taken: boolean; waitSeconds: number | null }>(sql`
-    with held as (
-      insert into reservations (id, request_key, user_id, vehicle_id, status, holding, lat, lng, created_at, expires_at)
-      values (${row.id}, ${row.requestKey}, ${row.userId}, ${row.vehicleId}, 'active', true, ${row.lat}, ${row.lng}, ${row.createdAt}, ${row.expiresAt})
-      returning vehicle_id
-    ), taken as (
-      update vehicles set state = 'reserved'
-      where id = (select vehicle_id from held) and state = 'available'
-      returning id
-    )
-    select exists (select from taken) as taken, (
-      select extract(epoch from created_at - ${hourAgo})::float8 from reservations
-      where user_id = ${row.userId} and unused and created_at > ${hourAgo}
-      order by created_at desc offset ${unusedLimit - 1} limit 1
-    ) as "waitSeconds"`);
-  const { taken, waitSeconds } = onlyRow(rows);
-  if (waitSeconds !== null)
-    throw refuse.too_many_unused_reservations({ minutes: Math.ceil(waitSeconds / 60) });
-  if (!taken) throw refuse.vehicle_unavailable();
 }
 
 /** The reservation made under this key, or else the one that the rider already has on this vehicle. */

@@ -3,7 +3,6 @@ import { staffRefusal, type Call } from '../../platform';
 import {
   addToTimeline,
   amendTrip,
-  loadTrip,
   lockOwnTrip,
   lockTrip,
   refundedCents,
@@ -59,7 +58,7 @@ async function refund(
   { params, body, requestKey }: Call<'POST /ops/trips/:id/refund'>,
 ): Promise<TripRow> {
   const refunded = await db.transaction(async (tx) => {
-    const trip = await lockTrip(tx, await loadTrip(tx, params.id));
+    const trip = await lockTrip(tx, params.id);
     if (!wasBilled(trip)) throw staffRefusal(409, 'not_billed', 'This trip has no fare to refund');
     const before = await refundedCents(fares, tx, trip);
     await fares.refund(tx, { tripId: trip.id, amountCents: body.amountCents, key: requestKey });
@@ -76,7 +75,7 @@ function uphold(
   { params, body }: Call<'POST /ops/trips/:id/uphold'>,
 ): Promise<TripRow> {
   return db.transaction(async (tx) => {
-    const trip = await lockTrip(tx, await loadTrip(tx, params.id));
+    const trip = await lockTrip(tx, params.id);
     if (trip.dispute?.status === 'upheld') return trip;
     if (trip.state !== 'disputed')
       throw staffRefusal(409, 'no_open_dispute', 'This trip has no open dispute');

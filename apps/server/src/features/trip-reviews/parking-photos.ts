@@ -1,6 +1,6 @@
 import { and, isNotNull, isNull } from 'drizzle-orm';
 import { staffRefusal } from '../../platform';
-import { amendTrip, loadTrip, lockTrip, trips as tripTable } from '../trips';
+import { amendTrip, lockTrip, trips as tripTable } from '../trips';
 import type { ReviewContext } from './context';
 
 const awaitsReview = and(
@@ -14,7 +14,7 @@ export function addParkingPhotoRoutes({ http, db, trips }: ReviewContext): void 
 
   http.route('POST /ops/trips/:id/photo-review', ({ params, body: { verdict, note = null } }) =>
     db.transaction(async (tx) => {
-      const trip = await lockTrip(tx, await loadTrip(tx, params.id));
+      const trip = await lockTrip(tx, params.id);
       if (!trip.photoKey || !trip.closedAt) {
         throw staffRefusal(409, 'no_photo', 'This trip has no parking photo to review yet');
       }

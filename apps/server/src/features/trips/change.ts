@@ -6,7 +6,7 @@ import type { TripContext } from './context';
 import { nextDeadline, passDeadlines } from './lifecycle/deadlines';
 import { applyReport } from './lifecycle/reports';
 import { noticesOf } from './notices';
-import { liveTripOn, loadTrip, writeTrip } from './store';
+import { writeTrip } from './store';
 import { tripPoints, type TripRow } from './tables';
 
 /** May throw a refusal. It runs again on the newer row if another writer came first. */
@@ -26,7 +26,7 @@ export async function changeTrip(
   const next = step(catchUp(context, stored, now), now);
   if (next === stored) return stored;
   const saved = await save(context, stored, { ...next, dueAt: dueTime(context, next) });
-  if (!saved) return changeTrip(context, await loadTrip(context.db, stored.id), step);
+  if (!saved) return changeTrip(context, await context.reader.load(stored.id), step);
   if (hasJustEnded(stored, saved)) await followUpEndedTrip(context, stored, saved);
   return saved;
 }
@@ -36,7 +36,7 @@ export async function refreshTripOn(
   context: TripContext,
   vehicleId: string,
 ): Promise<TripRow | undefined> {
-  const trip = await liveTripOn(context.db, vehicleId);
+  const trip = await context.reader.liveOn(vehicleId);
   return trip && changeTrip(context, trip);
 }
 
@@ -58,10 +58,14 @@ function dueTime({ cities }: TripContext, trip: TripRow): Date | null {
 const hasJustEnded = (before: TripRow, after: TripRow): boolean =>
   isLiveTrip(before.state) && !isLiveTrip(after.state);
 
+/** The route's first point is the start, which the trip's own row holds. */
+const newPoint = (before: TripRow, after: TripRow): TripRow['spot'] =>
+  before.spot && after.spot !== before.spot ? after.spot : null;
+
 /** A change that touches only the trip's own row needs no transaction. */
 function save(context: TripContext, before: TripRow, after: TripRow): Promise<TripRow | null> {
   const concernsRider = hasJustEnded(before, after) || noticesOf(before, after).length > 0;
-  if (!concernsRider && after.spot === before.spot) return writeTrip(context.db, before, after);
+  if (!concernsRider && !newPoint(before, after)) return writeTrip(context.db, before, after);
   return context.db.transaction(async (tx) => {
     if (concernsRider) await lockRider(tx, before.userId);
     const priced = hasJustEnded(before, after) ? await priceEndedTrip(context, tx, after) : after;
@@ -77,9 +81,9 @@ async function recordConsequences(
   before: TripRow,
   after: TripRow,
 ): Promise<void> {
-  if (after.spot && after.spot !== before.spot) {
-    await tx.insert(tripPoints).values({ tripId: after.id, version: after.version, ...after.spot });
-  }
+  const point = newPoint(before, after);
+  if (point)
+    await tx.insert(tripPoints).values({ tripId: after.id, version: after.version, ...point });
   for (const text of noticesOf(before, after)) {
     await context.notifications.send(tx, after.userId, { push: true, message: true, text });
   }

@@ -4,7 +4,6 @@ import { changeTrip } from './change';
 import type { TripContext } from './context';
 import { dropRequest, end, note } from './lifecycle/steps';
 import { refuse } from './refusals';
-import { loadTrip } from './store';
 import type { EndReason, TripRow, VehicleRequest } from './tables';
 
 const COMMANDS = {
@@ -23,8 +22,8 @@ export async function awaitVehicle(
   const { request, vehicleId } = trip;
   if (request?.kind !== kind) return trip;
   const outcome = await context.fleet.command(vehicleId, COMMANDS[kind].action);
-  await context.tracking.idle(vehicleId);
-  const stored = await loadTrip(context.db, trip.id);
+  const tracked = await context.tracking.latest(vehicleId);
+  const stored = tracked?.id === trip.id ? tracked : await context.reader.load(trip.id);
   if (outcome === 'confirmed') return changeTrip(context, stored);
 
   const record = outcome === 'moving' ? withdraw : countUnanswered;

@@ -7,6 +7,8 @@ import type { Fleet } from '../fleet';
 import type { Notifications } from '../notifications';
 import type { Passes } from '../passes';
 import type { Photos } from '../photos';
+import type { TripReader } from './store';
+import type { TripRow } from './tables';
 import type { VehicleQueue } from './vehicle-queue';
 
 export interface TripNeeds extends Platform {
@@ -21,6 +23,7 @@ export interface TripNeeds extends Platform {
 }
 
 export interface TripContext extends TripNeeds {
+  reader: TripReader;
   /** Brings each vehicle's trip up to date with its reports. */
-  tracking: VehicleQueue;
+  tracking: VehicleQueue<TripRow | undefined>;
 }

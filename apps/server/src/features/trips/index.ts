@@ -7,6 +7,7 @@ import { flagMissingPhotos } from './photo';
 import { tripData } from './rider-data';
 import { addTripRoutes } from './routes';
 import { addStaffTripRoutes, viewTripForStaff, type StaffTripView } from './staff';
+import { TripReader } from './store';
 import { sweepTrips } from './sweep';
 import type { TripRow } from './tables';
 import { VehicleQueue } from './vehicle-queue';
@@ -14,7 +15,7 @@ import { listTrips, viewTrip, type TripSummaryView, type TripView } from './view
 
 export { note as addToTimeline } from './lifecycle/steps';
 export { refundedCents } from './pricing';
-export { amendTrip, loadTrip, lockOwnTrip, lockTrip } from './store';
+export { amendTrip, lockOwnTrip, lockTrip } from './store';
 export { trips, type TripRow } from './tables';
 
 export interface Trips {
@@ -27,8 +28,10 @@ export interface Trips {
 }
 
 export function openTrips(needs: TripNeeds, reservations: Reservations): Trips {
-  const tracking = new VehicleQueue((vehicleId) => refreshTripOn(context, vehicleId));
-  const context: TripContext = { ...needs, tracking };
+  const tracking: TripContext['tracking'] = new VehicleQueue((vehicleId) =>
+    refreshTripOn(context, vehicleId),
+  );
+  const context: TripContext = { ...needs, tracking, reader: new TripReader(needs.db) };
   const { fleet, jobs, riderData } = context;
 
   addTripRoutes(context, reservations);

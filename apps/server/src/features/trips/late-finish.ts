@@ -20,7 +20,7 @@ export async function repriceLateFinish(
 ): Promise<TripRow> {
   if (!photoTakenAt || !missedItsFinish(ended)) return ended;
   const repriced = await context.db.transaction(async (tx) => {
-    const trip = await lockTrip(tx, ended);
+    const trip = await lockTrip(tx, ended.id);
     return missedItsFinish(trip) ? reprice(context, tx, trip, photoTakenAt) : trip;
   });
   await context.fares.collect(ended.id);

@@ -4,7 +4,7 @@ import { changeTrip } from './change';
 import type { TripContext } from './context';
 import { isFinishing } from './finishing';
 import { refuse } from './refusals';
-import { amendTrip, loadOwnTrip, loadTrip, lockTrip } from './store';
+import { amendTrip, lockTrip } from './store';
 import { trips, type TripRow } from './tables';
 import { isUploadTokenFor } from './upload-token';
 
@@ -20,7 +20,7 @@ export async function uploadPhoto(
   // The first upload is the usual one, and is spared the count.
   if (stored.photoKey) await context.limits.spend(`parking photo ${stored.id}`, UPLOAD_LIMIT);
   return context.photos.save({ photo: call.body }, async (tx, keys) =>
-    attach(context, tx, await lockTrip(tx, stored), keys.photo),
+    attach(context, tx, await lockTrip(tx, stored.id), keys.photo),
   );
 }
 
@@ -30,13 +30,13 @@ export function readPhoto({ photos }: TripContext, { photoKey }: TripRow): Promi
 
 export async function flagMissingPhotos({ db, clock, alerts }: TripContext): Promise<boolean> {
   const due = await db
-    .select()
+    .select({ id: trips.id })
     .from(trips)
     .where(lte(trips.photoDueAt, clock.now()))
     .limit(BATCH_SIZE);
-  for (const stored of due) {
+  for (const { id } of due) {
     await db.transaction(async (tx) => {
-      const trip = await lockTrip(tx, stored);
+      const trip = await lockTrip(tx, id);
       if (!trip.photoDueAt) return;
       await amendTrip(tx, trip, { photoDueAt: null });
       await alerts.raise(tx, { kind: 'missing_photo', vehicleId: trip.vehicleId, tripId: trip.id });
@@ -46,15 +46,15 @@ export async function flagMissingPhotos({ db, clock, alerts }: TripContext): Pro
 }
 
 async function tripOfUploader(
-  { db, http, config }: TripContext,
+  { reader, http, config }: TripContext,
   { params, request }: Call<'PUT /trips/:id/photo'>,
 ): Promise<TripRow> {
   if (isUploadTokenFor(config.secretKey, params.id, bearerToken(request) ?? ''))
-    return loadTrip(db, params.id);
+    return reader.load(params.id);
   const principal = await http.principalOf(request);
   if (!principal) throw commonRefusals.not_signed_in();
   if (principal.role !== 'rider') throw commonRefusals.forbidden();
-  return loadOwnTrip(db, principal.id, params.id);
+  return reader.loadOwn(principal.id, params.id);
 }
 
 async function attach(

@@ -7,7 +7,6 @@ import { finishTrip, parkTrip } from './finishing';
 import { pauseTrip, resumeTrip } from './pausing';
 import { readPhoto, uploadPhoto } from './photo';
 import { cancelTrip, slideToStart, startTrip } from './starting';
-import { loadOwnTrip } from './store';
 import { trips, type TripRow } from './tables';
 import { listTrips, photoUrlOf, viewTrip, type TripView } from './views';
 
@@ -20,9 +19,9 @@ interface OwnTripCall {
 const REPEATABLE = { replay: false };
 
 export function addTripRoutes(context: TripContext, reservations: Reservations): void {
-  const { http, db } = context;
+  const { http, db, reader } = context;
   const ownTrip = ({ userId, params }: OwnTripCall): Promise<TripRow> =>
-    loadOwnTrip(db, userId, params.id);
+    reader.loadOwn(userId, params.id);
   const act = async (
     call: OwnTripCall,
     operation: (context: TripContext, trip: TripRow) => Promise<TripRow>,

@@ -7,14 +7,13 @@ import { changeTrip } from './change';
 import type { TripContext } from './context';
 import { end } from './lifecycle/steps';
 import { readPhoto } from './photo';
-import { loadTrip } from './store';
 import { tripPoints, trips, type TripRow } from './tables';
 import { listTrips, viewTrip, type TripView } from './views';
 
 export type StaffTripView = TripView & { riderName: string | null; route: LatLng[] };
 
 export function addStaffTripRoutes(context: TripContext): void {
-  const { http, db } = context;
+  const { http, reader } = context;
 
   http.route('GET /ops/trips', ({ query }) => {
     const { cityId, userId, vehicleId, live } = query;
@@ -28,17 +27,17 @@ export function addStaffTripRoutes(context: TripContext): void {
   });
 
   http.route('GET /ops/trips/:id', async ({ params }) =>
-    viewTripForStaff(context, await changeTrip(context, await loadTrip(db, params.id))),
+    viewTripForStaff(context, await changeTrip(context, await reader.load(params.id))),
   );
 
   http.route('GET /ops/trips/:id/photo', async ({ params }) =>
-    readPhoto(context, await loadTrip(db, params.id)),
+    readPhoto(context, await reader.load(params.id)),
   );
 
   http.route(
     'POST /ops/trips/:id/end',
     async ({ params }) => {
-      const ended = await changeTrip(context, await loadTrip(db, params.id), (trip, now) =>
+      const ended = await changeTrip(context, await reader.load(params.id), (trip, now) =>
         isLiveTrip(trip.state) ? end(trip, 'staff', now) : trip,
       );
       return viewTripForStaff(context, ended);
@@ -55,11 +54,13 @@ export async function viewTripForStaff(
   const rider = onlyRow(
     await db.select({ name: users.name }).from(users).where(eq(users.id, trip.userId)),
   );
-  const route = await db
+  const points = await db
     .select({ lat: tripPoints.lat, lng: tripPoints.lng })
     .from(tripPoints)
     .where(eq(tripPoints.tripId, trip.id))
     .orderBy(asc(tripPoints.version));
+  const { startLat: lat, startLng: lng } = trip;
+  const route = lat === null || lng === null ? points : [{ lat, lng }, ...points];
   return {
     ...(await viewTrip(context, trip)),
     photoUploadToken: null,

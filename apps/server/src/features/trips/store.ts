@@ -1,29 +1,44 @@
-import { and, eq, isNull } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { found, type Db } from '../../platform';
 import { lockLiveRider, lockRider } from '../riders';
 import { trips, type TripRow } from './tables';
 
-export async function loadTrip(db: Db, id: string): Promise<TripRow> {
-  const [trip] = await db.select().from(trips).where(eq(trips.id, id));
-  return found(trip);
-}
+/** The reads behind every request and report. Building them anew would cost more than running them. */
+export class TripReader {
+  private readonly byId;
+  private readonly liveByVehicle;
 
-/** Someone else's trip is as missing as an unknown one. */
-export async function loadOwnTrip(db: Db, userId: string, id: string): Promise<TripRow> {
-  const trip = await loadTrip(db, id);
-  return found(trip.userId === userId ? trip : null);
-}
+  constructor(db: Db) {
+    const id = sql.placeholder('id');
+    this.byId = db.select().from(trips).where(eq(trips.id, id)).prepare('trip');
+    this.liveByVehicle = db
+      .select()
+      .from(trips)
+      .where(and(eq(trips.vehicleId, id), isNull(trips.closedAt)))
+      .prepare('live_trip');
+  }
 
-export async function liveTripOn(db: Db, vehicleId: string): Promise<TripRow | undefined> {
-  const [trip] = await db
-    .select()
-    .from(trips)
-    .where(and(eq(trips.vehicleId, vehicleId), isNull(trips.closedAt)));
-  return trip;
+  async load(id: string): Promise<TripRow> {
+    const [trip] = await this.byId.execute({ id });
+    return found(trip);
+  }
+
+  /** Someone else's trip is as missing as an unknown one. */
+  async loadOwn(userId: string, id: string): Promise<TripRow> {
+    const trip = await this.load(id);
+    return found(trip.userId === userId ? trip : null);
+  }
+
+  async liveOn(vehicleId: string): Promise<TripRow | undefined> {
+    const [trip] = await this.liveByVehicle.execute({ id: vehicleId });
+    return trip;
+  }
 }
 
 /** The trip as it is now, locked after its rider, for a change that is part of a wider transaction. */
-export async function lockTrip(tx: Db, { id, userId }: TripRow): Promise<TripRow> {
+export async function lockTrip(tx: Db, id: string): Promise<TripRow> {
+  const [owned] = await tx.select({ userId: trips.userId }).from(trips).where(eq(trips.id, id));
+  const { userId } = found(owned);
   await lockRider(tx, userId);
   return selectForUpdate(tx, userId, id);
 }

@@ -120,6 +120,9 @@ export const trips = pgTable(
     index('trips_live')
       .on(table.id)
       .where(sql`${table.closedAt} is null`),
+    index('trips_closed')
+      .on(table.closedAt, table.id)
+      .where(sql`${table.closedAt} is not null`),
     index('trips_takings')
       .on(table.cityId, table.closedAt, table.costCents)
       .where(sql`${table.closedAt} is not null and ${table.startAt} is not null`),

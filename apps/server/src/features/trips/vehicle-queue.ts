@@ -1,15 +1,15 @@
 import { coalesce } from '../../platform';
 
-interface Lane {
-  run: () => Promise<unknown>;
-  last?: Promise<unknown>;
+interface Lane<Result> {
+  run: () => Promise<Result>;
+  last?: Promise<Result>;
 }
 
 /** Runs a task for one vehicle at a time. However fast reports come, at most one more run waits. */
-export class VehicleQueue {
-  private readonly lanes = new Map<string, Lane>();
+export class VehicleQueue<Result> {
+  private readonly lanes = new Map<string, Lane<Result>>();
 
-  constructor(private readonly task: (vehicleId: string) => Promise<unknown>) {}
+  constructor(private readonly task: (vehicleId: string) => Promise<Result>) {}
 
   async run(vehicleId: string): Promise<void> {
     const lane = this.lanes.get(vehicleId) ?? { run: coalesce(() => this.task(vehicleId)) };
@@ -23,12 +23,12 @@ export class VehicleQueue {
     }
   }
 
-  /** Waits for the runs under way. Their failures belong to whoever asked for them. */
-  async idle(vehicleId: string): Promise<void> {
-    await Promise.allSettled([this.lanes.get(vehicleId)?.last]);
+  /** The result of the last run under way, if there is one. A failure belongs to whoever asked for it. */
+  async latest(vehicleId: string): Promise<Result | undefined> {
+    return this.lanes.get(vehicleId)?.last?.catch(() => undefined);
   }
 
   async drain(): Promise<void> {
-    await Promise.all([...this.lanes.keys()].map((vehicleId) => this.idle(vehicleId)));
+    await Promise.all([...this.lanes.keys()].map((vehicleId) => this.latest(vehicleId)));
   }
 }
