@@ -7,7 +7,7 @@ const MAILBOX = /^[\p{L}\p{N}!#$%&'*+/=?^_`{|}~-]+(\.[\p{L}\p{N}!#$%&'*+/=?^_`{|
 const DOMAIN = /^([\p{L}\p{N}][\p{L}\p{N}-]*\.)+\p{L}[\p{L}\p{N}-]+$/u;
 
 export function normaliseEmail(typed: string): string {
-  return typed.trim().toLowerCase();
+  return typed.normalize('NFKC').trim().toLowerCase();
 }
 
 export function isEmail(typed: string): boolean {

@@ -7,6 +7,7 @@ const AUDITED_READS: EndpointKey[] = [
   'GET /ops/exports/trips',
   'GET /ops/exports/transactions',
 ];
+const TYPED_FIELDS = ['note', 'reason'];
 
 /** Of the answer only ids are kept: the rest may be a rider's details or a vehicle's password. */
 export async function recordAction(
@@ -17,13 +18,16 @@ export async function recordAction(
   if (action.startsWith('GET') && !AUDITED_READS.includes(action)) return;
   const { id: pathId, ...otherParams } = params;
   const subject = (answer ?? {}) as { id?: string; userId?: string };
-  const details = { ...otherParams, ...(query as object), ...(body as object) };
+  const userId = action.includes(' /ops/riders/') ? pathId : subject.userId;
+  const given = Object.entries({ ...otherParams, ...(query as object), ...(body as object) });
+  // Typed words may name a rider, so they are kept only where that rider's deletion can find them.
+  const details = given.filter(([field]) => userId || !TYPED_FIELDS.includes(field));
   await db.insert(auditEntries).values({
     staffId,
     action,
     targetId: pathId ?? subject.id,
-    userId: action.includes(' /ops/riders/') ? pathId : subject.userId,
-    details: Object.keys(details).length > 0 ? details : null,
+    userId,
+    details: details.length > 0 ? Object.fromEntries(details) : null,
     createdAt: clock.now(),
   });
 }

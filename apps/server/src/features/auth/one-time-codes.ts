@@ -38,7 +38,7 @@ export class OneTimeCodes {
   async send({ purpose, contact, language, ip, withhold }: CodeRequest): Promise<void> {
     const contactHash = this.hash(purpose, contact.address);
     await spendCodeRequest(this.platform, contactHash, ip);
-    if (contact.kind === 'phone') await spendSmsBudget(this.platform, contact);
+    if (contact.kind === 'phone' && !withhold) await spendSmsBudget(this.platform, contact);
     const code = String(randomInt(10 ** ONE_TIME_CODE_LENGTH)).padStart(ONE_TIME_CODE_LENGTH, '0');
     await this.store(contactHash, code);
     if (withhold) return;

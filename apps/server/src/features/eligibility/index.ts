@@ -2,7 +2,8 @@ import type { Db } from '../../platform';
 import { judge, type Requirements } from './judge';
 import { lockStanding } from './standing';
 
-export type { Requirements };
+export { riderStanding, type Standing } from './standing';
+export { judge, type Requirements };
 
 export interface Eligibility {
   /**

@@ -1,5 +1,5 @@
 import type { LicenceCategory } from '@scooter/core';
-import { sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { commonRefusals, type Db } from '../../platform';
 import { licences } from '../licences';
 import { users } from '../riders';
@@ -19,24 +19,27 @@ export type Standing = {
   }[];
 };
 
-/** Every reservation runs this, so it is one statement that reads by index alone. */
-export async function lockStanding(tx: Db, userId: string): Promise<Standing> {
-  const { rows } = await tx.execute<{ standing: Standing }>(sql`
+/** A column for a query on `users`. Every reservation reads it, so it goes by index alone. */
+export const riderStanding = sql<Standing>`json_build_object(
+  'hasName', users.name is not null,
+  'birthDate', users.birth_date,
+  'isBlocked', users.blocked_reason is not null,
+  'acceptedTermsVersion', users.accepted_terms_version,
+  'currentTermsVersion', ${currentTermsVersion},
+  'licences', array(
     select json_build_object(
-      'hasName', name is not null,
-      'birthDate', birth_date,
-      'isBlocked', blocked_reason is not null,
-      'acceptedTermsVersion', accepted_terms_version,
-      'currentTermsVersion', ${currentTermsVersion},
-      'licences', array(
-        select json_build_object(
-          'status', status, 'expiry', expiry, 'categories', categories, 'reviewedBirthDate', reviewed_birth_date
-        )
-        from ${licences} where user_id = users.id
-      )
-    ) as standing
-    from ${users} where id = ${userId} and deleted_at is null
-    for no key update`);
-  if (!rows[0]) throw commonRefusals.not_signed_in();
-  return rows[0].standing;
+      'status', status, 'expiry', expiry, 'categories', categories, 'reviewedBirthDate', reviewed_birth_date
+    )
+    from ${licences} where licences.user_id = users.id
+  )
+)`;
+
+export async function lockStanding(tx: Db, userId: string): Promise<Standing> {
+  const [rider] = await tx
+    .select({ standing: riderStanding })
+    .from(users)
+    .where(and(eq(users.id, userId), isNull(users.deletedAt)))
+    .for('no key update');
+  if (!rider) throw commonRefusals.not_signed_in();
+  return rider.standing;
 }

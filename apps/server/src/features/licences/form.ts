@@ -19,11 +19,16 @@ export interface LicenceForm {
 }
 
 const LIMITS = { fileSize: MAX_PHOTO_BYTES, files: 2, fields: 20, fieldSize: 200 };
+const MAX_FORM_BYTES = LIMITS.files * MAX_PHOTO_BYTES + 64 * 1024;
 
 export async function readLicenceForm(
   request: FastifyRequest,
   today: string,
 ): Promise<LicenceForm> {
+  // The parser would read an oversized photo to its end before saying so.
+  if (Number(request.headers['content-length']) > MAX_FORM_BYTES) {
+    throw commonRefusals.too_large({ limit: `${MAX_PHOTO_BYTES / 1024 ** 2} MB` });
+  }
   const { files, fields } = await readParts(request).catch(blameSender);
   const front = files.get('front');
   if (!front) throw refuse.front_photo_missing();

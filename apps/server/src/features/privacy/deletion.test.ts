@@ -78,6 +78,11 @@ async function addCard(rider: Rider): Promise<void> {
 
 async function rideAndComplain(rider: Rider): Promise<void> {
   const { params } = await wholeRide(sandbox, { rider });
+  await admin.call('POST /ops/trips/:id/photo-review', {
+    params,
+    body: { verdict: 'bad', note: `${NAME} again` },
+    ...once(),
+  });
   await rider.call('POST /trips/:id/damage', {
     params,
     body: { part: 'brakes', description: `Call ${NAME}` },
