@@ -1,19 +1,23 @@
 import { useFonts } from 'expo-font';
-import type { ReactNode } from 'react';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ToastHost } from './components/ui/ToastHost';
+import { TestBank } from './components/wallet/TestBank';
 import { ApiProvider } from './contexts/api/ApiContext';
 import { CityProvider } from './contexts/city/CityContext';
 import { LanguageProvider } from './contexts/language/LanguageContext';
 import { FinishProvider } from './contexts/outbox/FinishContext';
 import { PhotoQueueProvider } from './contexts/outbox/PhotoQueueContext';
+import { PaymentsProvider } from './contexts/payments/PaymentsContext';
 import { PositionProvider } from './contexts/position/PositionContext';
 import { QueryProvider } from './contexts/query/QueryProvider';
 import { SessionProvider } from './contexts/session/SessionContext';
 import { ThemeProvider } from './contexts/theme/ThemeContext';
 import { fontFiles } from './contexts/theme/tokens';
+import { CrashBoundary } from './screens/CrashBoundary';
 import { Navigator } from './screens/Navigator';
 
 /** Outermost first. What stands after QueryProvider starts afresh with each sign-in. */
@@ -29,15 +33,26 @@ const PROVIDERS = [
   ApiProvider,
   PositionProvider,
   PhotoQueueProvider,
+  CrashBoundary,
   QueryProvider,
   FinishProvider,
+  PaymentsProvider,
 ];
 
 export function App(): ReactNode {
   const [hasFonts, fontError] = useFonts(fontFiles);
-  if (!hasFonts && !fontError) return null;
+  const isReady = hasFonts || fontError !== null;
+
+  useEffect(() => {
+    if (isReady) hideSplashScreen();
+  }, [isReady]);
+
+  if (!isReady) return null;
   return PROVIDERS.reduceRight<ReactNode>(
     (inner, Provider) => <Provider>{inner}</Provider>,
-    <Navigator />,
+    <>
+      <Navigator />
+      <TestBank />
+    </>,
   );
 }

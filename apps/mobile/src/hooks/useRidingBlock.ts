@@ -26,7 +26,7 @@ function accountBlock(user: User | undefined, wallet: Wallet | undefined): Block
 
 /** The first thing that the rider must mend before reserving. The server checks them all again. */
 export function useRidingBlock(
-  city: City | undefined,
+  city: Pick<City, 'currency'> | undefined,
   isLocationDenied: boolean,
 ): RidingBlock | undefined {
   const { t } = useTranslation();

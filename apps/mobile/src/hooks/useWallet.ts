@@ -1,8 +1,12 @@
 import type { Currency } from '@scooter/core';
-import type { Wallet } from '@scooter/core/api';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import type { Wallet, WalletTx } from '@scooter/core/api';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { useCallback, useEffect, useRef } from 'react';
 import { WALLET_KEY } from '../contexts/query/rideCache';
 import { useApi } from './useApi';
+import { usePagedList, type PagedList } from './usePagedList';
+
+const PENDING_POLL_MS = 3000;
 
 export function useWallet(currency: Currency | undefined): UseQueryResult<Wallet> {
   const api = useApi();
@@ -10,5 +14,32 @@ export function useWallet(currency: Currency | undefined): UseQueryResult<Wallet
     queryKey: [...WALLET_KEY, currency],
     queryFn: () => api.call('GET /wallet', { query: { currency } }),
     enabled: currency !== undefined,
+    refetchInterval: ({ state }) =>
+      state.data?.openPayments.some(({ status }) => status === 'pending') === true &&
+      PENDING_POLL_MS,
   });
+}
+
+export function useTransactions(): PagedList<WalletTx> {
+  const api = useApi();
+  return usePagedList([...WALLET_KEY, 'transactions'], (query) =>
+    api.call('GET /wallet/transactions', { query }),
+  );
+}
+
+/** Rereads everything that money can change: balances, cards, transactions and bookings. */
+export function useRefreshWallet(): () => Promise<void> {
+  const queryClient = useQueryClient();
+  return useCallback(() => queryClient.invalidateQueries({ queryKey: WALLET_KEY }), [queryClient]);
+}
+
+/** A payment can settle in the background, and then the lists beside the balance are out of date. */
+export function useRefreshWhenSettled(wallet: Wallet | undefined): void {
+  const refresh = useRefreshWallet();
+  const openCount = wallet?.openPayments.length ?? 0;
+  const lastCount = useRef(openCount);
+  useEffect(() => {
+    if (openCount < lastCount.current) void refresh();
+    lastCount.current = openCount;
+  }, [openCount, refresh]);
 }

@@ -1,10 +1,10 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { BRAND_NAME } from '@scooter/core';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useLanguageSync } from '../hooks/useLanguageSync';
 import { useMe } from '../hooks/useMe';
+import { usePushRegistration } from '../hooks/usePushRegistration';
 import { useSession } from '../hooks/useSession';
 import { accountScreens } from './accountScreens';
 import { AwaitingAccountScreen } from './AwaitingAccountScreen';
@@ -22,8 +22,6 @@ export function Navigator(): ReactElement {
   const { token } = useSession();
   const theme = useNavigationTheme();
 
-  useEffect(() => hideSplashScreen(), []);
-
   return (
     <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
       <StatusBar style="auto" />
@@ -39,6 +37,7 @@ export function Navigator(): ReactElement {
 function RiderStack(): ReactElement {
   const me = useMe();
   useLanguageSync();
+  usePushRegistration(me.data);
   if (!me.data) return <AwaitingAccountScreen query={me} />;
 
   const { name, birthDate, acceptedTermsVersion } = me.data;

@@ -8,4 +8,7 @@ export const PERSISTED_KEYS: readonly unknown[] = [
   'trip',
   'trips',
   'wallet',
+  'shop',
+  'promotions',
+  'rental-points',
 ];

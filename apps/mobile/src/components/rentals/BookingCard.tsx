@@ -1,0 +1,75 @@
+import type { LongRental } from '@scooter/core/api';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../contexts/theme/tokens';
+import { useFormat } from '../../hooks/useFormat';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { Button } from '../ui/Button';
+import { Plate } from '../ui/Plate';
+import { Text } from '../ui/Text';
+
+const STATUS_COLORS = {
+  requested: 'warning',
+  confirmed: 'good',
+  active: 'brand',
+  returned: 'muted',
+  cancelled: 'muted',
+} as const;
+
+interface BookingCardProps {
+  booking: LongRental;
+  onCancel: () => void;
+  onPay: () => void;
+}
+
+export function BookingCard({ booking, onCancel, onPay }: BookingCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { money, calendarDate } = useFormat();
+  const isOnline = useIsOnline();
+  const { model, pointName, startDate, endDate, status, priceCents, refundCents, currency } =
+    booking;
+  return (
+    <Plate outline="line" style={styles.card}>
+      <View>
+        <Text variant="label" color={STATUS_COLORS[status]}>
+          {t(`rentals.status.${status}`)}
+        </Text>
+        <View style={styles.headline}>
+          <Text variant="heading">{model}</Text>
+          <Text variant="heading">{money(priceCents, currency)}</Text>
+        </View>
+        <Text>{pointName}</Text>
+        <Text color="muted">
+          {calendarDate(startDate)} – {calendarDate(endDate)}
+        </Text>
+        {refundCents > 0 && (
+          <Text color="good">
+            {t('rentals.refunded', { amount: money(refundCents, currency) })}
+          </Text>
+        )}
+      </View>
+      {status === 'requested' && (
+        <Button variant="secondary" label={t('rentals.finishPaying')} onPress={onPay} />
+      )}
+      {booking.refundIfCancelledCents !== null && (
+        <Button
+          variant="secondary"
+          label={t('rentals.cancel.action')}
+          disabledReason={isOnline ? undefined : t('common.needsConnection')}
+          onPress={onCancel}
+        />
+      )}
+    </Plate>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: space.lg, gap: space.md },
+  headline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+  },
+});

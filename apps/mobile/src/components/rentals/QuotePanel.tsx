@@ -1,0 +1,55 @@
+import type { RentalQuote } from '@scooter/core/api';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../contexts/theme/tokens';
+import { useFormat } from '../../hooks/useFormat';
+import { useNow } from '../../hooks/useNow';
+import { Panel } from '../ui/Panel';
+import { Readout } from '../ui/Readout';
+import { Text } from '../ui/Text';
+
+const MINUTE_MS = 60_000;
+
+export function QuotePanel({
+  quote,
+  lateFeeCents,
+}: {
+  quote: RentalQuote;
+  lateFeeCents: number;
+}): ReactElement {
+  const { t } = useTranslation();
+  const { money, dateTime } = useFormat();
+  const { priceCents, currency, months, days, freeCancellationUntil } = quote;
+  const isFree = useNow(MINUTE_MS) <= Date.parse(freeCancellationUntil);
+  const fee = money(Math.min(lateFeeCents, priceCents), currency);
+  return (
+    <Panel>
+      <View style={styles.figures}>
+        <Readout
+          size="title"
+          label={t('rentals.total')}
+          value={money(priceCents, currency)}
+          style={styles.total}
+        />
+        {months > 0 && (
+          <Readout size="title" align="right" label={t('rentals.months')} value={String(months)} />
+        )}
+        {days > 0 && (
+          <Readout size="title" align="right" label={t('rentals.days')} value={String(days)} />
+        )}
+      </View>
+      <Text variant="caption" color="muted">
+        {t('rentals.cheapestMix')}{' '}
+        {isFree
+          ? t('rentals.freeThenFee', { date: dateTime(freeCancellationUntil), fee })
+          : t('rentals.feeNow', { fee })}
+      </Text>
+    </Panel>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: 'row', flexWrap: 'wrap', gap: space.lg },
+  total: { flexGrow: 1 },
+});

@@ -1,0 +1,47 @@
+import { BRAND_NAME } from '@scooter/core';
+import {
+  confirmPayment,
+  handleURLCallback,
+  initPaymentSheet,
+  initStripe,
+  presentPaymentSheet,
+} from '@stripe/stripe-react-native';
+import { Linking } from 'react-native';
+import type { CardGateway } from '../../types/payments';
+
+const URL_SCHEME = 'lampo';
+
+interface StripeResult {
+  error?: { code: string; message: string; localizedMessage?: string };
+}
+
+export function createStripeGateway(publishableKey: string): CardGateway {
+  async function withStripe(step: () => Promise<StripeResult>): Promise<boolean> {
+    await initStripe({ publishableKey, urlScheme: URL_SCHEME });
+    // A bank's page ends by opening our link, which iOS must hand to Stripe to close that page.
+    const links = Linking.addEventListener('url', ({ url }) => void handleURLCallback(url));
+    const { error } = await step().finally(() => links.remove());
+    if (error && error.code !== 'Canceled')
+      throw new Error(error.localizedMessage ?? error.message);
+    return !error;
+  }
+
+  return {
+    collectCard: (setupIntentClientSecret) =>
+      withStripe(async () => {
+        const prepared = await initPaymentSheet({
+          merchantDisplayName: BRAND_NAME,
+          setupIntentClientSecret,
+          returnURL: `${URL_SCHEME}://stripe-redirect`,
+        });
+        return prepared.error ? prepared : presentPaymentSheet();
+      }),
+    confirmPayment: ({ clientSecret, paymentMethodToken }) =>
+      withStripe(() =>
+        confirmPayment(clientSecret, {
+          paymentMethodType: 'Card',
+          paymentMethodData: { paymentMethodId: paymentMethodToken },
+        }),
+      ),
+  };
+}

@@ -1,0 +1,53 @@
+import type { PaymentMethod } from '@scooter/core/api';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { PaymentsContext } from '../contexts/payments/PaymentsContext';
+import { WALLET_KEY } from '../contexts/query/rideCache';
+import { useRequired } from '../contexts/useRequired';
+import { useApi } from './useApi';
+import { useRefreshWallet } from './useWallet';
+
+export function useCards(): UseQueryResult<PaymentMethod[]> {
+  const api = useApi();
+  return useQuery({
+    queryKey: [...WALLET_KEY, 'cards'],
+    queryFn: async () => (await api.call('GET /wallet/cards')).items,
+  });
+}
+
+/** Gives null if the rider closes the card sheet. */
+export function useAddCard(): UseMutationResult<PaymentMethod | null, Error, void> {
+  const api = useApi();
+  const { openGateway } = useRequired(PaymentsContext);
+  return useMutation({
+    async mutationFn() {
+      const [gateway, { setupIntentId, clientSecret }] = await Promise.all([
+        openGateway(),
+        api.call('POST /wallet/cards/setup'),
+      ]);
+      if (!(await gateway.collectCard(clientSecret))) return null;
+      return api.call('POST /wallet/cards', { body: { setupIntentId } });
+    },
+    onSettled: useRefreshWallet(),
+  });
+}
+
+export function useChangeCard(): UseMutationResult<
+  unknown,
+  Error,
+  { id: string; change: 'default' | 'remove' }
+> {
+  const api = useApi();
+  return useMutation({
+    mutationFn: ({ id, change }) =>
+      api.call(
+        change === 'default' ? 'POST /wallet/cards/:id/default' : 'DELETE /wallet/cards/:id',
+        { params: { id } },
+      ),
+    onSettled: useRefreshWallet(),
+  });
+}

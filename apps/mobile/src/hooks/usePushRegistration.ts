@@ -1,0 +1,34 @@
+import type { User } from '@scooter/core/api';
+import { useEffect, useEffectEvent, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getPushToken } from '../contexts/push/getPushToken';
+import { useApi } from './useApi';
+import { useAppConfig } from './useAppConfig';
+import { useIsOnline } from './useIsOnline';
+import { useToast } from './useToast';
+
+/** Tells the server where to push, while the rider has notifications on. It never holds up the app. */
+export function usePushRegistration(rider: User | undefined): void {
+  const { t } = useTranslation();
+  const api = useApi();
+  const toast = useToast();
+  const isOnline = useIsOnline();
+  const simulated = useAppConfig().data?.simulated;
+  const isOn = rider?.notificationsOn;
+  const wasSwitchedOff = useRef(false);
+
+  const register = useEffectEvent(async () => {
+    const justSwitchedOn = wasSwitchedOff.current;
+    wasSwitchedOff.current = false;
+    // The sandbox's stand-in takes any token, and its page shows what was sent.
+    const phone = simulated ? { token: `ExponentPushToken[${rider?.id}]` } : await getPushToken();
+    if (phone === 'denied' && justSwitchedOn) toast.fail(t('wallet.offers.pushDenied'));
+    if (phone && phone !== 'denied') await api.call('PUT /me/push-token', { body: phone });
+  });
+
+  useEffect(() => {
+    if (isOn === false) wasSwitchedOff.current = true;
+    // A failure is tried again at the next start or reconnection.
+    if (isOn && isOnline && simulated !== undefined) register().catch(() => undefined);
+  }, [isOn, isOnline, simulated]);
+}

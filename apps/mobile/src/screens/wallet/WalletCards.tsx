@@ -1,0 +1,47 @@
+import type { PaymentMethod } from '@scooter/core/api';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
+import { Notice } from '../../components/ui/Notice';
+import { QueryView } from '../../components/ui/QueryView';
+import { CardList } from '../../components/wallet/CardList';
+import { cardName } from '../../components/wallet/cardName';
+import { useCards, useChangeCard } from '../../hooks/useCards';
+import { useIsOnline } from '../../hooks/useIsOnline';
+
+export function WalletCards({ onAdd }: { onAdd: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const isOnline = useIsOnline();
+  const cards = useCards();
+  const { mutate, isPending, error } = useChangeCard();
+  const [removing, setRemoving] = useState<PaymentMethod>();
+  const close = (): void => setRemoving(undefined);
+  return (
+    <>
+      <QueryView query={cards}>
+        {(items) => (
+          <CardList
+            cards={items}
+            disabled={!isOnline || isPending}
+            onAdd={onAdd}
+            onMakeDefault={({ id }) => mutate({ id, change: 'default' })}
+            onRemove={setRemoving}
+          />
+        )}
+      </QueryView>
+      {error && <Notice message={error.message} />}
+      {removing && (
+        <ConfirmDialog
+          visible
+          destructive
+          title={t('wallet.cards.remove', { card: cardName(removing) })}
+          message={t('wallet.cards.removeWarning')}
+          confirmLabel={t('wallet.cards.removeConfirm')}
+          busy={isPending}
+          onConfirm={() => mutate({ id: removing.id, change: 'remove' }, { onSettled: close })}
+          onCancel={close}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,91 @@
+import type { Currency } from '@scooter/core';
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from '../../components/ui/Chip';
+import { ChipGroup } from '../../components/ui/ChipGroup';
+import { MoreButton } from '../../components/ui/MoreButton';
+import { QueryView } from '../../components/ui/QueryView';
+import { Screen } from '../../components/ui/Screen';
+import { Section } from '../../components/ui/Section';
+import { Text } from '../../components/ui/Text';
+import { TransactionRow } from '../../components/wallet/TransactionRow';
+import { space } from '../../contexts/theme/tokens';
+import { useCities } from '../../hooks/useCities';
+import { useCity } from '../../hooks/useCity';
+import { useRefreshWhenSettled, useTransactions, useWallet } from '../../hooks/useWallet';
+import type { ScreenProps } from '../../types/navigation';
+import { WalletBalance } from './WalletBalance';
+import { WalletCards } from './WalletCards';
+
+export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactElement {
+  const { t } = useTranslation();
+  const { city } = useCity();
+  const currencies = [...new Set(useCities().data?.map(({ currency }) => currency))];
+  const [chosenCurrency, chooseCurrency] = useState<Currency>();
+  const walletQuery = useWallet(chosenCurrency ?? city?.currency);
+  const transactions = useTransactions();
+  const addCard = (): void => navigation.navigate('AddCard');
+  useRefreshWhenSettled(walletQuery.data);
+
+  return (
+    <Screen title={t('wallet.title')} onBack={() => navigation.goBack()} scroll={false}>
+      <QueryView query={walletQuery}>
+        {(wallet) => (
+          <FlashList
+            data={transactions.data}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => (
+              <TransactionRow
+                transaction={item}
+                onPress={
+                  item.type === 'trip'
+                    ? () => navigation.navigate('Receipt', { tripId: item.refId })
+                    : undefined
+                }
+              />
+            )}
+            onEndReached={transactions.loadMore}
+            // By default a new transaction would push the balance out of view.
+            maintainVisibleContentPosition={{ disabled: true }}
+            contentContainerStyle={styles.list}
+            ListHeaderComponent={
+              <View style={styles.header}>
+                {currencies.length > 1 && (
+                  <ChipGroup label={t('wallet.currency')}>
+                    {currencies.map((currency) => (
+                      <Chip
+                        key={currency}
+                        label={currency}
+                        selected={currency === wallet.currency}
+                        onPress={() => chooseCurrency(currency)}
+                      />
+                    ))}
+                  </ChipGroup>
+                )}
+                <WalletBalance wallet={wallet} onAddCard={addCard} />
+                <WalletCards onAdd={addCard} />
+                <Section title={t('wallet.history.title')}>
+                  <QueryView query={transactions}>
+                    {(rows) =>
+                      rows.length === 0 && <Text color="muted">{t('wallet.history.empty')}</Text>
+                    }
+                  </QueryView>
+                </Section>
+              </View>
+            }
+            ListFooterComponent={
+              <MoreButton list={transactions} label={t('wallet.history.older')} />
+            }
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.xl },
+  header: { gap: space.lg },
+});

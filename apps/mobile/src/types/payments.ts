@@ -1,0 +1,30 @@
+import type { PaymentOutcome } from '@scooter/core/api';
+
+export type PaymentAction = NonNullable<PaymentOutcome['action']>;
+
+/**
+ * The part of a payment that passes between the rider and Stripe, never through our server. Both
+ * calls answer false if the rider backs out, and throw a message fit to show if the bank refuses.
+ */
+export interface CardGateway {
+  collectCard(setupClientSecret: string): Promise<boolean>;
+  /** Takes the rider through 3-D Secure. */
+  confirmPayment(action: PaymentAction): Promise<boolean>;
+}
+
+export interface TestCard {
+  id: string;
+  brand: string;
+  last4: string;
+  behaviour:
+    | 'works'
+    | 'declined_on_save'
+    | 'declines_charges'
+    | 'always_authenticate'
+    | 'authenticate_on_save';
+}
+
+/** What the sandbox's stand-in for Stripe's own screens is asking. Undefined means cancelled. */
+export type TestBankQuestion =
+  | { kind: 'card'; cards: TestCard[]; answer: (cardId?: string) => void }
+  | { kind: 'authenticate'; answer: (approve?: boolean) => void };
