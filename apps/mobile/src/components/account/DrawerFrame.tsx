@@ -34,7 +34,13 @@ export function DrawerFrame({ title, onClose, children }: DrawerFrameProps): Rea
 
   const drawer = (
     <View accessibilityViewIsModal onAccessibilityEscape={onClose} style={styles.scrim}>
-      <Animated.View style={[{ width, backgroundColor: colors.ground }, slide]}>
+      <Animated.View
+        style={[
+          styles.sheet,
+          { width, backgroundColor: colors.ground, borderColor: colors.line },
+          slide,
+        ]}
+      >
         <ScrollView
           contentContainerStyle={[
             styles.content,
@@ -59,6 +65,7 @@ export function DrawerFrame({ title, onClose, children }: DrawerFrameProps): Rea
 
 const styles = StyleSheet.create({
   scrim: { flex: 1, flexDirection: 'row', backgroundColor: SCRIM },
+  sheet: { borderRightWidth: 1 },
   content: { flexGrow: 1, paddingHorizontal: space.lg, gap: space.sm },
   outside: { flex: 1 },
 });

@@ -12,12 +12,12 @@ export function RiderPanel({ rider }: { rider: User }): ReactElement {
   const format = useFormat();
   return (
     <Panel style={styles.panel}>
-      <Text variant="label" color="brand">
-        {t('account.profile.since', { date: format.date(rider.createdAt) })}
-      </Text>
       <Text variant="heading">{rider.name}</Text>
       <Text color="muted" numberOfLines={1}>
         {rider.email ?? rider.phone}
+      </Text>
+      <Text variant="caption" color="brand">
+        {t('account.profile.since', { date: format.date(rider.createdAt) })}
       </Text>
     </Panel>
   );

@@ -3,10 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
 
 interface SubmitButtonProps {
   label: string;
-  form: { submit: () => void; isSubmitting: boolean; refusal: string | undefined };
+  form: {
+    submit: () => void;
+    isSubmitting: boolean;
+    refusal: string | undefined;
+    hasWrongFields?: boolean;
+  };
 }
 
 /** A form's main action, with any refusal right above it. */
@@ -16,6 +22,12 @@ export function SubmitButton({ label, form }: SubmitButtonProps): ReactElement {
   return (
     <>
       {form.refusal !== undefined && <Notice message={form.refusal} />}
+      {/* On a small screen the wrong field may be scrolled out of sight. */}
+      {form.hasWrongFields && (
+        <Text variant="caption" color="danger" align="center">
+          {t('common.checkFields')}
+        </Text>
+      )}
       <Button
         label={label}
         onPress={form.submit}

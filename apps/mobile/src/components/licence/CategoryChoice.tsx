@@ -2,6 +2,8 @@ import { LICENCE_CATEGORIES, type LicenceCategory } from '@scooter/core';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { TOUCH_TARGET } from '../../contexts/theme/tokens';
 import type { LicenceValues } from '../../types/accountForms';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
@@ -33,9 +35,12 @@ export function CategoryChoice({ control }: { control: Control<LicenceValues> })
             selected={field.value.includes(category)}
             onPress={() => toggle(category)}
             grow
+            style={styles.chip}
           />
         ))}
       </ChipGroup>
     </FieldFrame>
   );
 }
+
+const styles = StyleSheet.create({ chip: { flexBasis: TOUCH_TARGET, paddingHorizontal: 0 } });

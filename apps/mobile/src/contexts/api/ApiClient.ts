@@ -1,9 +1,9 @@
 import { SERVER_TIME_HEADER, toHttpRequest, type HttpRequest } from '@scooter/core';
-import type { EndpointKey, RequestOf, ResponseOf } from '@scooter/core/api';
-import axios, { isAxiosError, isCancel, type AxiosRequestConfig, type AxiosResponse } from 'axios';
+import type { EndpointKey, ErrorBody, RequestOf, ResponseOf } from '@scooter/core/api';
+import axios, { isCancel, type AxiosRequestConfig } from 'axios';
 import type { ServerSettings } from '../../types/serverSettings';
 import { i18n } from '../language/i18n';
-import { toApiError } from './ApiError';
+import { ApiError, toApiError } from './ApiError';
 import { Intent } from './intent';
 import type { ServerClock } from './ServerClock';
 
@@ -58,9 +58,11 @@ export class ApiClient {
       return answer;
     } catch (cause) {
       const error = toApiError(cause);
-      if (!error.isUnanswered) intent.settle();
+      // After a fault on the server the request may be half done, so its key is kept too.
+      if (!error.isUnanswered && error.status < 500) intent.settle();
       // A photo can fail on a connection that is good enough for everything else.
-      else if (!isUpload && !isCancel(cause)) this.dependencies.onReachability(false);
+      if (error.isUnanswered && !isUpload && !isCancel(cause))
+        this.dependencies.onReachability(false);
       if (error.status === 401 && token) this.dependencies.onTokenRefused(token);
       throw error;
     }
@@ -77,27 +79,27 @@ export class ApiClient {
   }
 
   private async send<Answer>(config: AxiosRequestConfig): Promise<Answer> {
-    try {
-      const response = await axios.request<Answer>({
-        ...config,
-        baseURL: this.dependencies.apiUrl,
-        headers: { 'Accept-Language': i18n.language, ...config.headers },
-      });
-      this.hear(response);
-      return response.data;
-    } catch (cause) {
-      if (isAxiosError(cause) && cause.response) this.hear(cause.response);
-      throw cause;
-    }
-  }
+    const { status, headers, data } = await axios.request<unknown>({
+      ...config,
+      baseURL: this.dependencies.apiUrl,
+      headers: { 'Accept-Language': i18n.language, ...config.headers },
+      validateStatus: null,
+    });
 
-  /** Only our server stamps its answers, so the stamp also proves that it can be reached. */
-  private hear(response: AxiosResponse): void {
-    const serverTime: unknown = response.headers[SERVER_TIME_HEADER];
-    if (typeof serverTime !== 'string') return;
-    this.dependencies.clock.sync(serverTime);
+    const serverTime: unknown = headers[SERVER_TIME_HEADER];
+    if (typeof serverTime === 'string') this.dependencies.clock.sync(serverTime);
+    else if (!looksLikeOurs(status, data)) throw ApiError.unanswered();
     this.dependencies.onReachability(true);
+
+    if (status >= 400) throw new ApiError(status, data as ErrorBody);
+    return data as Answer;
   }
+}
+
+/** Tells an answer that lost its time stamp from the page of a proxy or a captive portal. */
+function looksLikeOurs(status: number, data: unknown): boolean {
+  if (typeof data !== 'object' || data === null) return status === 204;
+  return status < 400 || 'code' in data;
 }
 
 function timeoutOf({ method }: HttpRequest): number {

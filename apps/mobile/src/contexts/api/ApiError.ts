@@ -1,5 +1,4 @@
 import type { ErrorBody } from '@scooter/core/api';
-import { isAxiosError } from 'axios';
 import { i18n } from '../language/i18n';
 
 const NO_ANSWER = 0;
@@ -18,24 +17,18 @@ export class ApiError extends Error {
     this.fields = fields;
   }
 
+  static unanswered(): ApiError {
+    return new ApiError(NO_ANSWER, { code: 'unanswered', message: i18n.t('common.noAnswer') });
+  }
+
   /** Our server gave no verdict, so the request may or may not have taken effect. */
   get isUnanswered(): boolean {
-    return this.code === 'unanswered';
+    return this.status === NO_ANSWER;
   }
 }
 
 export function toApiError(cause: unknown): ApiError {
-  const response = isAxiosError<unknown>(cause) ? cause.response : undefined;
-  if (response && isErrorBody(response.data)) return new ApiError(response.status, response.data);
-  // An answer in another shape comes from a proxy or a captive portal.
-  return new ApiError(response?.status ?? NO_ANSWER, {
-    code: 'unanswered',
-    message: i18n.t('common.noAnswer'),
-  });
-}
-
-function isErrorBody(body: unknown): body is ErrorBody {
-  return typeof body === 'object' && body !== null && 'code' in body && 'message' in body;
+  return cause instanceof ApiError ? cause : ApiError.unanswered();
 }
 
 declare module '@tanstack/react-query' {

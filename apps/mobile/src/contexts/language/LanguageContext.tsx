@@ -14,12 +14,7 @@ export interface LanguageChoice {
   choose: (language: Language) => void;
 }
 
-const HOME_LOCALES: Record<Language, string> = {
-  en: 'en-GB',
-  es: 'es-ES',
-  fr: 'fr-FR',
-  it: 'it-IT',
-};
+const HOME_REGIONS: Record<Language, string> = { en: 'GB', es: 'ES', fr: 'FR', it: 'IT' };
 
 const isLanguage = (code: unknown): code is Language => LANGUAGES.some((known) => known === code);
 
@@ -31,9 +26,8 @@ export function LanguageProvider({ children }: ProviderProps): ReactNode {
 
   const preferences = [chosen, ...phoneLocales.map(({ languageCode }) => languageCode)];
   const language = preferences.find(isLanguage) ?? DEFAULT_LANGUAGE;
-  const locale =
-    phoneLocales.find(({ languageCode }) => languageCode === language)?.languageTag ??
-    HOME_LOCALES[language];
+  const region = phoneLocales.find(({ languageCode }) => languageCode === language)?.regionCode;
+  const locale = `${language}-${region ?? HOME_REGIONS[language]}`;
 
   useLayoutEffect(() => {
     void i18n.changeLanguage(language);

@@ -8,7 +8,7 @@ import {
   type Resolver,
 } from 'react-hook-form';
 import type { ObjectSchema } from 'yup';
-import { ApiError, toApiError } from '../../contexts/api/ApiError';
+import { toApiError, type ApiError } from '../../contexts/api/ApiError';
 
 interface Options<Values extends FieldValues> {
   schema: ObjectSchema<Values>;
@@ -21,6 +21,7 @@ export interface ApiForm<Values extends FieldValues> {
   submit: () => void;
   isSubmitting: boolean;
   hasUnsavedChanges: boolean;
+  hasWrongFields: boolean;
   /** A failure that belongs to no one field. */
   refusal: string | undefined;
 }
@@ -46,9 +47,7 @@ export function useApiForm<Values extends FieldValues>({
   };
 
   const validateAndSend = handleSubmit((values) =>
-    send(values).catch((error: unknown) =>
-      showFailure(error instanceof ApiError ? error : toApiError(error)),
-    ),
+    send(values).catch((error: unknown) => showFailure(toApiError(error))),
   );
 
   return {
@@ -59,6 +58,7 @@ export function useApiForm<Values extends FieldValues>({
     },
     isSubmitting,
     hasUnsavedChanges: isDirty && !isSubmitting,
+    hasWrongFields: Object.keys(errors).some((name) => name !== 'root'),
     refusal: errors.root?.message,
   };
 }

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { StepMeter } from '../../components/account/StepMeter';
 import { FormDateField, FormField } from '../../components/forms/FormField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
@@ -8,6 +9,7 @@ import { LicencePhotos } from '../../components/licence/LicencePhotos';
 import { Button } from '../../components/ui/Button';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
+import { space } from '../../contexts/theme/tokens';
 import { licenceSchema } from '../../hooks/forms/accountSchemas';
 import { useApiForm } from '../../hooks/forms/useApiForm';
 import { useMe } from '../../hooks/useMe';
@@ -50,7 +52,14 @@ export function LicenceFormScreen({
       title={t('licence.title')}
       onBack={isOnboarding ? undefined : onLeave}
       headerRight={
-        isOnboarding && <Button variant="quiet" label={t('common.later')} onPress={onLeave} />
+        isOnboarding && (
+          <Button
+            variant="quiet"
+            label={t('common.later')}
+            onPress={onLeave}
+            style={styles.later}
+          />
+        )
       }
       footer={<SubmitButton form={form} label={t('licence.send')} />}
     >
@@ -71,3 +80,5 @@ export function LicenceFormScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ later: { marginRight: -space.lg } });

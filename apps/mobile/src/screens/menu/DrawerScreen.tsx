@@ -2,6 +2,7 @@ import { faCalendarCheck } from '@fortawesome/free-solid-svg-icons/faCalendarChe
 import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
 import { faGift } from '@fortawesome/free-solid-svg-icons/faGift';
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
+import { faMap } from '@fortawesome/free-solid-svg-icons/faMap';
 import { faMotorcycle } from '@fortawesome/free-solid-svg-icons/faMotorcycle';
 import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 import { faWallet } from '@fortawesome/free-solid-svg-icons/faWallet';
@@ -43,9 +44,7 @@ export function DrawerScreen({ navigation }: ScreenProps<'Drawer'>): ReactElemen
       </View>
       {rider && <RiderPanel rider={rider} />}
       <View>
-        {rider && rider.licence?.status !== 'approved' && (
-          <LicenceRow licence={rider.licence} onPress={() => navigation.replace('Licence')} />
-        )}
+        <ListRow icon={faMap} title={t('map.title')} onPress={navigation.goBack} />
         {DESTINATIONS.map(({ screen, label, icon }) => (
           <ListRow
             key={screen}
@@ -54,6 +53,9 @@ export function DrawerScreen({ navigation }: ScreenProps<'Drawer'>): ReactElemen
             onPress={() => navigation.replace(screen)}
           />
         ))}
+        {rider && (
+          <LicenceRow licence={rider.licence} onPress={() => navigation.replace('Licence')} />
+        )}
         <ListRow
           icon={faLocationDot}
           title={t('account.city.title')}

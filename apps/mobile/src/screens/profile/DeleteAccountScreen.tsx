@@ -60,7 +60,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       <ConfirmDialog
         visible={isConfirming}
         title={t('account.deletion.question')}
-        message={t('account.deletion.intro')}
+        message={t('account.deletion.final')}
         confirmLabel={t('account.deletion.confirm')}
         cancelLabel={t('account.deletion.keep')}
         destructive

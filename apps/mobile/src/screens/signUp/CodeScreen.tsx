@@ -2,7 +2,7 @@ import { ONE_TIME_CODE_MINUTES } from '@scooter/core';
 import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { StepMeter } from '../../components/account/StepMeter';
 import { FormField } from '../../components/forms/FormField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
@@ -52,7 +52,7 @@ export function CodeScreen({ navigation, route }: ScreenProps<'SignUpCode'>): Re
         label={t('signUp.code.label')}
         hint={t('signUp.code.hint', { minutes: ONE_TIME_CODE_MINUTES })}
         inputMode="numeric"
-        autoComplete={Platform.OS === 'android' ? 'sms-otp' : 'one-time-code'}
+        autoComplete="one-time-code"
         autoFocus
         maxFontSizeMultiplier={1.2}
         onSubmitEditing={form.submit}

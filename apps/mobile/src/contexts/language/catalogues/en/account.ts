@@ -18,7 +18,6 @@ export const account = {
   profile: {
     title: 'Profile',
     since: 'Rider since {{date}}',
-    settings: 'Settings',
     privacy: 'Terms and privacy',
     notifications: 'Notifications',
     notificationsDetail: 'Offers and news from Lampo',
@@ -59,6 +58,7 @@ export const account = {
     losesPass: 'You will lose the rest of your pass.',
     action: 'Delete my account',
     question: 'Delete your account?',
+    final: 'This can’t be undone.',
     confirm: 'Delete for good',
     keep: 'Keep my account',
   },

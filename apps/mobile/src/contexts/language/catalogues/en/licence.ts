@@ -14,7 +14,6 @@ export const licence = {
     retake: 'Retake the back',
   },
   cameraHint: 'Fill the frame, and avoid glare.',
-  shutter: 'Take photo',
   needsPhoto: 'Take this photo.',
   number: 'Licence number',
   badNumber: 'Enter the number as it is printed.',

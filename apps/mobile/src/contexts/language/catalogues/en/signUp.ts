@@ -1,8 +1,8 @@
 export const signUp = {
   welcome: {
-    headline: 'The city, by the minute',
+    headline: 'The city, by\u00a0the\u00a0minute',
     electric: 'Electric scooters and bikes near you',
-    included: 'Insurance and two helmets included',
+    included: 'Insurance included in every trip',
     free: 'Free to join. Pay only when you ride',
     start: 'Get started',
     signIn: 'I already have an account',

@@ -20,7 +20,6 @@ export const account: typeof english = {
   profile: {
     title: 'Perfil',
     since: 'En Lampo desde el {{date}}',
-    settings: 'Ajustes',
     privacy: 'Condiciones y privacidad',
     notifications: 'Notificaciones',
     notificationsDetail: 'Ofertas y novedades de Lampo',
@@ -61,6 +60,7 @@ export const account: typeof english = {
     losesPass: 'Perderás lo que queda de tu pase.',
     action: 'Eliminar mi cuenta',
     question: '¿Eliminar tu cuenta?',
+    final: 'No se puede deshacer.',
     confirm: 'Eliminar para siempre',
     keep: 'Conservar mi cuenta',
   },

@@ -17,7 +17,6 @@ export const licence: typeof english = {
     retake: 'Repetir el reverso',
   },
   cameraHint: 'Llena el marco y evita los reflejos.',
-  shutter: 'Hacer foto',
   needsPhoto: 'Haz esta foto.',
   number: 'Número del carné',
   badNumber: 'Escribe el número tal como está impreso.',

@@ -2,9 +2,9 @@ import type { signUp as english } from '../en/signUp';
 
 export const signUp: typeof english = {
   welcome: {
-    headline: 'La ciudad, por minutos',
+    headline: 'La ciudad, por\u00a0minutos',
     electric: 'Motos y bicis eléctricas cerca de ti',
-    included: 'Seguro y dos cascos incluidos',
+    included: 'Seguro incluido en cada viaje',
     free: 'Alta gratis. Paga solo por lo que usas',
     start: 'Empezar',
     signIn: 'Ya tengo una cuenta',

@@ -20,7 +20,6 @@ export const account: typeof english = {
   profile: {
     title: 'Profil',
     since: 'Membre depuis le {{date}}',
-    settings: 'Réglages',
     privacy: 'Conditions et vie privée',
     notifications: 'Notifications',
     notificationsDetail: 'Offres et nouveautés de Lampo',
@@ -62,6 +61,7 @@ export const account: typeof english = {
     losesPass: 'Vous perdrez le reste de votre pass.',
     action: 'Supprimer mon compte',
     question: 'Supprimer votre compte\u00a0?',
+    final: 'Cette action est irréversible.',
     confirm: 'Supprimer définitivement',
     keep: 'Garder mon compte',
   },

@@ -17,7 +17,6 @@ export const licence: typeof english = {
     retake: 'Reprendre le verso',
   },
   cameraHint: 'Remplissez le cadre et évitez les reflets.',
-  shutter: 'Prendre la photo',
   needsPhoto: 'Prenez cette photo.',
   number: 'Numéro de permis',
   badNumber: 'Saisissez le numéro tel qu’il est imprimé.',

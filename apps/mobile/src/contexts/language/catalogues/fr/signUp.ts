@@ -2,9 +2,9 @@ import type { signUp as english } from '../en/signUp';
 
 export const signUp: typeof english = {
   welcome: {
-    headline: 'La ville, à la minute',
+    headline: 'La ville, à\u00a0la\u00a0minute',
     electric: 'Scooters et vélos électriques près de vous',
-    included: 'Assurance et deux casques inclus',
+    included: 'Assurance incluse à chaque trajet',
     free: 'Inscription gratuite, paiement à l’usage',
     start: 'Commencer',
     signIn: 'J’ai déjà un compte',

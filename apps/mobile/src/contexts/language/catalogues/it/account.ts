@@ -20,7 +20,6 @@ export const account: typeof english = {
   profile: {
     title: 'Profilo',
     since: 'Con Lampo dal {{date}}',
-    settings: 'Impostazioni',
     privacy: 'Condizioni e privacy',
     notifications: 'Notifiche',
     notificationsDetail: 'Offerte e novità di Lampo',
@@ -61,6 +60,7 @@ export const account: typeof english = {
     losesPass: 'Perderai il tempo rimasto del tuo pass.',
     action: 'Elimina il mio account',
     question: 'Eliminare l’account?',
+    final: 'Non potrai tornare indietro.',
     confirm: 'Elimina per sempre',
     keep: 'Mantieni l’account',
   },

@@ -21,4 +21,7 @@ export const common: typeof english = {
   loadsWhenOnline: 'Si caricherà appena torna la connessione.',
   couldNotLoad: 'Caricamento non riuscito',
   noAnswer: 'Impossibile raggiungere Lampo. Controlla la connessione e riprova.',
+  checkFields: 'Controlla i campi segnalati.',
+  crashTitle: 'Qualcosa è andato storto',
+  crashMessage: 'Il tuo account e l’eventuale corsa in atto sono al sicuro.',
 };

@@ -16,7 +16,6 @@ export const licence: typeof english = {
     retake: 'Rifai il retro',
   },
   cameraHint: 'Riempi la cornice ed evita i riflessi.',
-  shutter: 'Scatta la foto',
   needsPhoto: 'Scatta questa foto.',
   number: 'Numero della patente',
   badNumber: 'Inserisci il numero come è stampato.',

@@ -2,9 +2,9 @@ import type { signUp as english } from '../en/signUp';
 
 export const signUp: typeof english = {
   welcome: {
-    headline: 'La città, al minuto',
+    headline: 'La città, al\u00a0minuto',
     electric: 'Scooter e bici elettriche vicino a te',
-    included: 'Assicurazione e due caschi inclusi',
+    included: 'Assicurazione inclusa in ogni corsa',
     free: 'Iscrizione gratuita. Paghi solo l’uso',
     start: 'Inizia',
     signIn: 'Ho già un account',

@@ -1,0 +1,19 @@
+import * as en from './catalogues/en';
+import * as es from './catalogues/es';
+import * as fr from './catalogues/fr';
+import * as italian from './catalogues/it';
+
+function placeholdersOf(entry: object | string): unknown {
+  if (typeof entry === 'string') return [...new Set(entry.match(/{{\w+}}/g))].sort();
+  return Object.fromEntries(
+    Object.entries(entry).map(([key, value]) => [key, placeholdersOf(value)]),
+  );
+}
+
+// The type check finds a missing text, but cannot see inside one.
+it.each(Object.entries({ es, fr, it: italian }))(
+  'every %s text fills in the same values as the English',
+  (_, catalogue) => {
+    expect(placeholdersOf(catalogue)).toEqual(placeholdersOf(en));
+  },
+);
