@@ -22,7 +22,7 @@ export function wireRides(
 ): Trips {
   const { eligibility, notifications, photos } = accounts;
   const { wallet, passes, fares } = money;
-  const shared = { ...platform, cities, fleet, eligibility, notifications };
+  const shared = { ...platform, cities, fleet, notifications };
 
   const reservations = openReservations({
     ...shared,
@@ -31,7 +31,7 @@ export function wireRides(
     endOverdueTrip: (vehicleId) => trips.refreshOn(vehicleId),
   });
   const trips: Trips = openTrips(
-    { ...shared, alerts: fleet.alerts, photos, passes, fares },
+    { ...shared, alerts: fleet.alerts, eligibility, photos, passes, fares },
     reservations,
   );
   openTripReviews({ ...platform, trips, fares });

@@ -1,16 +1,15 @@
 import type { Routes } from '../../gateways/routes';
 import type { Platform } from '../../platform';
 import type { Cities } from '../cities';
-import type { Eligibility } from '../eligibility';
 import type { Fleet } from '../fleet';
 import type { Notifications } from '../notifications';
 import type { WalletService } from '../wallet';
+import type { CheckRider } from './check-rider';
 import type { TakeVehicle } from './take-vehicle';
 
 export interface ReservationNeeds extends Platform {
   cities: Cities;
   fleet: Fleet;
-  eligibility: Eligibility;
   notifications: Notifications;
   wallet: WalletService;
   routes: Routes;
@@ -19,5 +18,6 @@ export interface ReservationNeeds extends Platform {
 }
 
 export interface ReservationContext extends ReservationNeeds {
+  checkRider: CheckRider;
   takeVehicle: TakeVehicle;
 }

@@ -1,5 +1,6 @@
 import { asc, eq } from 'drizzle-orm';
 import { SECOND_MS } from '../../platform';
+import { prepareCheckRider } from './check-rider';
 import type { ReservationContext, ReservationNeeds } from './context';
 import { expireReservations, remindRiders } from './deadlines';
 import { giveUp, holdOf, statusAt } from './holds';
@@ -8,9 +9,9 @@ import { reservations, type ReservationRow } from './tables';
 import { prepareTakeVehicle } from './take-vehicle';
 import { viewReservation, type ReservationView } from './view';
 
-export { requireFitToRide } from './fitness';
 export { convertReservation, holdOf, ownReservation, releaseHold, statusAt } from './holds';
 export { refuse as reservationRefusals } from './refusals';
+export { requirementsIn } from './requirements';
 export type { ReservationRow } from './tables';
 
 export interface Reservations {
@@ -18,7 +19,11 @@ export interface Reservations {
 }
 
 export function openReservations(needs: ReservationNeeds): Reservations {
-  const context: ReservationContext = { ...needs, takeVehicle: prepareTakeVehicle(needs.db) };
+  const context: ReservationContext = {
+    ...needs,
+    checkRider: prepareCheckRider(needs.db, needs.wallet),
+    takeVehicle: prepareTakeVehicle(needs.db),
+  };
   const { clock, jobs, fleet, riderData } = context;
   addReservationRoutes(context);
   jobs.sweep('expire reservations', SECOND_MS, () => expireReservations(context));

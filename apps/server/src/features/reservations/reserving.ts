@@ -10,9 +10,9 @@ import {
   Refusal,
 } from '../../platform';
 import type { ReservationContext } from './context';
-import { requireFitToRide } from './fitness';
 import { giveUp, statusAt } from './holds';
 import { refuse } from './refusals';
+import { requirementsIn } from './requirements';
 import { reservations, type ReservationRow } from './tables';
 
 export interface ReservationRequest {
@@ -70,12 +70,7 @@ async function checkAndTake(
   const { clock, cities, fleet } = context;
   const vehicle = found(fleet.get(request.vehicleId));
   const city = cities.require(vehicle.cityId);
-  await requireFitToRide(context, context.db, {
-    userId: request.userId,
-    city,
-    needsCurrentTerms: true,
-  });
-  await context.wallet.requireNoDebt(context.db, request.userId);
+  await context.checkRider(request.userId, requirementsIn(city, clock.now()));
   if (!fleet.isRentable(vehicle.id)) throw refuse.vehicle_unavailable();
 
   const reservation = newReservation(request, vehicle, clock.now());

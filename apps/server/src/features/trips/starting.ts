@@ -6,7 +6,7 @@ import type { LiveVehicle } from '../fleet';
 import {
   convertReservation,
   ownReservation,
-  requireFitToRide,
+  requirementsIn,
   reservationRefusals,
   statusAt,
   type ReservationRow,
@@ -70,9 +70,8 @@ async function createTrip(
 ): Promise<TripRow | null> {
   const now = context.clock.now();
   const city = context.cities.require(vehicle.cityId);
-  const termsVersion = await requireFitToRide(context, tx, {
-    userId,
-    city,
+  const termsVersion = await context.eligibility.require(tx, userId, {
+    ...requirementsIn(city, now),
     needsCurrentTerms: false,
   });
   if (!(await convertReservation(tx, reservationId, now))) return null;
