@@ -26,7 +26,7 @@ async function renderPins(): Promise<void> {
   const entries = looks.map(pinName).map((name) => `  ${name}: require('./${name}.png'),\n`);
   await writeFile(
     path.join(folder, 'index.ts'),
-    `// Written by scripts/render-pins.ts.\n/* eslint-disable @typescript-eslint/no-require-imports, @typescript-eslint/no-unsafe-assignment */\nexport const pinImages: Record<string, number> = {\n${entries.join('')}};\n`,
+    `// Written by scripts/render-pins.ts.\n/* eslint-disable @typescript-eslint/no-require-imports */\nexport const pinImages: Record<string, number> = {\n${entries.join('')}};\n`,
   );
 }
 

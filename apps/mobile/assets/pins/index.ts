@@ -1,5 +1,5 @@
 // Written by scripts/render-pins.ts.
-/* eslint-disable @typescript-eslint/no-require-imports, @typescript-eslint/no-unsafe-assignment */
+/* eslint-disable @typescript-eslint/no-require-imports */
 export const pinImages: Record<string, number> = {
   scooter_stale: require('./scooter_stale.png'),
   scooter_1_2: require('./scooter_1_2.png'),

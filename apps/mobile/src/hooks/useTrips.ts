@@ -1,10 +1,8 @@
 import { isLiveTrip } from '@scooter/core';
 import type { DamageReport, RequestOf, Trip, TripSummary } from '@scooter/core/api';
 import {
-  useInfiniteQuery,
   useMutation,
   useQuery,
-  type UseInfiniteQueryResult,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -12,6 +10,7 @@ import type { ApiError } from '../contexts/api/ApiError';
 import { tripKey, TRIPS_KEY } from '../contexts/query/rideCache';
 import { useApi } from './useApi';
 import { useIntent } from './useIntent';
+import { usePagedList, type PagedList } from './usePagedList';
 import { useTripAction, type TripAction } from './useTripActions';
 
 const UNSETTLED_POLL_MS = 3000;
@@ -31,15 +30,9 @@ export function useTrip(id: string): UseQueryResult<Trip> {
   });
 }
 
-export function useTripHistory(): UseInfiniteQueryResult<TripSummary[]> {
+export function useTripHistory(): PagedList<TripSummary> {
   const api = useApi();
-  return useInfiniteQuery({
-    queryKey: TRIPS_KEY,
-    queryFn: ({ pageParam }) => api.call('GET /trips', { query: { cursor: pageParam } }),
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: ({ pages }) => pages.flatMap((page) => page.items),
-  });
+  return usePagedList(TRIPS_KEY, (query) => api.call('GET /trips', { query }));
 }
 
 export function useReportDamage(id: string): UseMutationResult<DamageReport, ApiError, Damage> {

@@ -1,11 +1,12 @@
-import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import MapView, { Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
+import useLatestCallback from 'use-latest-callback';
 import { useTheme } from '../../hooks/useTheme';
-import type { FleetMapProps, Viewport } from '../../types/map';
-import { CLUSTER_ZOOM_STEP, NO_INSET } from './camera';
+import type { FleetMapProps, MapFocus, Viewport } from '../../types/map';
+import { CLUSTER_ZOOM_STEP, fitPaddingPt, NO_INSET } from './camera';
 import { initialCamera, moveCamera, toCoordinate, toViewport } from './native/googleCamera';
 import { PinMarker } from './native/PinMarker';
 import { streetStyle } from './native/streetStyle';
@@ -16,31 +17,30 @@ export const FleetMap = memo(function FleetMap(props: FleetMapProps): ReactEleme
   const { focus, zones, route, position, inset = NO_INSET, onSelect, onPressGround } = props;
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
-  const { width } = useWindowDimensions();
   const isAnimated = !useReducedMotion();
   const map = useRef<MapView>(null);
-  const zoom = useRef(0);
-  const [isReady, setReady] = useState(false);
+  const [size, setSize] = useState({ width: 0, height: 0 });
+  const [hasLoaded, setLoaded] = useState(false);
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const pins = usePins(props, viewport);
+  // Android throws if the map is padded before it has loaded, or fitted before it has a size.
+  const isReady = hasLoaded && size.height > 0;
 
-  useEffect(() => {
-    if (isReady && map.current) moveCamera(map.current, focus, isAnimated);
-  }, [isReady, focus, isAnimated]);
-
-  // Markers are memoised, so the handler that they get must outlast the caller's renders.
-  const select = useRef(onSelect);
-  useEffect(() => {
-    select.current = onSelect;
+  const moveTo = useLatestCallback((target: MapFocus) => {
+    const move = { isAnimated, fitPaddingPt: fitPaddingPt(size.height, inset) };
+    if (map.current) moveCamera(map.current, target, move);
   });
-  const pressPin = useCallback(
-    (pin: Pin) => {
-      if (pin.look.kind !== 'cluster') return select.current?.(pin.id);
-      const closer = { centre: pin, zoom: zoom.current + CLUSTER_ZOOM_STEP };
-      if (map.current) moveCamera(map.current, closer, isAnimated);
-    },
-    [isAnimated],
-  );
+  const pressPin = useLatestCallback((pin: Pin) => {
+    if (pin.look.kind !== 'cluster') onSelect?.(pin.id);
+    else if (viewport) moveTo({ centre: pin, zoom: viewport.zoom + CLUSTER_ZOOM_STEP });
+  });
+
+  useEffect(() => {
+    if (!isReady) return;
+    // On Android new padding stops a moving camera, so the padding must arrive first.
+    const frame = requestAnimationFrame(() => moveTo(focus));
+    return () => cancelAnimationFrame(frame);
+  }, [isReady, focus, moveTo]);
 
   return (
     <MapView
@@ -51,7 +51,6 @@ export const FleetMap = memo(function FleetMap(props: FleetMapProps): ReactEleme
       initialCamera={initialCamera(focus)}
       customMapStyle={streetStyle(colors)}
       userInterfaceStyle={scheme}
-      // Android has no map to pad until it is ready.
       mapPadding={isReady ? { ...inset, left: 0, right: 0 } : undefined}
       showsUserLocation={Boolean(position)}
       showsMyLocationButton={false}
@@ -59,12 +58,9 @@ export const FleetMap = memo(function FleetMap(props: FleetMapProps): ReactEleme
       moveOnMarkerPress={false}
       rotateEnabled={false}
       pitchEnabled={false}
-      onMapReady={() => setReady(true)}
-      onRegionChangeComplete={(region) => {
-        const next = toViewport(region, width);
-        zoom.current = next.zoom;
-        setViewport(next);
-      }}
+      onMapReady={() => setLoaded(true)}
+      onLayout={({ nativeEvent }) => setSize(nativeEvent.layout)}
+      onRegionChangeComplete={(region) => isReady && setViewport(toViewport(region, size.width))}
       onPress={({ nativeEvent }) => {
         if (nativeEvent.action !== 'marker-press') onPressGround?.();
       }}

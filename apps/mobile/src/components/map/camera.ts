@@ -2,13 +2,13 @@ import type { LatLng } from '@scooter/core/api';
 import type { Bounds, MapFocus, MapInset } from '../../types/map';
 
 export const CITY_ZOOM = 13;
-export const NEARBY_ZOOM = 14.2;
+export const NEARBY_ZOOM = 15;
 export const WALKING_ZOOM = 15.5;
 /** How far a tap on a cluster zooms in. */
 export const CLUSTER_ZOOM_STEP = 2;
 export const CAMERA_MOVE_MS = 350;
 /** The room left around fitted points, so that their pins show whole. */
-export const FIT_PADDING_PT = 56;
+const FIT_PADDING_PT = 56;
 export const NO_INSET: MapInset = { top: 0, bottom: 0 };
 
 /** About 55 m. Fitting points closer than this would zoom in until the map says nothing. */
@@ -27,6 +27,12 @@ export function boundsOf(points: readonly LatLng[], marginDegrees = 0): Bounds {
 
 export function boundsToFit(points: readonly LatLng[]): Bounds {
   return boundsOf(points, MIN_FIT_DEGREES / 2);
+}
+
+/** Null where the controls leave no room to fit anything, which both maps would refuse. */
+export function fitPaddingPt(mapHeightPt: number, { top, bottom }: MapInset): number | null {
+  const freeHeightPt = mapHeightPt - top - bottom;
+  return freeHeightPt > 0 ? Math.floor(Math.min(FIT_PADDING_PT, freeHeightPt / 3)) : null;
 }
 
 /** Where a map starts, before it knows its size. */

@@ -6,7 +6,7 @@ import type { Bounds, MapVehicle, Viewport } from '../../types/map';
 export const MAX_MARKERS = 150;
 /** The selected pin, its outline and the rider's dot are markers too. */
 const MAX_GROUPS = MAX_MARKERS - 3;
-const CLUSTER_RADIUS_PT = 68;
+const CLUSTER_RADIUS_PT = 54;
 /** From this zoom on, neighbours in one parking bay get a pin each. */
 const STREET_ZOOM = 18;
 /** The share of the view that is filled beyond each edge, so that a short pan shows no gap. */

@@ -10,8 +10,8 @@ import { Plate } from '../ui/Plate';
 import { Fact } from '../vehicle/Fact';
 
 interface TripToolbarProps {
-  /** Undefined while it is not known. */
-  mayPark: boolean | undefined;
+  /** Left out before the trip, and while it is not known. */
+  mayPark?: boolean;
   onMenu: () => void;
 }
 

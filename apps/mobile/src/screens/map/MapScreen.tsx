@@ -23,7 +23,10 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
 
   // This covers a new reservation, a restart and a ride begun on another phone alike.
   useEffect(() => {
-    if (hasRide && isFocused) navigation.navigate('Ride');
+    if (!hasRide || !isFocused) return;
+    // A navigator sets its first state after its screens' effects, which would undo a move made now.
+    const timer = setTimeout(() => navigation.navigate('Ride'));
+    return () => clearTimeout(timer);
   }, [hasRide, isFocused, navigation]);
 
   if (city) return <CityMap city={city} navigation={navigation} />;

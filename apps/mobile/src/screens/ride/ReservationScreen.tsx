@@ -11,6 +11,7 @@ import { ReservationPanel } from '../../components/ride/ReservationPanel';
 import { RideFailure } from '../../components/ride/RideFailure';
 import { RideMap } from '../../components/ride/RideMap';
 import { Slider } from '../../components/ride/Slider';
+import { TripToolbar } from '../../components/ride/TripToolbar';
 import { Walk } from '../../components/ride/Walk';
 import { Button } from '../../components/ui/Button';
 import { SettingsOpener } from '../../components/ui/SettingsOpener';
@@ -25,6 +26,7 @@ import { useZones } from '../../hooks/useZones';
 
 interface ReservationScreenProps {
   reservation: Reservation;
+  onMenu: () => void;
   onCancelled: () => void;
 }
 
@@ -46,6 +48,7 @@ function useStartBlock(vehicle: LatLng): string | undefined {
 
 export function ReservationScreen({
   reservation,
+  onMenu,
   onCancelled,
 }: ReservationScreenProps): ReactElement {
   const { id, vehicle } = reservation;
@@ -77,7 +80,12 @@ export function ReservationScreen({
   return (
     <MapLayout
       map={(inset) => <RideMap {...{ vehicle, position, zones, walk, inset, styleUrl }} />}
-      top={<ReservationPanel reservation={reservation} />}
+      top={
+        <>
+          <ReservationPanel reservation={reservation} />
+          <TripToolbar onMenu={onMenu} />
+        </>
+      }
       bottom={
         <Dock action={slider}>
           <RideFailure actions={[begin, cancel, horn]} />

@@ -28,6 +28,7 @@ export function RideScreen({ navigation }: ScreenProps<'Ride'>): ReactElement {
 
   // The map would only open this again, so going back leaves the app, as it does from the map.
   useAndroidBack(isLive ? () => BackHandler.exitApp() : undefined);
+  const openMenu = (): void => navigation.navigate('Drawer');
   const close = (): void => navigation.popTo('Map');
 
   function tripScreen(trip: Trip): ReactNode {
@@ -36,14 +37,15 @@ export function RideScreen({ navigation }: ScreenProps<'Ride'>): ReactElement {
     if (!isLive) return <Receipt tripId={trip.id} onDone={close} />;
     if (trip.state === 'starting') return <TripStartScreen trip={trip} />;
     if (trip.state === 'finishing') return <FinishScreen trip={trip} />;
-    return <ActiveTripScreen trip={trip} onMenu={() => navigation.navigate('Drawer')} />;
+    return <ActiveTripScreen trip={trip} onMenu={openMenu} />;
   }
 
   function screen(): ReactNode {
     const { reservation, trip } = lastLive;
     if (trip) return tripScreen(trip);
     if (!reservation) return null;
-    if (isLive) return <ReservationScreen reservation={reservation} onCancelled={close} />;
+    if (isLive)
+      return <ReservationScreen reservation={reservation} onMenu={openMenu} onCancelled={close} />;
     return <ReservationOverScreen reservation={reservation} onDone={close} />;
   }
 

@@ -82,8 +82,7 @@ export const ZonePolygons = memo(function ZonePolygons({
               holes={holes}
               fillColor={withOpacity(colors.danger, NO_PARKING_OPACITY)}
               strokeColor={colors.danger}
-              strokeWidth={1.5}
-              lineDashPattern={[8, 6]}
+              strokeWidth={1}
               zIndex={2}
             />
           ))}

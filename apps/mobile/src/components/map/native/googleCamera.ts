@@ -2,7 +2,7 @@ import type { LatLng } from '@scooter/core/api';
 import type MapView from 'react-native-maps';
 import type { Camera, LatLng as Coordinate, Region } from 'react-native-maps';
 import type { MapFocus, Viewport } from '../../../types/map';
-import { boundsToFit, CAMERA_MOVE_MS, FIT_PADDING_PT, startingCamera } from '../camera';
+import { boundsToFit, CAMERA_MOVE_MS, startingCamera } from '../camera';
 
 const TILE_PT = 512;
 /** Google's tiles are half as wide as ours, so the same view has a zoom one higher. */
@@ -30,14 +30,23 @@ export function initialCamera(focus: MapFocus): Camera {
   return { center: toCoordinate(centre), zoom: zoom + GOOGLE_ZOOM_OFFSET, heading: 0, pitch: 0 };
 }
 
-export function moveCamera(map: MapView, focus: MapFocus, isAnimated: boolean): void {
+interface Move {
+  isAnimated: boolean;
+  fitPaddingPt: number | null;
+}
+
+export function moveCamera(
+  map: MapView,
+  focus: MapFocus,
+  { isAnimated, fitPaddingPt: pad }: Move,
+): void {
   if ('fit' in focus) {
+    if (pad === null) return;
     const [west, south, east, north] = boundsToFit(focus.fit);
     const corners = [
       toCoordinate({ lat: south, lng: west }),
       toCoordinate({ lat: north, lng: east }),
     ];
-    const pad = FIT_PADDING_PT;
     const edgePadding = { top: pad, right: pad, bottom: pad, left: pad };
     return map.fitToCoordinates(corners, { edgePadding, animated: isAnimated });
   }

@@ -6,7 +6,7 @@ import {
   boundsToFit,
   CAMERA_MOVE_MS,
   CLUSTER_ZOOM_STEP,
-  FIT_PADDING_PT,
+  fitPaddingPt,
   startingCamera,
 } from '../camera';
 import type { Pin } from '../usePins';
@@ -57,6 +57,7 @@ export class WebMap {
     this.map.keyboard.disableRotation();
     this.map.addControl(new ScaleControl({ maxWidth: 80 }), 'bottom-left');
     if (options.styleUrl) this.map.addControl(new AttributionControl(), 'bottom-left');
+    container.style.setProperty('--map-ground', options.colors.ground);
     container.style.setProperty('--map-ink', options.colors.muted);
     container.style.setProperty('--map-rider', options.colors.bike);
 
@@ -82,10 +83,8 @@ export class WebMap {
       this.map.easeTo({ ...motion, center: centre, zoom, offset: [0, (top - bottom) / 2] });
       return;
     }
-    // MapLibre refuses padding that leaves no room, as it would on a short screen.
-    const freeHeight = this.map.getContainer().clientHeight - top - bottom;
-    if (freeHeight <= 0) return this.reportViewport();
-    const pad = Math.min(FIT_PADDING_PT, freeHeight / 3);
+    const pad = fitPaddingPt(this.map.getContainer().clientHeight, this.inset);
+    if (pad === null) return this.reportViewport();
     const padding = { top: top + pad, bottom: bottom + pad / 2, left: pad, right: pad };
     this.map.fitBounds(boundsToFit(focus.fit), { ...motion, padding, linear: true });
   }

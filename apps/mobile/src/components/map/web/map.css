@@ -6,7 +6,7 @@
 .maplibregl-map .maplibregl-ctrl-scale {
   border-color: var(--map-ink);
   border-width: 0 1px 1px;
-  background: none;
+  background: var(--map-ground);
   color: var(--map-ink);
   font: 11px Saira_600SemiBold;
 }
