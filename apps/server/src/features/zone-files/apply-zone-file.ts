@@ -1,8 +1,15 @@
 import type { LatLng, ResponseOf, Zones } from '@scooter/core/api';
-import { area } from '@turf/area';
 import { describeFarPoint, FileProblem, isWithinReach } from '../text-files';
 import type { RuledZone } from './geofencing';
-import { type Ground, intersect, subtract, toLatLng, toPath, toPolygons } from './ground';
+import {
+  type Ground,
+  intersect,
+  measureM2,
+  subtract,
+  toLatLng,
+  toPath,
+  toPolygons,
+} from './ground';
 import { flattenPrecedence, type Layers } from './precedence';
 import type { ZoneFile } from './read-zone-file';
 import { repairShapes } from './repair';
@@ -31,9 +38,7 @@ export function applyZoneFile(file: ZoneFile, target: Target): ZoneImport {
   const legal = subtract(service, banned);
   refuseFarGround(legal, target.centre, 'Parking ground');
 
-  const zones = toZones(service, banned);
-  const coordinates = banned.length > 0 ? toPolygons(legal) : zones.zonePolygon.coordinates;
-  const areaM2 = area({ type: 'MultiPolygon', coordinates });
+  const areaM2 = measureM2(legal);
   const awaitsServiceArea =
     file.kind === 'shapes' && target.role === 'no-parking' && service.length === 0;
   if (areaM2 < MIN_PARKING_M2 && !awaitsServiceArea) {
@@ -42,7 +47,7 @@ export function applyZoneFile(file: ZoneFile, target: Target): ZoneImport {
       'The file leaves nowhere to park: no ground is both in the service area and outside every no-parking area.',
     );
   }
-  return { areaKm2: Math.round(areaM2) / 1e6, skipped, repaired, zones };
+  return { areaKm2: Math.round(areaM2) / 1e6, skipped, repaired, zones: toZones(service, banned) };
 }
 
 function changeOf(file: ZoneFile, { role, centre, current }: Target): Change {

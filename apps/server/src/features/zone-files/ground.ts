@@ -1,4 +1,5 @@
 import type { LatLng } from '@scooter/core/api';
+import { area } from '@turf/area';
 import {
   Clipper,
   ClipType,
@@ -38,6 +39,14 @@ export function subtract(ground: Ground, cut: Ground): Ground {
 
 export function intersect(ground: Ground, other: Ground): Ground {
   return Clipper.intersect(ground, other, FillRule.NonZero);
+}
+
+/** Ring by ring, which avoids the slow search for the polygon that each hole belongs to. */
+export function measureM2(ground: Ground): number {
+  return Clipper.union(ground, FillRule.NonZero).reduce((sum, path) => {
+    const ringM2 = area({ type: 'Polygon', coordinates: [toClosedRing(path)] });
+    return Clipper.isPositive(path) ? sum + ringM2 : sum - ringM2;
+  }, 0);
 }
 
 /** Polygons that do not overlap, in an order that depends only on the ground that they cover. */
