@@ -1,20 +1,20 @@
 import { useForm, type FormErrors, type UseFormInput, type UseFormReturnType } from '@mantine/form';
 import type { SyntheticEvent } from 'react';
-import { ApiError } from '../contexts/apiClient';
+import { ApiError, isRefusal } from '../contexts/apiClient';
 import type { Submit } from '../types/data';
 import { useTask } from './useTask';
 
 interface Options<Values> extends Pick<UseFormInput<Values>, 'validate'> {
   initialValues: Values;
   onSubmit: Submit<Values>;
+  /** What to set once the server has refused. A browser cannot send a file again after it is edited. */
+  afterRefusal?: Partial<Values>;
 }
 
 export interface Submission {
   isDirty: () => boolean;
   isSaving: boolean;
   saveError: Error | null;
-  /** Server messages that are already beside their fields. */
-  errors: FormErrors;
   submit: (onSaved?: () => void) => (event: SyntheticEvent<HTMLFormElement>) => void;
 }
 
@@ -26,20 +26,27 @@ export type SubmitForm<Values> = UseFormReturnType<Values> & Submission;
  */
 export function useSubmitForm<Values extends object>({
   onSubmit,
+  afterRefusal,
   ...options
 }: Options<Values>): SubmitForm<Values> {
   const form = useForm<Values>(options);
   const task = useTask();
 
+  /** Marks the fields that the server named, and gives what is left to say about the whole form. */
+  function placeBesideFields(error: ApiError): Error {
+    const paths = Object.keys(error.fields);
+    if (paths.length === 0 || !paths.every((path) => form.getInputNode(path))) return error;
+    form.setErrors(error.fields);
+    focusFirstError(error.fields);
+    return new Error('That was refused. Correct what is marked, then try again.');
+  }
+
   async function save(values: Values, onSaved?: () => void): Promise<void> {
     try {
       await onSubmit(values);
     } catch (error) {
-      if (error instanceof ApiError) {
-        const fields = Object.entries(error.fields);
-        form.setErrors(Object.fromEntries(fields.filter(([path]) => form.getInputNode(path))));
-      }
-      throw error;
+      if (afterRefusal && isRefusal(error)) form.setValues(afterRefusal);
+      throw error instanceof ApiError ? placeBesideFields(error) : error;
     }
     form.resetDirty(values);
     onSaved?.();

@@ -23,7 +23,7 @@ export function TariffFacts({ city: { tariffs, currency } }: { city: City }): Re
 export function SettingFacts({ city }: { city: CityWithSettings }): ReactNode {
   const rows = SETTINGS.map(({ key, label, unit = 'an hour' }): [string, string] => [
     label,
-    `${city.settings[key]} ${unit}`,
+    `${city.settings[key]}${unit === '%' ? '' : ' '}${unit}`,
   ]);
   return <Facts of={{ 'Minimum age': city.minAge, ...Object.fromEntries(rows) }} />;
 }

@@ -2,6 +2,7 @@ import { Box, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { ApiError } from '../../contexts/apiClient';
 import type { Tone } from '../../types/look';
+import { sentence } from '../format/labels';
 import classes from './data.module.css';
 
 interface NoticeProps {
@@ -13,7 +14,11 @@ interface NoticeProps {
 
 export function Notice({ tone, title, role, children }: NoticeProps): ReactNode {
   return (
-    <Box className={classes.notice} style={{ '--tone': `var(--${tone})` }} role={role}>
+    <Box
+      className={classes.notice}
+      style={{ '--tone': `var(--${tone})`, '--wash': `var(--${tone}-wash, var(--tone))` }}
+      role={role}
+    >
       {title && (
         <Text size="sm" fw={600}>
           {title}
@@ -24,29 +29,18 @@ export function Notice({ tone, title, role, children }: NoticeProps): ReactNode 
   );
 }
 
-interface FailureProps {
-  error: Error | null;
-  /** Fields whose message is already beside them. */
-  shownFields?: string[];
-}
-
-/** Why a request failed, with each field or row that the server named. */
-export function Failure({ error, shownFields = [] }: FailureProps): ReactNode {
+/** Why a request failed. When the server names rows or fields, its message only repeats them. */
+export function Failure({ error }: { error: Error | null }): ReactNode {
   if (!error) return null;
-  const details = Object.entries(error instanceof ApiError ? error.fields : {}).filter(
-    ([name]) => !shownFields.includes(name),
+  const faults = Object.entries(error instanceof ApiError ? error.fields : {}).filter(
+    ([, message]) => message !== error.message,
   );
+  if (faults.length === 0) return <Notice tone="danger" role="alert" title={error.message} />;
   return (
-    <Notice tone="danger" role="alert" title={error.message}>
-      {details.length > 0 && (
-        <ul className={classes.details} tabIndex={0} aria-label="Details">
-          {details.map(([name, message]) => (
-            <li key={name}>
-              <b>{name}:</b> {message}
-            </li>
-          ))}
-        </ul>
-      )}
+    <Notice tone="danger" role="alert" title="Nothing was saved. Correct this, then try again.">
+      <div className={classes.faults} tabIndex={0} role="group" aria-label="What is wrong">
+        {faults.map(([name, message]) => `${sentence(name)}: ${message}`).join('\n')}
+      </div>
     </Notice>
   );
 }

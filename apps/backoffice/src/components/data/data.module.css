@@ -1,6 +1,6 @@
 .notice {
   padding: 10px 14px;
-  background: color-mix(in srgb, var(--tone) 14%, var(--surface));
+  background: color-mix(in srgb, var(--wash) 14%, var(--surface));
   clip-path: var(--cut-small);
   color: var(--text);
   overflow-wrap: anywhere;
@@ -11,16 +11,10 @@
   color: var(--tone);
 }
 
-.details {
+.faults {
   max-height: 14rem;
-  margin: 4px 0 0;
-  padding: 0;
+  margin-top: 4px;
   overflow-y: auto;
-  list-style: none;
-}
-
-.details li::first-letter {
-  text-transform: uppercase;
 }
 
 .tag {
@@ -148,8 +142,14 @@
 }
 
 .photo img {
+  display: block;
+  cursor: zoom-in;
   width: 100%;
-  max-height: var(--photo-height, 58dvh);
+  max-height: max(16rem, 100dvh - 18rem);
   background: var(--ground);
   object-fit: contain;
+}
+
+.photo[data-half] img {
+  max-height: max(11rem, 50dvh - 10.5rem);
 }

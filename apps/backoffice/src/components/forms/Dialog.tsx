@@ -28,7 +28,7 @@ export function Dialog({ title, wide, onClose, children }: Props): ReactNode {
       closeOnClickOutside={false}
       returnFocus={false}
       closeButtonProps={{ 'aria-label': 'Close' }}
-      overlayProps={{ color: 'var(--panel)', backgroundOpacity: 0.7 }}
+      overlayProps={{ color: 'var(--scrim)', backgroundOpacity: 0.6 }}
     >
       <Stack gap="sm">{children}</Stack>
     </Modal>

@@ -1,7 +1,6 @@
 import { Button, Stack } from '@mantine/core';
 import type { KeyboardEvent, ReactNode } from 'react';
 import type { Submission } from '../../hooks/useSubmitForm';
-import { Failure } from '../data/Notice';
 
 interface Props {
   form: Submission;
@@ -22,10 +21,6 @@ export function Form({ form, onSaved, children }: Props): ReactNode {
       <Stack gap="sm">{children}</Stack>
     </form>
   );
-}
-
-export function FormFailure({ form }: { form: Submission }): ReactNode {
-  return <Failure error={form.saveError} shownFields={Object.keys(form.errors)} />;
 }
 
 interface SubmitProps {

@@ -1,10 +1,11 @@
 import { Button, Text } from '@mantine/core';
+import { useWindowEvent } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
 import { useCloseDialog } from '../../hooks/useContexts';
 import type { Submission } from '../../hooks/useSubmitForm';
-import { Notice } from '../data/Notice';
+import { Failure, Notice } from '../data/Notice';
 import { Dialog, Footer } from './Dialog';
-import { Form, FormFailure, SubmitButton } from './Form';
+import { Form, SubmitButton } from './Form';
 
 export interface DialogText {
   title: string;
@@ -26,6 +27,10 @@ export function FormDialog(props: Props): ReactNode {
   const { title, effect, submitLabel, destructive, form, wide, staysOpen, children } = props;
   const close = useCloseDialog();
   const [isAskingToDiscard, setAskingToDiscard] = useState(false);
+
+  useWindowEvent('beforeunload', (event) => {
+    if (form.isDirty()) event.preventDefault();
+  });
 
   function requestClose(): void {
     if (form.isSaving) return;
@@ -51,7 +56,7 @@ export function FormDialog(props: Props): ReactNode {
             </Button>
           </Footer>
         ) : (
-          <Footer message={<FormFailure form={form} />}>
+          <Footer message={<Failure error={form.saveError} />}>
             <Button variant="default" onClick={requestClose}>
               Cancel
             </Button>

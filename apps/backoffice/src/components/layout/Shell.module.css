@@ -51,8 +51,9 @@
   display: flex;
   gap: 10px;
   align-items: center;
-  min-height: 32px;
+  min-height: clamp(28px, 3.9dvh, 34px);
   padding: 0 10px;
+  background: var(--panel);
   clip-path: var(--cut-small);
   color: var(--text);
   outline-color: currentcolor;

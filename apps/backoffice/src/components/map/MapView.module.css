@@ -2,7 +2,8 @@
   position: relative;
   display: grid;
   flex: 1;
-  min-height: var(--map-height, 20rem);
+  min-height: 20rem;
+  max-height: calc(100dvh - var(--above-map, 7.5rem) - 24px);
   background: var(--surface);
   clip-path: var(--cut-large);
 }

@@ -15,6 +15,7 @@ interface Props {
   label: string;
   /** What the map shows first, and again whenever it changes. */
   frame: Frame;
+  className?: string;
   /** The layers, lowest first. */
   children: ReactNode;
 }
@@ -62,7 +63,7 @@ const unavailable = (
 export function MapView(props: Props): ReactNode {
   const palette = usePalette();
   return (
-    <div className={classes.map}>
+    <div className={`${classes.map} ${props.className ?? ''}`}>
       <ErrorBoundary key={palette.ground} fallback={unavailable}>
         <Canvas {...props} />
       </ErrorBoundary>

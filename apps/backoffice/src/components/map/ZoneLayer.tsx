@@ -1,4 +1,4 @@
-import type { Palette } from '@scooter/core';
+import { palettes, type Palette } from '@scooter/core';
 import type { Zones } from '@scooter/core/api';
 import type { FeatureCollection } from 'geojson';
 import type { FilterSpecification, LayerSpecification } from 'maplibre-gl';
@@ -34,13 +34,15 @@ function only(area: string): { source: string; filter: FilterSpecification } {
   return { source, filter: ['==', ['get', 'area'], area] };
 }
 
-function zoneLayers({ line, brand, danger }: Palette): LayerSpecification[] {
+function zoneLayers(palette: Palette): LayerSpecification[] {
+  const { brand, danger } = palette;
+  const shade = palette === palettes.dark ? palette.ground : palette.line;
   return [
     {
       id: 'outside',
       type: 'fill',
       ...only('outside'),
-      paint: { 'fill-color': line, 'fill-opacity': 0.5 },
+      paint: { 'fill-color': shade, 'fill-opacity': 0.5 },
     },
     {
       id: 'no-parking',

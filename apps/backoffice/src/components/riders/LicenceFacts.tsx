@@ -5,10 +5,17 @@ import { StatusTag } from '../data/StatusTag';
 import { formatDate } from '../format/dates';
 import { LICENCE_STATUSES } from '../format/labels';
 
-export function LicenceFacts({ licence }: { licence: Licence }): ReactNode {
+interface Props {
+  licence: Licence;
+  /** Facts about its holder, which go first. */
+  holder?: Record<string, ReactNode>;
+}
+
+export function LicenceFacts({ licence, holder }: Props): ReactNode {
   return (
     <Facts
       of={{
+        ...holder,
         Number: licence.number,
         Expires: formatDate(licence.expiry),
         Categories: licence.categories.join(', '),

@@ -3,7 +3,8 @@ import { isOneTimeCode, ONE_TIME_CODE_LENGTH, ONE_TIME_CODE_MINUTES } from '@sco
 import type { ReactNode } from 'react';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import type { Submit } from '../../types/data';
-import { Form, FormFailure, SubmitButton } from '../forms/Form';
+import { Failure } from '../data/Notice';
+import { Form, SubmitButton } from '../forms/Form';
 import { isEmailAddress } from '../forms/rules';
 
 interface Props {
@@ -28,7 +29,7 @@ export function EmailForm({ email, onSubmit }: Props): ReactNode {
         autoFocus
         {...form.getInputProps('email')}
       />
-      <FormFailure form={form} />
+      <Failure error={form.saveError} />
       <SubmitButton form={form} label="Send code" />
     </Form>
   );
@@ -56,7 +57,7 @@ export function CodeForm({ email, onSubmit, onBack }: Props & { onBack: () => vo
         autoFocus
         {...form.getInputProps('code')}
       />
-      <FormFailure form={form} />
+      <Failure error={form.saveError} />
       <SubmitButton form={form} label="Sign in" />
       <Button variant="default" onClick={onBack}>
         Ask for another code

@@ -8,7 +8,6 @@ type Change = Exclude<
 /** Every change must have words here, or this does not compile. */
 const ACTIONS: Record<Change, string> & Partial<Record<EndpointKey, string>> = {
   'GET /ops/licences/:id/photos/:side': 'Looked at a licence photo',
-  'GET /ops/trips/:id/photo': 'Looked at a parking photo',
   'GET /ops/exports/trips': 'Exported trips',
   'GET /ops/exports/transactions': 'Exported transactions',
   'POST /ops/auth/sign-out': 'Signed out',
@@ -55,7 +54,8 @@ export function describeAction(action: string): string {
 /** Nested details as "name: value" pairs on one line. */
 export function describeDetails(details: unknown, path = ''): string {
   if (details === null || details === undefined) return '';
-  if (typeof details !== 'object') return `${path}: ${JSON.stringify(details)}`;
+  if (typeof details !== 'object')
+    return `${path}: ${typeof details === 'string' ? details : JSON.stringify(details)}`;
   return Object.entries(details)
     .map(([name, value]) => describeDetails(value, path ? `${path}.${name}` : name))
     .filter(Boolean)

@@ -24,7 +24,7 @@ export function TermsDialog({ current, onSubmit }: Props): ReactNode {
       form={form}
       wide
       title="Write new terms"
-      effect="Every rider must accept them before their next ride. A published version cannot be changed."
+      effect="Every rider must accept them before their next ride. A published version cannot be changed. Start a line with “# ” to make it a heading."
       submitLabel={`Publish version ${(current?.version ?? 0) + 1}`}
     >
       {LANGUAGES.map((language) => (

@@ -1,8 +1,22 @@
-import { Tabs, Text } from '@mantine/core';
+import { Box, Tabs, Text, Title } from '@mantine/core';
 import { LANGUAGES } from '@scooter/core';
 import type { Terms } from '@scooter/core/api';
 import type { ReactNode } from 'react';
 import { LANGUAGE_LABELS } from '../format/labels';
+
+const HEADING_MARK = /^#+ /;
+
+function Line({ line }: { line: string }): ReactNode {
+  return HEADING_MARK.test(line) ? (
+    <Title order={2} size="h3">
+      {line.replace(HEADING_MARK, '')}
+    </Title>
+  ) : (
+    <Text size="sm" mih="0.75rem">
+      {line}
+    </Text>
+  );
+}
 
 export function TermsText({ terms }: { terms: Terms }): ReactNode {
   return (
@@ -16,14 +30,11 @@ export function TermsText({ terms }: { terms: Terms }): ReactNode {
       </Tabs.List>
       {LANGUAGES.map((language) => (
         <Tabs.Panel key={language} value={language} pt="md">
-          <Text
-            lang={language}
-            size="sm"
-            maw="75ch"
-            style={{ whiteSpace: 'pre-wrap', overflowWrap: 'anywhere' }}
-          >
-            {terms.texts[language]}
-          </Text>
+          <Box lang={language} maw="75ch" style={{ overflowWrap: 'anywhere' }}>
+            {terms.texts[language]?.split('\n').map((line, index) => (
+              <Line key={index} line={line} />
+            ))}
+          </Box>
         </Tabs.Panel>
       ))}
     </Tabs>

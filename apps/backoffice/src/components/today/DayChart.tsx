@@ -29,6 +29,7 @@ export default function DayChart({ name, days, color, format }: Props): ReactNod
         width: 44,
         allowDecimals: false,
         tickCount: 4,
+        interval: 0,
         tickFormatter: (value: number) => tickFormat.format(value),
       }}
       barChartProps={{ title: `${name} by day` }}

@@ -29,7 +29,7 @@ export default function FleetMap({ centre, zones, vehicles, counts, onOpen }: Pr
     [vehicles, onlyState],
   );
   return (
-    <MapView label="Live fleet map" frame={frame}>
+    <MapView label="Live fleet map" frame={frame} className={classes.map}>
       <ZoneLayer zones={zones} />
       <FleetLayer vehicles={shown} onOpen={onOpen} />
       <MapOverlay label="Show only one state">

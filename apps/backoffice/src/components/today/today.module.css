@@ -1,3 +1,7 @@
+.map {
+  --above-map: 13rem;
+}
+
 .legend {
   background: var(--ground);
 }

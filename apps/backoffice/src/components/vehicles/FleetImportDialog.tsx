@@ -51,6 +51,7 @@ export function FleetImportDialog({ cityName, onPreview, onImport }: Props): Rea
   const form = useSubmitForm<{ file: File | null }>({
     initialValues: { file: null },
     validate: { file: isImportFile },
+    afterRefusal: { file: null },
     onSubmit: async ({ file }) => {
       if (!file) return;
       if (file === checked?.file) await onImport(file);

@@ -12,6 +12,7 @@ export function ZoneImportDialog({ onPreview }: { onPreview: Submit<ZoneFile> })
   const form = useSubmitForm<{ role: ZoneRole; file: File | null }>({
     initialValues: { role: 'service', file: null },
     validate: { file: isImportFile },
+    afterRefusal: { file: null },
     onSubmit: async ({ role, file }) => file && onPreview({ role, file }),
   });
   return (

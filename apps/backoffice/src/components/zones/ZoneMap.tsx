@@ -19,7 +19,7 @@ export function ZoneMap({ centre, zones, draft, onDraw }: Props): ReactNode {
   const frame = useMemo(() => frameOfCity(centre, zones), [centre, zones]);
   const fixedZones = useMemo(() => (role ? withShapes(zones, role, []) : zones), [zones, role]);
   return (
-    <MapView label="Zones" frame={frame}>
+    <MapView label="Zone map" frame={frame}>
       <ZoneLayer zones={fixedZones} />
       {draft && (
         <DrawLayer key={draft.role} role={draft.role} shapes={draft.shapes} onChange={onDraw} />

@@ -51,12 +51,19 @@ body {
   font-weight: 600;
 }
 
+.cut-button:disabled:not([data-loading]) {
+  background: var(--tint);
+  color: var(--text);
+  opacity: 0.45;
+}
+
 /* A ring outside the button would be clipped with its corners. */
 .cut-button:focus-visible {
   outline: 2px solid currentcolor;
   outline-offset: -5px;
 }
 
+.mantine-Checkbox-input:not(:checked, [data-error]),
 .mantine-Input-input:not(:focus, [data-error]) {
   border-color: color-mix(in srgb, var(--muted) 75%, var(--surface));
 }

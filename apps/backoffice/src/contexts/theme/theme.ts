@@ -90,9 +90,11 @@ function toVariables(palette: Palette): Record<string, string> {
 
 export const cssVariablesResolver: CSSVariablesResolver = () => ({
   variables: {
+    // The light theme's warning is a brown, which is muddy as a ground.
+    '--warning-wash': dark.warning,
     '--panel-muted': dark.muted,
     '--panel-line': `color-mix(in srgb, ${dark.muted} 24%, transparent)`,
   },
-  light: toVariables(light),
-  dark: toVariables(dark),
+  light: { ...toVariables(light), '--scrim': light.panel },
+  dark: { ...toVariables(dark), '--scrim': 'black' },
 });

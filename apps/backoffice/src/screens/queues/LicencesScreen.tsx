@@ -1,6 +1,4 @@
-import { SimpleGrid } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { Facts } from '../../components/data/Facts';
 import { Photo } from '../../components/data/Photo';
 import { formatDate, formatInstant } from '../../components/format/dates';
 import { riderName } from '../../components/format/labels';
@@ -39,23 +37,21 @@ function Review({ licence }: { licence: ItemOf<'GET /ops/licences'> }): ReactNod
 
   const details = (
     <Plate title="As typed">
-      <Facts
-        of={{
+      <LicenceFacts
+        licence={licence}
+        holder={{
           Name: <TextLink to={paths.rider(licence.userId)}>{riderName(licence.name)}</TextLink>,
           Born: licence.birthDate && formatDate(licence.birthDate),
         }}
       />
-      <LicenceFacts licence={licence} />
     </Plate>
   );
   return (
     <>
       <Split aside={details}>
         <Plate>
-          <SimpleGrid style={{ '--photo-height': 'max(11rem, 50dvh - 10.5rem)' }}>
-            <Photo photo={front} caption="Licence front" />
-            <Photo photo={back} caption="Licence back" />
-          </SimpleGrid>
+          <Photo photo={front} caption="Licence front" half />
+          <Photo photo={back} caption="Licence back" half />
         </Plate>
       </Split>
       <Decisions

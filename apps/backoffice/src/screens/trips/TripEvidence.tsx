@@ -50,6 +50,7 @@ function ParkingPhoto({ tripId }: { tripId: string }): ReactNode {
       <Photo
         photo={usePhoto('GET /ops/trips/:id/photo', { params: { id: tripId } })}
         caption="Parking photo"
+        half
       />
     </Plate>
   );
@@ -60,7 +61,7 @@ export function TripEvidence({ trip, linked }: Props): ReactNode {
   const aside = (
     <>
       <TripFacts trip={trip} linked={linked} />
-      {trip.parkingPhotoUrl && <ParkingPhoto tripId={trip.id} />}
+      <TripFare trip={trip} />
     </>
   );
   return (
@@ -70,9 +71,9 @@ export function TripEvidence({ trip, linked }: Props): ReactNode {
         <TripReadouts trip={trip} />
         <SimpleGrid cols={{ base: 1, md: 2 }}>
           <TripTimeline trip={trip} />
-          <TripFare trip={trip} />
+          <TripMap trip={trip} />
         </SimpleGrid>
-        <TripMap trip={trip} />
+        {trip.parkingPhotoUrl && <ParkingPhoto tripId={trip.id} />}
       </Split>
     </>
   );

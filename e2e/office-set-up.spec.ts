@@ -1,0 +1,113 @@
+import { cityNamed } from '@scooter/sandbox/testing/ride';
+import { DESK } from './support/browser';
+import { click, dialog, fact, fill, openOffice, row, submit } from './support/office';
+import { expect, test } from './support/sandbox';
+
+// These tests change prices and terms for everyone. A flag of their own gives them their own server.
+test.use({ ...DESK, sandboxFlags: ['--host', '127.0.0.1'] });
+
+test('a city’s tariffs and settings change, and a refused value is marked and kept', async ({
+  page,
+  sandbox,
+}) => {
+  await openOffice(page, await sandbox.admin(), `cities/${(await cityNamed(sandbox)).id}`);
+  await click(page, 'Edit tariffs');
+  const rate = dialog(page)
+    .getByRole('group', { name: 'Moped tariff' })
+    .getByLabel('Riding minute');
+  await rate.fill('1,000');
+  await click(dialog(page), 'Save tariffs');
+  await expect(rate).toHaveAccessibleDescription('Enter an amount, such as 2.50');
+  await rate.fill('0,41');
+  await submit(page, 'Save tariffs');
+  expect((await cityNamed(sandbox)).tariffs.scooter.perMinuteCents).toBe(41);
+
+  await click(page, 'Edit settings');
+  await fill(dialog(page), { 'Minimum age': '12', 'Lowest battery': '15' });
+  await click(dialog(page), 'Save settings');
+  await expect(dialog(page).getByLabel('Minimum age')).toHaveAccessibleDescription(/18/);
+  await page.keyboard.press('Escape');
+  await click(dialog(page), 'Keep editing');
+  await submit(page, 'Save settings', { 'Minimum age': '21' });
+  await expect(fact(page, 'Minimum age')).toHaveText('21');
+  await expect(fact(page, 'Lowest battery')).toHaveText('15%');
+});
+
+test('packs, passes and the referral reward are set for a new currency', async ({
+  page,
+  sandbox,
+}) => {
+  const rider = await sandbox.rider();
+  const query = { currency: 'GBP' } as const;
+  await openOffice(page, await sandbox.admin(), 'pricing');
+  await page.getByLabel('Currency').selectOption('GBP');
+  await click(page, 'Add a pack');
+  await submit(page, 'Put on sale', { Price: '19,99', Bonus: '3' });
+  expect((await rider.call('GET /packs', { query })).items).toMatchObject([
+    { priceCents: 1999, bonusCents: 300 },
+  ]);
+  await click(row(page, '£19.99'), 'Withdraw');
+  await submit(page, 'Withdraw pack');
+  expect((await rider.call('GET /packs', { query })).items).toEqual([]);
+
+  await click(row(page, '48 hours'), 'Edit');
+  await dialog(page).getByLabel('On sale').check();
+  await submit(page, 'Save pass', { Price: '45' });
+  expect((await rider.call('GET /passes', { query })).items).toMatchObject([
+    { durationHours: 48, priceCents: 4500 },
+  ]);
+
+  await click(page, 'Edit reward');
+  await submit(page, 'Save reward', { Reward: '4.5' });
+  expect((await rider.call('GET /referrals', { query })).rewardCents).toBe(450);
+});
+
+test('a promotion is created, retitled, published and announced', async ({ page, sandbox }) => {
+  const rider = await sandbox.rider();
+  const titles = async () => (await rider.call('GET /promotions')).items.map(({ title }) => title);
+  await openOffice(page, await sandbox.admin(), 'promotions');
+  await click(page, 'New promotion');
+  await submit(page, 'Create promotion', { Code: 'RAINYDAY', Title: 'Rain', Credit: '3' });
+  await click(row(page, 'RAINYDAY'), 'Edit');
+  await submit(page, 'Save promotion', { Title: 'Ride in the rain' });
+  expect(await titles()).not.toContain('Ride in the rain');
+
+  await click(row(page, 'RAINYDAY'), 'Publish');
+  await submit(page, 'Publish');
+  expect(await titles()).toContain('Ride in the rain');
+  await click(row(page, 'RAINYDAY'), 'Notify');
+  await submit(page, 'Notify riders');
+  await expect(row(page, 'RAINYDAY')).toContainText('notified');
+});
+
+test('a rental point opens with a model, and its stock changes', async ({ page, sandbox }) => {
+  await openOffice(page, await sandbox.admin(), 'rental-points');
+  await click(page, 'Open a rental point');
+  await dialog(page).getByLabel('A1').check();
+  await submit(page, 'Save rental point', {
+    Name: 'Harbour depot',
+    Address: 'Moll 4',
+    Latitude: '41.37',
+    Longitude: '2.18',
+    Model: 'Volt 125',
+    'Day rate': '40',
+    'Month rate': '179',
+    Stock: '3',
+  });
+  await click(page.getByRole('region', { name: 'Harbour depot' }), 'Edit');
+  await submit(page, 'Save rental point', { Stock: '5' });
+  await expect(row(page, 'Volt 125')).toContainText(/A1.*5 of 5.*€40\.00.*€179\.00/);
+});
+
+test('new terms must be accepted again', async ({ page, sandbox }) => {
+  const rider = await sandbox.rider();
+  const version = (await rider.call('GET /me')).currentTermsVersion + 1;
+  await openOffice(page, await sandbox.admin(), 'terms');
+  await click(page, 'Write new terms');
+  await submit(page, `Publish version ${version}`, { English: 'Wear the <b>helmet' });
+  await expect(page.getByRole('tabpanel')).toHaveText('Wear the <b>helmet');
+  expect(await rider.call('GET /me')).toMatchObject({
+    currentTermsVersion: version,
+    acceptedTermsVersion: version - 1,
+  });
+});

@@ -1,0 +1,177 @@
+import type { Page } from '@playwright/test';
+import type { Driver } from '@scooter/sandbox/testing/driver';
+import { DESK } from './support/browser';
+import {
+  chooseFile,
+  click,
+  dialog,
+  fact,
+  goTo,
+  MILAN,
+  openOffice,
+  settled,
+  squareGeoJson,
+  submit,
+} from './support/office';
+import { expect, test } from './support/sandbox';
+
+test.use(DESK);
+
+const tariff = { unlockFeeCents: 0, perMinuteCents: 30, pausedPerMinuteCents: 10 };
+
+async function openCityPage(page: Page, sandbox: Driver, serviceArea?: string) {
+  const admin = await sandbox.admin();
+  const { id } = await admin.call('POST /ops/cities', {
+    body: {
+      name: `Zones ${test.info().testId}`,
+      currency: 'EUR',
+      timeZone: 'Europe/Rome',
+      centre: MILAN,
+      tariffs: { scooter: tariff },
+    },
+  });
+  const params = { id };
+  if (serviceArea) await admin.call('POST /ops/cities/:id/zones', { params, body: serviceArea });
+  await openOffice(page, admin, `cities/${id}`);
+  await settled(page);
+  return {
+    zones: () => sandbox.call('GET /cities/:id/zones', { params }),
+    mayParkAtCentre: async () =>
+      (await sandbox.call('GET /cities/:id/parking', { params, query: MILAN })).allowed,
+  };
+}
+
+/** A place on the screen, in pixels from the middle of the map, which is the city's centre. */
+async function onMap(page: Page, x: number, y: number): Promise<[number, number]> {
+  const box = (await page.locator('canvas').boundingBox())!;
+  return [box.x + box.width / 2 + x, box.y + box.height / 2 + y];
+}
+
+async function drawSquare(page: Page, half: number) {
+  await expect(page.getByRole('button', { name: 'Stop drawing' })).toBeVisible();
+  for (const [x, y] of [
+    [-1, -1],
+    [1, -1],
+    [1, 1],
+    [-1, 1],
+    [-1, -1],
+  ]) {
+    await page.mouse.click(...(await onMap(page, x * half, y * half)));
+  }
+  await expect(fact(page, 'Areas drawn')).toHaveText('1');
+}
+
+async function selectArea(page: Page, x = 0, y = 0) {
+  await expect(async () => {
+    await page.mouse.click(...(await onMap(page, x, y)));
+    await expect(page.getByRole('button', { name: 'Remove area' })).toBeEnabled({ timeout: 1000 });
+  }).toPass();
+}
+
+async function previewAndSave(page: Page) {
+  await click(page, 'Preview');
+  await click(page, 'Save zones');
+  await expect(page.getByRole('button', { name: 'Import zones' })).toBeVisible();
+}
+
+test('a drawn service area can be reshaped, and is saved only after its preview', async ({
+  page,
+  sandbox,
+}) => {
+  const city = await openCityPage(page, sandbox);
+  await click(page, 'Draw service area');
+  await drawSquare(page, 100);
+  await click(page, 'Preview');
+  const areaKm2 = async () => parseFloat(await fact(page, 'Parking allowed on').innerText());
+  const squareKm2 = await areaKm2();
+  expect(await city.mayParkAtCentre()).toBe(false);
+
+  await click(page, 'Back');
+  await selectArea(page);
+  await page.mouse.move(...(await onMap(page, 100, 100)));
+  await page.mouse.down();
+  await page.mouse.move(...(await onMap(page, 220, 220)), { steps: 20 });
+  await page.mouse.up();
+  await click(page, 'Preview');
+  expect(await areaKm2()).toBeGreaterThan(squareKm2 * 1.3);
+
+  await click(page, 'Save zones');
+  await expect.poll(city.mayParkAtCentre).toBe(true);
+});
+
+test('a no-parking area is drawn, and removing the last one clears them', async ({
+  page,
+  sandbox,
+}) => {
+  const city = await openCityPage(page, sandbox, squareGeoJson(MILAN, 2000));
+  await click(page, 'Draw no-parking');
+  await drawSquare(page, 60);
+  await previewAndSave(page);
+  expect(await city.mayParkAtCentre()).toBe(false);
+
+  await click(page, 'Draw no-parking');
+  await selectArea(page);
+  await page.keyboard.press('x');
+  await expect(fact(page, 'Areas drawn')).toHaveText('0');
+  await previewAndSave(page);
+  expect((await city.zones()).noParkingPolygons).toEqual([]);
+});
+
+test('an area with a hole keeps it when another is drawn', async ({ page, sandbox }) => {
+  const rings = [2000, 1000].flatMap(
+    (sideM) => JSON.parse(squareGeoJson(MILAN, sideM)).coordinates,
+  );
+  const city = await openCityPage(
+    page,
+    sandbox,
+    JSON.stringify({ type: 'Polygon', coordinates: rings }),
+  );
+  await click(page, 'Draw service area');
+  await click(page, 'Draw an area');
+  for (const [x, y] of [
+    [50, 50],
+    [110, 50],
+    [110, 110],
+    [50, 50],
+  ])
+    await page.mouse.click(...(await onMap(page, x, y)));
+  await expect(fact(page, 'Areas drawn')).toHaveText('2');
+  await previewAndSave(page);
+  expect((await city.zones()).zonePolygon.coordinates).toHaveLength(2);
+  expect(await city.mayParkAtCentre()).toBe(false);
+});
+
+test('leaving with an unsaved drawing asks first', async ({ page, sandbox }) => {
+  await openCityPage(page, sandbox);
+  await click(page, 'Draw service area');
+  await drawSquare(page, 100);
+  await goTo(page, 'Riders');
+  await submit(page, 'Cancel');
+  await expect(fact(page, 'Areas drawn')).toHaveText('1');
+  await goTo(page, 'Riders');
+  await submit(page, 'Leave');
+  await expect(page.getByRole('heading', { name: 'Riders' })).toBeVisible();
+});
+
+test('a refused zone file names its cause and changes nothing', async ({ page, sandbox }) => {
+  const city = await openCityPage(page, sandbox, squareGeoJson(MILAN, 2000));
+  const before = await city.zones();
+  await click(page, 'Import zones');
+  await chooseFile(page, 'oslo.geojson', squareGeoJson({ lat: 59.91, lng: 10.75 }, 2000));
+  await click(dialog(page), 'Preview');
+  await expect(dialog(page).getByRole('alert')).toContainText('km');
+  expect(await city.zones()).toEqual(before);
+});
+
+test('a fleet file with bad rows names each, and imports none', async ({ page, sandbox }) => {
+  await openCityPage(page, sandbox, squareGeoJson(MILAN, 2000));
+  await click(page, 'Import vehicles');
+  await chooseFile(
+    page,
+    'fleet.csv',
+    'plate,type,lat,lng\nA-1,scooter,45.46,9.19\nA-2,tram,45.46,9.19\nA-3,scooter,north,9.19\n',
+  );
+  await click(dialog(page), 'Preview');
+  await expect(dialog(page).getByRole('alert')).toContainText(/Row 3: .+\s+Row 4: /);
+  await expect(dialog(page).getByRole('button', { name: /^Import/ })).toBeHidden();
+});

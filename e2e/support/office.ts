@@ -1,0 +1,145 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import { addDays, offsetByM } from '@scooter/core';
+import type { LatLng } from '@scooter/core/api';
+import { licenceForm, signIn } from '@scooter/sandbox/testing/accounts';
+import type { Driver } from '@scooter/sandbox/testing/driver';
+import { beginRide, finishRide, legalSpotNear, uploadPhoto } from '@scooter/sandbox/testing/ride';
+
+export const MILAN = { lat: 45.4642, lng: 9.19 };
+
+export const dialog = (page: Page): Locator => page.getByRole('dialog');
+export const row = (page: Page, text: string): Locator =>
+  page.getByRole('row').filter({ hasText: text });
+export const queueEntry = (page: Page, text: string): Locator =>
+  page.getByRole('button').filter({ hasText: text });
+
+/** The value beside a label, on a plate or on the instrument panel. */
+export const fact = (page: Page, label: string): Locator =>
+  page.locator(`dt:text-is("${label}") + dd`);
+
+export const click = (scope: Page | Locator, name: string) =>
+  scope.getByRole('button', { name, exact: true }).click();
+
+export const goTo = (page: Page, name: string) =>
+  page.getByRole('navigation').getByRole('link', { name }).click();
+
+/** Comes in as the sandbox page's link does. */
+export async function openOffice(page: Page, staff: { token?: string }, path = '') {
+  await page.goto(`/office/${path}#token=${staff.token}`);
+  await expect(page.getByRole('button', { name: 'Sign out' })).toBeAttached();
+}
+
+/** Fills fields by their labels. A select takes the text of an option. */
+export async function fill(scope: Locator, values: Record<string, string>) {
+  for (const [label, value] of Object.entries(values)) {
+    const field = scope.getByLabel(label, { exact: true });
+    const isSelect = await field.evaluate(({ tagName }) => tagName === 'SELECT');
+    await (isSelect ? field.selectOption({ label: value }) : field.fill(value));
+  }
+}
+
+/** Fills the open dialog, presses its button and waits for it to close. */
+export async function submit(page: Page, label: string, values: Record<string, string> = {}) {
+  await fill(dialog(page), values);
+  await click(dialog(page), label);
+  await expect(dialog(page)).toBeHidden();
+}
+
+export const chooseFile = (page: Page, name: string, text: string) =>
+  dialog(page)
+    .locator('input[type=file]')
+    .setInputFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
+
+/** Waits until the screen has its data and its maps. */
+export async function settled(page: Page) {
+  await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+  await expect(page.locator('[aria-label="Loading"], [aria-busy="true"]')).toHaveCount(0);
+}
+
+export function squareGeoJson(centre: LatLng, sideM: number): string {
+  const corners = [
+    [-1, -1],
+    [1, -1],
+    [1, 1],
+    [-1, 1],
+    [-1, -1],
+  ].map(([east, north]) => offsetByM(centre, (east * sideM) / 2, (north * sideM) / 2));
+  return JSON.stringify({
+    type: 'Polygon',
+    coordinates: [corners.map(({ lat, lng }) => [lng, lat])],
+  });
+}
+
+/** A new rider whose licence waits for review. */
+export async function applicant(sandbox: Driver, name: string) {
+  const rider = await signIn(sandbox);
+  await rider.call('PATCH /me', { body: { name, birthDate: '1994-03-01', acceptTerms: true } });
+  await rider.call('POST /me/licence', { body: await licenceForm() });
+  return rider;
+}
+
+/** A trip with a damage report, a parking photo and a dispute, all in the rider's own `words`. */
+export async function troubledRide(sandbox: Driver, name: string, words: string) {
+  const ride = await beginRide(sandbox);
+  const { rider, params, vehicle } = ride;
+  await rider.call('PATCH /me', { body: { name } });
+  await rider.call('POST /trips/:id/damage', {
+    params,
+    body: { part: 'mirrors', description: words },
+  });
+  await sandbox.advance(290);
+  await sandbox.setVehicle(vehicle.id, await legalSpotNear(rider, vehicle, 400));
+  await finishRide(sandbox, ride);
+  await uploadPhoto(ride);
+  return {
+    ...ride,
+    trip: await rider.call('POST /trips/:id/dispute', { params, body: { reason: words } }),
+  };
+}
+
+/** A paid booking that starts today. */
+export async function booking(sandbox: Driver, name: string) {
+  const rider = await sandbox.rider();
+  await rider.call('PATCH /me', { body: { name } });
+  const { items } = await rider.call('GET /rental-points');
+  const { id: pointId, today, models } = items.find((point) => point.offers[0]?.availableToday)!;
+  const stay = { pointId, model: models[0], startDate: today, endDate: addDays(today, 3) };
+  return rider.call('POST /long-rentals', { body: stay });
+}
+
+/** Puts something on every screen, and gives each screen's address by its name. */
+export async function busyOffice(sandbox: Driver): Promise<Record<string, string>> {
+  await applicant(sandbox, 'Núria Puig');
+  await booking(sandbox, 'Marc Vidal');
+  const { rider, vehicle, trip } = await troubledRide(
+    sandbox,
+    'Giulia Conti',
+    'The left mirror was loose, so I had to stop twice.',
+  );
+  await sandbox.setVehicle(vehicle.id, { batteryPct: 4 });
+  await sandbox.advance(60);
+  const lists = [
+    'vehicles',
+    'riders',
+    'trips',
+    'bookings',
+    'cities',
+    'pricing',
+    'promotions',
+    'rental-points',
+    'terms',
+    'staff',
+    'audit',
+  ];
+  const queues = ['licences', 'photos', 'damage', 'disputes', 'alerts'];
+  return {
+    today: '',
+    ...Object.fromEntries(queues.map((name) => [name, `queues/${name}`])),
+    ...Object.fromEntries(lists.map((name) => [name, name])),
+    vehicle: `vehicles/${vehicle.id}`,
+    rider: `riders/${rider.userId}`,
+    trip: `trips/${trip.id}`,
+    city: `cities/${vehicle.cityId}`,
+    'not-found': 'nowhere',
+  };
+}
