@@ -1,7 +1,7 @@
 import type { Clock } from '../../platform';
 import { Roster } from './roster';
 import type { CityDirectory, LiveVehicle, MapRules } from './types';
-import { type StampedReport, type StoredVehicle, TrackedVehicle } from './vehicle';
+import type { StampedReport, StoredVehicle, TrackedVehicle } from './vehicle';
 
 /** Hears of a vehicle whenever its record, its report, its city's rules or silence may have changed it. */
 export type ChangeListener = (vehicle: LiveVehicle, rules: MapRules, nowMs: number) => void;
@@ -27,7 +27,7 @@ export class Registry {
 
   roster(cityId: string): Roster {
     let roster = this.rosters.get(cityId);
-    if (!roster) this.rosters.set(cityId, (roster = new Roster()));
+    if (!roster) this.rosters.set(cityId, (roster = new Roster(cityId)));
     return roster;
   }
 
@@ -41,9 +41,8 @@ export class Registry {
     if (vehicle) {
       vehicle.stored = stored;
     } else {
-      vehicle = new TrackedVehicle(stored, savedReport);
+      vehicle = this.roster(stored.cityId).add(stored, savedReport);
       this.vehicles.set(stored.id, vehicle);
-      this.roster(stored.cityId).add(vehicle);
     }
     this.announce(vehicle, this.clock.now().getTime());
   }

@@ -5,7 +5,7 @@ import { vehicleReports } from './tables';
 import type { Report } from './types';
 import type { TrackedVehicle } from './vehicle';
 
-const SAVE_EVERY_MS = 5 * SECOND_MS;
+const SAVE_EVERY_MS = 15 * SECOND_MS;
 /** A heartbeat that says nothing new is saved only this often. */
 const RESAVE_AFTER_MS = 5 * MINUTE_MS;
 const BATCH_SIZE = 1000;
@@ -17,10 +17,15 @@ const saysTheSame = (a: Report, b: Report): boolean =>
   a.locked === b.locked &&
   a.speedKmh === b.speedKmh;
 
+function toRow({ id, lat, lng, batteryPct, report }: TrackedVehicle): object {
+  const { locked, speedKmh, ordinal, reportedAtMs } = report ?? {};
+  return { id, lat, lng, batteryPct, locked, speedKmh, ordinal, reportedAtMs };
+}
+
 /** Writes last reports behind, so that a process that starts has a map before any vehicle speaks. */
 export class ReportSaver {
   private readonly db: Db;
-  private unsaved = new Set<TrackedVehicle>();
+  private readonly unsaved: TrackedVehicle[] = [];
 
   constructor(platform: Platform) {
     this.db = platform.db;
@@ -36,26 +41,30 @@ export class ReportSaver {
     const isRecentlySaved = report.reportedAtMs - vehicle.savedAtMs < RESAVE_AFTER_MS;
     if (previous && isRecentlySaved && saysTheSame(report, previous)) return;
     vehicle.savedAtMs = report.reportedAtMs;
-    this.unsaved.add(vehicle);
+    this.enqueue(vehicle);
   }
 
+  private enqueue(vehicle: TrackedVehicle): void {
+    if (!vehicle.isUnsaved) this.unsaved.push(vehicle);
+    vehicle.isUnsaved = true;
+  }
+
+  /** Saves what is waiting now. What arrives meanwhile waits for the next time. */
   private async save(): Promise<void> {
-    const waiting = [...this.unsaved];
-    this.unsaved = new Set();
-    try {
-      while (waiting.length > 0) {
-        await this.write(waiting.slice(-BATCH_SIZE));
-        waiting.splice(-BATCH_SIZE);
-        await setImmediate();
-      }
-    } finally {
-      for (const vehicle of waiting) this.unsaved.add(vehicle);
+    for (let left = this.unsaved.length; left > 0; left -= BATCH_SIZE) {
+      const batch = this.unsaved.splice(0, Math.min(left, BATCH_SIZE));
+      for (const vehicle of batch) vehicle.isUnsaved = false;
+      await this.write(batch).catch((error: unknown) => {
+        for (const vehicle of batch) this.enqueue(vehicle);
+        throw error;
+      });
+      await setImmediate();
     }
   }
 
   /** Every process saves what it hears: the id order avoids deadlocks, and the guard repeated work. */
   private async write(batch: TrackedVehicle[]): Promise<void> {
-    const rows = JSON.stringify(batch.map(({ id, report }) => ({ id, ...report })));
+    const rows = JSON.stringify(batch.map(toRow));
     await this.db.execute(sql`
       insert into ${vehicleReports} as saved
         (vehicle_id, lat, lng, battery_pct, locked, speed_kmh, ordinal, reported_at)

@@ -1,6 +1,6 @@
 import { RecencyList } from './recency-list';
 import type { MapRules } from './types';
-import { isSilent, type TrackedVehicle } from './vehicle';
+import { isSilent, type StampedReport, type StoredVehicle, TrackedVehicle } from './vehicle';
 
 const heardAtMs = (vehicle: TrackedVehicle): number => vehicle.report?.reportedAtMs ?? 0;
 
@@ -16,9 +16,14 @@ export class Roster {
   private appliedRules: MapRules | null = null;
   private sortedByPlate: TrackedVehicle[] = [];
 
-  add(vehicle: TrackedVehicle): void {
+  /** Its vehicles share this one string, which makes looking the city up cheap on each report. */
+  constructor(private readonly cityId: string) {}
+
+  add(stored: StoredVehicle, report: StampedReport | null): TrackedVehicle {
+    const vehicle = new TrackedVehicle(this.cityId, this.vehicles.length, stored, report);
     this.vehicles.push(vehicle);
-    if (vehicle.report) this.heard(vehicle);
+    if (report) this.heard(vehicle);
+    return vehicle;
   }
 
   heard(vehicle: TrackedVehicle): void {

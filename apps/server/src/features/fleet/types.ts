@@ -25,6 +25,8 @@ export interface Report {
 export interface LiveVehicle {
   readonly id: string;
   readonly cityId: string;
+  /** Its place in `inCity` on this process, so that others can keep an array beside that. */
+  readonly indexInCity: number;
   /** For open data feeds. It is replaced whenever the vehicle leaves a trip. */
   readonly publicId: string;
   readonly type: VehicleType;

@@ -16,8 +16,11 @@ export class TrackedVehicle implements LiveVehicle, Linked<TrackedVehicle> {
   newer: TrackedVehicle | null = null;
   /** When the report that this process last queued for the database had arrived. */
   savedAtMs: number;
+  isUnsaved = false;
 
   constructor(
+    readonly cityId: string,
+    readonly indexInCity: number,
     public stored: StoredVehicle,
     public report: StampedReport | null,
   ) {
@@ -26,9 +29,6 @@ export class TrackedVehicle implements LiveVehicle, Linked<TrackedVehicle> {
 
   get id(): string {
     return this.stored.id;
-  }
-  get cityId(): string {
-    return this.stored.cityId;
   }
   get publicId(): string {
     return this.stored.publicId;

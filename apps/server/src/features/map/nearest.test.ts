@@ -3,7 +3,9 @@ import type { LatLng } from '@scooter/core/api';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { findNearest } from './nearest';
-import { PointTree, toPoint } from './point-tree';
+import { type Placed, PointTree, toPoint } from './point-tree';
+
+interface Item extends LatLng, Placed<Item> {}
 
 const inCity = fc.record({
   lat: fc.integer({ min: 0, max: 9999 }).map((step) => 59.9 + step / 1e5),
@@ -17,18 +19,21 @@ const depot = fc.constant({ lat: 59.95, lng: 10.75 });
 const place = fc.oneof({ weight: 6, arbitrary: inCity }, { weight: 3, arbitrary: depot }, anywhere);
 const places = fc.array(place, { maxLength: 600, size: 'max' });
 
-it('finds what a sort by true distance finds, after any additions and removals', () => {
+it('finds what a sort by true distance finds, after any additions, moves and removals', () => {
   const property = fc.property(
     places,
     places,
     place,
     fc.integer({ min: 1, max: 120 }),
     (staying, leaving, from, limit) => {
-      const toItem = (at: LatLng) => ({ ...at, ...toPoint(at.lat, at.lng) });
-      const stayers = staying.map(toItem);
-      const leavers = leaving.map(toItem);
-      const tree = new PointTree<ReturnType<typeof toItem>>();
-      for (const item of [...leavers, ...stayers]) tree.add(item);
+      const tree = new PointTree<Item>();
+      const add = (at: LatLng, start = at): Item => {
+        const item: Item = { ...at, leaf: null, slot: 0 };
+        for (const { lat, lng } of [start, at]) tree.put(item, toPoint(lat, lng));
+        return item;
+      };
+      const leavers = leaving.map((at) => add(at));
+      const stayers = staying.map((at, index) => add(at, leaving[index]));
       for (const item of leavers) tree.remove(item);
 
       const found = findNearest([tree], from, limit);

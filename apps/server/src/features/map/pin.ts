@@ -1,64 +1,70 @@
 import type { VehicleType } from '@scooter/core';
 import { describeVehicle, type Linked, type LiveVehicle } from '../fleet';
-import { distanceSquared, type Point, toPoint } from './point-tree';
+import { lengthSquared, type Placed, type Point, type PointTree, toPoint } from './point-tree';
 
 /** A parked vehicle's GPS wanders by about this much, which is not worth a rider's data. */
 const NOTICEABLE_MOVE_M = 5;
 const EARTH_RADIUS_M = 6_371_000;
-const NOTICEABLE_MOVE_SQUARED = (NOTICEABLE_MOVE_M / EARTH_RADIUS_M) ** 2;
+
+const areApart = (a: Point, b: Point): boolean =>
+  lengthSquared(a[0] - b[0], a[1] - b[1], a[2] - b[2]) > (NOTICEABLE_MOVE_M / EARTH_RADIUS_M) ** 2;
+
+export type Trees = Record<VehicleType, PointTree<Pin>>;
 
 /** A vehicle as the map last took it. */
-export class Pin implements Point, Linked<Pin> {
-  x = NaN;
-  y = NaN;
-  z = NaN;
-  isShown = false;
-  type: VehicleType;
+export class Pin implements Placed<Pin>, Linked<Pin> {
+  private cachedJson: string | null = null;
+  leaf: PointTree<Pin> | null = null;
+  slot = 0;
   /** When riders' maps last had to change for it. */
   stamp = 0;
   older: Pin | null = null;
   newer: Pin | null = null;
 
-  private lat = NaN;
-  private lng = NaN;
-  private batteryPct = NaN;
-  private fullRangeKm = NaN;
-  private stampedAt: Point | null = null;
-  private cachedJson: string | null = null;
+  private type: VehicleType;
+  private batteryPct = 0;
+  private fullRangeKm = 0;
+  private noticedAt: Point | null = null;
 
   constructor(readonly vehicle: LiveVehicle) {
     this.type = vehicle.type;
   }
 
+  get isShown(): boolean {
+    return this.leaf !== null;
+  }
+
   get json(): string {
-    return (this.cachedJson ??= JSON.stringify(describeVehicle(this.vehicle)));
+    // JSON.stringify gives a string in linked pieces. This makes it one, which is quicker to join.
+    return (this.cachedJson ??= Buffer.from(
+      JSON.stringify(describeVehicle(this.vehicle)),
+    ).toString());
   }
 
-  /** True if the pin belongs somewhere else in the index. */
-  isMisplaced(): boolean {
-    const { lat, lng, type } = this.vehicle;
-    return lat !== this.lat || lng !== this.lng || type !== this.type;
-  }
-
-  /** Copies the vehicle's present look, and says whether a rider would notice the difference. */
-  follow(): boolean {
+  /** Shows the vehicle as it now is, and says whether a rider would notice the difference. */
+  show(trees: Trees): boolean {
     const { lat, lng, type, batteryPct, fullRangeKm } = this.vehicle;
-    const looksDifferent =
-      type !== this.type || batteryPct !== this.batteryPct || fullRangeKm !== this.fullRangeKm;
-    if (!looksDifferent && !this.isMisplaced()) return false;
+    if (type !== this.type) this.hide(trees);
     const point = toPoint(lat, lng);
-    ({ x: this.x, y: this.y, z: this.z } = point);
-    this.lat = lat;
-    this.lng = lng;
+    const isNoticeable =
+      !this.noticedAt ||
+      areApart(point, this.noticedAt) ||
+      batteryPct !== this.batteryPct ||
+      fullRangeKm !== this.fullRangeKm;
+    trees[type].put(this, point);
     this.type = type;
     this.batteryPct = batteryPct;
     this.fullRangeKm = fullRangeKm;
     this.cachedJson = null;
-    const isNoticeable =
-      looksDifferent ||
-      !this.stampedAt ||
-      distanceSquared(point, this.stampedAt) > NOTICEABLE_MOVE_SQUARED;
-    if (isNoticeable) this.stampedAt = point;
+    if (isNoticeable) this.noticedAt = point;
     return isNoticeable;
+  }
+
+  /** Says whether it was shown. */
+  hide(trees: Trees): boolean {
+    const wasShown = this.isShown;
+    trees[this.type].remove(this);
+    this.noticedAt = null;
+    return wasShown;
   }
 }

@@ -1,28 +1,24 @@
 const LEAF_CAPACITY = 48;
-/** Seventy-two halvings of the cube leave under a metre a side, where splitting stops helping. */
-const MAX_DEPTH = 72;
+/** This many halvings of the cube leave under a metre a side, where splitting stops helping. */
+const MAX_DEPTH = 75;
 const RADIANS_PER_DEGREE = Math.PI / 180;
 
 /** A point on the unit sphere. Straight lines between these sort as great-circle distances do. */
-export interface Point {
-  x: number;
-  y: number;
-  z: number;
-}
+export type Point = readonly [x: number, y: number, z: number];
+type Axis = 0 | 1 | 2;
 
 export function toPoint(lat: number, lng: number): Point {
   const latRadians = lat * RADIANS_PER_DEGREE;
   const lngRadians = lng * RADIANS_PER_DEGREE;
   const ringRadius = Math.cos(latRadians);
-  return {
-    x: ringRadius * Math.cos(lngRadians),
-    y: ringRadius * Math.sin(lngRadians),
-    z: Math.sin(latRadians),
-  };
+  return [
+    ringRadius * Math.cos(lngRadians),
+    ringRadius * Math.sin(lngRadians),
+    Math.sin(latRadians),
+  ];
 }
 
-export const distanceSquared = (a: Point, b: Point): number =>
-  (a.x - b.x) ** 2 + (a.y - b.y) ** 2 + (a.z - b.z) ** 2;
+export const lengthSquared = (x: number, y: number, z: number): number => x * x + y * y + z * z;
 
 export interface Collector<Item> {
   /** The squared distance beyond which nothing is wanted. */
@@ -30,91 +26,125 @@ export interface Collector<Item> {
   offer(item: Item, distanceSquared: number): void;
 }
 
-const coordinate = (point: Point, axis: number): number =>
-  axis === 0 ? point.x : axis === 1 ? point.y : point.z;
+/** An item remembers where it is kept, so that moving it needs no search. */
+export interface Placed<Item extends Placed<Item>> {
+  leaf: PointTree<Item> | null;
+  slot: number;
+}
 
 /**
- * A k-d tree that halves space rather than its contents, so it never needs rebalancing: a move is
- * one removal and one insertion. An item's coordinates must not change while it is in the tree.
+ * A k-d tree that halves space rather than its contents, so it never needs rebalancing and most
+ * moves stay within a leaf. A leaf packs its coordinates together, since a search would otherwise
+ * spend its time fetching items from memory only to reject them.
  */
-export class PointTree<Item extends Point> {
-  private size = 0;
-  private items: Item[] = [];
-  private halves: { low: PointTree<Item>; high: PointTree<Item> } | null = null;
-  private readonly axis: number;
+export class PointTree<Item extends Placed<Item>> {
+  private readonly items: Item[] = [];
+  private readonly coordinates: number[] = [];
+  private low: PointTree<Item> | null = null;
+  private high: PointTree<Item> | null = null;
+  private readonly axis: Axis;
   private readonly middle: number;
 
   constructor(
+    private readonly parent: PointTree<Item> | null = null,
     private readonly depth = 0,
-    private readonly centre: Point = { x: 0, y: 0, z: 0 },
+    private readonly min: Point = [-2, -2, -2],
+    private readonly max: Point = [2, 2, 2],
   ) {
-    this.axis = depth % 3;
-    this.middle = coordinate(centre, this.axis);
+    this.axis = (depth % 3) as Axis;
+    this.middle = (min[this.axis] + max[this.axis]) / 2;
   }
 
-  add(item: Item): void {
-    this.size += 1;
-    const half = this.halfFor(item);
-    if (half) {
-      half.add(item);
+  /** Adds an item, or moves one that is already in this tree. */
+  put(item: Item, point: Point): void {
+    const { leaf } = item;
+    if (leaf?.contains(point)) {
+      leaf.write(item, item.slot, point);
       return;
     }
-    this.items.push(item);
-    if (this.size > LEAF_CAPACITY && this.depth < MAX_DEPTH) this.split();
+    this.remove(item);
+    (leaf ?? this).insert(item, point);
   }
 
+  /** Does nothing for an item that is in no tree. */
   remove(item: Item): void {
-    this.size -= 1;
-    const half = this.halfFor(item);
-    if (!half) {
-      this.items.splice(this.items.lastIndexOf(item), 1);
-      return;
-    }
-    half.remove(item);
-    if (this.size <= LEAF_CAPACITY / 2) this.merge();
+    const { leaf, slot } = item;
+    if (!leaf) return;
+    const lastSlot = leaf.items.length - 1;
+    leaf.write(leaf.items[lastSlot] as Item, slot, leaf.pointAt(lastSlot));
+    leaf.items.pop();
+    leaf.coordinates.length -= 3;
+    item.leaf = null;
   }
 
   /** Offers the collector every item that could be within its bound, near ones early. */
   collect(from: Point, collector: Collector<Item>, gapX = 0, gapY = 0, gapZ = 0): void {
-    if (this.size === 0 || gapX * gapX + gapY * gapY + gapZ * gapZ > collector.bound) return;
-    if (!this.halves) {
-      for (const item of this.items) collector.offer(item, distanceSquared(item, from));
+    const { axis, low, high } = this;
+    if (!low || !high) {
+      this.offerItems(from, collector);
       return;
     }
-    const { axis } = this;
-    const { low, high } = this.halves;
-    const gap = coordinate(from, axis) - this.middle;
+    const gap = from[axis] - this.middle;
     (gap < 0 ? low : high).collect(from, collector, gapX, gapY, gapZ);
-    (gap < 0 ? high : low).collect(
-      from,
-      collector,
-      axis === 0 ? gap : gapX,
-      axis === 1 ? gap : gapY,
-      axis === 2 ? gap : gapZ,
-    );
+    const x = axis === 0 ? gap : gapX;
+    const y = axis === 1 ? gap : gapY;
+    const z = axis === 2 ? gap : gapZ;
+    if (lengthSquared(x, y, z) < collector.bound)
+      (gap < 0 ? high : low).collect(from, collector, x, y, z);
   }
 
-  private halfFor(point: Point): PointTree<Item> | undefined {
-    return coordinate(point, this.axis) < this.middle ? this.halves?.low : this.halves?.high;
+  private offerItems(from: Point, collector: Collector<Item>): void {
+    const { items, coordinates } = this;
+    for (let slot = 0; slot < items.length; slot += 1) {
+      const distanceSquared = lengthSquared(
+        (coordinates[slot * 3] as number) - from[0],
+        (coordinates[slot * 3 + 1] as number) - from[1],
+        (coordinates[slot * 3 + 2] as number) - from[2],
+      );
+      if (distanceSquared < collector.bound) collector.offer(items[slot] as Item, distanceSquared);
+    }
+  }
+
+  private contains(point: Point): boolean {
+    const { min, max } = this;
+    return point.every((value, axis) => value >= min[axis as Axis] && value < max[axis as Axis]);
+  }
+
+  /** Climbs only as far as it must before it descends. */
+  private insert(item: Item, point: Point): void {
+    if (this.parent && !this.contains(point)) this.parent.insert(item, point);
+    else this.descend(item, point);
+  }
+
+  private descend(item: Item, point: Point): void {
+    const half = point[this.axis] < this.middle ? this.low : this.high;
+    if (half) {
+      half.descend(item, point);
+      return;
+    }
+    this.write(item, this.items.length, point);
+    if (this.items.length > LEAF_CAPACITY && this.depth < MAX_DEPTH) this.split();
+  }
+
+  private write(item: Item, slot: number, point: Point): void {
+    item.leaf = this;
+    item.slot = slot;
+    this.items[slot] = item;
+    this.coordinates[slot * 3] = point[0];
+    this.coordinates[slot * 3 + 1] = point[1];
+    this.coordinates[slot * 3 + 2] = point[2];
+  }
+
+  private pointAt(slot: number): Point {
+    return this.coordinates.slice(slot * 3, slot * 3 + 3) as [number, number, number];
   }
 
   private split(): void {
-    const step = 0.5 ** (Math.floor(this.depth / 3) + 1);
-    const key = this.axis === 0 ? 'x' : this.axis === 1 ? 'y' : 'z';
-    const halfAt = (middle: number): PointTree<Item> =>
-      new PointTree(this.depth + 1, { ...this.centre, [key]: middle });
-    this.halves = { low: halfAt(this.middle - step), high: halfAt(this.middle + step) };
-    for (const item of this.items.splice(0)) this.halfFor(item)?.add(item);
-  }
-
-  private merge(): void {
-    this.items = this.everyItem();
-    this.halves = null;
-  }
-
-  private everyItem(): Item[] {
-    return this.halves
-      ? this.halves.low.everyItem().concat(this.halves.high.everyItem())
-      : this.items;
+    const { axis, middle, depth, min, max } = this;
+    const cut = (corner: Point): Point => corner.with(axis, middle) as [number, number, number];
+    this.low = new PointTree(this, depth + 1, min, cut(max));
+    this.high = new PointTree(this, depth + 1, cut(min), max);
+    this.items.splice(0).forEach((item, slot) => this.descend(item, this.pointAt(slot)));
+    this.coordinates.length = 0;
   }
 }
