@@ -151,7 +151,7 @@ export const moneyEndpoints = {
   'POST /wallet/cards': {
     access: 'rider',
     summary: 'Save the card of a setup that succeeded',
-    body: z.object({ setupIntentId: text(255) }),
+    body: z.object({ setupIntentId: text(100).regex(/^\w+$/) }),
     status: 201,
     response: paymentMethod,
   },

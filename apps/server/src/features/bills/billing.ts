@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
-import { found, newId, SECOND_MS, staffRefusal, type Db, type Platform } from '../../platform';
+import { found, newId, staffRefusal, type Db, type Platform } from '../../platform';
 import type { Owner } from '../ledger';
-import { within } from '../stripe-work';
+import { briefly } from '../stripe-work';
 import type { Bill, Purse } from './purse';
 import { loadPurse, savePurse } from './purse-store';
 import { refundToSources } from './refunding';
@@ -24,8 +24,6 @@ export interface BillRefund {
 }
 
 type FareListener = (tx: Db, fare: Bill) => Promise<void>;
-
-const FOLLOW_UP_WAIT_MS = 3 * SECOND_MS;
 
 /** The door to riders' money. Whatever takes a transaction needs the rider locked. */
 export class Billing {
@@ -97,15 +95,10 @@ export class Billing {
    * Call after a commit, so that the answer already shows its consequences. It never throws and
    * waits only briefly, since the sweeps get to all of it anyway.
    */
-  async followUp(first?: () => Promise<unknown>): Promise<void> {
-    const work = async (): Promise<void> => {
-      await first?.();
+  followUp(): Promise<void> {
+    return briefly(this.platform.log, async () => {
       for (const sweep of this.sweeps) await sweep();
-    };
-    const logged = work().catch((err: unknown) =>
-      this.platform.log.error({ err }, 'follow-up failed'),
-    );
-    await within(FOLLOW_UP_WAIT_MS, logged);
+    });
   }
 }
 

@@ -1,6 +1,6 @@
 import { newId, type Db } from '../../platform';
 import type { Card } from '../cards';
-import { isForRide, openPayment, type Payment } from '../payments';
+import { isForRide, isOpen, openPayment, type Payment } from '../payments';
 import { totalOwed, type Bill, type Purse } from './purse';
 import { refundToSources } from './refunding';
 
@@ -43,12 +43,14 @@ export function applyPayment(purse: Purse, payment: Payment): void {
   const collected = purse.bills.filter((bill) => bill.paymentId === payment.id);
   if (payment.status === 'succeeded') return applySuccess(purse, payment, collected);
 
+  const hasFailed = !isOpen(payment);
   for (const bill of collected) {
-    if (payment.status !== 'requires_action') purse.amend(bill, { paymentId: null });
-    if (isForRide(payment))
+    if (hasFailed) purse.amend(bill, { paymentId: null });
+    if (isForRide(payment)) {
       purse.reclassify(bill, payment.status === 'too_small' ? 'carried' : 'debt');
-    else if (bill.id === payment.refId && payment.status !== 'requires_action')
+    } else if (hasFailed && bill.id === payment.refId) {
       voidBill(purse, bill);
+    }
   }
 }
 

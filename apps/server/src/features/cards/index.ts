@@ -5,7 +5,6 @@ import { cardData } from './rider-data';
 import { addCardRoutes } from './routes';
 import { CardSetups } from './setups';
 
-export { refuse as cardRefusals } from './refusals';
 export { defaultCardOf, requireDefaultCard, type Card } from './saved-cards';
 export type { CardSetups };
 

@@ -1,14 +1,23 @@
+import { eq } from 'drizzle-orm';
 import type { Db, Platform } from '../../platform';
-import { chargeCard, lineForBill, spendCreditFirst, type Billing, type Purse } from '../bills';
+import {
+  bills,
+  chargeCard,
+  lineForBill,
+  spendCreditFirst,
+  type Billing,
+  type Purse,
+} from '../bills';
 import { defaultCardOf } from '../cards';
-import { findPaymentFor, isOpen, type Collector } from '../payments';
+import type { Collector } from '../payments';
+import { briefly } from '../stripe-work';
 import { describeFares } from './describe';
 import type { Fare, Fares } from './types';
 
 export type { Fare, FareDescription, FareRefund, Fares } from './types';
 
 export function createFares(
-  { db, clock }: Platform,
+  { db, clock, log }: Platform,
   { billing, collector }: { billing: Billing; collector: Collector },
 ): Fares {
   return {
@@ -16,9 +25,10 @@ export function createFares(
       billing.withPurse(tx, fare, (purse) => billFare(tx, purse, fare, clock.now())),
 
     collect: (tripId) =>
-      billing.followUp(async () => {
-        const payment = await findPaymentFor(db, tripId);
-        if (payment && isOpen(payment)) await collector.attempt(payment.id);
+      briefly(log, async () => {
+        const [bill] = await db.select().from(bills).where(eq(bills.id, tripId));
+        if (bill?.paymentId && bill.owedCents > 0) await collector.attempt(bill.paymentId);
+        if (bill?.refundedCents) await billing.followUp();
       }),
 
     describe: describeFares,
@@ -30,10 +40,13 @@ export function createFares(
 async function billFare(tx: Db, purse: Purse, fare: Fare, now: Date): Promise<void> {
   const bill = purse.raise({ id: fare.tripId, kind: 'trip', totalCents: fare.costCents });
   if (bill.totalCents > 0) purse.lines.push(lineForBill(bill));
-  const bills = spendCreditFirst(purse, bill);
-  if (bills.length === 0) return;
+  const forCard = spendCreditFirst(purse, bill);
+  if (forCard.length === 0) return;
 
   const card = await defaultCardOf(tx, fare.userId);
-  if (card) await chargeCard(tx, purse, { purpose: 'trip', refId: bill.id, bills, card }, now);
-  else for (const unpaid of bills) purse.reclassify(unpaid, 'debt');
+  if (card) {
+    await chargeCard(tx, purse, { purpose: 'trip', refId: bill.id, bills: forCard, card }, now);
+  } else {
+    for (const unpaid of forCard) purse.reclassify(unpaid, 'debt');
+  }
 }

@@ -2,8 +2,6 @@ import { eq } from 'drizzle-orm';
 import type { StripeGateway } from '../../gateways/stripe';
 import type { Platform, RiderDataHolder } from '../../platform';
 import { Collector } from './collector';
-import { openPaymentsOf } from './records';
-import { refuse } from './refusals';
 import { payments } from './tables';
 
 export { hasExpired, isForRide, isOpen, NOTHING_TO_PAY, outcomeOf, type Payment } from './payment';
@@ -13,14 +11,12 @@ export {
   findPaymentFor,
   openPayment,
   openPaymentsOf,
+  requireNoOpenPayment,
 } from './records';
 export { payments, type Collector };
 
 const paymentData: RiderDataHolder = {
   name: 'payments',
-  async checkDeletable(tx, userId) {
-    if ((await openPaymentsOf(tx, userId)).length > 0) throw refuse.payment_pending();
-  },
   export(tx, userId) {
     const { id, purpose, amountCents, currency, status, cardBrand, cardLast4, createdAt } =
       payments;

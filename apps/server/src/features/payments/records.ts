@@ -2,6 +2,7 @@ import { and, eq, inArray, isNotNull } from 'drizzle-orm';
 import { addMs, onlyRow, SECOND_MS, type Db } from '../../platform';
 import type { Card } from '../cards';
 import { isOpen, type OpenStatus, type Payment } from './payment';
+import { refuse } from './refusals';
 import { payments } from './tables';
 
 export type NewPayment = Pick<Payment, 'userId' | 'currency' | 'purpose' | 'refId' | 'amountCents'>;
@@ -63,4 +64,8 @@ export async function openPaymentsOf(
     .where(and(eq(payments.userId, userId), isNotNull(payments.dueAt)))
     .orderBy(payments.createdAt);
   return rows.filter(isOpen);
+}
+
+export async function requireNoOpenPayment(db: Db, userId: string): Promise<void> {
+  if ((await openPaymentsOf(db, userId)).length > 0) throw refuse.payment_pending();
 }

@@ -1,2 +1,2 @@
-export { orUnavailable, within } from './patience';
+export { briefly, orUnavailable, within } from './patience';
 export { retryDueRows } from './retries';

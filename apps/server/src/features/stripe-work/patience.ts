@@ -1,5 +1,9 @@
+import type { Logger } from 'pino';
 import { isStripeFailure } from '../../gateways/stripe';
-import { defineRefusals } from '../../platform';
+import { defineRefusals, SECOND_MS } from '../../platform';
+
+/** With the 20 s that a lock may take, this stays inside the 25 s that the app waits. */
+const BRIEF_WAIT_MS = 4 * SECOND_MS;
 
 const refuse = defineRefusals({
   payments_unavailable: {
@@ -30,4 +34,12 @@ export async function within<Result>(
     timer = setTimeout(() => resolve(undefined), waitMs);
   });
   return Promise.race([work, timeUp]).finally(() => clearTimeout(timer));
+}
+
+/** For work that a sweep would finish anyway, so that neither a failure nor a delay need matter. */
+export async function briefly(log: Logger, work: () => Promise<void>): Promise<void> {
+  await within(
+    BRIEF_WAIT_MS,
+    work().catch((err: unknown) => log.error({ err }, 'left to the sweep')),
+  );
 }

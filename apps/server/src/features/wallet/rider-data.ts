@@ -1,11 +1,15 @@
 import type { RiderDataHolder } from '../../platform';
 import { requireNoDebt, wholeStatement, type Billing, type Purse } from '../bills';
 import { balancesOf } from '../ledger';
+import { requireNoOpenPayment } from '../payments';
 
 export function walletData(billing: Billing): RiderDataHolder {
   return {
     name: 'wallet',
-    checkDeletable: requireNoDebt,
+    async checkDeletable(tx, userId) {
+      await requireNoDebt(tx, userId);
+      await requireNoOpenPayment(tx, userId);
+    },
     export: async (tx, userId) => ({
       balances: await balancesOf(tx, userId),
       transactions: await wholeStatement(tx, userId),

@@ -1,4 +1,4 @@
-import Stripe from 'stripe';
+import type Stripe from 'stripe';
 import { validate as isUuid } from 'uuid';
 
 /**
@@ -19,9 +19,9 @@ export function readEvent(
 ): StripeEvent | null {
   try {
     return subjectOf(stripe.webhooks.constructEvent(body, signature, secret));
-  } catch (error) {
-    if (error instanceof Stripe.errors.StripeSignatureVerificationError) return null;
-    throw error;
+  } catch {
+    // Not only the SDK's own error class: an empty signature makes it throw a plain Error.
+    return null;
   }
 }
 
