@@ -10,13 +10,13 @@ import { useSavedCopy } from './useSavedCopy';
 const POLL_MS = 1000;
 const SAVED_VEHICLES = 500;
 
-export interface Fleet {
+interface Fleet {
   cursor: string;
   vehicles: Vehicle[];
 }
 
 /** The list stays the same object when nothing changed, so that nothing is drawn again. */
-export function applyChanges(fleet: Fleet | undefined, changes: VehicleChanges): Fleet {
+function applyChanges(fleet: Fleet | undefined, changes: VehicleChanges): Fleet {
   const { cursor, reset, vehicles, removedIds } = changes;
   if (reset || !fleet) return { cursor, vehicles };
   const outdated = new Set([...removedIds, ...vehicles.map(({ id }) => id)]);
@@ -41,7 +41,7 @@ export function nearestVehicles(
 
 const selectVehicles = (fleet: Fleet): Vehicle[] => fleet.vehicles;
 
-interface Vehicles {
+export interface Vehicles {
   data: Vehicle[] | undefined;
   error: ApiError | null;
   refetch: () => unknown;

@@ -21,11 +21,11 @@ export function RideMap({ vehicle, walk, ...map }: RideMapProps): ReactElement {
   const vehicles = useMemo(() => [vehicle], [vehicle]);
   const lead = walk?.[0] ?? vehicle;
   const focus: MapFocus = walk ? { fit: walk } : { centre: vehicle };
-  const current = { focus, lead, inset: map.inset };
+  const current = { focus, lead, turns: walk?.length, inset: map.inset };
 
   const [camera, setCamera] = useState(current);
-  if (camera.inset !== map.inset || distanceM(camera.lead, lead) > FOLLOW_STEP_M)
-    setCamera(current);
+  const isReshaped = camera.inset !== current.inset || camera.turns !== current.turns;
+  if (isReshaped || distanceM(camera.lead, lead) > FOLLOW_STEP_M) setCamera(current);
 
   return (
     <FleetMap

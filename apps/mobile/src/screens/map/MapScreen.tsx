@@ -29,7 +29,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
     return () => clearTimeout(timer);
   }, [hasRide, isFocused, navigation]);
 
-  if (city) return <CityMap city={city} navigation={navigation} />;
+  if (city) return <CityMap key={city.id} city={city} navigation={navigation} />;
   const menu = (
     <IconButton icon={faBars} label={t('map.menu')} onPress={() => navigation.navigate('Drawer')} />
   );

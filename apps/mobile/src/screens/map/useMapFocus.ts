@@ -10,7 +10,7 @@ export function useMapFocus(
   position: LatLng | null,
 ): [MapFocus, (focus: MapFocus) => void] {
   const rider = position && isInCity(position, city) ? position : null;
-  const subject = `${city.id} ${rider ? 'rider' : 'centre'}`;
+  const subject = rider ? 'rider' : 'centre';
   const home = rider
     ? { centre: rider, zoom: NEARBY_ZOOM }
     : { centre: city.centre, zoom: CITY_ZOOM };

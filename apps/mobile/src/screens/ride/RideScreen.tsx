@@ -1,5 +1,5 @@
 import type { Trip } from '@scooter/core/api';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { NO_RIDE } from '../../contexts/query/rideCache';
@@ -25,6 +25,11 @@ export function RideScreen({ navigation }: ScreenProps<'Ride'>): ReactElement {
   const isLive = isUnderWay(ride);
   const [lastLive, setLastLive] = useState(ride);
   if (isLive && ride !== lastLive) setLastLive(ride);
+
+  const isEmpty = !isUnderWay(lastLive);
+  useEffect(() => {
+    if (isEmpty) navigation.popTo('Map');
+  }, [isEmpty, navigation]);
 
   // The map would only open this again, so going back leaves the app, as it does from the map.
   useAndroidBack(isLive ? () => BackHandler.exitApp() : undefined);

@@ -1,0 +1,52 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { LatLng } from '@scooter/core/api';
+import { Driver } from '@scooter/sandbox/testing/driver';
+import { timeoutManager } from '@tanstack/react-query';
+import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import axios, { AxiosError } from 'axios';
+import { App } from '../../src/App';
+import { tokenStore } from '../../src/contexts/session/tokenStore';
+import { phone } from './phone';
+
+export const sandbox = new Driver(process.env.SANDBOX_URL!);
+
+configure({ asyncUtilTimeout: 30_000 });
+
+axios.interceptors.request.use((request) => {
+  if (phone.hasNetwork) return request;
+  throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, request);
+});
+
+// The cache keeps a read for a week, and that timer must not keep Jest from exiting.
+timeoutManager.setTimeoutProvider({
+  setTimeout: (callback, delayMs) => setTimeout(callback, delayMs).unref(),
+  setInterval: (callback, delayMs) => setInterval(callback, delayMs).unref(),
+  clearTimeout: (timer) => clearTimeout(timer),
+  clearInterval: (timer) => clearInterval(timer),
+});
+
+beforeEach(async () => {
+  // A real server answers when it likes, so updates cannot all happen inside `act`.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  phone.reset();
+  await AsyncStorage.clear();
+});
+
+/** Starts the whole app, signed in. */
+export async function openApp({ token }: { token: string }, at?: LatLng) {
+  if (at) phone.standAt(at);
+  await tokenStore.write(token);
+  render(<App />);
+}
+
+export async function enabled(
+  name: string | RegExp,
+  role: 'button' | 'checkbox' | 'switch' = 'button',
+) {
+  await waitFor(() => expect(screen.getByRole(role, { name })).toBeEnabled());
+  return screen.getByRole(role, { name });
+}
+
+export async function press(...control: Parameters<typeof enabled>) {
+  fireEvent.press(await enabled(...control));
+}

@@ -1,0 +1,30 @@
+import { useEffect, useImperativeHandle, type Ref } from 'react';
+import { View, type LayoutChangeEvent } from 'react-native';
+import type { Camera, MapMarkerProps, MapViewProps } from 'react-native-maps';
+
+const SCREEN = { width: 390, height: 844 };
+
+export const PROVIDER_GOOGLE = 'google';
+export const Polygon = (props: object) => <View testID="polygon" {...props} />;
+export const Polyline = (props: object) => <View testID="polyline" {...props} />;
+export const Marker = jest.fn((props: MapMarkerProps) => <View testID="marker" {...props} />);
+
+/** Like Google's map, it says when it is ready, and what it shows after each move of the camera. */
+export default function MapView({ ref, ...props }: MapViewProps & { ref: Ref<object> }) {
+  function show({ center, zoom = 16 }: Partial<Camera>) {
+    const longitudeDelta = (360 * SCREEN.width) / (256 * 2 ** zoom);
+    const squeeze = Math.cos((center!.latitude * Math.PI) / 180);
+    const latitudeDelta = (longitudeDelta * squeeze * SCREEN.height) / SCREEN.width;
+    props.onRegionChangeComplete?.({ ...center!, latitudeDelta, longitudeDelta }, {});
+  }
+  useImperativeHandle(ref, () => ({
+    animateCamera: show,
+    setCamera: show,
+    fitToCoordinates: ([center]: Camera['center'][]) => show({ center }),
+  }));
+  useEffect(() => {
+    props.onMapReady?.();
+    props.onLayout?.({ nativeEvent: { layout: SCREEN } } as LayoutChangeEvent);
+  }, []);
+  return <View testID="map" {...props} />;
+}

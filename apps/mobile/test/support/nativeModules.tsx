@@ -1,0 +1,61 @@
+// Stand-ins for what only a phone has. Each library's own mock is used where it ships a fit one.
+import 'react-native-gesture-handler/jestSetup';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  require('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@gorhom/bottom-sheet', () => ({
+  __esModule: true,
+  ...require('@gorhom/bottom-sheet/mock'),
+}));
+jest.mock('@stripe/stripe-react-native', () => ({
+  ...require('@stripe/stripe-react-native/jest/mock'),
+  StripeProvider: ({ children }: { children: unknown }) => children,
+}));
+jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+jest.mock('react-native-maps', () => require('./maps'));
+jest.mock('expo-camera', () => require('./camera'));
+
+jest.mock('expo-constants', () => ({
+  __esModule: true,
+  ...jest.requireActual('expo-constants'),
+  default: { expoConfig: { version: 'test', extra: { apiUrl: process.env.SANDBOX_URL } } },
+}));
+
+jest.mock('expo-crypto', () => ({
+  getRandomValues: (array: Uint32Array) => require('node:crypto').randomFillSync(array),
+}));
+
+jest.mock('expo-secure-store', () => {
+  const { keychain } = require('./phone').phone;
+  return {
+    getItemAsync: async (key: string) => keychain.get(key) ?? null,
+    setItemAsync: async (key: string, value: string) => void keychain.set(key, value),
+    deleteItemAsync: async (key: string) => void keychain.delete(key),
+  };
+});
+
+jest.mock('expo-location', () => {
+  const { phone } = require('./phone');
+  const permission = async () => ({ granted: phone.allowsLocation });
+  return {
+    Accuracy: jest.requireActual('expo-location').Accuracy,
+    getForegroundPermissionsAsync: permission,
+    requestForegroundPermissionsAsync: permission,
+    watchPositionAsync: jest.fn(async (_options, watcher) => {
+      phone.watchers.add(watcher);
+      if (phone.coords) watcher({ coords: phone.coords });
+      return { remove: () => phone.watchers.delete(watcher) };
+    }),
+  };
+});

@@ -1,0 +1,3 @@
+declare const stopSandbox: () => Promise<void>;
+
+export default () => stopSandbox();
