@@ -41,13 +41,19 @@ const endedForRider = (plate: string): Notice => ({
   },
 });
 
-const UNATTENDED_ENDS: (EndReason | null)[] = ['abandoned', 'paused_too_long', 'staff'];
+const ENDS_BY_US: (EndReason | null)[] = [
+  'no_lock',
+  'no_resume',
+  'abandoned',
+  'paused_too_long',
+  'staff',
+];
 
 /** What the rider must be told about a change that they did not make. */
 export function noticesOf(before: TripRow, after: TripRow): Notice[] {
   return after.timeline.slice(before.timeline.length).flatMap(({ kind }) => {
     if (kind === 'auto_paused') return [autoPaused(after.plate)];
-    const wasUnattended = kind === 'ended' && UNATTENDED_ENDS.includes(after.endReason);
-    return wasUnattended ? [endedForRider(after.plate)] : [];
+    const wasEndedByUs = kind === 'ended' && ENDS_BY_US.includes(after.endReason);
+    return wasEndedByUs ? [endedForRider(after.plate)] : [];
   });
 }

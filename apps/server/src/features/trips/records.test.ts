@@ -108,6 +108,17 @@ describe('a rider’s trips', () => {
     expect((await readTrip(ride)).state).toBe('riding');
   });
 
+  it('are in the rider’s data export, with their routes', async () => {
+    const ride = await beginRide(sandbox);
+    const spot = await legalSpotNear(sandbox, ride.vehicle, 100);
+    await sandbox.setVehicle(ride.vehicle.id, spot);
+
+    expect((await ride.rider.send('GET /me/export')).body).toMatchObject({
+      reservations: [{ vehicleId: ride.vehicle.id }],
+      trips: [{ id: ride.trip.id, startLat: ride.vehicle.lat, route: [spot] }],
+    });
+  });
+
   it('block deletion while live, and afterwards keep only what the accounts need', async () => {
     const ride = await beginRide(sandbox);
     await sandbox.advance(61);

@@ -27,35 +27,11 @@ export function tripData({ photos }: TripContext): RiderDataHolder {
 }
 
 async function exportTrips(tx: Db, userId: string): Promise<unknown> {
-  const {
-    id,
-    plate,
-    state,
-    startAt,
-    startLat,
-    startLng,
-    endAt,
-    distanceM,
-    currency,
-    costCents,
-    dispute,
-  } = trips;
+  const { id, plate, state, startAt, endAt, currency, costCents, dispute } = trips;
+  const travel = { startLat: trips.startLat, startLng: trips.startLng, distanceM: trips.distanceM };
   const route = sql`json_agg(json_build_object('lat', ${tripPoints.lat}, 'lng', ${tripPoints.lng}) order by ${tripPoints.version}) filter (where ${tripPoints.tripId} is not null)`;
   return tx
-    .select({
-      id,
-      plate,
-      state,
-      startAt,
-      startLat,
-      startLng,
-      endAt,
-      distanceM,
-      currency,
-      costCents,
-      dispute,
-      route,
-    })
+    .select({ id, plate, state, startAt, endAt, currency, costCents, dispute, ...travel, route })
     .from(trips)
     .leftJoin(tripPoints, eq(tripPoints.tripId, id))
     .where(eq(trips.userId, userId))
