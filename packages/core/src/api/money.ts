@@ -181,8 +181,8 @@ export const moneyEndpoints = {
   },
   'POST /passes': {
     access: 'rider',
-    summary: 'Buy a pass',
-    body: currencyQuery.extend({ durationHours }),
+    summary: 'Buy a pass. With `quotedCents`, a changed price is refused',
+    body: currencyQuery.extend({ durationHours, quotedCents: cents.optional() }),
     response: paymentOutcome,
   },
   'GET /promotions': { access: 'rider', summary: 'Current offers', response: list(promotion) },

@@ -6,7 +6,7 @@ import { CardRefunds } from './card-refunds';
 import { applyPayment } from './charging';
 
 export { chargeCard, spendCreditFirst, voidBill } from './charging';
-export { requireNoDebt } from './debt';
+export { refuseIfOwing, requireNoDebt, riderDebt } from './debt';
 export { totalOwed, type Bill, type Purse } from './purse';
 export { findLine, lineForBill, statementPage, wholeStatement } from './statement';
 export { bills, cardRefunds } from './tables';

@@ -1,4 +1,6 @@
+import type { Currency } from '@scooter/core';
 import type { Db } from '../../platform';
+import { refuse } from './refusals';
 import { passOffers } from './tables';
 
 export type PassOffer = typeof passOffers.$inferSelect;
@@ -13,4 +15,18 @@ export async function setPassOffer(db: Db, offer: PassOffer): Promise<PassOffer>
     .values(offer)
     .onConflictDoUpdate({ target: [passOffers.currency, passOffers.durationHours], set: offer });
   return offer;
+}
+
+export async function onSale(db: Db, currency: Currency): Promise<PassOffer[]> {
+  return (await allPassOffers(db)).filter((offer) => offer.active && offer.currency === currency);
+}
+
+export function priceOf(
+  offers: PassOffer[],
+  { durationHours, quotedCents }: { durationHours: number; quotedCents?: number },
+): number {
+  const offer = offers.find((candidate) => candidate.durationHours === durationHours);
+  if (!offer) throw refuse.pass_not_on_sale();
+  if (quotedCents !== undefined && quotedCents !== offer.priceCents) throw refuse.price_changed();
+  return offer.priceCents;
 }

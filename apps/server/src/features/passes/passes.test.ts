@@ -105,6 +105,15 @@ describe('buying a pass', () => {
     });
   });
 
+  it('is refused at a price that the rider was not shown', async () => {
+    const rider = await sandbox.rider();
+    const buyAt = (quotedCents: number) =>
+      rider.send('POST /passes', { body: { durationHours: 24, quotedCents } });
+
+    expect((await buyAt(2500)).body.code).toBe('price_changed');
+    expect((await buyAt(2900)).body.status).toBe('succeeded');
+  });
+
   it('needs a price in that currency, and covers no other', async () => {
     const [rider, admin] = [await sandbox.rider(), await sandbox.admin()];
     const body = { durationHours: 24, currency: 'CHF' } as const;

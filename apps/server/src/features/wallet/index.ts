@@ -7,6 +7,7 @@ import { addStaffWalletRoutes } from './staff-routes';
 import type { WalletService } from './types';
 import { balancesIn } from './view';
 
+export { refuseIfOwing, riderDebt } from '../bills';
 export type { WalletService };
 
 export function createWallet(platform: Platform, needs: WalletNeeds): WalletService {
