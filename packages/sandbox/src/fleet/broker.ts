@@ -21,6 +21,7 @@ export interface Broker {
   operatorUrl: string;
   /** Drops every connection and admits none while true, as a broker that is down would. */
   setDown(isDown: boolean): void;
+  isDown(): boolean;
   close(): Promise<void>;
 }
 
@@ -54,6 +55,7 @@ export async function startBroker(accountsFile: string): Promise<Broker> {
       isDown = down;
       if (down) for (const client of clients) client.close();
     },
+    isDown: () => isDown,
     async close() {
       listener.close();
       await promisify(aedes.close.bind(aedes))();

@@ -1,10 +1,13 @@
 import { EventEmitter, once } from 'node:events';
+import { setTimeout } from 'node:timers/promises';
 import type { Server } from '@scooter/server';
 import { ordinalOf } from '@scooter/server/vehicles';
+import type { Broker } from './broker';
 import type { Simulator } from './simulator';
 
 /** A report that the server dropped, or that an outage swallowed, is not waited for past this. */
 const GIVE_UP_AFTER_MS = 10_000;
+const POLL_MS = 20;
 
 /** Knows which simulated reports the server has yet to take. */
 export class Deliveries {
@@ -13,6 +16,7 @@ export class Deliveries {
   private answerCount = 0;
 
   constructor(
+    private readonly broker: Broker,
     private readonly simulator: Simulator,
     private readonly fleet: Server['fleet'],
   ) {
@@ -25,6 +29,17 @@ export class Deliveries {
       if (this.awaitedOrdinals.size === 0) this.events.emit('delivered');
       return undefined;
     });
+  }
+
+  /** A stalled process can lose its own broker for a moment, and reports sent then would be lost. */
+  async connected(): Promise<void> {
+    // A connection that has just lapsed shows it only when used.
+    await Promise.all([this.fleet.idle(), this.simulator.drain()]);
+    const isLinked = (): boolean =>
+      this.simulator.isConnected && this.fleet.listeningSinceMs() !== null;
+    const giveUpAtMs = performance.now() + GIVE_UP_AFTER_MS;
+    while (!this.broker.isDown() && !isLinked() && performance.now() < giveUpAtMs)
+      await setTimeout(POLL_MS);
   }
 
   /** Resolves once the server has every report, and any commands it sent in return are answered. */

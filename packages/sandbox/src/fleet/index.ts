@@ -54,17 +54,19 @@ export class SandboxFleet implements StandIn {
 
   attach(host: Host): void {
     const { fleet } = host.server;
-    const deliveries = new Deliveries(this.simulator, fleet);
+    const deliveries = new Deliveries(this.broker, this.simulator, fleet);
     this.deliveries = deliveries;
     for (const vehicle of fleet.all()) this.addTwin(vehicle);
 
     fleet.onImport(async (placements) => {
+      await deliveries.connected();
       await this.simulator.inBursts(placements, (placement) => this.place(fleet, placement));
       await deliveries.settle();
     });
 
     host.route('POST /sandbox/vehicles/:id', adjustment, async ({ input, params }) => {
       const twin = found(this.simulator.get(params.id ?? ''));
+      await deliveries.connected();
       this.simulator.adjust(twin, input);
       await deliveries.settle();
       return { id: twin.id, ...twin.condition };
@@ -72,6 +74,7 @@ export class SandboxFleet implements StandIn {
   }
 
   async settle(): Promise<void> {
+    await this.deliveries?.connected();
     await this.simulator.catchUp();
     await this.deliveries?.settle();
   }

@@ -62,7 +62,8 @@ export class Simulator extends EventEmitter<Events> {
 
   private constructor(private readonly options: SimulatorOptions) {
     super();
-    this.client = connectToBroker(options.brokerUrl);
+    // No keepalive: sharing a process with a busy server would only get it thrown off.
+    this.client = connectToBroker(options.brokerUrl, { keepalive: 0 });
     this.client.on('connect', () => {
       this.client.subscribe(ALL_COMMANDS, { qos: 1 }, (error) => error ?? this.emit('subscribed'));
     });
@@ -126,7 +127,7 @@ export class Simulator extends EventEmitter<Events> {
 
   /** A round trip to the broker, by the end of which what it had for us has arrived. */
   async drain(): Promise<void> {
-    if (this.client.connected) await roundTrip(this.client);
+    await roundTrip(this.client);
   }
 
   async stop(): Promise<void> {

@@ -25,7 +25,10 @@ export function connectToBroker(url: string, options: IClientOptions = {}): Mqtt
   return client;
 }
 
-/** The broker answers in order, and leaving a topic that was never joined changes nothing. */
+/**
+ * Ends when the broker answers, or the connection is lost. The broker answers in order, and leaving
+ * a topic that was never joined changes nothing.
+ */
 export async function roundTrip(client: MqttClient): Promise<void> {
-  await client.unsubscribeAsync('round-trip');
+  if (client.connected) await client.unsubscribeAsync('round-trip').catch(() => undefined);
 }

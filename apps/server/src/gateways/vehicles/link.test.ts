@@ -51,7 +51,7 @@ async function connect(
 /** One broker drops the message and the other the client, so either ends the wait. */
 async function publishForbidden(client: MqttClient, topic: string, payload: string): Promise<void> {
   client.publish(topic, payload);
-  await roundTrip(client).catch(() => undefined);
+  await roundTrip(client);
   await link.drain();
 }
 

@@ -78,7 +78,7 @@ export class VehicleLink {
 
   /** A round trip to the broker, by the end of which it has all that was sent before. */
   async drain(): Promise<void> {
-    if (this.client?.connected) await roundTrip(this.client);
+    if (this.client) await roundTrip(this.client);
   }
 
   /** Throws unless the broker says that the new password is in force. */
