@@ -28,7 +28,7 @@ export function Viewfinder({ frame, hint, children }: ViewfinderProps): ReactEle
           ))}
         </View>
       </View>
-      <Text color="onPanel" align="center" style={styles.hint}>
+      <Text variant="caption" color="onPanel" align="center" style={styles.hint}>
         {hint}
       </Text>
     </View>
@@ -39,7 +39,7 @@ const styles = StyleSheet.create({
   viewfinder: { flexGrow: 1 },
   picture: {
     flexGrow: 1,
-    minHeight: 160,
+    minHeight: 128,
     padding: space.xl,
     justifyContent: 'center',
     overflow: 'hidden',

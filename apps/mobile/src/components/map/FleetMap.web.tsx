@@ -1,6 +1,7 @@
-import { memo, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useTheme } from '../../hooks/useTheme';
 import type { FleetMapProps, Viewport } from '../../types/map';
 import { Text } from '../ui/Text';
@@ -18,9 +19,10 @@ export const FleetMap = memo(function FleetMap(props: FleetMapProps): ReactEleme
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const pins = usePins(props, viewport);
 
-  const onSelect = useEffectEvent((id: string) => props.onSelect?.(id));
-  const onPressGround = useEffectEvent(() => props.onPressGround?.());
-  const start = useEffectEvent(() => ({ focus, inset, title: t('map.title') }));
+  // In React 19.2, useEffectEvent keeps its first render's props inside `memo`.
+  const onSelect = useLatestCallback((id: string) => props.onSelect?.(id));
+  const onPressGround = useLatestCallback(() => props.onPressGround?.());
+  const start = useLatestCallback(() => ({ focus, inset, title: t('map.title') }));
 
   useEffect(() => {
     let created: WebMap | undefined;
@@ -39,7 +41,7 @@ export const FleetMap = memo(function FleetMap(props: FleetMapProps): ReactEleme
       created?.remove();
       setMap(null);
     };
-  }, [colors, styleUrl]);
+  }, [colors, styleUrl, start, onSelect, onPressGround]);
 
   const { top, bottom } = inset;
   useEffect(() => map?.setInset({ top, bottom }), [map, top, bottom]);

@@ -22,9 +22,9 @@ export function ReceiptPanel({ trip }: { trip: Trip }): ReactElement {
       <View style={styles.readouts}>
         <Readout label={t('receipt.duration')} value={format.clock(tripSeconds(trip))} />
         <Readout label={t('map.distance')} value={format.distance(trip.distanceKm * 1000)} />
-        <Readout label={t(`common.${trip.vehicleType}`)} value={trip.plate} />
       </View>
       <Text variant="caption" color="muted">
+        {t(`common.${trip.vehicleType}`)} {trip.plate} ·{' '}
         {format.dateTime(trip.startAt ?? trip.createdAt)}
       </Text>
     </Panel>
@@ -35,7 +35,6 @@ const styles = StyleSheet.create({
   readouts: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    gap: space.sm,
+    columnGap: space.xxl,
   },
 });

@@ -103,11 +103,15 @@ export function Slider({
               </Text>
             </Animated.View>
             <Animated.View style={[styles.thumb, thumbMotion]}>
-              <Plate fill={isDisabled ? 'muted' : 'brand'} cut={cuts.small + 2} style={styles.grip}>
+              <Plate
+                fill={isDisabled ? 'surface' : 'brand'}
+                cut={cuts.small + 2}
+                style={styles.grip}
+              >
                 {busy ? (
                   <ActivityIndicator aria-hidden color={colors.onBrand} />
                 ) : (
-                  <Icon icon={faAnglesRight} color={isDisabled ? 'surface' : 'onBrand'} size={22} />
+                  <Icon icon={faAnglesRight} color={isDisabled ? 'muted' : 'onBrand'} size={22} />
                 )}
               </Plate>
             </Animated.View>

@@ -3,7 +3,7 @@ import { distanceM } from '@scooter/core';
 import type { City, LatLng, Vehicle, Wallet } from '@scooter/core/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../../contexts/theme/tokens';
 import { useFormat } from '../../hooks/useFormat';
 import { Panel } from '../ui/Panel';
@@ -13,6 +13,9 @@ import { VehicleDrawing } from '../ui/VehicleDrawing';
 import { Fact } from './Fact';
 import { FareCover } from './FareCover';
 import { HELMET_ICON } from './vehicleIcons';
+
+/** On a narrower screen the price needs the whole line. */
+const DRAWING_MIN_SCREEN_PT = 375;
 
 interface VehicleDetailsProps {
   vehicle: Vehicle;
@@ -29,6 +32,7 @@ export function VehicleDetails({
 }: VehicleDetailsProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { width, fontScale } = useWindowDimensions();
   const tariff = city.tariffs[vehicle.type] ?? city.tariffs.scooter;
   const money = (cents: number): string => format.money(cents, city.currency);
 
@@ -47,7 +51,9 @@ export function VehicleDetails({
               })}
             </Text>
           </View>
-          <VehicleDrawing type={vehicle.type} width={92} />
+          {width / fontScale >= DRAWING_MIN_SCREEN_PT && (
+            <VehicleDrawing type={vehicle.type} width={92} />
+          )}
         </View>
         <View style={styles.readouts}>
           <Readout label={t('map.battery')} value={`${vehicle.batteryPct}%`} />

@@ -2,6 +2,7 @@ import type { City, LatLng } from '@scooter/core/api';
 import { useState } from 'react';
 import { CITY_ZOOM, NEARBY_ZOOM } from '../../components/map/camera';
 import { isInCity } from '../../hooks/useMapCity';
+import { isUnderWay, useRide } from '../../hooks/useRide';
 import type { MapFocus } from '../../types/map';
 
 /** Looks at the rider if they are in the city, and else at its centre, until told to look elsewhere. */
@@ -10,7 +11,8 @@ export function useMapFocus(
   position: LatLng | null,
 ): [MapFocus, (focus: MapFocus) => void] {
   const rider = position && isInCity(position, city) ? position : null;
-  const subject = rider ? 'rider' : 'centre';
+  // A ride leaves the rider somewhere else, so the map looks for them again after one.
+  const subject = `${rider ? 'rider' : 'centre'} ${isUnderWay(useRide().data) ? 'away' : 'here'}`;
   const home = rider
     ? { centre: rider, zoom: NEARBY_ZOOM }
     : { centre: city.centre, zoom: CITY_ZOOM };

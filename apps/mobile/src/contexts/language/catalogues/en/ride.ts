@@ -10,7 +10,7 @@ export const ride = {
   sliderHint: 'Slide to the end, or activate to confirm',
   waitingForVehicle: 'Waiting for the vehicle…',
   reservation: {
-    title: 'Reserved for you',
+    title: 'Reserved',
     timeLeft: 'Time left',
     walk: '{{time}} on foot',
     routeBeta: 'Walking routes are in beta and may lack pavements or paths.',
@@ -38,7 +38,7 @@ export const ride = {
     parkTitle: 'Park inside the service area',
     park: 'Keep out of the red areas. You’ll take a photo to finish.',
     action: 'START',
-    note: 'You pay from the moment it unlocks. Start within {{time}}.',
+    note: 'You pay from the unlock. {{time}} left to start.',
     cancel: 'Cancel, at no cost',
     noUnlockTitle: 'The vehicle didn’t unlock',
     noUnlock: 'We tried twice, and it didn’t answer. You paid nothing. Please pick another one.',
@@ -64,8 +64,8 @@ export const ride = {
   },
   finish: {
     title: 'Finish your trip',
-    helmet: 'The helmets are back in the top case',
-    helmetFirst: 'Store the helmets and confirm it to take the photo.',
+    helmet: 'Both helmets are stored',
+    helmetFirst: 'First put the helmets in the top case.',
     hint: 'Show the whole vehicle where it’s parked. The photo stops the meter.',
     shutter: 'Take the parking photo',
     back: 'Back to riding',

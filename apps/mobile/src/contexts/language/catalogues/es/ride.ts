@@ -12,7 +12,7 @@ export const ride: typeof english = {
   sliderHint: 'Desliza hasta el final o activa para confirmar',
   waitingForVehicle: 'Esperando al vehículo…',
   reservation: {
-    title: 'Reservado para ti',
+    title: 'Reservado',
     timeLeft: 'Tiempo restante',
     walk: '{{time}} a pie',
     routeBeta: 'Las rutas a pie están en beta y pueden no tener aceras o caminos.',
@@ -40,7 +40,7 @@ export const ride: typeof english = {
     parkTitle: 'Aparca dentro del área de servicio',
     park: 'Evita las zonas rojas. Harás una foto al terminar.',
     action: 'EMPEZAR',
-    note: 'Pagas desde que se desbloquea. Empieza antes de {{time}}.',
+    note: 'Pagas desde el desbloqueo. Quedan {{time}}.',
     cancel: 'Cancelar sin coste',
     noUnlockTitle: 'El vehículo no se ha desbloqueado',
     noUnlock: 'Lo intentamos dos veces y no respondió. No has pagado nada. Elige otro, por favor.',
@@ -66,8 +66,8 @@ export const ride: typeof english = {
   },
   finish: {
     title: 'Termina tu viaje',
-    helmet: 'Los cascos están guardados en el baúl',
-    helmetFirst: 'Guarda los cascos y confírmalo para hacer la foto.',
+    helmet: 'Los dos cascos están guardados',
+    helmetFirst: 'Guarda primero los cascos en el baúl.',
     hint: 'Muestra el vehículo entero donde está aparcado. La foto detiene el contador.',
     shutter: 'Hacer la foto del aparcamiento',
     back: 'Seguir el viaje',

@@ -12,7 +12,7 @@ export const ride: typeof english = {
   sliderHint: 'Glissez jusqu’au bout ou activez pour confirmer',
   waitingForVehicle: 'En attente du véhicule…',
   reservation: {
-    title: 'Réservé pour vous',
+    title: 'Réservé',
     timeLeft: 'Temps restant',
     walk: '{{time}} à pied',
     routeBeta: 'Les itinéraires à pied sont en bêta : trottoirs ou chemins peuvent manquer.',
@@ -40,7 +40,7 @@ export const ride: typeof english = {
     parkTitle: 'Garez-vous dans la zone de service',
     park: 'Évitez les zones rouges. Vous prendrez une photo à la fin.',
     action: 'DÉMARRER',
-    note: 'Vous payez dès le déverrouillage. Démarrez d’ici {{time}}.',
+    note: 'Facturé dès le déverrouillage. Encore {{time}}.',
     cancel: 'Annuler sans frais',
     noUnlockTitle: 'Le véhicule ne s’est pas déverrouillé',
     noUnlock:
@@ -67,8 +67,8 @@ export const ride: typeof english = {
   },
   finish: {
     title: 'Terminez votre trajet',
-    helmet: 'Les casques sont rangés dans le top-case',
-    helmetFirst: 'Rangez les casques et confirmez pour prendre la photo.',
+    helmet: 'Les deux casques sont rangés',
+    helmetFirst: 'Rangez d’abord les casques dans le top-case.',
     hint: 'Cadrez tout le véhicule garé. La photo arrête le compteur.',
     shutter: 'Photographier le stationnement',
     back: 'Reprendre le trajet',

@@ -12,7 +12,7 @@ export const ride: typeof english = {
   sliderHint: 'Scorri fino in fondo o attiva per confermare',
   waitingForVehicle: 'In attesa del veicolo…',
   reservation: {
-    title: 'Prenotato per te',
+    title: 'Prenotato',
     timeLeft: 'Tempo rimasto',
     walk: '{{time}} a piedi',
     routeBeta: 'I percorsi a piedi sono in beta e possono mancare marciapiedi o sentieri.',
@@ -40,7 +40,7 @@ export const ride: typeof english = {
     parkTitle: 'Parcheggia nell’area di servizio',
     park: 'Evita le zone rosse. Alla fine scatterai una foto.',
     action: 'AVVIA',
-    note: 'Paghi dal momento dello sblocco. Avvia entro {{time}}.',
+    note: 'Paghi dallo sblocco. Restano {{time}}.',
     cancel: 'Annulla senza costi',
     noUnlockTitle: 'Il veicolo non si è sbloccato',
     noUnlock: 'Abbiamo provato due volte senza risposta. Non hai pagato nulla. Scegline un altro.',
@@ -66,8 +66,8 @@ export const ride: typeof english = {
   },
   finish: {
     title: 'Termina la corsa',
-    helmet: 'I caschi sono nel bauletto',
-    helmetFirst: 'Riponi i caschi e conferma per scattare la foto.',
+    helmet: 'Entrambi i caschi sono riposti',
+    helmetFirst: 'Prima riponi i caschi nel bauletto.',
     hint: 'Inquadra tutto il veicolo parcheggiato. La foto ferma il contatore.',
     shutter: 'Scatta la foto del parcheggio',
     back: 'Riprendi la corsa',
