@@ -15,7 +15,6 @@ function layer(background: string, cut: number, inset: number): CSSProperties {
   const far = `calc(100% - ${cut}px)`;
   return {
     position: 'absolute',
-    zIndex: -1,
     pointerEvents: 'none',
     inset,
     background,

@@ -1,0 +1,133 @@
+import { randomUUID } from 'node:crypto';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { Client } from '@scooter/sandbox/testing/client';
+import { beginRide } from '@scooter/sandbox/testing/ride';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
+import { App } from '../src/App';
+import { tokenStore } from '../src/contexts/session/tokenStore';
+import { openApp, press, sandbox } from './support/app';
+import { phone } from './support/phone';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: (props: object) =>
+    require('react').createElement('Wheels', { testID: 'wheels', ...props }),
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
+
+const type = async (label: string, text: string) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+/** Through the dialog on Android, and the wheels on iOS. */
+async function pickDate(label: string, date: Date) {
+  await press(label);
+  const picker =
+    Platform.OS === 'android'
+      ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0]
+      : screen.getByTestId('wheels').props;
+  await act(async () => picker.onValueChange({}, date));
+}
+
+/** A phone's network stack reads the file that a form part names. Node's has to be handed its bytes. */
+function sendFilePartsLikeAPhone() {
+  const { append } = FormData.prototype;
+  const files: File[] = [];
+  jest.spyOn(FormData.prototype, 'append').mockImplementation(function (
+    this: FormData,
+    name,
+    part: any,
+  ) {
+    if (typeof part === 'string') return append.call(this, name, part);
+    const file = new File(part.uri);
+    files.push(file);
+    append.call(this, name, new Blob([file.bytesSync()], { type: part.type }), part.name);
+  });
+  return files;
+}
+
+async function openProfile(rider: { token: string }) {
+  await openApp(rider);
+  await press('Menu');
+  await press('Profile');
+}
+
+it('signs a new rider up, and sends their licence for review', async () => {
+  const photos = sendFilePartsLikeAPhone();
+  const email = `${randomUUID()}@example.com`;
+  render(<App />);
+  await press('Get started');
+  await type('Email address', email);
+  await press('Continue');
+  await screen.findByLabelText('6-digit code');
+  await type('6-digit code', await sandbox.codeSentTo(email));
+  await press('Continue');
+
+  await type('Full name', 'Ada Riera');
+  await pickDate('Date of birth', new Date(1994, 2, 1));
+  await press('I accept the terms of use', 'checkbox');
+  await press('Continue');
+
+  await press('Photograph the front');
+  for (const side of ['front', 'back']) {
+    const shutter = () => screen.getByText(`Photograph the ${side}`);
+    await waitFor(() => expect(shutter()).toBeEnabled());
+    fireEvent.press(shutter());
+  }
+  await screen.findByRole('button', { name: 'Retake the back' });
+  await type('Licence number', randomUUID().slice(0, 8));
+  await pickDate('Expiry date', new Date(2099, 5, 30));
+  await press('B', 'checkbox');
+  await press('Send for review');
+
+  expect(await screen.findByText('Pending')).toBeOnTheScreen();
+  expect(await new Client(sandbox.url, (await tokenStore.read())!).call('GET /me')).toMatchObject({
+    birthDate: '1994-03-01',
+    licence: { status: 'pending', expiry: '2099-06-30', categories: ['B'] },
+  });
+  expect(photos.map(({ exists }) => exists)).toEqual([false, false]);
+});
+
+it('drops a token that the keychain kept from an earlier install', async () => {
+  phone.keychain.set('lampo.token', (await sandbox.rider()).token);
+  render(<App />);
+  expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
+  expect(phone.keychain.size).toBe(0);
+});
+
+it('shows the terms in a web view that runs no script', async () => {
+  await openProfile(await sandbox.rider());
+  await press('Terms of use');
+  const webView = await waitFor(() => screen.UNSAFE_getByType('WebView' as never));
+  expect(webView.props.source.html).toContain('Version');
+  expect(webView.props.javaScriptEnabled).toBe(false);
+});
+
+it('hands the rider’s data to the share sheet as a file', async () => {
+  const rider = await sandbox.rider();
+  await openProfile(rider);
+  await press('Download my data');
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled());
+
+  const [uri] = jest.mocked(shareAsync).mock.lastCall!;
+  expect(await new File(uri).text()).toContain((await rider.call('GET /me')).email);
+});
+
+it('refuses to delete the account during a trip', async () => {
+  const { rider } = await beginRide(sandbox);
+  await openApp(rider);
+  await screen.findByText('Slide to finish');
+  for (const step of ['Menu', 'Profile', 'Delete account', 'Delete my account', 'Delete for good'])
+    await press(step);
+  expect(await screen.findByText('End your trip first')).toBeOnTheScreen();
+});
+
+it('deletes the account, and its token from the keychain', async () => {
+  await openProfile(await sandbox.rider());
+  for (const step of ['Delete account', 'Delete my account', 'Delete for good']) await press(step);
+  expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
+  await waitFor(() => expect(phone.keychain.size).toBe(0));
+});

@@ -1,0 +1,53 @@
+import { randomUUID } from 'node:crypto';
+import { expect, type Page } from '@playwright/test';
+import type { Driver } from '@scooter/sandbox/testing/driver';
+import { button } from './rider';
+
+export const newEmail = () => `rider-${randomUUID().slice(0, 8)}@example.com`;
+export const newLicenceNumber = () => `B-${randomUUID().slice(0, 8).toUpperCase()}`;
+
+/** Screens lower in the stack stay in the page, hidden, so look only at what shows. */
+export const shown = (page: Page, text: string | RegExp) =>
+  page.getByText(text, { exact: true }).filter({ visible: true });
+export const field = (page: Page, label: string) =>
+  page.getByLabel(label, { exact: true }).filter({ visible: true });
+export const press = (page: Page, name: string | RegExp) => button(page, name).click();
+
+export async function openFromMenu(page: Page, destination: string | RegExp) {
+  await press(page, 'Menu');
+  await page.getByRole('dialog').getByRole('button', { name: destination }).click();
+}
+
+/** From Welcome to whatever follows the one-time code. */
+export async function signIn(page: Page, sandbox: Driver, email: string) {
+  await press(page, 'Get started');
+  await field(page, 'Email address').fill(email);
+  await press(page, 'Continue');
+  await expect(field(page, '6-digit code')).toBeVisible();
+  await field(page, '6-digit code').fill(await sandbox.codeSentTo(email));
+  await press(page, 'Continue');
+}
+
+export async function fillDetails(page: Page, name = 'Ada Riera') {
+  await field(page, 'Full name').fill(name);
+  await field(page, 'Date of birth').fill('1994-03-01');
+  await page.getByRole('checkbox', { name: 'I accept the terms of use' }).check();
+}
+
+export async function photographLicence(page: Page) {
+  await press(page, 'Photograph the front');
+  const camera = page.getByRole('dialog');
+  await camera.getByRole('button', { name: 'Photograph the front' }).click();
+  await camera.getByRole('button', { name: 'Photograph the back' }).click();
+  await expect(camera).toBeHidden();
+}
+
+export async function sendLicence(page: Page) {
+  await photographLicence(page);
+  await field(page, 'Licence number').fill(newLicenceNumber());
+  await field(page, 'Expiry date').fill('2099-06-30');
+  await page.getByRole('checkbox', { name: 'B', exact: true }).check();
+  await press(page, 'Send for review');
+}
+
+export const storedText = (page: Page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
