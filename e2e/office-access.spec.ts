@@ -1,19 +1,19 @@
 import { hire } from '@scooter/sandbox/testing/accounts';
 import { expectAccessible } from './support/accessibility';
-import { DESK } from './support/browser';
 import {
   busyOffice,
   click,
   dialog,
   goTo,
   openOffice,
+  OWN_DESK,
   row,
   settled,
   submit,
 } from './support/office';
 import { expect, test } from './support/sandbox';
 
-test.use(DESK);
+test.use(OWN_DESK);
 
 test('a new agent signs in by code, sees no administrator’s action, and signs out', async ({
   page,

@@ -1,10 +1,9 @@
 import type { Page } from '@playwright/test';
 import { cityNamed } from '@scooter/sandbox/testing/ride';
-import { DESK } from './support/browser';
-import { fact, openOffice, settled } from './support/office';
+import { fact, openOffice, OWN_DESK, settled } from './support/office';
 import { expect, test } from './support/sandbox';
 
-test.use(DESK);
+test.use(OWN_DESK);
 
 async function setStreetStyle(page: Page, mapStyleUrl: string) {
   await page.route('**/app-config', async (route) => {

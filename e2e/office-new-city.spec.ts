@@ -1,6 +1,6 @@
 import { cityNamed, freshVehicle } from '@scooter/sandbox/testing/ride';
 import { addCard } from '@scooter/sandbox/testing/money';
-import { DESK, PHONE } from './support/browser';
+import { PHONE } from './support/browser';
 import {
   applicant,
   chooseFile,
@@ -10,6 +10,7 @@ import {
   goTo,
   MILAN,
   openOffice,
+  OWN_DESK,
   queueEntry,
   row,
   squareGeoJson,
@@ -18,7 +19,7 @@ import {
 import { openApp, rideWhole } from './support/rider';
 import { expect, test } from './support/sandbox';
 
-test.use(DESK);
+test.use(OWN_DESK);
 
 const SPREADSHEET =
   '\uFEFFFleet for Milan\nPlate;Type;Lat;Lng\nMI-001;scooter;45,4642;9,19\n\nMI-002;scooter;45,465;9,191\n';

@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 import type { Client } from '@scooter/sandbox/testing/client';
-import { DESK } from './support/browser';
 import {
   applicant,
   click,
@@ -8,6 +7,7 @@ import {
   fact,
   goTo,
   openOffice,
+  OWN_DESK,
   queueEntry,
   row,
   settled,
@@ -15,7 +15,7 @@ import {
 } from './support/office';
 import { expect, test } from './support/sandbox';
 
-test.use(DESK);
+test.use(OWN_DESK);
 
 const MARKUP = '<b>=1+1';
 

@@ -1,6 +1,5 @@
 import { readFile } from 'node:fs/promises';
 import { beginRide, freshVehicle, wholeRide } from '@scooter/sandbox/testing/ride';
-import { DESK } from './support/browser';
 import {
   booking,
   click,
@@ -9,12 +8,13 @@ import {
   fill,
   goTo,
   openOffice,
+  OWN_DESK,
   row,
   submit,
 } from './support/office';
 import { expect, test } from './support/sandbox';
 
-test.use(DESK);
+test.use(OWN_DESK);
 
 test('a vehicle is found, sounded, locked, taken out of service and given credentials', async ({
   page,
@@ -102,6 +102,7 @@ test('a stuck trip is ended, partly refunded and exported', async ({ page, sandb
 
 test('a booking is picked up and returned', async ({ page, sandbox }) => {
   await booking(sandbox, 'Olga Long');
+  await sandbox.advance(26 * 60 * 60);
   await openOffice(page, await sandbox.admin(), 'bookings');
   await click(row(page, 'Olga Long'), 'Pick up');
   await submit(page, 'Confirm pick-up');

@@ -1,10 +1,8 @@
 import { cityNamed } from '@scooter/sandbox/testing/ride';
-import { DESK } from './support/browser';
-import { click, dialog, fact, fill, openOffice, row, submit } from './support/office';
+import { click, dialog, fact, fill, openOffice, OWN_DESK, row, submit } from './support/office';
 import { expect, test } from './support/sandbox';
 
-// These tests change prices and terms for everyone. A flag of their own gives them their own server.
-test.use({ ...DESK, sandboxFlags: ['--host', '127.0.0.1'] });
+test.use(OWN_DESK);
 
 test('a city’s tariffs and settings change, and a refused value is marked and kept', async ({
   page,

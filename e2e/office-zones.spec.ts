@@ -1,6 +1,5 @@
 import type { Page } from '@playwright/test';
 import type { Driver } from '@scooter/sandbox/testing/driver';
-import { DESK } from './support/browser';
 import {
   chooseFile,
   click,
@@ -9,13 +8,14 @@ import {
   goTo,
   MILAN,
   openOffice,
+  OWN_DESK,
   settled,
   squareGeoJson,
   submit,
 } from './support/office';
 import { expect, test } from './support/sandbox';
 
-test.use(DESK);
+test.use(OWN_DESK);
 
 const tariff = { unlockFeeCents: 0, perMinuteCents: 30, pausedPerMinuteCents: 10 };
 

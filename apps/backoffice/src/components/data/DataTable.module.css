@@ -53,3 +53,10 @@
   inset: 0;
   content: '';
 }
+
+@media (width < 48em) {
+  .table {
+    width: max-content;
+    min-width: 100%;
+  }
+}

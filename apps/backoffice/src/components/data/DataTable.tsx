@@ -15,15 +15,11 @@ export interface Column<Row> {
 interface TableProps<Row> {
   label: string;
   columns: Column<Row>[];
+  rows: Row[];
   rowKey: (row: Row) => string | number;
 }
 
-export function RowTable<Row>({
-  label,
-  columns,
-  rowKey,
-  rows,
-}: TableProps<Row> & { rows: Row[] }): ReactNode {
+export function RowTable<Row>({ label, columns, rowKey, rows }: TableProps<Row>): ReactNode {
   return (
     <div className={classes.scroller} tabIndex={0} role="group" aria-label={label}>
       <table className={classes.table} aria-label={label}>
@@ -63,17 +59,27 @@ export function ShowMore({ list }: { list: PagedList<unknown> }): ReactNode {
   );
 }
 
-interface Props<Row> extends TableProps<Row> {
+interface Props<Row> extends Pick<TableProps<Row>, 'label' | 'columns'> {
   list: PagedList<Row>;
   empty: EmptyText;
 }
 
 /** A list from the server, with its loading, failed and empty states and its next page. */
-export function DataTable<Row>({ list, empty, ...table }: Props<Row>): ReactNode {
+export function DataTable<Row extends { id: string }>({
+  list,
+  empty,
+  ...table
+}: Props<Row>): ReactNode {
   return (
     <>
       <Loaded query={list}>
-        {(rows) => (rows.length > 0 ? <RowTable rows={rows} {...table} /> : <Empty {...empty} />)}
+        {(rows) =>
+          rows.length > 0 ? (
+            <RowTable rows={rows} rowKey={({ id }) => id} {...table} />
+          ) : (
+            <Empty {...empty} />
+          )
+        }
       </Loaded>
       <ShowMore list={list} />
     </>

@@ -13,7 +13,7 @@
 }
 
 .skip:not(:focus) {
-  translate: 0 -100%;
+  translate: 0 -200%;
 }
 
 .sidebar {

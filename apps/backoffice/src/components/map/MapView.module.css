@@ -1,6 +1,7 @@
 .map {
   position: relative;
   display: grid;
+  align-items: center;
   flex: 1;
   min-height: 20rem;
   max-height: calc(100dvh - var(--above-map, 7.5rem) - 24px);

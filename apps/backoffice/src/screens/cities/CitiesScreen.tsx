@@ -6,8 +6,7 @@ import { DataTable, type Column } from '../../components/data/DataTable';
 import { formatMoney } from '../../components/format/numbers';
 import { DialogButton } from '../../components/forms/buttons';
 import { AdminOnly } from '../../components/layout/AdminOnly';
-import { Page } from '../../components/layout/Page';
-import { Plate } from '../../components/layout/Plate';
+import { ListPage } from '../../components/layout/ListPage';
 import { useApiAction } from '../../hooks/api/useApiAction';
 import { useApiList } from '../../hooks/api/useApiList';
 import { useWorkspace } from '../../hooks/useContexts';
@@ -56,19 +55,16 @@ export default function CitiesScreen(): ReactNode {
     </AdminOnly>
   );
   return (
-    <Page title="Cities" actions={actions}>
-      <Plate flush>
-        <DataTable
-          label="Cities"
-          list={cities}
-          columns={columns}
-          rowKey={({ id }) => id}
-          empty={{
-            title: 'No city is open yet',
-            hint: 'An administrator opens one, then adds its zones and vehicles.',
-          }}
-        />
-      </Plate>
-    </Page>
+    <ListPage title="Cities" actions={actions}>
+      <DataTable
+        label="Cities"
+        list={cities}
+        columns={columns}
+        empty={{
+          title: 'No city is open yet',
+          hint: 'An administrator opens one, then adds its zones and vehicles.',
+        }}
+      />
+    </ListPage>
   );
 }

@@ -3,8 +3,7 @@ import type { AuditEntry } from '@scooter/core/api';
 import type { ReactNode } from 'react';
 import { DataTable, type Column } from '../../components/data/DataTable';
 import { formatInstant } from '../../components/format/dates';
-import { Page } from '../../components/layout/Page';
-import { Plate } from '../../components/layout/Plate';
+import { ListPage } from '../../components/layout/ListPage';
 import { describeAction, describeDetails } from '../../components/staff/auditText';
 import { useApiList } from '../../hooks/api/useApiList';
 import { paths } from '../paths';
@@ -45,16 +44,13 @@ const columns: Column<AuditEntry>[] = [
 
 export default function AuditScreen(): ReactNode {
   return (
-    <Page title="Audit log" summary="Every change by staff, and every look at a licence photo.">
-      <Plate flush>
-        <DataTable
-          label="Audit log"
-          list={useApiList('GET /ops/audit')}
-          columns={columns}
-          rowKey={({ id }) => id}
-          empty={{ title: 'Nothing is logged yet', hint: 'The first change will appear here.' }}
-        />
-      </Plate>
-    </Page>
+    <ListPage title="Audit log" summary="Every change by staff, and every look at a licence photo.">
+      <DataTable
+        label="Audit log"
+        list={useApiList('GET /ops/audit')}
+        columns={columns}
+        empty={{ title: 'Nothing is logged yet', hint: 'The first change will appear here.' }}
+      />
+    </ListPage>
   );
 }

@@ -5,8 +5,7 @@ import { StatusTag } from '../../components/data/StatusTag';
 import { ROLE_LABELS } from '../../components/format/labels';
 import { ActionButton, DialogButton } from '../../components/forms/buttons';
 import { ConfirmDialog } from '../../components/forms/ConfirmDialog';
-import { Page } from '../../components/layout/Page';
-import { Plate } from '../../components/layout/Plate';
+import { ListPage } from '../../components/layout/ListPage';
 import { StaffDialog } from '../../components/staff/StaffDialog';
 import { useApiAction } from '../../hooks/api/useApiAction';
 import { useApiList } from '../../hooks/api/useApiList';
@@ -71,16 +70,13 @@ export default function StaffScreen(): ReactNode {
     </DialogButton>
   );
   return (
-    <Page title="Staff" actions={actions}>
-      <Plate flush>
-        <DataTable
-          label="Staff"
-          list={staff}
-          columns={columns}
-          rowKey={({ id }) => id}
-          empty={{ title: 'No staff', hint: 'Add someone by their email.' }}
-        />
-      </Plate>
-    </Page>
+    <ListPage title="Staff" actions={actions}>
+      <DataTable
+        label="Staff"
+        list={staff}
+        columns={columns}
+        empty={{ title: 'No staff', hint: 'Add someone by their email.' }}
+      />
+    </ListPage>
   );
 }

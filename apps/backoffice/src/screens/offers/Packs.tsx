@@ -78,7 +78,6 @@ export function Packs({ currency }: { currency: Currency }): ReactNode {
         label="Packs"
         list={{ ...packs, data: packs.data?.filter((pack) => pack.currency === currency) }}
         columns={columns}
-        rowKey={({ id }) => id}
         empty={{
           title: `No packs in ${currency}`,
           hint: 'A pack sells credit with a bonus on top.',

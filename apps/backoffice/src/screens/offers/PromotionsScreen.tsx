@@ -6,8 +6,7 @@ import { formatInstant } from '../../components/format/dates';
 import { formatMoney, formatNumber } from '../../components/format/numbers';
 import { DialogButton } from '../../components/forms/buttons';
 import { ConfirmDialog } from '../../components/forms/ConfirmDialog';
-import { Page } from '../../components/layout/Page';
-import { Plate } from '../../components/layout/Plate';
+import { ListPage } from '../../components/layout/ListPage';
 import {
   EditPromotionDialog,
   NewPromotionDialog,
@@ -89,19 +88,16 @@ export default function PromotionsScreen(): ReactNode {
     </DialogButton>
   );
   return (
-    <Page title="Promotions" actions={actions}>
-      <Plate flush>
-        <DataTable
-          label="Promotions"
-          list={promotions}
-          columns={columnsAt(now)}
-          rowKey={({ id }) => id}
-          empty={{
-            title: 'No promotions yet',
-            hint: 'Create a code that riders redeem for credit.',
-          }}
-        />
-      </Plate>
-    </Page>
+    <ListPage title="Promotions" actions={actions}>
+      <DataTable
+        label="Promotions"
+        list={promotions}
+        columns={columnsAt(now)}
+        empty={{
+          title: 'No promotions yet',
+          hint: 'Create a code that riders redeem for credit.',
+        }}
+      />
+    </ListPage>
   );
 }

@@ -1,4 +1,3 @@
-import { Group } from '@mantine/core';
 import type { StaffRental } from '@scooter/core/api';
 import type { ReactNode } from 'react';
 import { DataTable, type Column } from '../../components/data/DataTable';
@@ -9,8 +8,7 @@ import { formatMoney } from '../../components/format/numbers';
 import { DialogButton } from '../../components/forms/buttons';
 import { ConfirmDialog } from '../../components/forms/ConfirmDialog';
 import { FilterSelect, namesById } from '../../components/forms/filters';
-import { Page } from '../../components/layout/Page';
-import { Plate } from '../../components/layout/Plate';
+import { ListPage } from '../../components/layout/ListPage';
 import { useApiAction } from '../../hooks/api/useApiAction';
 import { useApiList } from '../../hooks/api/useApiList';
 import { paths } from '../paths';
@@ -74,33 +72,32 @@ export default function BookingsScreen(): ReactNode {
   const bookings = useApiList('GET /ops/long-rentals', { query: { pointId, status } });
   const hint =
     (pointId ?? status) ? 'Try another point or status.' : 'Riders book long rentals in the app.';
+  const filters = (
+    <>
+      <FilterSelect
+        label="Rental point"
+        all="Every point"
+        choices={points}
+        value={pointId}
+        onChange={setPointId}
+      />
+      <FilterSelect
+        label="Status"
+        all="Every status"
+        choices={BOOKING_STATUSES}
+        value={status}
+        onChange={setStatus}
+      />
+    </>
+  );
   return (
-    <Page title="Bookings">
-      <Group gap="xs">
-        <FilterSelect
-          label="Rental point"
-          all="Every point"
-          choices={points}
-          value={pointId}
-          onChange={setPointId}
-        />
-        <FilterSelect
-          label="Status"
-          all="Every status"
-          choices={BOOKING_STATUSES}
-          value={status}
-          onChange={setStatus}
-        />
-      </Group>
-      <Plate flush>
-        <DataTable
-          label="Bookings"
-          list={bookings}
-          columns={columns}
-          rowKey={({ id }) => id}
-          empty={{ title: 'No bookings', hint }}
-        />
-      </Plate>
-    </Page>
+    <ListPage title="Bookings" filters={filters}>
+      <DataTable
+        label="Bookings"
+        list={bookings}
+        columns={columns}
+        empty={{ title: 'No bookings', hint }}
+      />
+    </ListPage>
   );
 }

@@ -104,7 +104,6 @@ export function Ledger({ riderId }: { riderId: string }): ReactNode {
       label="Ledger"
       list={useApiList('GET /ops/riders/:id/transactions', { params: { id: riderId } })}
       columns={columns}
-      rowKey={({ id }) => id}
       empty={{
         title: 'No transactions',
         hint: 'Fares, purchases, refunds and credit appear here.',

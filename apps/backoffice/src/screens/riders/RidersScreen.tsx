@@ -5,8 +5,7 @@ import { StatusTag } from '../../components/data/StatusTag';
 import { formatInstant } from '../../components/format/dates';
 import { riderName, riderStatus } from '../../components/format/labels';
 import { SearchInput } from '../../components/forms/SearchInput';
-import { Page } from '../../components/layout/Page';
-import { Plate } from '../../components/layout/Plate';
+import { ListPage } from '../../components/layout/ListPage';
 import { useApiList } from '../../hooks/api/useApiList';
 import { paths } from '../paths';
 import { useFilter } from '../shared/address';
@@ -31,23 +30,22 @@ const NO_RIDERS = { title: 'No riders yet', hint: 'They appear here as they sign
 export default function RidersScreen(): ReactNode {
   const [search, setSearch] = useFilter('search');
   const riders = useApiList('GET /ops/riders', { query: { search: search || undefined } });
+  const filters = (
+    <SearchInput
+      label="Search by name, email or phone"
+      maxLength={100}
+      defaultValue={search}
+      onSearch={setSearch}
+    />
+  );
   return (
-    <Page title="Riders">
-      <SearchInput
-        label="Search by name, email or phone"
-        maxLength={100}
-        defaultValue={search}
-        onSearch={setSearch}
+    <ListPage title="Riders" filters={filters}>
+      <DataTable
+        label="Riders"
+        list={riders}
+        columns={columns}
+        empty={search ? NO_MATCH : NO_RIDERS}
       />
-      <Plate flush>
-        <DataTable
-          label="Riders"
-          list={riders}
-          columns={columns}
-          rowKey={({ id }) => id}
-          empty={search ? NO_MATCH : NO_RIDERS}
-        />
-      </Plate>
-    </Page>
+    </ListPage>
   );
 }

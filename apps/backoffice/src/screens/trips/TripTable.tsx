@@ -44,12 +44,6 @@ interface Props {
 export function TripTable({ query, hint }: Props): ReactNode {
   const trips = useApiList('GET /ops/trips', { query });
   return (
-    <DataTable
-      label="Trips"
-      list={trips}
-      columns={columns}
-      rowKey={({ id }) => id}
-      empty={{ title: 'No trips', hint }}
-    />
+    <DataTable label="Trips" list={trips} columns={columns} empty={{ title: 'No trips', hint }} />
   );
 }

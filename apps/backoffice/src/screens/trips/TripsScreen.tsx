@@ -1,10 +1,8 @@
-import { Group } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { DialogButton } from '../../components/forms/buttons';
 import { FilterSelect, namesById } from '../../components/forms/filters';
 import { AdminOnly } from '../../components/layout/AdminOnly';
-import { Page } from '../../components/layout/Page';
-import { Plate } from '../../components/layout/Plate';
+import { ListPage } from '../../components/layout/ListPage';
 import { ExportDialog } from '../../components/trips/ExportDialog';
 import { useExport } from '../../hooks/api/useExport';
 import { useSession, useWorkspace } from '../../hooks/useContexts';
@@ -27,32 +25,24 @@ export default function TripsScreen(): ReactNode {
       </DialogButton>
     </AdminOnly>
   );
+  const filters = (
+    <>
+      <FilterSelect
+        label="City"
+        all="Every city"
+        choices={cities}
+        value={cityId}
+        onChange={setCityId}
+      />
+      <FilterSelect label="State" all="Every trip" choices={LIVE} value={live} onChange={setLive} />
+    </>
+  );
   return (
-    <Page title="Trips" actions={actions}>
-      <Group gap="xs">
-        <FilterSelect
-          label="City"
-          all="Every city"
-          choices={cities}
-          value={cityId}
-          onChange={setCityId}
-        />
-        <FilterSelect
-          label="State"
-          all="Every trip"
-          choices={LIVE}
-          value={live}
-          onChange={setLive}
-        />
-      </Group>
-      <Plate flush>
-        <TripTable
-          query={{ cityId, live }}
-          hint={
-            live ? 'Nobody is riding here right now.' : 'They appear here as riders start them.'
-          }
-        />
-      </Plate>
-    </Page>
+    <ListPage title="Trips" actions={actions} filters={filters}>
+      <TripTable
+        query={{ cityId, live }}
+        hint={live ? 'Nobody is riding here right now.' : 'They appear here as riders start them.'}
+      />
+    </ListPage>
   );
 }

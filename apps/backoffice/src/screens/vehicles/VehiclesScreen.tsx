@@ -1,4 +1,3 @@
-import { Group } from '@mantine/core';
 import type { City, FleetVehicle } from '@scooter/core/api';
 import type { ReactNode } from 'react';
 import { BatteryGauge } from '../../components/data/BatteryGauge';
@@ -9,8 +8,7 @@ import { VEHICLE_STATUSES, VEHICLE_TYPE_LABELS } from '../../components/format/l
 import { formatNumber } from '../../components/format/numbers';
 import { CitySelect, FilterSelect } from '../../components/forms/filters';
 import { SearchInput } from '../../components/forms/SearchInput';
-import { Page } from '../../components/layout/Page';
-import { Plate } from '../../components/layout/Plate';
+import { ListPage } from '../../components/layout/ListPage';
 import { useApiList } from '../../hooks/api/useApiList';
 import { useWorkspace } from '../../hooks/useContexts';
 import { NoCityScreen } from '../frame/ProblemScreens';
@@ -46,34 +44,33 @@ function CityVehicles({ city }: { city: City }): ReactNode {
   const vehicles = useApiList('GET /ops/vehicles', {
     query: { cityId: city.id, state, search: search || undefined },
   });
+  const filters = (
+    <>
+      <SearchInput
+        label="Search by plate"
+        maxLength={40}
+        defaultValue={search}
+        onSearch={setSearch}
+      />
+      <CitySelect />
+      <FilterSelect
+        label="State"
+        all="Every state"
+        choices={VEHICLE_STATUSES}
+        value={state}
+        onChange={setState}
+      />
+    </>
+  );
   return (
-    <Page title="Vehicles" actions={<ImportVehicles city={city} primary />}>
-      <Group gap="xs">
-        <SearchInput
-          label="Search by plate"
-          maxLength={40}
-          defaultValue={search}
-          onSearch={setSearch}
-        />
-        <CitySelect />
-        <FilterSelect
-          label="State"
-          all="Every state"
-          choices={VEHICLE_STATUSES}
-          value={state}
-          onChange={setState}
-        />
-      </Group>
-      <Plate flush>
-        <DataTable
-          label="Vehicles"
-          list={vehicles}
-          columns={columns}
-          rowKey={({ id }) => id}
-          empty={search || state ? NO_MATCH : NO_FLEET}
-        />
-      </Plate>
-    </Page>
+    <ListPage title="Vehicles" actions={<ImportVehicles city={city} primary />} filters={filters}>
+      <DataTable
+        label="Vehicles"
+        list={vehicles}
+        columns={columns}
+        empty={search || state ? NO_MATCH : NO_FLEET}
+      />
+    </ListPage>
   );
 }
 
