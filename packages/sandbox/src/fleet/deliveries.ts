@@ -6,7 +6,7 @@ import type { Broker } from './broker';
 import type { Simulator } from './simulator';
 
 /** A report that the server dropped, or that an outage swallowed, is not waited for past this. */
-const GIVE_UP_AFTER_MS = 10_000;
+const GIVE_UP_AFTER_MS = 30_000;
 const POLL_MS = 20;
 
 /** Knows which simulated reports the server has yet to take. */
