@@ -2,7 +2,11 @@ import { defineConfig } from 'vitest/config';
 
 const roots = '{apps/server,packages,cli,scripts}';
 const dataTests = `${roots}/**/*.data.test.ts`;
-const timeouts = { testTimeout: 120_000, hookTimeout: 120_000 };
+const timeouts = {
+  testTimeout: 120_000,
+  hookTimeout: 120_000,
+  expect: { poll: { timeout: 30_000 } },
+};
 
 export default defineConfig({
   test: {

@@ -34,9 +34,14 @@ export const lat = z.number().min(-90).max(90);
 export const lng = z.number().min(-180).max(180);
 export const latLng = z.object({ lat, lng });
 export const position = latLng.extend({ accuracyM: z.number().min(0).nullish() });
+/** A number in a query string. Plain coercion would read a blank one as zero. */
+const queryNumber = z.preprocess<unknown, z.ZodNumber, number>(
+  (value) => (String(value).trim() ? Number(value) : undefined),
+  z.number(),
+);
 export const latLngQuery = z.object({
-  lat: z.coerce.number<number>().pipe(lat),
-  lng: z.coerce.number<number>().pipe(lng),
+  lat: queryNumber.pipe(lat),
+  lng: queryNumber.pipe(lng),
 });
 
 export const pageQuery = z.object({

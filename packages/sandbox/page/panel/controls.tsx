@@ -47,19 +47,21 @@ export function Action({ children, run, main }: ActionProps): ReactNode {
 
 interface ChoiceProps<Value extends string> {
   label: string;
-  /** The first is chosen to begin with. */
   options: Record<Value, string>;
+  /** The first option, unless given. */
+  initial?: Value;
   choose: ((value: Value) => unknown) | undefined;
 }
 
 export function Choice<Value extends string>({
   label,
   options,
+  initial,
   choose,
 }: ChoiceProps<Value>): ReactNode {
   const name = useId();
   const values = Object.keys(options) as Value[];
-  const [chosen, setChosen] = useState(values[0]);
+  const [chosen, setChosen] = useState(initial ?? values[0]);
   const { mutate, error } = useAction((value: Value) => {
     setChosen(value);
     return choose?.(value);

@@ -1,7 +1,7 @@
 import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import { SERVER_TIME_HEADER } from '@scooter/core';
-import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Clock } from '../clock';
 import { commonRefusals } from '../common-refusals';
 import type { Config } from '../config';
@@ -18,7 +18,7 @@ export async function createApp(
   const app = Fastify({
     loggerInstance: log,
     // The stock lines hold addresses and query strings, and so riders' positions.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     trustProxy: config.trustedProxies ?? false,
     requestTimeout: 120_000,
     frameworkErrors: sendFailure,

@@ -1,0 +1,72 @@
+import type { Page } from '@playwright/test';
+import { expectAccessible } from './support/accessibility';
+import { fillDetails, newEmail, press, sendLicence, shown, signIn } from './support/account';
+import { DESK } from './support/browser';
+import { button, expectReceipt, takeParkingPhoto } from './support/rider';
+import { expect, test } from './support/sandbox';
+
+test.use(DESK);
+
+test('a newcomer with no GPS and no webcam rides from sign-up to receipt', async ({
+  page,
+  sandbox,
+}) => {
+  await page.goto('/');
+  // The steps need only a page's locators, which a frame has too.
+  const phone = page.frameLocator('iframe') as unknown as Page;
+  const slide = async (name: string) => {
+    await expect(button(phone, name)).toBeEnabled();
+    await button(phone, name).press('Enter');
+  };
+  const travel = async (name: string) => {
+    await press(page, name);
+    await expect(button(page, name)).toBeEnabled();
+  };
+
+  const email = newEmail();
+  await signIn(phone, sandbox, email);
+  await expect(page.getByLabel('One-time code')).toHaveText(await sandbox.codeSentTo(email));
+  await fillDetails(phone);
+  await press(phone, 'Continue');
+  await sendLicence(phone);
+  await press(page, 'Approve my licence');
+  await press(phone, 'Continue');
+  await press(phone, 'Add card');
+  await press(phone, 'Save this card');
+
+  await press(phone, 'Nearest vehicles');
+  await phone.getByRole('listitem').getByRole('button').last().click();
+  await press(phone, 'Reserve');
+  await expect(button(phone, 'Slide to start')).toBeDisabled();
+  await travel('Walk to my vehicle');
+  await slide('Slide to start');
+  await press(phone, 'START');
+
+  await travel('Ride to a forbidden spot');
+  await slide('Slide to finish');
+  await expect(shown(phone, 'Park inside the service area')).toBeVisible();
+
+  await page.getByRole('radio', { name: 'Offline' }).check();
+  await expect(button(phone, 'Slide to finish')).toBeDisabled();
+  await page
+    .getByRole('radiogroup', { name: 'My network' })
+    .getByRole('radio', { name: 'Works' })
+    .check();
+
+  await travel('Ride to a legal spot');
+  await press(page, '+1 min');
+  await slide('Slide to finish');
+  await takeParkingPhoto(phone);
+  await expectReceipt(phone);
+  await expect(phone.getByRole('group', { name: /^Distance: [1-9]/ })).toBeVisible();
+  await expectAccessible(page);
+});
+
+test('the page links straight into the back office', async ({ page, context }) => {
+  await page.goto('/');
+  const [office] = await Promise.all([
+    context.waitForEvent('page'),
+    press(page, 'Open the back office'),
+  ]);
+  await expect(office.getByRole('heading', { name: 'Today' })).toBeVisible();
+});

@@ -1,0 +1,184 @@
+import type { Page } from '@playwright/test';
+import { freshVehicle, wholeRide } from '@scooter/sandbox/testing/ride';
+import { expectAccessible } from './support/accessibility';
+import {
+  field,
+  fillDetails,
+  newEmail,
+  openFromMenu,
+  press,
+  sendLicence,
+  shown,
+  signIn,
+} from './support/account';
+import {
+  button,
+  expectReceipt,
+  openApp,
+  openBesideVehicle,
+  openVehicle,
+  rideWhole,
+  standAt,
+} from './support/rider';
+import { expect, test } from './support/sandbox';
+
+const expectFigure = (page: Page, name: string) =>
+  expect(page.getByRole('group', { name })).toBeVisible();
+
+async function openWallet(page: Page, rider: { token: string }) {
+  await openApp(page, rider);
+  await openFromMenu(page, 'Wallet');
+}
+
+async function addTestCard(page: Page, behaviour: string) {
+  await press(page, 'Add card');
+  await page.getByRole('radio', { name: behaviour }).first().check();
+  await press(page, 'Save this card');
+}
+
+test('check 9: a pack adds its price and bonus, and is listed', async ({ page, sandbox }) => {
+  await openWallet(page, await sandbox.rider());
+  await expectFigure(page, 'Credit: €0.00');
+  await press(page, /^€20\.00/);
+  await expectAccessible(page);
+  await press(page, 'Pay €20.00');
+  await expectFigure(page, 'Credit: €25.00');
+  await expect(shown(page, 'Pack')).toHaveCount(1);
+  await expect(shown(page, '+€25.00')).toHaveCount(1);
+  await expectAccessible(page);
+});
+
+test('check 10: under a 24 h pass, trips on two vehicles cost nothing', async ({
+  page,
+  sandbox,
+}) => {
+  const { rider, vehicle } = await openBesideVehicle(page, sandbox);
+  await openFromMenu(page, 'Wallet');
+  await press(page, /^24 h/);
+  await press(page, 'Pay €29.00');
+  await expect(shown(page, 'Pass')).toBeVisible();
+  await press(page, 'Back');
+
+  for (const next of [vehicle, await freshVehicle(rider, { type: 'bike' })]) {
+    await standAt(page, next);
+    await rideWhole(page, sandbox, next);
+    await expectReceipt(page, '€0.00');
+    await press(page, 'Done');
+  }
+  expect((await rider.call('GET /trips')).items.map(({ costCents }) => costCents)).toEqual([0, 0]);
+});
+
+test('check 11: a referred friend’s first paid trip credits both accounts once', async ({
+  page,
+  sandbox,
+}) => {
+  const [host, admin] = await Promise.all([sandbox.rider(), sandbox.admin()]);
+  const vehicle = await freshVehicle(host);
+  await page.context().grantPermissions(['geolocation', 'camera']);
+  await standAt(page, vehicle);
+  await page.goto('/app/');
+  await signIn(page, sandbox, newEmail());
+  await fillDetails(page);
+  await field(page, 'Referral code (optional)').fill(
+    (await host.call('GET /me')).referralCode.toLowerCase(),
+  );
+  await press(page, 'Continue');
+  await sendLicence(page);
+  await expect(shown(page, 'Pending')).toBeVisible();
+  await press(page, 'Continue');
+  await addTestCard(page, 'Always works');
+  for (const { id } of (await admin.call('GET /ops/licences')).items) {
+    await admin.call('POST /ops/licences/:id/approve', { params: { id } });
+  }
+
+  for (let trip = 0; trip < 2; trip++) {
+    await rideWhole(page, sandbox, vehicle);
+    await press(page, 'Done');
+  }
+  await openFromMenu(page, 'Wallet');
+  await expectFigure(page, 'Credit: €3.84');
+  await expect(shown(page, 'Referral reward')).toHaveCount(1);
+  expect((await host.call('GET /wallet')).creditCents).toBe(500);
+});
+
+test('a declined fare blocks reserving until another card pays it', async ({ page, sandbox }) => {
+  const rider = await sandbox.rider({ testCard: 'pm_card_chargeCustomerFail' });
+  await wholeRide(sandbox, { rider });
+  const { vehicle } = await openBesideVehicle(page, sandbox, rider);
+  await openFromMenu(page, 'Wallet');
+  await expectFigure(page, 'To pay: €1.16');
+  await press(page, 'Pay €1.16');
+  await expect(page.getByRole('alert')).toContainText('declined');
+
+  await press(page, 'Add a card');
+  await expectAccessible(page);
+  await addTestCard(page, 'Cannot be saved');
+  await expect(shown(page, /The bank refused/)).toBeVisible();
+  await addTestCard(page, 'Always works');
+  await page.getByRole('radio', { name: /4242/ }).click();
+  await expect(page.getByRole('radio', { name: /4242/ })).toBeChecked();
+  await press(page, 'Pay €1.16');
+  await expectFigure(page, 'Credit: €0.00');
+
+  await press(page, /^Remove .* 0341/);
+  await press(page, 'Remove card');
+  await expect(page.getByRole('radio', { name: /•/ })).toHaveCount(1);
+  await press(page, 'Back');
+  await openVehicle(page, vehicle);
+  await expect(button(page, 'Reserve')).toBeEnabled();
+});
+
+test('a purchase that needs 3-D Secure can be confirmed later', async ({ page, sandbox }) => {
+  await openWallet(page, await sandbox.rider({ testCard: 'pm_card_authenticationRequired' }));
+  await press(page, /^€10\.00/);
+  await press(page, 'Pay €10.00');
+  await expect(button(page, 'Approve')).toBeVisible();
+  await press(page, 'Cancel');
+  await expectFigure(page, 'Credit: €0.00');
+  await press(page, 'Confirm with my bank');
+  await press(page, 'Approve');
+  await expectFigure(page, 'Credit: €11.00');
+});
+
+test('with Stripe down a purchase stays pending, and lands once when it is back', async ({
+  page,
+  sandbox,
+}) => {
+  await openWallet(page, await sandbox.rider());
+  await sandbox.setStripe({ outage: true });
+  try {
+    await press(page, /^€10\.00/);
+    await press(page, 'Pay €10.00');
+    await press(page, 'Try again');
+    await expect(shown(page, /This payment is pending/)).toBeVisible();
+  } finally {
+    await sandbox.setStripe({ outage: false });
+  }
+  await sandbox.advance(120);
+  await expectFigure(page, 'Credit: €11.00');
+  await expect(shown(page, '+€11.00')).toHaveCount(1);
+});
+
+test('a promo code pasted with spaces credits once, and the invitation can be shared', async ({
+  page,
+  sandbox,
+}) => {
+  const rider = await sandbox.rider();
+  await openApp(page, rider);
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await openFromMenu(page, 'Promotions');
+  await field(page, 'Promo code').fill(' welcome 5 ');
+  await press(page, 'Redeem');
+  await expect(shown(page, '€5.00 added to your wallet.')).toBeVisible();
+  await press(page, /WELCOME5/);
+  await press(page, 'Redeem');
+  await expect(field(page, 'Promo code')).toHaveAttribute('aria-invalid', 'true');
+  await expectAccessible(page);
+  expect((await rider.call('GET /wallet')).creditCents).toBe(500);
+
+  await press(page, 'Share my code');
+  await expect(shown(page, 'Invitation copied')).toBeVisible();
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain(
+    (await rider.call('GET /me')).referralCode,
+  );
+});
