@@ -21,12 +21,11 @@ export function wireRides(
   { accounts, cities, fleet, money }: RideNeeds,
 ): Trips {
   const { eligibility, notifications, photos } = accounts;
-  const { wallet, passes, fares } = money;
+  const { passes, fares } = money;
   const shared = { ...platform, cities, fleet, notifications };
 
   const reservations = openReservations({
     ...shared,
-    wallet,
     routes: createRoutes(platform.config.routes),
     endOverdueTrip: (vehicleId) => trips.refreshOn(vehicleId),
   });

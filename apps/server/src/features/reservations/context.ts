@@ -3,7 +3,6 @@ import type { Platform } from '../../platform';
 import type { Cities } from '../cities';
 import type { Fleet } from '../fleet';
 import type { Notifications } from '../notifications';
-import type { WalletService } from '../wallet';
 import type { CheckRider } from './check-rider';
 import type { TakeVehicle } from './take-vehicle';
 
@@ -11,7 +10,6 @@ export interface ReservationNeeds extends Platform {
   cities: Cities;
   fleet: Fleet;
   notifications: Notifications;
-  wallet: WalletService;
   routes: Routes;
   /** Ends the vehicle's trip if its deadline has passed, which lets go of the trip's hold. */
   endOverdueTrip(vehicleId: string): Promise<unknown>;

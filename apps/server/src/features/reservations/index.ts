@@ -21,7 +21,7 @@ export interface Reservations {
 export function openReservations(needs: ReservationNeeds): Reservations {
   const context: ReservationContext = {
     ...needs,
-    checkRider: prepareCheckRider(needs.db, needs.wallet),
+    checkRider: prepareCheckRider(needs.db),
     takeVehicle: prepareTakeVehicle(needs.db),
   };
   const { clock, jobs, fleet, riderData } = context;
