@@ -101,13 +101,17 @@ const staffPromotion = promotion.extend({
   notifiedAt: instant.nullable(),
   uses: z.int(),
 });
+// ISO 8601 allows years, such as 0000, that PostgreSQL cannot store.
+const offerDate = instant.refine(
+  (date) => date >= new Date('1970-01-01') && date < new Date('9999-12-31'),
+);
 const promotionForm = z.object({
   code: text(40),
   title: text(120),
   creditCents: priceCents.min(1),
   currency,
-  validFrom: instant,
-  validTo: instant,
+  validFrom: offerDate,
+  validTo: offerDate,
   maxUsesPerUser: z.int().min(1).max(1000),
 });
 export const referralReward = z.object({ currency, rewardCents: priceCents });

@@ -11,7 +11,9 @@ const redeem = (rider: Rider, code = 'WELCOME5', idempotencyKey?: string) =>
 const creditOf = async (rider: Rider) => (await walletOf(rider)).creditCents;
 
 /** Worth €1, from one minute ahead to two. */
-async function createPromotion(change: { code?: string; maxUsesPerUser?: number } = {}) {
+async function createPromotion(
+  change: { code?: string; validFrom?: string; maxUsesPerUser?: number } = {},
+) {
   const now = (await sandbox.now()).getTime();
   const body = {
     code: randomUUID(),
@@ -105,6 +107,13 @@ describe('managing promotions', () => {
   it('refuses a code that is taken, however it is typed', async () => {
     expect((await createPromotion({ code: 'welcome 5' })).body.code).toBe('code_taken');
   });
+
+  it.each(['0000-01-01T00:00:00Z', '2999-01-01T00:00:00Z'])(
+    'refuses a start of %s',
+    async (validFrom) => {
+      expect((await createPromotion({ validFrom })).status).toBe(400);
+    },
+  );
 
   it('lists an offer only once it is published, and until it ends', async () => {
     const [rider, admin] = [await sandbox.rider(), await sandbox.admin()];

@@ -11,6 +11,8 @@ export type StripeEvent =
   | { about: 'setup'; setupIntentId: string }
   | { about: 'something else' };
 
+const IRRELEVANT: StripeEvent = { about: 'something else' };
+
 export function readEvent(
   stripe: Stripe,
   body: Buffer,
@@ -32,20 +34,19 @@ function subjectOf(event: Stripe.Event): StripeEvent {
     case 'payment_intent.canceled': {
       const { id: intentId, metadata } = event.data.object;
       const { paymentId } = metadata;
-      if (isOurs(paymentId)) return { about: 'payment', paymentId, intentId };
-      break;
+      return isOurs(paymentId) ? { about: 'payment', paymentId, intentId } : IRRELEVANT;
     }
     case 'refund.updated':
     case 'refund.failed': {
       const { id: stripeRefundId, metadata } = event.data.object;
       const refundId = metadata?.refundId;
-      if (isOurs(refundId)) return { about: 'refund', refundId, stripeRefundId };
-      break;
+      return isOurs(refundId) ? { about: 'refund', refundId, stripeRefundId } : IRRELEVANT;
     }
     case 'setup_intent.succeeded':
       return { about: 'setup', setupIntentId: event.data.object.id };
+    default:
+      return IRRELEVANT;
   }
-  return { about: 'something else' };
 }
 
 /** The Stripe account may also hold payments that were made by hand or by another system. */
