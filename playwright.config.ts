@@ -2,6 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { launchOptions, PHONE } from './e2e/support/browser';
 
 const dataSpecs = '**/*.data.spec.ts';
+const installSpecs = '**/*.install.spec.ts';
 
 export default defineConfig({
   testDir: 'e2e',
@@ -21,7 +22,8 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'browser', testIgnore: dataSpecs },
+    { name: 'browser', testIgnore: [dataSpecs, installSpecs] },
+    { name: 'install', testMatch: installSpecs },
     // These read real operators' files, which are not part of the project.
     { name: 'data', testMatch: dataSpecs },
   ],

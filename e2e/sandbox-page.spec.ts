@@ -18,8 +18,9 @@ test('a newcomer with no GPS and no webcam rides from sign-up to receipt', async
     await expect(button(phone, name)).toBeEnabled();
     await button(phone, name).press('Enter');
   };
-  const travel = async (name: string) => {
+  const travel = async (name: string, arrival: string) => {
     await press(page, name);
+    await expect(shown(phone, arrival)).toBeVisible();
     await expect(button(page, name)).toBeEnabled();
   };
 
@@ -38,11 +39,11 @@ test('a newcomer with no GPS and no webcam rides from sign-up to receipt', async
   await phone.getByRole('listitem').getByRole('button').last().click();
   await press(phone, 'Reserve');
   await expect(button(phone, 'Slide to start')).toBeDisabled();
-  await travel('Walk to my vehicle');
+  await press(page, 'Walk to my vehicle');
   await slide('Slide to start');
   await press(phone, 'START');
 
-  await travel('Ride to a forbidden spot');
+  await travel('Ride to a forbidden spot', 'No parking here');
   await slide('Slide to finish');
   await expect(shown(phone, 'Park inside the service area')).toBeVisible();
 
@@ -53,7 +54,7 @@ test('a newcomer with no GPS and no webcam rides from sign-up to receipt', async
     .getByRole('radio', { name: 'Works' })
     .check();
 
-  await travel('Ride to a legal spot');
+  await travel('Ride to a legal spot', 'You can park here');
   await press(page, '+1 min');
   await slide('Slide to finish');
   await takeParkingPhoto(phone);

@@ -59,7 +59,7 @@ test('check 10: under a 24 h pass, trips on two vehicles cost nothing', async ({
   await expect(shown(page, 'Pass')).toBeVisible();
   await press(page, 'Back');
 
-  for (const next of [vehicle, await freshVehicle(rider, { type: 'bike' })]) {
+  for (const next of [vehicle, await freshVehicle(rider)]) {
     await standAt(page, next);
     await rideWhole(page, sandbox, next);
     await expectReceipt(page, '€0.00');

@@ -24,6 +24,10 @@ function testCardStream(frame: Frame): MediaStream {
     height: SIZE,
   });
   const stream = canvas.captureStream();
+  // The app mirrors any camera that does not say it faces away.
+  for (const track of stream.getTracks()) {
+    replace(track, 'getSettings', () => ({ facingMode: 'environment', width: SIZE, height: SIZE }));
+  }
   // A canvas gives a video frame only when it is drawn on.
   const timer = frame.setInterval(
     () => (stream.active ? drawTestCard(canvas) : frame.clearInterval(timer)),
