@@ -2,6 +2,7 @@ import { defineConfig } from 'vitest/config';
 
 const roots = '{apps/server,packages,cli,scripts}';
 const dataTests = `${roots}/**/*.data.test.ts`;
+const servicesTests = `${roots}/**/*.services.test.ts`;
 const timeouts = {
   testTimeout: 120_000,
   hookTimeout: 120_000,
@@ -15,12 +16,22 @@ export default defineConfig({
         test: {
           name: 'node',
           include: [`${roots}/**/*.test.ts`],
-          exclude: [dataTests, '**/node_modules/**'],
+          exclude: [dataTests, servicesTests, '**/node_modules/**'],
           ...timeouts,
         },
       },
       // These read real operators' files, which are not part of the project.
       { test: { name: 'data', include: [dataTests], ...timeouts } },
+      // These start PostgreSQL, Mosquitto and several servers each, so they take turns.
+      {
+        test: {
+          name: 'services',
+          include: [servicesTests],
+          fileParallelism: false,
+          ...timeouts,
+          testTimeout: 300_000,
+        },
+      },
     ],
   },
 });

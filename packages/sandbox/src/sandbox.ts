@@ -13,6 +13,7 @@ import { isLoopback, sandboxGuard } from './guard';
 import { createHost } from './host';
 import { startMessages } from './messages';
 import { startPeople } from './people';
+import { RAISED_LIMITS } from './raised-limits';
 import { startRentalPoints } from './rental-points';
 import { startShop } from './shop';
 import type { StandIn, StandInOptions } from './stand-in';
@@ -158,8 +159,7 @@ function ownSettings(dataDir: string): Settings {
     DATABASE_DIR: join(dataDir, 'database'),
     PHOTO_DIR: join(dataDir, 'photos'),
     SUPPORT_EMAIL: 'support@lampo.example',
-    // Every sandbox rider signs up from the same address.
-    CODES_PER_ADDRESS_PER_HOUR: '10000',
+    ...RAISED_LIMITS,
   };
 }
 

@@ -36,6 +36,8 @@ const settingsSchema = z.object({
     .default(EUROPEAN_CALLING_CODES),
   SMS_CODES_PER_HOUR: count.default(500),
   CODES_PER_ADDRESS_PER_HOUR: count.default(30),
+  REQUESTS_PER_RIDER_PER_MINUTE: count.min(1).default(600),
+  REQUESTS_PER_ADDRESS_PER_MINUTE: count.min(1).default(60_000),
   STRIPE_SECRET_KEY: required,
   STRIPE_PUBLISHABLE_KEY: required,
   STRIPE_WEBHOOK_SECRET: required,
@@ -108,6 +110,10 @@ function toConfig(env: Parsed) {
       codesPerHour: env.SMS_CODES_PER_HOUR,
     },
     codesPerAddressPerHour: env.CODES_PER_ADDRESS_PER_HOUR,
+    requestsPerMinute: {
+      rider: env.REQUESTS_PER_RIDER_PER_MINUTE,
+      address: env.REQUESTS_PER_ADDRESS_PER_MINUTE,
+    },
     stripe: {
       apiUrl: env.STRIPE_API_URL,
       secretKey: env.STRIPE_SECRET_KEY,

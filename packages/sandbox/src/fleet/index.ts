@@ -10,7 +10,7 @@ import { Simulator } from './simulator';
 import { FAULTS, type SimulatedVehicle } from './vehicle';
 
 /** A late vehicle misses the server's first wait, and answers within the second. */
-const LATENESS = 1.25;
+export const LATENESS = 1.25;
 
 const adjustment = z
   .object({

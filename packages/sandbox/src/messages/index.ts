@@ -12,7 +12,7 @@ export interface Messages extends StandIn {
 }
 
 /** Stands in for a mail server, Twilio and Expo's push service. Nothing outlives the run. */
-export async function startMessages({ clock }: StandInOptions): Promise<Messages> {
+export async function startMessages({ clock }: Pick<StandInOptions, 'clock'>): Promise<Messages> {
   const inbox = new Inbox(clock);
   const expo = new ExpoPush(clock);
   const [smtp, twilio, push] = await Promise.all([

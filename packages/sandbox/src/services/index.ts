@@ -1,0 +1,11 @@
+export { installBundle } from './bundle';
+export { startCluster, type Cluster, type ClusterOptions } from './cluster';
+export { Daemon } from './daemon';
+export { startMosquitto } from './mosquitto';
+export { freePort } from './ports';
+export { postgresProgram, startPostgres } from './postgres';
+export { run } from './programs';
+export { s3Client, startSeaweed, type S3Settings } from './seaweed';
+export { ServeProcess } from './serve-process';
+export { inThrowawayFolder } from './throwaway';
+export { waitUntil } from './wait';
