@@ -11,6 +11,7 @@ import { tokenStore } from '../src/contexts/session/tokenStore';
 import { openApp, press, sandbox } from './support/app';
 import { phone } from './support/phone';
 
+jest.mock('expo-notifications', () => ({}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
@@ -39,12 +40,13 @@ function sendFilePartsLikeAPhone() {
   jest.spyOn(FormData.prototype, 'append').mockImplementation(function (
     this: FormData,
     name,
-    part: any,
+    part: unknown,
   ) {
     if (typeof part === 'string') return append.call(this, name, part);
-    const file = new File(part.uri);
+    const { uri, type, name: fileName } = part as { uri: string; type: string; name: string };
+    const file = new File(uri);
     files.push(file);
-    append.call(this, name, new Blob([file.bytesSync()], { type: part.type }), part.name);
+    append.call(this, name, new Blob([file.bytesSync()], { type }), fileName);
   });
   return files;
 }
