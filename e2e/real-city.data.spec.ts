@@ -27,7 +27,7 @@ test.use({
 test('a whole ride in The Hague costs €0.38 a minute', async ({ page, sandbox }) => {
   const rider = await sandbox.rider();
   const { items: cities } = await sandbox.call('GET /cities');
-  const { id: cityId, tariffs } = cities.find(({ timeZone }) => timeZone === 'Europe/Amsterdam')!;
+  const { id: cityId, tariffs } = cities.find(({ name }) => /cooltra|hague/i.test(name))!;
   const vehicle = await freshVehicle(rider, { cityId });
   await openApp(page, rider, { at: vehicle });
 

@@ -69,6 +69,7 @@ test('a declined fare shows as debt on the receipt, and then blocks reserving', 
 
   await expect(page.getByRole('alert')).toContainText('We couldn’t charge');
   await button(page, 'Done').click();
+  await expect(page.locator('.map-pin').first()).toBeVisible();
   await button(page, 'Nearest vehicles').click();
   await page.getByRole('listitem').first().click();
   await expect(page.getByText(/^You owe €/)).toBeVisible();

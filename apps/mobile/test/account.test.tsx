@@ -11,14 +11,7 @@ import { tokenStore } from '../src/contexts/session/tokenStore';
 import { openApp, press, sandbox } from './support/app';
 import { phone } from './support/phone';
 
-jest.mock('expo-notifications', () => ({}));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-jest.mock('@react-native-community/datetimepicker', () => ({
-  __esModule: true,
-  default: (props: object) =>
-    require('react').createElement('Wheels', { testID: 'wheels', ...props }),
-  DateTimePickerAndroid: { open: jest.fn() },
-}));
 
 const type = async (label: string, text: string) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);

@@ -22,6 +22,12 @@ jest.mock('@stripe/stripe-react-native', () => ({
   ...require('@stripe/stripe-react-native/jest/mock'),
   StripeProvider: ({ children }: { children: unknown }) => children,
 }));
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: (props: object) =>
+    require('react').createElement('Wheels', { testID: 'wheels', ...props }),
+  DateTimePickerAndroid: { open: jest.fn() },
+}));
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-maps', () => require('./maps'));
 jest.mock('expo-camera', () => require('./camera'));
@@ -30,6 +36,14 @@ jest.mock('expo-constants', () => ({
   __esModule: true,
   ...jest.requireActual('expo-constants'),
   default: { expoConfig: { version: 'test', extra: { apiUrl: process.env.SANDBOX_URL } } },
+}));
+
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  setNotificationHandler: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(async () => ({ granted: true })),
+  getExpoPushTokenAsync: jest.fn(async () => ({ data: 'ExponentPushToken[test]' })),
 }));
 
 jest.mock('expo-crypto', () => ({

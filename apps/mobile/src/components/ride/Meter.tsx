@@ -9,6 +9,8 @@ import { useNow } from '../../hooks/useNow';
 import { Readout } from '../ui/Readout';
 import { Text } from '../ui/Text';
 
+const HOUR_SECONDS = 3600;
+
 function readMeter(trip: Trip, at: number): { seconds: number; costCents: number } {
   const startAt = trip.startAt ? Date.parse(trip.startAt) : at;
   const { costCents } = priceTrip({
@@ -38,11 +40,13 @@ export function Meter({ trip, stoppedAt, compact }: MeterProps): ReactElement {
   const now = useNow();
   const { seconds, costCents } = readMeter(trip, stoppedAt ? Date.parse(stoppedAt) : now);
   const clock = format.clock(seconds);
+  // With hours in it, the large clock would leave the cost no room.
+  const isLarge = !compact && seconds < HOUR_SECONDS;
 
   return (
     <View style={styles.meter}>
       <View accessible role="timer" aria-label={`${t('ride.trip.time')}: ${clock}`}>
-        <Text variant={compact ? 'title' : 'display'}>{clock}</Text>
+        <Text variant={isLarge ? 'display' : 'title'}>{clock}</Text>
       </View>
       <Readout
         label={t('ride.trip.cost')}

@@ -42,7 +42,10 @@ export function ActiveTripScreen({ trip, onMenu }: ActiveTripScreenProps): React
   useVehicleFollowingRider(trip, position);
 
   const isPaused = trip.state === 'paused';
-  const wasAutoPaused = isPaused && trip.timeline.at(-1)?.kind === 'auto_paused';
+  const lastPause = trip.timeline.findLast(
+    ({ kind }) => kind === 'paused' || kind === 'auto_paused',
+  );
+  const wasAutoPaused = isPaused && lastPause?.kind === 'auto_paused';
   // While it is ridden the vehicle is where the phone is, which is known sooner, and offline too.
   const rider = isPaused ? null : position;
   const vehicle = useMemo(

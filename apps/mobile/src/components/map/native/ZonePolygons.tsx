@@ -1,6 +1,6 @@
 import type { Zones } from '@scooter/core/api';
 import { memo, useMemo, type ReactElement } from 'react';
-import { Polygon, type LatLng as Coordinate } from 'react-native-maps';
+import { Polygon, type LatLng as Coordinate, type MapPolygonProps } from 'react-native-maps';
 import { useTheme } from '../../../hooks/useTheme';
 import type { Bounds, Viewport } from '../../../types/map';
 import { boundsOf, CITY_ZOOM } from '../camera';
@@ -57,35 +57,28 @@ export const ZonePolygons = memo(function ZonePolygons({
   const outside = useMemo(() => outsidePolygons(zones).map(toShape), [zones]);
   const noParking = useMemo(() => noParkingPolygons(zones).map(toShape), [zones]);
   const view = withMargin(viewport.bounds);
-  const isInView = ({ bounds }: Shape): boolean => overlaps(bounds, view);
   const isClose = Math.round(viewport.zoom) >= CITY_ZOOM;
+
+  const draw = (shapes: Shape[], paint: Partial<MapPolygonProps>): ReactElement[] =>
+    shapes
+      .filter(({ bounds }) => overlaps(bounds, view))
+      .map(({ key, outline, holes }) => (
+        <Polygon key={key} coordinates={outline} holes={holes} {...paint} />
+      ));
+
   return (
     <>
-      {outside.filter(isInView).map(({ key, outline, holes }) => (
-        <Polygon
-          key={key}
-          coordinates={outline}
-          holes={holes}
-          fillColor={withOpacity(colors.muted, OUTSIDE_OPACITY)}
-          strokeColor={colors.brand}
-          strokeWidth={2}
-          zIndex={1}
-        />
-      ))}
-      {isClose &&
-        noParking
-          .filter(isInView)
-          .map(({ key, outline, holes }) => (
-            <Polygon
-              key={key}
-              coordinates={outline}
-              holes={holes}
-              fillColor={withOpacity(colors.danger, NO_PARKING_OPACITY)}
-              strokeColor={colors.danger}
-              strokeWidth={1}
-              zIndex={2}
-            />
-          ))}
+      {draw(outside, {
+        fillColor: withOpacity(colors.muted, OUTSIDE_OPACITY),
+        strokeColor: colors.brand,
+        strokeWidth: 2,
+        zIndex: 1,
+      })}
+      {draw(isClose ? noParking : [], {
+        fillColor: withOpacity(colors.danger, NO_PARKING_OPACITY),
+        strokeColor: colors.danger,
+        zIndex: 2,
+      })}
     </>
   );
 });

@@ -61,7 +61,7 @@ export const ride: typeof english = {
     autoPaused:
       'El vehículo llevaba un rato parado: lo bloqueamos y te pasamos a la tarifa de pausa.',
     mayPark: 'Puedes aparcar aquí',
-    noParking: 'Aquí no se puede aparcar',
+    noParking: 'Prohibido aparcar',
     slide: 'Desliza para terminar',
   },
   finish: {
@@ -69,7 +69,7 @@ export const ride: typeof english = {
     helmet: 'Los dos cascos están guardados',
     helmetFirst: 'Guarda primero los cascos en el baúl.',
     hint: 'Muestra el vehículo entero donde está aparcado. La foto detiene el contador.',
-    shutter: 'Hacer la foto del aparcamiento',
+    shutter: 'Hacer la foto',
     back: 'Seguir el viaje',
     stopped: 'El contador se ha detenido',
     lockingTitle: 'Bloqueando el vehículo…',

@@ -54,15 +54,15 @@ export const ride: typeof english = {
   },
   trip: {
     riding: 'En route',
-    paused: 'En pause et verrouillé',
+    paused: 'Pause, verrouillé',
     time: 'Durée du trajet',
     cost: 'Coût',
     pause: 'Pause et verrouillage',
     pauseRate: '{{price}}/min en pause',
     autoPaused:
       'Le véhicule était à l’arrêt depuis un moment : nous l’avons verrouillé, au tarif pause.',
-    mayPark: 'Vous pouvez vous garer ici',
-    noParking: 'Stationnement interdit ici',
+    mayPark: 'Parking autorisé ici',
+    noParking: 'Parking interdit ici',
     slide: 'Glisser pour terminer',
   },
   finish: {
@@ -70,7 +70,7 @@ export const ride: typeof english = {
     helmet: 'Les deux casques sont rangés',
     helmetFirst: 'Rangez d’abord les casques dans le top-case.',
     hint: 'Cadrez tout le véhicule garé. La photo arrête le compteur.',
-    shutter: 'Photographier le stationnement',
+    shutter: 'Prendre la photo',
     back: 'Reprendre le trajet',
     stopped: 'Le compteur est arrêté',
     lockingTitle: 'Verrouillage du véhicule…',

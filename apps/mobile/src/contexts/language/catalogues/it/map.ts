@@ -27,7 +27,7 @@ export const map: typeof english = {
   otherPrices: '{{unlock}} di sblocco · {{paused}}/min in pausa',
   insurance: 'Assicurazione inclusa',
   helmets: 'Due caschi a bordo, M e L',
-  pass: 'Gratis con il tuo pass: ancora {{time}}',
+  pass: 'Pass attivo: ancora {{time}}',
   credit: 'Prima si usa il tuo credito di {{amount}}',
   reserve: 'Prenota',
   reserveNote: 'Lo teniamo per {{minutes}} minuti, gratis',

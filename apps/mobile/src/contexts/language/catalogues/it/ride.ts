@@ -61,7 +61,7 @@ export const ride: typeof english = {
     autoPaused:
       'Il veicolo era fermo da un po’: l’abbiamo bloccato e applicato la tariffa di pausa.',
     mayPark: 'Puoi parcheggiare qui',
-    noParking: 'Qui non si può parcheggiare',
+    noParking: 'Sosta vietata qui',
     slide: 'Scorri per terminare',
   },
   finish: {
@@ -69,7 +69,7 @@ export const ride: typeof english = {
     helmet: 'Entrambi i caschi sono riposti',
     helmetFirst: 'Prima riponi i caschi nel bauletto.',
     hint: 'Inquadra tutto il veicolo parcheggiato. La foto ferma il contatore.',
-    shutter: 'Scatta la foto del parcheggio',
+    shutter: 'Scatta la foto',
     back: 'Riprendi la corsa',
     stopped: 'Il contatore è fermo',
     lockingTitle: 'Blocco del veicolo…',
