@@ -138,6 +138,7 @@ test('what a rider types stays text on every screen', async ({ page, sandbox }) 
 
   await goTo(page, 'Riders');
   await page.getByRole('searchbox').fill(MARKUP);
+  await expect(page).toHaveURL(/search=/);
   await row(page, MARKUP).first().getByRole('link').click();
   await expect(page.getByRole('heading', { level: 1 })).toHaveText(MARKUP);
   await expect(page).toHaveTitle(`${MARKUP} · Lampo office`);

@@ -110,3 +110,23 @@ test('a booking is picked up and returned', async ({ page, sandbox }) => {
   await submit(page, 'Confirm return');
   await expect(row(page, 'Olga Long')).toContainText('Returned');
 });
+
+test('a row that is clicked while a search is still settling opens all the same', async ({
+  page,
+  sandbox,
+}) => {
+  await sandbox.rider();
+  await page.clock.install();
+  await openOffice(page, await sandbox.admin(), 'riders');
+  const firstRider = page.getByRole('table').getByRole('link').first();
+  await expect(firstRider).toBeVisible();
+  await page.route('**/RiderScreen-*.js', async (route) => {
+    await page.clock.runFor(1000);
+    await page.clock.resume();
+    await route.continue();
+  });
+  await page.clock.pauseAt(Date.now() + 60_000);
+  await page.getByRole('searchbox').fill('rider');
+  await firstRider.click();
+  await expect(page).toHaveURL(/\/riders\/[\w-]+$/);
+});

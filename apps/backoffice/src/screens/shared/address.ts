@@ -1,21 +1,24 @@
-import { useParams, useSearchParams } from 'react-router';
+import { useState } from 'react';
+import { useParams } from 'react-router';
 
 export function useRecordId(): string {
   return useParams().id ?? '';
 }
 
-/** A filter kept in the address, so that Back and a shared link both keep it. Empty means none. */
+/** A filter copied to the address, so that Back and a shared link both keep it. Empty means none. */
 export function useFilter(name: string): [string, (value: string) => void] {
-  const [params, setParams] = useSearchParams();
+  const [value, setValue] = useState(() => new URLSearchParams(location.search).get(name) ?? '');
 
-  function setValue(value: string): void {
-    const next = new URLSearchParams(location.search);
-    if (value) next.set(name, value);
-    else next.delete(name);
-    setParams(next, { replace: true, preventScrollReset: true });
+  function change(next: string): void {
+    const address = new URL(location.href);
+    if (next) address.searchParams.set(name, next);
+    else address.searchParams.delete(name);
+    // Through the router, a search that settles just after a click on a row would cancel the click.
+    history.replaceState(history.state, '', address);
+    setValue(next);
   }
 
-  return [params.get(name) ?? '', setValue];
+  return [value, change];
 }
 
 /** A filter that is one of a table's keys. Anything else in the address counts as none. */
