@@ -15,6 +15,7 @@ CREATE TABLE "audit_entries" (
 	"target_id" text,
 	"user_id" uuid,
 	"details" jsonb,
+	"confirmed" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
