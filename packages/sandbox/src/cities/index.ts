@@ -4,6 +4,8 @@ import { demoCities } from './demo';
 import { describeFolder } from './folder/describe';
 import { readCityFolder } from './folder/read-city-folder';
 
+export { plant, readCityFolder };
+
 /** Every folder is read here, before the server exists, so a bad one changes nothing. */
 export function startCities(options: StandInOptions): StandIn {
   const folders = [...new Set(options.cityFolders)].map((dir) => ({

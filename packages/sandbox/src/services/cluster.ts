@@ -26,8 +26,8 @@ export interface ClusterOptions {
   settings?: Settings;
 }
 
-interface World {
-  postgres: Postgres;
+/** All that a server talks to, its database aside. */
+export interface World {
   mosquitto: Mosquitto;
   stripe: StripeSimulator;
   messages: Messages;
@@ -37,6 +37,7 @@ interface World {
 }
 
 export interface Cluster extends World {
+  postgres: Postgres;
   /** The path of the bundled command. */
   cli: string;
   processes: [ServeProcess, ...ServeProcess[]];
@@ -52,7 +53,10 @@ export interface Cluster extends World {
 export function startCluster(options: ClusterOptions = {}): Promise<Cluster> {
   return inThrowawayFolder(async (folder, onClose) => {
     const cli = await installBundle(folder);
-    const world = await startWorld(folder, options.settings ?? {}, onClose);
+    const postgres = await startPostgres(folder);
+    onClose(() => postgres.daemon.kill());
+    const settings = { DATABASE_URL: postgres.url, ...options.settings };
+    const world = await startWorld(folder, settings, onClose);
     const create = (): Promise<ServeProcess> => ServeProcess.create(cli, folder, world.settings);
     const processes: Cluster['processes'] = [await create()];
     while (processes.length < (options.processes ?? 2)) processes.push(await create());
@@ -70,14 +74,16 @@ export function startCluster(options: ClusterOptions = {}): Promise<Cluster> {
       const made = await createRider(backstage, { testCard: 'pm_card_visa', ...given });
       return new Rider(first.url, made.token, made.userId);
     };
-    const parts = { ...world, cli, processes, backstage, admin, rider };
+    const parts = { ...world, postgres, cli, processes, backstage, admin, rider };
     return { ...parts, openCity: (count: number) => openClusterCity(parts, count) };
   });
 }
 
-async function startWorld(folder: string, given: Settings, onClose: OnClose): Promise<World> {
-  const postgres = await startPostgres(folder);
-  onClose(() => postgres.daemon.kill());
+export async function startWorld(
+  folder: string,
+  given: Settings,
+  onClose: OnClose,
+): Promise<World> {
   const mosquitto = await startMosquitto(folder);
   onClose(() => mosquitto.daemon.kill());
   const stripe = await startStripeSimulator();
@@ -92,7 +98,6 @@ async function startWorld(folder: string, given: Settings, onClose: OnClose): Pr
     LOG_LEVEL: 'warn',
     SECRET_KEY: randomBytes(24).toString('base64url'),
     SUPPORT_EMAIL: 'support@lampo.example',
-    DATABASE_URL: postgres.url,
     MQTT_URL: mosquitto.url,
     PHOTO_DIR: join(folder, 'photos'),
     VEHICLE_TIMEOUT_MS: '20000',
@@ -108,7 +113,7 @@ async function startWorld(folder: string, given: Settings, onClose: OnClose): Pr
     lateMs: Number(settings.VEHICLE_TIMEOUT_MS) * LATENESS,
   });
   onClose(() => simulator.stop());
-  return { postgres, mosquitto, stripe, messages, simulator, settings };
+  return { mosquitto, stripe, messages, simulator, settings };
 }
 
 async function administratorToken({ accounts: { staff, signIns } }: Server): Promise<string> {

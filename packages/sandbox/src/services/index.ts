@@ -1,5 +1,5 @@
 export { installBundle } from './bundle';
-export { startCluster, type Cluster, type ClusterOptions } from './cluster';
+export { startCluster, startWorld, type Cluster, type ClusterOptions, type World } from './cluster';
 export { Daemon } from './daemon';
 export { startMosquitto } from './mosquitto';
 export { freePort } from './ports';
@@ -7,5 +7,5 @@ export { postgresProgram, startPostgres } from './postgres';
 export { run } from './programs';
 export { s3Client, startSeaweed, type S3Settings } from './seaweed';
 export { ServeProcess } from './serve-process';
-export { inThrowawayFolder } from './throwaway';
+export { inThrowawayFolder, type OnClose } from './throwaway';
 export { waitUntil } from './wait';
