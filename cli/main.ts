@@ -31,7 +31,8 @@ program
 program
   .command('serve')
   .description('run in production, with settings from the environment')
-  .action(async () => (await import('./serve')).runServe());
+  .option('--check', 'only check the settings')
+  .action(async (options) => (await import('./serve')).runServe(options));
 
 program
   .command('create-admin')

@@ -1,10 +1,15 @@
-import { createServer, loadConfig } from '@scooter/server';
+import { createServer, loadConfig, serveMetrics } from '@scooter/server';
 import { closeOnSignal } from './shutdown';
 
-export async function runServe(): Promise<void> {
+export async function runServe({ check = false }: { check?: boolean }): Promise<void> {
   const config = loadConfig(process.env);
-  const server = await createServer(config);
-  await server.app.listen(config.listen);
-  server.platform.jobs.start();
-  closeOnSignal(server.close);
+  if (check) return console.error('The settings are complete.');
+  const { app, platform, close } = await createServer(config);
+  await serveMetrics(platform);
+  closeOnSignal(async () => {
+    platform.log.info('stopping');
+    await close();
+  });
+  await app.listen(config.listen);
+  platform.jobs.start();
 }

@@ -1,6 +1,15 @@
-/** The first signal lets requests in flight finish. A second one ends the process at once. */
+const SIGNALS = ['SIGINT', 'SIGTERM'];
+/** Under npm, one Ctrl-C arrives twice: from the terminal, and passed on. */
+const ECHO_MS = 1000;
+
+/** The first signal lets requests in flight finish. A later one ends the process at once. */
 export function closeOnSignal(close: () => Promise<void>): void {
-  for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void close().then(() => process.exit(0)));
-  }
+  let firstAtMs: number | undefined;
+  const onSignal = (): void => {
+    if (firstAtMs === undefined) {
+      firstAtMs = performance.now();
+      void close().then(() => process.exit(0));
+    } else if (performance.now() - firstAtMs > ECHO_MS) process.exit(1);
+  };
+  for (const signal of SIGNALS) process.on(signal, onSignal);
 }

@@ -15,6 +15,13 @@ export const commonRefusals = defineRefusals({
     fr: 'Le corps n’est pas du JSON valide',
     it: 'Il corpo non è un JSON valido',
   },
+  too_deep: {
+    status: 400,
+    en: 'The body is nested more than {levels} levels deep',
+    es: 'El cuerpo tiene más de {levels} niveles de anidación',
+    fr: 'Le corps a plus de {levels} niveaux d’imbrication',
+    it: 'Il corpo ha più di {levels} livelli di annidamento',
+  },
   not_signed_in: {
     status: 401,
     en: 'Sign in to continue',

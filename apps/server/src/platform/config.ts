@@ -6,6 +6,13 @@ const optional = z.string().optional();
 const webUrl = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, ''));
 const port = z.coerce.number<string>().int().min(0).max(65_535);
 const count = z.coerce.number<string>().int().min(0);
+const addressOrRange = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const addressList = z
+  .string()
+  .refine(
+    (list) => list.split(',').every((item) => addressOrRange.safeParse(item.trim()).success),
+    'give addresses or CIDR ranges, with commas between',
+  );
 
 const EUROPEAN_CALLING_CODES =
   '30,31,32,33,34,36,39,40,41,43,44,45,46,47,48,49,351,352,353,354,356,357,358,359,370,371,372,385,386,420,421';
@@ -16,7 +23,7 @@ const settingsSchema = z.object({
   METRICS_HOST: z.string().default('127.0.0.1'),
   METRICS_PORT: port.default(9464),
   PUBLIC_URL: webUrl,
-  TRUSTED_PROXIES: optional,
+  TRUSTED_PROXIES: addressList.optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   SECRET_KEY: z.string().min(32),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
@@ -37,7 +44,7 @@ const settingsSchema = z.object({
   SMS_CODES_PER_HOUR: count.default(500),
   CODES_PER_ADDRESS_PER_HOUR: count.default(30),
   REQUESTS_PER_RIDER_PER_MINUTE: count.min(1).default(600),
-  REQUESTS_PER_ADDRESS_PER_MINUTE: count.min(1).default(60_000),
+  REQUESTS_PER_ADDRESS_PER_MINUTE: count.min(1).default(6000),
   STRIPE_SECRET_KEY: required,
   STRIPE_PUBLISHABLE_KEY: required,
   STRIPE_WEBHOOK_SECRET: required,
@@ -62,6 +69,8 @@ type Parsed = z.output<typeof settingsSchema>;
 /** Settings as the environment holds them. */
 export type Settings = Partial<Record<keyof Parsed, string>>;
 export type Config = ReturnType<typeof toConfig>;
+
+export const SETTING_NAMES = settingsSchema.keyof().options;
 
 export class SettingsError extends Error {}
 

@@ -1,14 +1,16 @@
 export { addMs, DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, systemClock, type Clock } from './clock';
 export { coalesce } from './coalesce';
 export { commonRefusals, found } from './common-refusals';
-export { loadConfig, SettingsError, type Config, type Settings } from './config';
+export { loadConfig, SETTING_NAMES, SettingsError, type Config, type Settings } from './config';
 export { idColumn, instantColumn, newId } from './database/columns';
 export { brokenConstraint } from './database/errors';
 export { onlyRow, toPage, type Page, type PageQuery } from './database/rows';
 export type { Db } from './database/types';
 export { FolderInUseError, lockFolder } from './folder-lock';
 export { bearerToken, parseInput, readJson } from './http/input';
+export { networkOf } from './http/network';
 export { RawJson, type Call, type Principal, type StaffAction } from './http/types';
+export { serveMetrics } from './metrics-server';
 export { openPlatform, type Platform } from './platform';
 export { defineRefusals, inEveryLanguage, Refusal, staffRefusal, type Translated } from './refusal';
 export type { RiderDataHolder } from './rider-data';

@@ -7,12 +7,18 @@ import { MINUTE_MS, type Clock } from './clock';
 import type { Config } from './config';
 import type { Db, OpenDatabase } from './database/types';
 import { createApp } from './http/app';
+import { drain } from './http/drain';
 import { Replays } from './http/idempotency';
+import { observeRequests } from './http/observe';
+import { RequestRates, SHARE_RATES_MS } from './http/request-rates';
 import { Router } from './http/router';
 import { Jobs } from './jobs';
 import { createLogger } from './logger';
 import { RateLimits } from './rate-limits';
 import type { RiderData } from './rider-data';
+
+/** At a stop, a request gets this long on top of its wait for a vehicle. */
+const STOP_GRACE_MS = 15_000;
 
 /** What every feature stands on. */
 export interface Platform {
@@ -42,15 +48,19 @@ export async function openPlatform(config: Config, clock: Clock): Promise<OpenPl
   const log = createLogger(config.logLevel);
   const { db, needsVacuum, close: closeDatabase } = await openDatabase(config.database, log);
   const app = await createApp(config, clock, log);
+  const metrics = new Registry();
+  observeRequests(app, metrics);
   const changes = await ChangeFeed.open(db);
   const replays = new Replays(db, clock);
   const limits = new RateLimits(db, clock, config.secretKey);
-  const jobs = new Jobs(log);
+  const rates = new RequestRates(limits, clock, config.requestsPerMinute);
+  const jobs = new Jobs(log, metrics);
   const closers: (() => Promise<unknown> | void)[] = [closeDatabase];
 
   jobs.chore('poll changes', CHANGE_POLL_MS, changes.catchUp);
   jobs.chore('prune changes', CHANGE_RETENTION_MS, () => changes.prune());
   jobs.chore('prune replays', MINUTE_MS, () => replays.prune());
+  jobs.chore('share request rates', SHARE_RATES_MS, () => rates.share());
   jobs.chore('prune rate counters', MINUTE_MS, () => limits.prune());
   if (needsVacuum)
     jobs.chore('vacuum', 10 * MINUTE_MS, async () => void (await db.execute(sql`vacuum analyze`)));
@@ -62,17 +72,17 @@ export async function openPlatform(config: Config, clock: Clock): Promise<OpenPl
       clock,
       log,
       db,
-      http: new Router(app, changes, replays),
+      http: new Router(app, changes, replays, rates),
       changes,
       jobs,
       limits,
-      metrics: new Registry(),
+      metrics,
       riderData: new Set([{ name: 'replays', erase: (tx, userId) => replays.forget(tx, userId) }]),
       readiness: new Set(),
       onClose: (close) => void closers.unshift(close),
     },
     async close() {
-      await app.close();
+      await drain(app, config.vehicleTimeoutMs + STOP_GRACE_MS);
       await jobs.stop();
       for (const close of closers) await close();
     },

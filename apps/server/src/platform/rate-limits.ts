@@ -26,7 +26,7 @@ export class RateLimits {
     const rows = await this.db
       .insert(rateCounters)
       .values({
-        key: createHmac('sha256', this.secretKey).update(key).digest('base64url'),
+        key: this.hash(key),
         count: 1,
         expiresAt: addMs(now, windowMs),
       })
@@ -41,7 +41,31 @@ export class RateLimits {
     if (onlyRow(rows).count > max) throw commonRefusals.too_many_requests();
   }
 
+  /** Adds to many counters in one statement, and pairs each use with its counter's new total. */
+  async addAll<Use extends { key: string; count: number }>(
+    uses: Use[],
+    expiresAt: Date,
+  ): Promise<[Use, number][]> {
+    if (uses.length === 0) return [];
+    const byHash = new Map(uses.map((use) => [this.hash(use.key), use]));
+    const keys = sql.param([...byHash.keys()]);
+    const counts = sql.param([...byHash.values()].map(({ count }) => count));
+    // In key order, so that two processes cannot deadlock.
+    const { rows } = await this.db.execute<{ key: string; count: number }>(sql`
+      insert into ${rateCounters} (key, count, expires_at)
+      select key, count, ${expiresAt.toISOString()}::timestamptz
+      from unnest(${keys}::text[], ${counts}::int[]) as given (key, count) order by key
+      on conflict (key) do update set count = ${rateCounters}.count + excluded.count
+      returning key, count`);
+    const totals = new Map(rows.map(({ key, count }) => [key, count]));
+    return [...byHash].map(([hash, use]) => [use, totals.get(hash) ?? use.count]);
+  }
+
   async prune(): Promise<void> {
     await this.db.delete(rateCounters).where(lte(rateCounters.expiresAt, this.clock.now()));
+  }
+
+  private hash(key: string): string {
+    return createHmac('sha256', this.secretKey).update(key).digest('base64url');
   }
 }

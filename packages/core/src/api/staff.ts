@@ -23,6 +23,8 @@ export const auditEntry = z.object({
   action: z.string(),
   targetId: z.string().nullable(),
   details: z.unknown(),
+  /** False when a crash or a fault left it unknown whether the action was done. */
+  confirmed: z.boolean(),
   createdAt: instant,
 });
 

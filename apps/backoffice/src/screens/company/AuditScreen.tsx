@@ -37,7 +37,10 @@ function Details({ text }: { text: string }): ReactNode {
 const columns: Column<AuditEntry>[] = [
   { header: 'When', cell: ({ createdAt }) => formatInstant(createdAt) },
   { header: 'Who', cell: ({ staffName }) => staffName },
-  { header: 'What', cell: ({ action }) => describeAction(action) },
+  {
+    header: 'What',
+    cell: ({ action, confirmed }) => describeAction(action) + (confirmed ? '' : ' (unconfirmed)'),
+  },
   { header: 'Record', cell: (entry) => <Target entry={entry} /> },
   { header: 'Details', cell: ({ details }) => <Details text={describeDetails(details)} /> },
 ];

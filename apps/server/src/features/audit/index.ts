@@ -1,11 +1,11 @@
 import { eq } from 'drizzle-orm';
 import type { Platform } from '../../platform';
-import { recordAction } from './record';
+import { performOnRecord } from './record';
 import { addAuditRoutes } from './routes';
 import { auditEntries } from './tables';
 
 export function startAudit(platform: Platform): void {
-  platform.http.onStaffAction((action) => recordAction(platform, action));
+  platform.http.wrapStaffActions((action, perform) => performOnRecord(platform, action, perform));
   addAuditRoutes(platform);
   platform.riderData.add({
     name: 'audit',

@@ -1,5 +1,6 @@
 import type { EndpointKey } from '@scooter/core/api';
-import type { Platform, StaffAction } from '../../platform';
+import { eq } from 'drizzle-orm';
+import { newId, Refusal, type Platform, type StaffAction } from '../../platform';
 import { auditEntries } from './tables';
 
 const AUDITED_READS: EndpointKey[] = [
@@ -9,25 +10,50 @@ const AUDITED_READS: EndpointKey[] = [
 ];
 const TYPED_FIELDS = ['note', 'reason'];
 
-/** Of the answer only ids are kept: the rest may be a rider's details or a vehicle's password. */
-export async function recordAction(
-  { db, clock }: Platform,
+type Description = Pick<typeof auditEntries.$inferInsert, 'targetId' | 'userId' | 'details'>;
+
+/**
+ * The entry is written before the action, so that no crash can leave a change without one. Success
+ * confirms it and a refusal removes it. After a fault it stays, unconfirmed.
+ */
+export async function performOnRecord(
+  { db, clock, log }: Platform,
   staffAction: StaffAction,
-): Promise<void> {
-  const { staffId, action, params, query, body, answer } = staffAction;
-  if (action.startsWith('GET') && !AUDITED_READS.includes(action)) return;
+  perform: () => unknown,
+): Promise<unknown> {
+  const { staffId, action } = staffAction;
+  if (action.startsWith('GET') && !AUDITED_READS.includes(action)) return perform();
+  const id = newId();
+  const isEntry = eq(auditEntries.id, id);
+  await db
+    .insert(auditEntries)
+    .values({ id, staffId, action, createdAt: clock.now(), ...describe(staffAction) });
+  try {
+    const answer = await perform();
+    await db
+      .update(auditEntries)
+      .set({ ...describe(staffAction, answer), confirmed: true })
+      .where(isEntry)
+      .catch((err: unknown) => log.error({ err }, 'an audit entry was left unconfirmed'));
+    return answer;
+  } catch (error) {
+    if (error instanceof Refusal && error.status < 500)
+      await db.delete(auditEntries).where(isEntry);
+    throw error;
+  }
+}
+
+/** Of the answer only ids are kept: the rest may be a rider's details or a vehicle's password. */
+function describe({ action, params, query, body }: StaffAction, answer?: unknown): Description {
   const { id: pathId, ...otherParams } = params;
   const subject = (answer ?? {}) as { id?: string; userId?: string };
   const userId = action.includes(' /ops/riders/') ? pathId : subject.userId;
   const given = Object.entries({ ...otherParams, ...(query as object), ...(body as object) });
   // Typed words may name a rider, so they are kept only where that rider's deletion can find them.
   const details = given.filter(([field]) => userId || !TYPED_FIELDS.includes(field));
-  await db.insert(auditEntries).values({
-    staffId,
-    action,
+  return {
     targetId: pathId ?? subject.id,
     userId,
     details: details.length > 0 ? Object.fromEntries(details) : null,
-    createdAt: clock.now(),
-  });
+  };
 }

@@ -1,4 +1,4 @@
-import { index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import { boolean, index, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn } from '../../platform/database/columns';
 import { staffMembers } from '../staff/tables';
 
@@ -14,6 +14,8 @@ export const auditEntries = pgTable(
     /** The rider whom `details` may describe. */
     userId: uuid(),
     details: jsonb().$type<object>(),
+    /** False until the action is known to have been done. */
+    confirmed: boolean().notNull().default(false),
     createdAt: instantColumn().notNull(),
   },
   (table) => [index().on(table.userId)],

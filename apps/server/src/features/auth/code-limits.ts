@@ -1,4 +1,4 @@
-import { DAY_MS, HOUR_MS, MINUTE_MS, Refusal, type Platform } from '../../platform';
+import { DAY_MS, HOUR_MS, MINUTE_MS, networkOf, Refusal, type Platform } from '../../platform';
 import type { Contact } from '../riders';
 import { refuse } from './refusals';
 
@@ -12,7 +12,10 @@ export async function spendCodeRequest(
   contactKey: string,
   ip: string,
 ): Promise<void> {
-  await limits.spend(`codes from ${ip}`, { max: config.codesPerAddressPerHour, windowMs: HOUR_MS });
+  await limits.spend(`codes from ${networkOf(ip)}`, {
+    max: config.codesPerAddressPerHour,
+    windowMs: HOUR_MS,
+  });
   await limits.spend(`code burst to ${contactKey}`, BURST_PER_CONTACT);
   await limits.spend(`codes to ${contactKey}`, DAILY_PER_CONTACT);
 }

@@ -14,12 +14,6 @@ export async function serveWebApps(app: FastifyInstance): Promise<void> {
 async function serveWebApp(app: FastifyInstance, prefix: string, root: string): Promise<void> {
   await app.register(
     async (scope) => {
-      // Only our own pages may frame an app, so that no other site can steer a click.
-      scope.addHook(
-        'onRequest',
-        async (_request, reply) =>
-          void reply.header('content-security-policy', "frame-ancestors 'self'"),
-      );
       await scope.register(fastifyStatic, {
         root,
         preCompressed: true,

@@ -14,10 +14,12 @@ export function brokenConstraint(error: unknown): string | undefined {
   return driverError(error).constraint;
 }
 
-const UNREACHABLE_CODE = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)/;
+// PostgreSQL's classes for connections, resources and shutdowns, its three time limits, then Node's.
+const UNREACHABLE_CODE =
+  /^(08|53|57P|57014|55P03|25P03|ECONN|EPIPE|ETIMEDOUT|E(HOST|NET)UNREACH|ENOTFOUND|EAI_AGAIN)/;
 // pg gives these no code.
 const UNREACHABLE_MESSAGE =
-  /^Connection terminated|timeout exceeded when trying to connect|is not queryable|Query read timeout/;
+  /^Connection terminated|timeout exceeded when trying to connect|is not queryable/;
 
 export function isUnreachable(error: unknown): boolean {
   const { code = '', message = '' } = driverError(error);

@@ -5,6 +5,7 @@ import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } 
 import type { Clock } from '../clock';
 import { commonRefusals } from '../common-refusals';
 import type { Config } from '../config';
+import { isStillUploading, refuseEarly } from './early-refusal';
 import { sendFailure } from './failures';
 
 // Below this, compressing costs the server more than the bytes cost the rider.
@@ -19,6 +20,10 @@ export async function createApp(
     loggerInstance: log,
     // The stock lines hold addresses and query strings, and so riders' positions.
     logController: new LogController({ disableRequestLogging: true }),
+    // No line names a request, so none needs a logger of its own.
+    childLoggerFactory: (logger) => logger,
+    // A request that is already on its way when a stop begins is served.
+    return503OnClosing: false,
     trustProxy: config.trustedProxies ?? false,
     requestTimeout: 120_000,
     frameworkErrors: sendFailure,
@@ -32,17 +37,31 @@ export async function createApp(
     encodings: ['gzip'],
     globalDecompression: false,
   });
+  const headers = securityHeaders(config.publicUrl);
   app.addHook('onRequest', (_request, reply, done) => {
-    void reply.header('x-content-type-options', 'nosniff').header('cache-control', 'no-store');
+    void reply.headers(headers);
     done();
   });
-  app.addHook('onSend', (_request, reply, payload, done) => {
+  app.addHook('onSend', (request, reply, payload, done) => {
     void reply.header(SERVER_TIME_HEADER, clock.now().toISOString());
-    done(null, payload);
+    if (reply.statusCode >= 400 && typeof payload === 'string' && isStillUploading(request))
+      refuseEarly(request, reply, payload);
+    else done(null, payload);
   });
   app.setErrorHandler(sendFailure);
   app.setNotFoundHandler((request, reply) =>
     sendFailure(commonRefusals.not_found(), request, reply),
   );
   return app;
+}
+
+function securityHeaders(publicUrl: string): Record<string, string> {
+  return {
+    'cache-control': 'no-store',
+    'x-content-type-options': 'nosniff',
+    'referrer-policy': 'strict-origin',
+    // Only our own pages may frame ours, so that no other site can steer a click.
+    'content-security-policy': "frame-ancestors 'self'",
+    ...(publicUrl.startsWith('https:') && { 'strict-transport-security': 'max-age=31536000' }),
+  };
 }

@@ -6,6 +6,7 @@ import { inEveryLanguage, Refusal } from '../refusal';
 
 const zodMessages = inEveryLanguage((language) => z.locales[language]().localeError);
 const idParams = z.record(z.string(), id.toLowerCase());
+const MAX_JSON_DEPTH = 32;
 const utf8 = new TextDecoder();
 
 export interface Input {
@@ -54,8 +55,20 @@ export function bytesOf(request: FastifyRequest): Buffer {
 }
 
 export function readJson(request: FastifyRequest): unknown {
+  const value = parseJson(bytesOf(request));
+  if (nestsDeeperThan(value, MAX_JSON_DEPTH))
+    throw commonRefusals.too_deep({ levels: MAX_JSON_DEPTH });
+  return value;
+}
+
+function nestsDeeperThan(value: unknown, levels: number): boolean {
+  if (typeof value !== 'object' || value === null) return false;
+  return levels === 0 || Object.values(value).some((inner) => nestsDeeperThan(inner, levels - 1));
+}
+
+function parseJson(bytes: Buffer): unknown {
   try {
-    return JSON.parse(utf8.decode(bytesOf(request)) || '{}');
+    return JSON.parse(utf8.decode(bytes) || '{}');
   } catch {
     throw commonRefusals.bad_json();
   }

@@ -6,6 +6,7 @@ import { failureOutcome, JSON_TYPE } from './failures';
 import { hasIdempotencyKey, requestKeyOf, type Replays } from './idempotency';
 import { bearerToken, readInput, type Input } from './input';
 import { languageOf } from './language';
+import type { RequestRates } from './request-rates';
 import {
   RawJson,
   type Authenticator,
@@ -14,7 +15,7 @@ import {
   type Outcome,
   type Principal,
   type RouteOptions,
-  type StaffAction,
+  type StaffActionWrapper,
 } from './types';
 
 declare module 'fastify' {
@@ -28,6 +29,8 @@ const ROLES_BY_ACCESS: Partial<Record<Access, Principal['role'][]>> = {
   agent: ['agent', 'admin'],
   admin: ['admin'],
 };
+// A load balancer that was refused here would take a healthy process out of service.
+const UNLIMITED: EndpointKey = 'GET /health';
 const JSON_LIMIT_BYTES = 64 * 1024;
 // Terms in four languages are the largest JSON body.
 const ADMIN_JSON_LIMIT_BYTES = 1024 * 1024;
@@ -35,12 +38,13 @@ const ADMIN_JSON_LIMIT_BYTES = 1024 * 1024;
 /** Serves the contract's endpoints: access, input, replays and the answer's shape are all done here. */
 export class Router {
   private authenticator: Authenticator = () => undefined;
-  private staffActionListener?: (action: StaffAction) => Promise<void>;
+  private staffActionWrapper: StaffActionWrapper = (_action, perform) => perform();
 
   constructor(
     private readonly app: FastifyInstance,
     private readonly changes: ChangeFeed,
     private readonly replays: Replays,
+    private readonly rates: RequestRates,
   ) {
     app.decorateRequest('principal');
   }
@@ -49,9 +53,8 @@ export class Router {
     this.authenticator = authenticator;
   }
 
-  /** The answer waits for the listener. */
-  onStaffAction(listener: (action: StaffAction) => Promise<void>): void {
-    this.staffActionListener = listener;
+  wrapStaffActions(wrapper: StaffActionWrapper): void {
+    this.staffActionWrapper = wrapper;
   }
 
   /** For `signed` endpoints that also take a sign-in token. */
@@ -75,7 +78,7 @@ export class Router {
         endpoint.upload?.maxBytes ??
         (endpoint.access === 'admin' ? ADMIN_JSON_LIMIT_BYTES : JSON_LIMIT_BYTES),
       // Before the body is read, so that a stranger cannot make the server hold an upload.
-      onRequest: roles ? [(request) => this.admit(request, roles)] : [],
+      onRequest: key === UNLIMITED ? [] : [(request, reply) => this.admit(request, reply, roles)],
       handler: async (request, reply) => {
         const run = (): Promise<Outcome> => this.run(key, handler, request, reply);
         const { principal } = request;
@@ -92,8 +95,14 @@ export class Router {
     });
   }
 
-  private async admit(request: FastifyRequest, roles: Principal['role'][]): Promise<void> {
-    request.principal = await this.principalOf(request);
+  private async admit(
+    request: FastifyRequest,
+    reply: FastifyReply,
+    roles?: Principal['role'][],
+  ): Promise<void> {
+    if (roles) request.principal = await this.principalOf(request);
+    this.rates.spend(request, reply);
+    if (!roles) return;
     if (!request.principal) throw commonRefusals.not_signed_in();
     if (!roles.includes(request.principal.role)) throw commonRefusals.forbidden();
   }
@@ -108,21 +117,16 @@ export class Router {
     const writes = !key.startsWith('GET');
     try {
       const input = readInput(endpoint, request);
-      const answer: unknown = await handler(
-        new RouteCall(input, request, reply) as unknown as Call<K>,
-      );
-      if (request.principal && request.principal.role !== 'rider') {
-        const body = endpoint.upload ? undefined : input.body;
-        await this.staffActionListener?.({
-          ...input,
-          body,
-          staffId: request.principal.id,
-          action: key,
-          answer,
-        });
-        // What staff change is in force on this process by the time they are told so.
-        if (writes) await this.changes.catchUp();
-      }
+      const call = new RouteCall(input, request, reply) as unknown as Call<K>;
+      const { principal } = request;
+      if (!principal || principal.role === 'rider')
+        return successOutcome(endpoint, await handler(call), reply);
+
+      const body = endpoint.upload ? undefined : input.body;
+      const action = { ...input, body, staffId: principal.id, action: key };
+      const answer = await this.staffActionWrapper(action, () => handler(call));
+      // What staff change is in force on this process by the time they are told so.
+      if (writes) await this.changes.catchUp();
       return successOutcome(endpoint, answer, reply);
     } catch (error) {
       return failureOutcome(error, request);

@@ -58,7 +58,7 @@ export interface RouteOptions {
   replay?: boolean;
 }
 
-/** A staff request that succeeded, reads included. */
+/** A staff request whose input is valid, reads included. */
 export interface StaffAction {
   staffId: string;
   action: EndpointKey;
@@ -66,8 +66,10 @@ export interface StaffAction {
   query: unknown;
   /** The parsed JSON body. Uploads are left out. */
   body: unknown;
-  answer: unknown;
 }
+
+/** Calls `perform` once, and passes on its answer or its error. */
+export type StaffActionWrapper = (action: StaffAction, perform: () => unknown) => unknown;
 
 export interface Outcome {
   status: number;
