@@ -3,7 +3,7 @@ import { beginRide, freshVehicle, reserve } from '@scooter/sandbox/testing/ride'
 import { readTrip } from '@scooter/sandbox/testing/ride-checks';
 import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
-import { AppState, Linking } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { Marker } from 'react-native-maps';
 import { App } from '../src/App';
@@ -27,6 +27,7 @@ async function slide(label: string, translationX = TRACK_WIDTH) {
 }
 
 async function activate(label: string) {
+  if (Platform.OS === 'ios') return fireEvent(await enabled(label), 'accessibilityTap');
   fireEvent(await enabled(label), 'accessibilityAction', {
     nativeEvent: { actionName: 'activate' },
   });

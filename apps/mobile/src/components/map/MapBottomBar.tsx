@@ -3,10 +3,10 @@ import { faLocationCrosshairs } from '@fortawesome/free-solid-svg-icons/faLocati
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../contexts/theme/tokens';
 import { Button } from '../ui/Button';
 import { IconButton } from '../ui/IconButton';
+import { Dock } from './Dock';
 
 interface MapBottomBarProps {
   filter: ReactNode;
@@ -23,34 +23,31 @@ export function MapBottomBar({
   onList,
 }: MapBottomBarProps): ReactElement {
   const { t } = useTranslation();
-  const safeArea = useSafeAreaInsets();
+  const list = (
+    <Button
+      label={isLoading ? t('map.loading') : t('map.nearest')}
+      icon={faListUl}
+      busy={isLoading}
+      onPress={onList}
+    />
+  );
   return (
-    <View style={[styles.bar, { paddingBottom: safeArea.bottom + space.lg }]}>
-      <View style={styles.row}>
-        {filter}
-        {onLocate && (
-          <View style={styles.locate}>
-            <IconButton
-              floating
-              icon={faLocationCrosshairs}
-              label={t('map.locate')}
-              onPress={onLocate}
-            />
-          </View>
-        )}
-      </View>
-      <Button
-        label={isLoading ? t('map.loading') : t('map.nearest')}
-        icon={faListUl}
-        busy={isLoading}
-        onPress={onList}
-      />
-    </View>
+    <>
+      {onLocate && (
+        <View style={styles.locate}>
+          <IconButton
+            floating
+            icon={faLocationCrosshairs}
+            label={t('map.locate')}
+            onPress={onLocate}
+          />
+        </View>
+      )}
+      <Dock action={list}>{filter}</Dock>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { paddingHorizontal: space.lg, gap: space.md, pointerEvents: 'box-none' },
-  row: { flexDirection: 'row', alignItems: 'flex-end', gap: space.sm, pointerEvents: 'box-none' },
-  locate: { marginLeft: 'auto' },
+  locate: { alignSelf: 'flex-end', marginRight: space.lg, marginBottom: space.md },
 });

@@ -13,7 +13,8 @@ export const PIN_ANCHOR = { x: 0.5, y: 0.9 };
 export const PIN_FONT = 'Saira_600SemiBold';
 
 // Pins carry their own ground and a white rim, so one set serves both themes.
-const { brand, bike, panel, onPanel, glow } = palettes.light;
+const { brand, bike, onPanel, glow } = palettes.light;
+const { panel } = palettes.dark;
 const STALE_GREY = '#6E6A7C';
 
 const GLYPHS: Record<VehicleType | 'place', string> = {

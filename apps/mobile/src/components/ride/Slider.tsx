@@ -30,7 +30,12 @@ interface SliderProps {
 /** What completes the slider for a screen reader or a keyboard. A stray tap does not. */
 function withoutDragging(complete: () => void): ViewProps {
   if (Platform.OS !== 'web') {
-    return { accessibilityActions: [{ name: 'activate' }], onAccessibilityAction: complete };
+    // TalkBack's double tap arrives as the action, and VoiceOver's as the tap.
+    return {
+      accessibilityActions: [{ name: 'activate' }],
+      onAccessibilityAction: complete,
+      onAccessibilityTap: complete,
+    };
   }
   // A click that no pointer made counts zero presses.
   const onClick = ({ detail }: MouseEvent): void => (detail === 0 ? complete() : undefined);

@@ -1,9 +1,9 @@
 import { VEHICLE_TYPES, type VehicleType } from '@scooter/core';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { space } from '../../contexts/theme/tokens';
+import { StyleSheet } from 'react-native';
 import { Chip } from '../ui/Chip';
+import { ChipGroup } from '../ui/ChipGroup';
 
 export type TypeChoice = VehicleType | 'all';
 
@@ -15,19 +15,18 @@ interface TypeFilterProps {
 export function TypeFilter({ value, onChange }: TypeFilterProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <View role="radiogroup" aria-label={t('map.filter.label')} style={styles.filter}>
+    <ChipGroup label={t('map.filter.label')}>
       {(['all', ...VEHICLE_TYPES] as const).map((choice) => (
         <Chip
           key={choice}
           label={t(`map.filter.${choice}`)}
           selected={choice === value}
           onPress={() => onChange(choice)}
+          style={styles.choice}
         />
       ))}
-    </View>
+    </ChipGroup>
   );
 }
 
-const styles = StyleSheet.create({
-  filter: { flexShrink: 1, flexDirection: 'row', flexWrap: 'wrap', gap: space.xs },
-});
+const styles = StyleSheet.create({ choice: { flexGrow: 1 } });

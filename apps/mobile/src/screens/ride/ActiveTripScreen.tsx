@@ -3,7 +3,7 @@ import type { Trip } from '@scooter/core/api';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MapLayout } from '../../components/map/MapLayout';
-import { Dock } from '../../components/ride/Dock';
+import { Dock } from '../../components/map/Dock';
 import { RideFailure } from '../../components/ride/RideFailure';
 import { RideMap } from '../../components/ride/RideMap';
 import { Slider } from '../../components/ride/Slider';

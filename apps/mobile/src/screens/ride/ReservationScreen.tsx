@@ -6,7 +6,7 @@ import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { MapLayout } from '../../components/map/MapLayout';
-import { Dock } from '../../components/ride/Dock';
+import { Dock } from '../../components/map/Dock';
 import { ReservationPanel } from '../../components/ride/ReservationPanel';
 import { RideFailure } from '../../components/ride/RideFailure';
 import { RideMap } from '../../components/ride/RideMap';

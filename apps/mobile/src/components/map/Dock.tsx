@@ -10,14 +10,16 @@ interface DockProps {
   action: ReactNode;
 }
 
-/** The controls at the bottom of a ride's map. */
+/** The controls at the bottom of a map. */
 export function Dock({ children, action }: DockProps): ReactElement {
   const safeArea = useSafeAreaInsets();
   return (
     <Plate outline="line" style={[styles.dock, { paddingBottom: safeArea.bottom + 2 * space.lg }]}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
-        {children}
-      </ScrollView>
+      {Boolean(children) && (
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.content}>
+          {children}
+        </ScrollView>
+      )}
       {action}
     </Plate>
   );
