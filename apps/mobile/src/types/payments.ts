@@ -1,4 +1,4 @@
-import type { PaymentOutcome } from '@scooter/core/api';
+import type { PaymentOutcome, TestCard } from '@scooter/core/api';
 
 export type PaymentAction = NonNullable<PaymentOutcome['action']>;
 
@@ -10,18 +10,6 @@ export interface CardGateway {
   collectCard(setupClientSecret: string): Promise<boolean>;
   /** Takes the rider through 3-D Secure. */
   confirmPayment(action: PaymentAction): Promise<boolean>;
-}
-
-export interface TestCard {
-  id: string;
-  brand: string;
-  last4: string;
-  behaviour:
-    | 'works'
-    | 'declined_on_save'
-    | 'declines_charges'
-    | 'always_authenticate'
-    | 'authenticate_on_save';
 }
 
 /** What the sandbox's stand-in for Stripe's own screens is asking. Undefined means cancelled. */

@@ -1,24 +1,24 @@
 import type { z } from 'zod';
-import { accountEndpoints } from './accounts';
-import { cityEndpoints } from './cities';
+import { accountEndpoints } from './endpoints/accounts';
+import { cityEndpoints } from './endpoints/cities';
 import type { PathParamName } from './endpoint';
-import { fleetEndpoints } from './fleet';
-import { moneyEndpoints } from './money';
-import { rentalEndpoints } from './rentals';
-import { rideEndpoints } from './rides';
-import { staffEndpoints } from './staff';
-import { systemEndpoints } from './system';
+import { fleetEndpoints } from './endpoints/fleet';
+import { moneyEndpoints } from './endpoints/money';
+import { rentalEndpoints } from './endpoints/rentals';
+import { rideEndpoints } from './endpoints/rides';
+import { staffEndpoints } from './endpoints/staff';
+import { systemEndpoints } from './endpoints/system';
 
-export * from './accounts';
-export * from './cities';
-export * from './common';
+export * from './schemas/accounts';
+export * from './schemas/cities';
+export * from './schemas/common';
 export * from './endpoint';
-export * from './fleet';
-export * from './money';
-export * from './rentals';
-export * from './rides';
-export * from './staff';
-export * from './system';
+export * from './schemas/fleet';
+export * from './schemas/money';
+export * from './schemas/rentals';
+export * from './schemas/rides';
+export * from './schemas/staff';
+export * from './schemas/system';
 
 /** The whole API. The server's routes, the OpenAPI document and both apps' types come from it. */
 export const endpoints = {

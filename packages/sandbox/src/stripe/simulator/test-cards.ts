@@ -1,15 +1,7 @@
+import type { TestCard as OfferedCard } from '@scooter/core/api';
 import { noSuch } from './errors';
 
-export interface TestCard {
-  id: string;
-  brand: string;
-  last4: string;
-  behaviour:
-    | 'works'
-    | 'declined_on_save'
-    | 'declines_charges'
-    | 'always_authenticate'
-    | 'authenticate_on_save';
+export interface TestCard extends OfferedCard {
   declineCode?: string;
 }
 

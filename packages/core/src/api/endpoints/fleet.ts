@@ -1,69 +1,24 @@
 import { z } from 'zod';
-import { VEHICLE_STATES } from '../vocabulary';
-import { dryRunQuery } from './cities';
+import { dryRunQuery } from '../schemas/cities';
 import {
   id,
-  instant,
   latLngQuery,
   list,
   MAX_IMPORT_BYTES,
   pageQuery,
   text,
   vehicleType,
-} from './common';
-import type { EndpointTable } from './endpoint';
-
-export const MAX_NEAREST_VEHICLES = 1000;
-
-const vehicleState = z.enum(VEHICLE_STATES);
-
-export const vehicle = z.object({
-  id,
-  cityId: id,
-  type: vehicleType,
-  plate: z.string(),
-  lat: z.number(),
-  lng: z.number(),
-  batteryPct: z.int(),
-  rangeKm: z.number(),
-  state: vehicleState,
-  helmetCount: z.int(),
-});
-export const fleetVehicle = vehicle.extend({
-  locked: z.boolean().nullable(),
-  reportedAt: instant.nullable(),
-});
-
-/** With `reset`, `vehicles` is the whole city. Otherwise it is what changed since the cursor. */
-export const vehicleChanges = z.object({
-  cursor: z.string(),
-  reset: z.boolean(),
-  vehicles: z.array(vehicle),
-  removedIds: z.array(id),
-});
-
-export const alertKind = z.enum([
-  'no_unlock',
-  'no_lock',
-  'missing_photo',
-  'abandoned_trip',
-  'low_battery',
-  'silent_vehicle',
-]);
-export const alert = z.object({
-  id,
-  kind: alertKind,
-  vehicleId: id,
-  plate: z.string(),
-  tripId: id.nullable(),
-  createdAt: instant,
-});
-
-export type Vehicle = z.input<typeof vehicle>;
-export type FleetVehicle = z.input<typeof fleetVehicle>;
-export type VehicleChanges = z.input<typeof vehicleChanges>;
-export type Alert = z.input<typeof alert>;
-export type AlertKind = z.input<typeof alertKind>;
+} from '../schemas/common';
+import {
+  MAX_NEAREST_VEHICLES,
+  alert,
+  alertKind,
+  fleetVehicle,
+  vehicle,
+  vehicleChanges,
+  vehicleState,
+} from '../schemas/fleet';
+import type { EndpointTable } from '../endpoint';
 
 export const fleetEndpoints = {
   'GET /vehicles': {

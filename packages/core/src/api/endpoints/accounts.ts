@@ -1,70 +1,15 @@
 import { z } from 'zod';
 import {
   calendarDate,
-  cents,
   id,
-  instant,
   language,
-  licenceCategory,
   list,
   MAX_PHOTO_BYTES,
   pageQuery,
   text,
-} from './common';
-import type { EndpointTable } from './endpoint';
-
-export const licenceStatus = z.enum(['pending', 'approved', 'rejected', 'expired']);
-
-export const licence = z.object({
-  id,
-  userId: id,
-  number: z.string(),
-  expiry: calendarDate,
-  categories: z.array(licenceCategory),
-  frontPhotoUrl: z.string(),
-  backPhotoUrl: z.string(),
-  status: licenceStatus,
-  rejectReason: z.string().nullable(),
-  reviewedAt: instant.nullable(),
-  createdAt: instant,
-});
-
-export const user = z.object({
-  id,
-  authId: z.string(),
-  name: z.string().nullable(),
-  birthDate: calendarDate.nullable(),
-  phone: z.string().nullable(),
-  email: z.string().nullable(),
-  language,
-  referralCode: z.string(),
-  referredBy: id.nullable(),
-  /** The balance in the default currency. `GET /wallet` has the others. */
-  creditCents: cents,
-  notificationsOn: z.boolean(),
-  createdAt: instant,
-  deletedAt: instant.nullable(),
-  acceptedTermsVersion: z.int().nullable(),
-  currentTermsVersion: z.int(),
-  /** The licence sent last, whatever its status. */
-  licence: licence.nullable(),
-  /** True while an approved licence is unexpired, also when a newer one is pending or rejected. */
-  hasValidLicence: z.boolean(),
-});
-
-export const terms = z.object({
-  version: z.int(),
-  publishedAt: instant,
-  texts: z.partialRecord(language, z.string()),
-});
-
-/** Exactly one of the two is given. */
-export const contact = z.object({ email: text(254).optional(), phone: text(40).optional() });
-export const contactAndCode = contact.extend({ code: text(20) });
-
-export type Licence = z.input<typeof licence>;
-export type User = z.input<typeof user>;
-export type Terms = z.input<typeof terms>;
+} from '../schemas/common';
+import { contact, contactAndCode, licence, terms, user } from '../schemas/accounts';
+import type { EndpointTable } from '../endpoint';
 
 export const accountEndpoints = {
   'POST /auth/otp': {

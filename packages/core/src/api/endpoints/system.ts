@@ -1,14 +1,6 @@
 import { z } from 'zod';
-import type { EndpointTable } from './endpoint';
-
-export const appConfig = z.object({
-  stripePublishableKey: z.string(),
-  mapStyleUrl: z.string().nullable(),
-  supportUrl: z.string(),
-  /** True where vehicles and payments are stand-ins, so that the apps offer test cards. */
-  simulated: z.boolean(),
-});
-export type AppConfig = z.input<typeof appConfig>;
+import { appConfig } from '../schemas/system';
+import type { EndpointTable } from '../endpoint';
 
 export const systemEndpoints = {
   'GET /health': {

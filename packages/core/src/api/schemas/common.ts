@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { CURRENCIES, LANGUAGES, LICENCE_CATEGORIES, VEHICLE_TYPES } from '../vocabulary';
+import { CURRENCIES, LANGUAGES, LICENCE_CATEGORIES, VEHICLE_TYPES } from '../../vocabulary';
 
 export const MAX_PAGE_SIZE = 100;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;

@@ -1,51 +1,15 @@
 import { z } from 'zod';
-import { STAFF_ROLES } from '../vocabulary';
-import { contact, contactAndCode, licence } from './accounts';
-import { calendarDate, cents, currency, id, instant, list, pageQuery, text } from './common';
-import type { EndpointTable } from './endpoint';
-
-const role = z.enum(STAFF_ROLES);
-
-export const staffMember = z.object({
-  id,
-  email: z.string(),
-  name: z.string(),
+import { contact, contactAndCode, licence } from '../schemas/accounts';
+import { currency, list, pageQuery, text } from '../schemas/common';
+import {
+  auditEntry,
+  dateRangeQuery,
+  dayFigures,
+  riderSummary,
   role,
-  active: z.boolean(),
-  createdAt: instant,
-});
-
-export const auditEntry = z.object({
-  id,
-  staffId: id,
-  staffName: z.string(),
-  /** The endpoint that was called, such as `POST /ops/licences/:id/approve`. */
-  action: z.string(),
-  targetId: z.string().nullable(),
-  details: z.unknown(),
-  /** False when a crash or a fault left it unknown whether the action was done. */
-  confirmed: z.boolean(),
-  createdAt: instant,
-});
-
-export const riderSummary = z.object({
-  id,
-  name: z.string().nullable(),
-  email: z.string().nullable(),
-  phone: z.string().nullable(),
-  birthDate: calendarDate.nullable(),
-  blockedReason: z.string().nullable(),
-  createdAt: instant,
-  deletedAt: instant.nullable(),
-});
-
-export const dayFigures = z.object({ date: calendarDate, trips: z.int(), takingsCents: cents });
-
-export type StaffMember = z.input<typeof staffMember>;
-export type AuditEntry = z.input<typeof auditEntry>;
-export type RiderSummary = z.input<typeof riderSummary>;
-
-export const dateRangeQuery = z.object({ from: calendarDate, to: calendarDate });
+  staffMember,
+} from '../schemas/staff';
+import type { EndpointTable } from '../endpoint';
 
 export const staffEndpoints = {
   'POST /ops/auth/otp': {

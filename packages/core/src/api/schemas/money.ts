@@ -1,0 +1,127 @@
+import { z } from 'zod';
+import { cents, currency, id, instant, priceCents, text } from './common';
+
+export const durationHours = z.literal([24, 48]);
+export const currencyQuery = z.object({ currency: currency.optional() });
+
+export const pass = z.object({
+  id,
+  userId: id,
+  durationHours,
+  startAt: instant,
+  endAt: instant,
+  priceCents,
+  currency,
+});
+export const passOffer = z.object({ durationHours, priceCents, currency, active: z.boolean() });
+export const pack = z.object({
+  id,
+  priceCents,
+  bonusCents: priceCents,
+  currency,
+  active: z.boolean(),
+});
+
+export const paymentMethod = z.object({
+  id,
+  userId: id,
+  token: z.string(),
+  brand: z.string(),
+  last4: z.string(),
+  expMonth: z.int(),
+  expYear: z.int(),
+  isDefault: z.boolean(),
+});
+
+/**
+ * A decline is a 409 instead. On `requires_action` the app confirms `action` with Stripe, then
+ * calls `POST /payments/:id/retry`. `paymentId` is null when credit covered everything.
+ */
+export const paymentOutcome = z.object({
+  status: z.enum(['succeeded', 'pending', 'requires_action']),
+  paymentId: id.nullable(),
+  action: z.object({ clientSecret: z.string(), paymentMethodToken: z.string() }).nullable(),
+});
+
+export const openPayment = z.object({
+  id,
+  purpose: z.enum(['trip', 'debt', 'pack', 'pass', 'booking']),
+  status: z.enum(['pending', 'requires_action']),
+  amountCents: cents,
+  currency,
+  createdAt: instant,
+});
+
+export const wallet = z.object({
+  currency,
+  creditCents: cents,
+  debtCents: cents,
+  carriedCents: cents,
+  activePass: pass.nullable(),
+  queuedPasses: z.array(pass),
+  openPayments: z.array(openPayment),
+});
+
+export const walletTx = z.object({
+  id,
+  userId: id,
+  type: z.enum([
+    'pack',
+    'referral',
+    'promo',
+    'trip',
+    'refund',
+    'pass',
+    'booking',
+    'debt',
+    'goodwill',
+  ]),
+  /** What the rider gained (above zero) or was billed (below). */
+  amountCents: cents,
+  /** The part of it that changed the credit balance. Over all rows, these add up to that balance. */
+  creditCents: cents,
+  currency,
+  createdAt: instant,
+  refId: z.string(),
+});
+
+export const promotion = z.object({
+  id,
+  code: z.string(),
+  title: z.string(),
+  creditCents: priceCents,
+  currency,
+  validFrom: instant,
+  validTo: instant,
+  maxUsesPerUser: z.int(),
+});
+export const staffPromotion = promotion.extend({
+  publishedAt: instant.nullable(),
+  notifiedAt: instant.nullable(),
+  uses: z.int(),
+});
+// ISO 8601 allows years, such as 0000, that PostgreSQL cannot store.
+const offerDate = instant.refine(
+  (date) => date >= new Date('1970-01-01') && date < new Date('9999-12-31'),
+);
+export const promotionForm = z.object({
+  code: text(40),
+  title: text(120),
+  creditCents: priceCents.min(1),
+  currency,
+  validFrom: offerDate,
+  validTo: offerDate,
+  maxUsesPerUser: z.int().min(1).max(1000),
+});
+export const referralReward = z.object({ currency, rewardCents: priceCents });
+
+export type Pass = z.input<typeof pass>;
+export type PassOffer = z.input<typeof passOffer>;
+export type Pack = z.input<typeof pack>;
+export type PaymentMethod = z.input<typeof paymentMethod>;
+export type PaymentOutcome = z.input<typeof paymentOutcome>;
+export type OpenPayment = z.input<typeof openPayment>;
+export type Wallet = z.input<typeof wallet>;
+export type WalletTx = z.input<typeof walletTx>;
+export type Promotion = z.input<typeof promotion>;
+export type StaffPromotion = z.input<typeof staffPromotion>;
