@@ -69,6 +69,10 @@ describe('signing in', () => {
     expect([status, Object.keys(body.fields ?? {})]).toEqual([400, [field]]);
   });
 
+  it.each([null, ' '])('takes %j for the contact that a form left empty', async (phone) => {
+    expect((await ask({ email: newEmail(), phone })).status).toBe(200);
+  });
+
   it.each([{}, { email: 'a@example.com', phone: '+34612345678' }])(
     'wants one contact, not %j',
     async (contact) => {

@@ -28,7 +28,7 @@ export function addGbfsRoutes(platform: Platform, cities: Cities, fleet: Fleet):
   http.route('GET /gbfs/:id/:file', async ({ params, request, reply }) => {
     void reply.header('access-control-allow-origin', '*');
     await changes.fresh();
-    const city = cities.require(params.id.toLowerCase());
+    const city = cities.require(params.id);
     switch (params.file) {
       case 'gbfs.json':
         return file(discovery(city, config));

@@ -25,6 +25,8 @@ describe('the profile', () => {
     const before = await rider.call('GET /me');
 
     expect((await change(rider, {})).body).toEqual(before);
+    expect((await change(rider, { referredByCode: '' })).body).toEqual(before);
+    expect((await change(rider, { referredByCode: null })).body).toEqual(before);
     expect((await change(rider, { language: 'fr' })).body).toEqual({ ...before, language: 'fr' });
   });
 

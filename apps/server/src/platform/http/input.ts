@@ -5,7 +5,7 @@ import { commonRefusals } from '../common-refusals';
 import { inEveryLanguage, Refusal } from '../refusal';
 
 const zodMessages = inEveryLanguage((language) => z.locales[language]().localeError);
-const idParams = z.record(z.string(), id.toLowerCase());
+const idParams = z.record(z.string(), id);
 const MAX_JSON_DEPTH = 32;
 const utf8 = new TextDecoder();
 
@@ -22,6 +22,7 @@ export function parseInput<Schema extends z.ZodType>(
 ): z.output<Schema> {
   const parsed = schema.safeParse(value);
   if (parsed.success) return parsed.data;
+  if (parsed.error.issues.every(isUnknownReference)) throw commonRefusals.not_found();
   const fields = inEveryLanguage((language) => {
     const issues = schema.safeParse(value, { error: zodMessages[language] }).error?.issues ?? [];
     return Object.fromEntries(
@@ -34,6 +35,11 @@ export function parseInput<Schema extends z.ZodType>(
       .join('; '),
   );
   throw new Refusal(400, 'invalid_input', summary, fields);
+}
+
+/** To a client an id is any string, so one that cannot be ours names a missing record, as in a path. */
+function isUnknownReference(issue: z.core.$ZodIssue): boolean {
+  return issue.code === 'invalid_format' && String(issue.path.at(-1)).endsWith('Id');
 }
 
 export function readInput(endpoint: Endpoint, request: FastifyRequest): Input {

@@ -5,6 +5,7 @@ import {
   language,
   list,
   MAX_PHOTO_BYTES,
+  optionalText,
   pageQuery,
   text,
 } from '../schemas/common';
@@ -35,7 +36,7 @@ export const accountEndpoints = {
         birthDate: calendarDate,
         language,
         acceptTerms: z.boolean(),
-        referredByCode: text(40),
+        referredByCode: optionalText(40),
         notificationsOn: z.boolean(),
       })
       .partial(),

@@ -1,5 +1,14 @@
 import { z } from 'zod';
-import { calendarDate, cents, id, instant, language, licenceCategory, text } from './common';
+import {
+  calendarDate,
+  cents,
+  id,
+  instant,
+  language,
+  licenceCategory,
+  optionalText,
+  text,
+} from './common';
 
 export const licenceStatus = z.enum(['pending', 'approved', 'rejected', 'expired']);
 
@@ -47,7 +56,7 @@ export const terms = z.object({
 });
 
 /** Exactly one of the two is given. */
-export const contact = z.object({ email: text(254).optional(), phone: text(40).optional() });
+export const contact = z.object({ email: optionalText(254), phone: optionalText(40) });
 export const contactAndCode = contact.extend({ code: text(20) });
 
 export type Licence = z.input<typeof licence>;

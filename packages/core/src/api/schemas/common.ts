@@ -5,7 +5,8 @@ export const MAX_PAGE_SIZE = 100;
 export const MAX_PHOTO_BYTES = 10 * 1024 * 1024;
 export const MAX_IMPORT_BYTES = 20 * 1024 * 1024;
 
-export const id = z.guid();
+/** Some platforms print UUIDs in capitals, and the caches are keyed by the small letters. */
+export const id = z.guid().toLowerCase();
 
 /** ISO 8601 text on the wire, and a Date inside the server. */
 export const instant = z.codec(z.iso.datetime({ offset: true }), z.date(), {
@@ -29,6 +30,17 @@ export const text = (maxLength: number): z.ZodString =>
     .min(1)
     .max(maxLength)
     .refine((value) => !value.includes('\0') && !/\p{Cs}/u.test(value));
+
+/** Text that a form may leave out, send blank or send as null, which all mean the same. */
+export const optionalText = (
+  maxLength: number,
+): z.ZodOptional<z.ZodType<string | undefined, string | null>> =>
+  z
+    .string()
+    .nullable()
+    .transform((value) => value?.trim() || undefined)
+    .pipe(text(maxLength).optional())
+    .optional();
 
 export const lat = z.number().min(-90).max(90);
 export const lng = z.number().min(-180).max(180);
