@@ -4,6 +4,8 @@ import type { Db } from './database/types';
 export interface RiderDataHolder {
   /** The key of this feature's part in the export. */
   name: string;
+  /** Before the transaction: passes deadlines that no job has come to yet. */
+  catchUp?(userId: string): Promise<void>;
   /** Throws the refusal if the account cannot go yet. */
   checkDeletable?(tx: Db, userId: string): Promise<void>;
   export?(tx: Db, userId: string): Promise<unknown>;

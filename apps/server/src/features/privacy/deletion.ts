@@ -15,6 +15,7 @@ export async function deleteAccount(
   userId: string,
 ): Promise<void> {
   const holders = [...riderData];
+  for (const holder of holders) await holder.catchUp?.(userId);
   await db.transaction(async (tx) => {
     await lockLiveRider(tx, userId);
     await checkDeletable(tx, holders, userId);

@@ -1,14 +1,23 @@
-import { and, asc, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, asc, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Db, RiderDataHolder } from '../../platform';
+import { changeTrip } from './change';
 import type { TripContext } from './context';
 import { refuse } from './refusals';
 import { tripPoints, trips } from './tables';
 
-export function tripData({ photos }: TripContext): RiderDataHolder {
+const liveOf = (userId: string): SQL | undefined =>
+  and(eq(trips.userId, userId), isNull(trips.closedAt));
+
+export function tripData(context: TripContext): RiderDataHolder {
+  const { db, photos } = context;
   return {
     name: 'trips',
+    async catchUp(userId) {
+      const [live] = await db.select().from(trips).where(liveOf(userId));
+      if (live) await changeTrip(context, live);
+    },
     async checkDeletable(tx, userId) {
-      const live = await tx.$count(trips, and(eq(trips.userId, userId), isNull(trips.closedAt)));
+      const live = await tx.$count(trips, liveOf(userId));
       if (live > 0) throw refuse.trip_active();
     },
     export: exportTrips,

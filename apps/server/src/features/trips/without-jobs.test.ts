@@ -34,6 +34,14 @@ describe('while no job runs', () => {
     expect((await readTrip(ride)).endReason).toBe('lapsed');
   });
 
+  it('a lapsed trip does not stand in the way of deleting the account', async () => {
+    const ride = await slideToStart(sandbox);
+    await sandbox.setVehicle(ride.vehicle.id, { fault: 'silent' });
+    await sandbox.advance(5 * 60);
+
+    expect((await ride.rider.send('DELETE /me')).status).toBe(204);
+  });
+
   it('a standing trip is still paused from its deadline', async () => {
     const ride = await beginRide(sandbox);
     await sandbox.setVehicle(ride.vehicle.id, { fault: 'silent' });
