@@ -71,6 +71,16 @@ function folderWith(changes: Record<string, object | string | undefined> = {}): 
 }
 
 describe('reading a folder of GBFS files', () => {
+  it.each([
+    ['Zoom San Marino', { name: 'Zoom', operator: 'Zoom', system_id: 'san_marino' }],
+    ['Zoom Milan', { name: 'Zoom', operator: 'Zoom', system_id: 'zoommilan' }],
+    ['Zoom', { name: 'Zoom', operator: 'Zoom', system_id: '7f3a-19' }],
+    ['Zoom Turin', { name: 'Zoom_Turin', operator: 'Zoom', system_id: 'north' }],
+  ])('names the city %s', (name, system) => {
+    const system_information = { data: { ...system, timezone: 'Europe/Rome' } };
+    expect(readCityFolder(folderWith({ system_information })).city.name).toBe(name);
+  });
+
   it('gives each vehicle its type, battery and state, and each type its plan', () => {
     expect(readCityFolder(folderWith())).toMatchObject({
       city: {

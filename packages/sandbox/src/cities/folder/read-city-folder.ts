@@ -3,6 +3,7 @@ import type { LatLng, ResponseOf } from '@scooter/core/api';
 import { applyZoneFile, NO_ZONES, readZoneFile, type ZoneFile } from '@scooter/server';
 import type { CitySeed } from '../city-seed';
 import { middleOf } from './centre';
+import { cityNameOf } from './city-name';
 import { FeedFolder } from './feed-folder';
 import { toPrices } from './prices';
 import { plansFile, statusFile, systemFile, typesFile } from './schemas';
@@ -41,7 +42,7 @@ export function readCityFolder(dir: string): FolderCity {
   return {
     city: {
       source: `gbfs:${system.system_id}`,
-      name: system.name.replaceAll('_', ' '),
+      name: cityNameOf(system),
       timeZone: system.timezone,
       centre: middleOf(parked.filter(({ state }) => state === 'available')) ?? middle,
       zones,

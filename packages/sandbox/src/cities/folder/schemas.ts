@@ -20,7 +20,12 @@ const timeZone = z
   .pipe(z.string('Expected the name of a time zone, such as Europe/Madrid'));
 
 export const systemFile = z.object({
-  data: z.object({ system_id: identifier, name, timezone: timeZone }),
+  data: z.object({
+    system_id: identifier,
+    name,
+    operator: name.optional().catch(undefined),
+    timezone: timeZone,
+  }),
 });
 
 const vehicleType = z.object({
@@ -71,6 +76,7 @@ export const statusFile = z
   })
   .transform(({ data }) => data.vehicles ?? data.bikes ?? []);
 
+export type FeedSystem = z.output<typeof systemFile>['data'];
 export type FeedVehicle = z.output<typeof vehicle>;
 export type FeedVehicleType = z.output<typeof vehicleType>;
 export type FeedPlan = z.output<typeof plan>;
