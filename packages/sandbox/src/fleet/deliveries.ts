@@ -5,8 +5,10 @@ import { ordinalOf } from '@scooter/server/vehicles';
 import type { Broker } from './broker';
 import type { Simulator } from './simulator';
 
-/** A report that the server dropped, or that an outage swallowed, is not waited for past this. */
-const GIVE_UP_AFTER_MS = 30_000;
+const RECONNECT_WAIT_MS = 30_000;
+const RESEND_AFTER_MS = 1_000;
+/** Counted rather than timed, so that a stalled process does not use up its patience. */
+const MAX_RESENDS = 10;
 const POLL_MS = 20;
 
 /** Knows which simulated reports the server has yet to take. */
@@ -37,7 +39,7 @@ export class Deliveries {
     await Promise.all([this.fleet.idle(), this.simulator.drain()]);
     const isLinked = (): boolean =>
       this.simulator.isConnected && this.fleet.listeningSinceMs() !== null;
-    const giveUpAtMs = performance.now() + GIVE_UP_AFTER_MS;
+    const giveUpAtMs = performance.now() + RECONNECT_WAIT_MS;
     while (!this.broker.isDown() && !isLinked() && performance.now() < giveUpAtMs)
       await setTimeout(POLL_MS);
   }
@@ -53,9 +55,21 @@ export class Deliveries {
     } while (this.answerCount !== answersBefore);
   }
 
+  /** Reports are sent at most once, so a connection that lapses loses those that were under way. */
   private async delivered(): Promise<void> {
-    if (this.awaitedOrdinals.size === 0 || this.fleet.listeningSinceMs() === null) return;
-    const signal = AbortSignal.timeout(GIVE_UP_AFTER_MS);
-    await once(this.events, 'delivered', { signal }).catch(() => this.awaitedOrdinals.clear());
+    for (let resends = 0; !this.broker.isDown() && !(await this.allArrive()); resends++) {
+      if (resends === MAX_RESENDS) return this.awaitedOrdinals.clear();
+      await this.connected();
+      await this.simulator.reportAgain([...this.awaitedOrdinals.keys()]);
+    }
+  }
+
+  private async allArrive(): Promise<boolean> {
+    if (this.awaitedOrdinals.size === 0) return true;
+    const signal = AbortSignal.timeout(RESEND_AFTER_MS);
+    return once(this.events, 'delivered', { signal }).then(
+      () => true,
+      () => false,
+    );
   }
 }

@@ -87,6 +87,19 @@ it('has the whole fleet report before a skip of the clock answers', async () => 
   expect(heardAt).toEqual(new Set([now.getTime()]));
 });
 
+it('has the whole fleet report though the broker drops its connections halfway', async () => {
+  const { broker, simulator } = sandbox.standIns.fleet;
+  simulator.once('reported', () => {
+    broker.setDown(true);
+    broker.setDown(false);
+  });
+  const { ids } = await openFleet(
+    sandbox,
+    Array.from({ length: 600 }, () => ({})),
+  );
+  expect(ids.filter((id) => !fleet.isRentable(id))).toEqual([]);
+});
+
 it('keeps position, battery and lock across a restart, as does the server for a silent vehicle', async () => {
   const dataDir = await mkdtemp(join(tmpdir(), 'scooter-sharing-'));
   const start = async (): Promise<TestSandbox> => {

@@ -39,7 +39,7 @@ interface LateCommand {
 }
 
 interface Events {
-  /** A report was published. */
+  /** A report was made. Without a connection it is lost. */
   reported: [vehicleId: string, report: ReportMessage];
   changed: [vehicle: SimulatedVehicle];
   subscribed: [];
@@ -103,6 +103,12 @@ export class Simulator extends EventEmitter<Events> {
 
   report(vehicle: SimulatedVehicle, ack?: ReportMessage['ack']): void {
     if (vehicle.condition.fault !== 'silent') this.publish(vehicle, ack);
+  }
+
+  /** In place of reports that were lost, which may include the last one of a vehicle now silent. */
+  async reportAgain(ids: string[]): Promise<void> {
+    const vehicles = ids.flatMap((id) => this.vehicles.get(id) ?? []);
+    await this.inBursts(vehicles, (vehicle) => this.publish(vehicle));
   }
 
   /** Catches up with a clock that has jumped: overdue commands are obeyed, and everyone reports. */
@@ -177,7 +183,6 @@ export class Simulator extends EventEmitter<Events> {
   }
 
   private publish(vehicle: SimulatedVehicle, ack?: ReportMessage['ack']): void {
-    if (!this.client.connected) return;
     const report = vehicle.nextReport(this.options.nowMs(), ack);
     const payload = JSON.stringify(report);
     this.client.publish(reportTopic(vehicle.id), payload);
