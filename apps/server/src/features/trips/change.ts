@@ -60,7 +60,7 @@ const hasJustEnded = (before: TripRow, after: TripRow): boolean =>
 
 /** The route's first point is the start, which the trip's own row holds. */
 const newPoint = (before: TripRow, after: TripRow): TripRow['spot'] =>
-  before.spot && after.spot !== before.spot ? after.spot : null;
+  after.distanceM > before.distanceM ? after.spot : null;
 
 /** A change that touches only the trip's own row needs no transaction. */
 function save(context: TripContext, before: TripRow, after: TripRow): Promise<TripRow | null> {

@@ -2,7 +2,7 @@ import { MAX_VEHICLE_ATTEMPTS } from '@scooter/core';
 import { commonRefusals } from '../../platform';
 import { changeTrip } from './change';
 import type { TripContext } from './context';
-import { dropRequest, end, note } from './lifecycle/steps';
+import { dropRequest, end, note, trustSpot } from './lifecycle/steps';
 import { refuse } from './refusals';
 import type { EndReason, TripRow, VehicleRequest } from './tables';
 
@@ -41,7 +41,7 @@ function isSameAttempt(current: VehicleRequest | null, sent: VehicleRequest): bo
 /** A vehicle that would not lock because it was moving was never paused. */
 function withdraw(trip: TripRow): TripRow {
   const pauses = trip.pauses.filter((pause) => pause.to !== null || trip.state === 'paused');
-  return { ...dropRequest(trip), pauses };
+  return { ...dropRequest(trustSpot(trip)), pauses };
 }
 
 function countUnanswered(trip: TripRow, sent: VehicleRequest, now: number): TripRow {

@@ -8,6 +8,7 @@ import { repriceLateFinish } from './late-finish';
 import {
   askForLock,
   closePause,
+  doubtSpot,
   dropRequest,
   end,
   leaveFinishing,
@@ -18,7 +19,7 @@ import {
 import { requireUnderWay } from './pausing';
 import { refuse } from './refusals';
 import type { Parking, TripRow } from './tables';
-import { isInTouch, sendUnawaited } from './vehicle';
+import { isInTouch, isSeenAtRest, lastOrdinal, sendUnawaited } from './vehicle';
 
 export interface FinishRequest {
   position?: LatLng;
@@ -30,6 +31,7 @@ type Finishing = TripRow & { parking: Parking };
 
 interface Fix {
   spot: LatLng;
+  isOutdated: boolean;
   isLegal: boolean;
   reportOrdinal: number;
 }
@@ -88,8 +90,9 @@ function locate(
   const spot = isInTouch(vehicle, now) || !phone ? vehicle : phone;
   return {
     spot,
+    isOutdated: spot === vehicle && !isSeenAtRest(vehicle, now),
     isLegal: mayPark(cities.parking(trip.cityId), { vehicle: spot, phone }),
-    reportOrdinal: Math.max(trip.reportOrdinal, vehicle.report?.ordinal ?? 0),
+    reportOrdinal: lastOrdinal(trip, vehicle),
   };
 }
 
@@ -97,8 +100,9 @@ function turnAway(trip: TripRow, now: number): TripRow {
   return trip.state === 'finishing' ? leaveFinishing(trip, now) : trip;
 }
 
-function slide(trip: TripRow, { spot, reportOrdinal }: Fix, now: number): Finishing {
-  const standing = dropRequest(closePause(standAt(trip, spot), now));
+function slide(trip: TripRow, { spot, isOutdated, reportOrdinal }: Fix, now: number): Finishing {
+  const placed = standAt(trip, spot);
+  const standing = dropRequest(closePause(isOutdated ? doubtSpot(placed) : placed, now));
   return {
     ...(trip.state === 'finishing' ? standing : note(standing, 'parked', now)),
     state: 'finishing',

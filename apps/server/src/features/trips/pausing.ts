@@ -2,10 +2,10 @@ import { isLiveTrip } from '@scooter/core';
 import { changeTrip } from './change';
 import { awaitVehicle } from './commands';
 import type { TripContext } from './context';
-import { ask, askForLock, leaveFinishing, openPause, rideOn } from './lifecycle/steps';
+import { ask, askForLock, doubtSpot, leaveFinishing, openPause, rideOn } from './lifecycle/steps';
 import { refuse } from './refusals';
 import type { TripRow } from './tables';
-import { sendUnawaited } from './vehicle';
+import { isSeenAtRest, lastOrdinal, sendUnawaited } from './vehicle';
 
 export function requireUnderWay({ state }: TripRow): void {
   if (state === 'starting') throw refuse.trip_not_started();
@@ -17,7 +17,11 @@ export async function pauseTrip(context: TripContext, stored: TripRow): Promise<
   const asked = await changeTrip(context, stored, (trip, now) => {
     requireUnderWay(trip);
     if (trip.state === 'finishing') throw refuse.trip_finishing();
-    return trip.locked ? trip : askForLock(openPause(trip, now), 'pause', now);
+    if (trip.locked) return trip;
+    const paused = askForLock(openPause(trip, now), 'pause', now);
+    const vehicle = context.fleet.get(trip.vehicleId);
+    if (isSeenAtRest(vehicle, now)) return paused;
+    return { ...doubtSpot(paused), reportOrdinal: lastOrdinal(trip, vehicle) };
   });
   return awaitVehicle(context, asked, 'pause');
 }

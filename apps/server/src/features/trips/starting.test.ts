@@ -154,6 +154,7 @@ describe('unlocking', () => {
   it('answers an unlock after the end of the trip with a lock, and bills nothing', async () => {
     const ride = await slideToStart(sandbox);
     await ride.rider.call('POST /trips/:id/cancel', ride);
+    await sandbox.advance(0);
 
     await sandbox.setVehicle(ride.vehicle.id, { locked: false });
 

@@ -42,6 +42,11 @@ export interface Parking {
   photoAt: number | null;
 }
 
+export interface Spot extends LatLng {
+  /** The rider stopped somewhere after this, and the vehicle has yet to say where. */
+  isOutdated?: true;
+}
+
 export type Receipt = Pick<Fare, 'costLines' | 'passCoveredSeconds'> & { passes: Interval[] };
 
 export const trips = pgTable(
@@ -88,7 +93,7 @@ export const trips = pgTable(
     reportOrdinal: bigint({ mode: 'number' }).notNull(),
     locked: boolean().notNull().default(true),
     /** Where the vehicle stands, and in the end where it was left. */
-    spot: jsonb().$type<LatLng>(),
+    spot: jsonb().$type<Spot>(),
     movedAt: instantColumn().notNull(),
     /** The last movement, or the rider's last start, resume or slide if that came later. */
     idleSince: instantColumn().notNull(),

@@ -10,6 +10,16 @@ export function isInTouch(vehicle: LiveVehicle | undefined, now: number): boolea
   return now - (vehicle?.report?.reportedAtMs ?? -Infinity) <= FRESH_REPORT_MS;
 }
 
+/** Otherwise it may have gone any distance since its last report, before the rider stopped. */
+export function isSeenAtRest(vehicle: LiveVehicle | undefined, now: number): boolean {
+  return isInTouch(vehicle, now) && vehicle?.report?.speedKmh === 0;
+}
+
+/** A trip that stores this takes none of the reports so far for news. */
+export function lastOrdinal(trip: TripRow, vehicle: LiveVehicle | undefined): number {
+  return Math.max(trip.reportOrdinal, vehicle?.report?.ordinal ?? 0);
+}
+
 /** For a command that nobody waits for. Whatever the vehicle does then arrives as a report. */
 export function sendUnawaited(
   { fleet, log }: TripContext,

@@ -14,6 +14,7 @@ export function applyReport(trip: TripRow, report: Report): TripRow {
 }
 
 function followMovement(trip: TripRow, report: Report): TripRow {
+  if (trip.spot?.isOutdated && report.speedKmh === 0) return standAt(trip, report);
   if (!trip.spot || distanceM(trip.spot, report) <= STAYED_PUT_M) return trip;
   const at = new Date(report.reportedAtMs);
   const moved = { ...standAt(trip, report), movedAt: at, idleSince: at };

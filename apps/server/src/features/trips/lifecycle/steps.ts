@@ -40,7 +40,7 @@ export function dropRequest(trip: TripRow): TripRow {
 
 export function rideOn(trip: TripRow, at: number): TripRow {
   const riding: TripRow = {
-    ...dropRequest(closePause(trip, at)),
+    ...dropRequest(closePause(trustSpot(trip), at)),
     state: 'riding',
     parking: null,
     idleSince: new Date(at),
@@ -57,8 +57,17 @@ export function leaveFinishing(trip: TripRow, at: number): TripRow {
 /** Makes this the spot that later reports are measured from. It is also a point of the route. */
 export function standAt(trip: TripRow, { lat, lng }: LatLng): TripRow {
   const stepM = trip.spot ? distanceM(trip.spot, { lat, lng }) : 0;
-  if (trip.spot && stepM === 0) return trip;
+  if (trip.spot && stepM === 0 && !trip.spot.isOutdated) return trip;
   return { ...trip, spot: { lat, lng }, distanceM: trip.distanceM + stepM };
+}
+
+/** The next report at a standstill will only show where the rider had stopped, and is no move. */
+export function doubtSpot(trip: TripRow): TripRow {
+  return trip.spot ? { ...trip, spot: { ...trip.spot, isOutdated: true } } : trip;
+}
+
+export function trustSpot(trip: TripRow): TripRow {
+  return trip.spot ? standAt(trip, trip.spot) : trip;
 }
 
 export function stayedPutSince(trip: TripRow, at: number): boolean {
