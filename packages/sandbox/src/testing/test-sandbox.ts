@@ -9,7 +9,10 @@ import { Driver } from './driver';
 
 export const TEST_START = new Date('2030-03-04T09:00:00Z');
 
-export type TestSandboxOptions = Omit<SandboxOptions, 'dataDir'>;
+export interface TestSandboxOptions extends Omit<SandboxOptions, 'dataDir'> {
+  /** Keeps photos in the data folder even when there is an S3 server, for a test that looks there. */
+  photosInFolder?: boolean;
+}
 
 export class TestSandbox extends Driver {
   readonly server: Server;
@@ -28,15 +31,18 @@ export class TestSandbox extends Driver {
 /**
  * A throwaway sandbox with the demo data. Its clock moves only when skipped, unless `frozenAt` is
  * given as undefined. It runs on PGlite in memory, or on a new database beside TEST_DATABASE_URL.
+ * Photos go to the bucket in TEST_S3_SETTINGS, if that is set.
  */
 export async function startTestSandbox(options: TestSandboxOptions = {}): Promise<TestSandbox> {
   const dataDir = await mkdtemp(join(tmpdir(), 'scooter-sharing-'));
   const database = await createTestDatabase(process.env.TEST_DATABASE_URL);
+  const s3Json = options.photosInFolder ? undefined : process.env.TEST_S3_SETTINGS;
+  const s3 = JSON.parse(s3Json ?? '{}') as Settings;
   const sandbox = await startSandbox({
     frozenAt: TEST_START,
     ...options,
     dataDir,
-    settings: { VEHICLE_TIMEOUT_MS: '1500', ...database.settings, ...options.settings },
+    settings: { VEHICLE_TIMEOUT_MS: '1500', ...database.settings, ...s3, ...options.settings },
   });
   return new TestSandbox(sandbox, dataDir, async () => {
     await sandbox.close();

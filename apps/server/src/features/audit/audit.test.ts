@@ -1,6 +1,8 @@
 import { useSandbox } from '@scooter/sandbox/testing';
 import { hire, licenceForm, signIn } from '@scooter/sandbox/testing/accounts';
-import { expect, it } from 'vitest';
+import { openFleetOfOne } from '@scooter/sandbox/testing/fleet';
+import { expect, it, vi } from 'vitest';
+import { commonRefusals } from '../../platform';
 
 const sandbox = await useSandbox({ demo: false });
 const admin = await sandbox.admin();
@@ -25,6 +27,7 @@ it('records each change and each look at a licence photo, and no other read', as
       targetId: id,
       details: { reason: 'Blurred' },
       staffName: 'Pat Desk',
+      confirmed: true,
     },
     { action: 'GET /ops/licences/:id/photos/:side', targetId: id, details: { side: 'back' } },
   ]);
@@ -38,4 +41,19 @@ it('pages from the newest entry back', async () => {
   });
 
   expect([first.items[0]?.targetId, second.items[0]?.targetId]).toEqual([newer.id, older.id]);
+});
+
+it('holds an entry before the action is done, and leaves it unconfirmed after a fault', async () => {
+  const { id } = await openFleetOfOne(sandbox);
+  const entry = async () =>
+    (await admin.call('GET /ops/audit')).items.find(({ targetId }) => targetId === id);
+  let entryAtCommand;
+  vi.spyOn(sandbox.server.fleet, 'command').mockImplementationOnce(async () => {
+    entryAtCommand = await entry();
+    throw commonRefusals.unavailable();
+  });
+
+  expect((await admin.send('POST /ops/vehicles/:id/horn', { params: { id } })).status).toBe(503);
+  expect(entryAtCommand).toMatchObject({ action: 'POST /ops/vehicles/:id/horn', confirmed: false });
+  expect(await entry()).toEqual(entryAtCommand);
 });

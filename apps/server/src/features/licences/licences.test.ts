@@ -9,7 +9,7 @@ import {
 } from '@scooter/sandbox/testing/accounts';
 import { describe, expect, it } from 'vitest';
 
-const sandbox = await useSandbox({ demo: false });
+const sandbox = await useSandbox({ demo: false, photosInFolder: true });
 const admin = await sandbox.admin();
 const { accounts, platform } = sandbox.server;
 

@@ -6,7 +6,11 @@ import { parkingPhoto } from '@scooter/sandbox/testing/ride';
 import { expect, it } from 'vitest';
 import { loosePhotos } from './tables';
 
-const sandbox = await useSandbox({ demo: false, settings: { LOG_LEVEL: 'silent' } });
+const sandbox = await useSandbox({
+  demo: false,
+  photosInFolder: true,
+  settings: { LOG_LEVEL: 'silent' },
+});
 const { photos } = sandbox.server.accounts;
 const { db } = sandbox.server.platform;
 const photo = await parkingPhoto();

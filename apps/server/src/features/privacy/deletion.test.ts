@@ -14,7 +14,7 @@ import { sql } from 'drizzle-orm';
 import sharp from 'sharp';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-const sandbox = await useSandbox();
+const sandbox = await useSandbox({ photosInFolder: true });
 const admin = await sandbox.admin();
 const { db } = sandbox.server.platform;
 const { simulator } = sandbox.standIns.stripe;

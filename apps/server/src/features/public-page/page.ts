@@ -11,7 +11,7 @@ export interface PublicPage {
 }
 
 const STYLE_HASH = createHash('sha256').update(STYLE).digest('base64');
-const POLICY = `default-src 'none'; style-src 'sha256-${STYLE_HASH}'; form-action 'self'; base-uri 'none'`;
+const POLICY = `default-src 'none'; style-src 'sha256-${STYLE_HASH}'; form-action 'self'; base-uri 'none'; frame-ancestors 'self'`;
 
 /** A whole page in the brand's look, which runs no script and loads nothing. */
 export function sendPage(reply: FastifyReply, { language, title, content }: PublicPage): string {

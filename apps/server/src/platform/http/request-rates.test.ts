@@ -1,0 +1,67 @@
+import { useSandbox } from '@scooter/sandbox/testing';
+import { beforeEach, expect, it } from 'vitest';
+import { RequestRates } from './request-rates';
+
+const LIMIT = 20;
+const sandbox = await useSandbox({
+  demo: false,
+  settings: {
+    REQUESTS_PER_RIDER_PER_MINUTE: String(LIMIT),
+    REQUESTS_PER_ADDRESS_PER_MINUTE: String(LIMIT),
+    TRUSTED_PROXIES: '127.0.0.1',
+  },
+});
+
+beforeEach(() => sandbox.advance(60));
+
+const from = (address) => ({ headers: { 'x-forwarded-for': address } });
+const citiesStatus = async (address) => (await sandbox.send('GET /cities', from(address))).status;
+
+async function useUp(request) {
+  for (let sent = 0; sent < LIMIT; sent++) await request();
+}
+
+it('refuses a rider past the limit until the next minute, and nobody else', async () => {
+  const [rider, other] = [await sandbox.rider(), await sandbox.rider()];
+  await useUp(() => rider.call('GET /me/ride'));
+
+  const refused = await rider.send('GET /me/ride');
+  expect([refused.status, refused.body.code]).toEqual([429, 'too_many_requests']);
+  expect(refused.headers.get('retry-after')).toBe('60');
+  expect((await other.send('GET /me/ride')).status).toBe(200);
+  await sandbox.advance(60);
+  expect((await rider.send('GET /me/ride')).status).toBe(200);
+});
+
+it('refuses an address past the limit, but not its riders or its health checks', async () => {
+  const rider = await sandbox.rider();
+  await useUp(() => sandbox.send('GET /me', from('192.0.2.1')));
+
+  expect(await citiesStatus('192.0.2.1')).toBe(429);
+  expect(await citiesStatus('::ffff:192.0.2.1')).toBe(429);
+  expect(await citiesStatus('192.0.2.2')).toBe(200);
+  expect((await rider.send('GET /me', from('192.0.2.1'))).status).toBe(200);
+  expect((await sandbox.send('GET /health', from('192.0.2.1'))).status).toBe(200);
+});
+
+it('counts an IPv6 /64 as one address', async () => {
+  await useUp(() => citiesStatus('2001:db8:0:1::1'));
+  expect(await citiesStatus('2001:db8::1:ffff:0:0:2')).toBe(429);
+  expect(await citiesStatus('2001:db8:0:2::1')).toBe(200);
+});
+
+it('believes only the address that the trusted proxy added', async () => {
+  await useUp(() => citiesStatus('192.0.2.1'));
+  expect(await citiesStatus('192.0.2.9, 192.0.2.1')).toBe(429);
+});
+
+it('adds up the counts of two processes', async () => {
+  const { limits, clock, config } = sandbox.server.platform;
+  const [one, two] = [1, 2].map(() => new RequestRates(limits, clock, config.requestsPerMinute));
+  const spend = (rates) => rates.spend({ ip: '192.0.2.7' }, { header: () => undefined });
+  for (const rates of [one, two]) {
+    for (let sent = 0; sent < LIMIT / 2; sent++) spend(rates);
+    await rates.share();
+  }
+  expect(() => spend(two)).toThrow('Too many tries');
+});
