@@ -1,0 +1,89 @@
+import { setTimeout } from 'node:timers/promises';
+import { isLiveTrip } from '@scooter/core';
+import type { Trip, Vehicle } from '@scooter/core/api';
+import { standingAt } from '@scooter/sandbox/testing/ride';
+import type { Dice } from '../shared/dice';
+import { succeeded, type Answer, type Phone } from '../shared/phone';
+import { Shopper, type Shop } from '../shared/shopper';
+import { Violation } from '../shared/violation';
+
+const MAX_THINKING_MS = 400;
+
+/** Takes the same vehicle again and again, shops in between, and notes all that the server confirms. */
+export class Commuter {
+  private readonly phone: Phone;
+  private readonly dice: Dice;
+  private readonly shopper: Shopper;
+
+  constructor(
+    private readonly shop: Shop,
+    private readonly vehicle: Vehicle,
+    rider: { userId: string; phone: Phone; dice: Dice },
+  ) {
+    ({ phone: this.phone, dice: this.dice } = rider);
+    this.shopper = new Shopper(shop, rider);
+  }
+
+  async commuteUntil(signal: AbortSignal): Promise<void> {
+    while (!signal.aborted) {
+      const trip = await this.start();
+      await setTimeout(this.dice.between(0, MAX_THINKING_MS));
+      if (trip && isLiveTrip(trip.state)) await this.finish(trip);
+      await this.browse();
+    }
+  }
+
+  private async start(): Promise<Trip | undefined> {
+    const { phone, vehicle } = this;
+    const reserved = await phone.send('POST /reservations', { body: { vehicleId: vehicle.id } });
+    if (!succeeded(reserved)) return undefined;
+    const body = { reservationId: reserved.body.id, position: standingAt(vehicle) };
+    const { id } = await this.confirmed(() => phone.send('POST /trips', { body }));
+    const params = { id };
+    const started = await this.persist(() => phone.send('POST /trips/:id/start', { params }));
+    // Two unanswered unlocks end the trip.
+    return this.confirmed(async () =>
+      succeeded(started) ? started : phone.send('GET /trips/:id', { params }),
+    );
+  }
+
+  private async finish({ id }: Trip): Promise<void> {
+    const params = { id };
+    await this.confirmed(() => this.phone.send('POST /trips/:id/park', { params, body: {} }));
+    const body = { helmetStored: true, photoTakenAt: new Date().toISOString() };
+    const trip = await this.confirmed(() =>
+      this.phone.send('POST /trips/:id/finish', { params, body }),
+    );
+    if (!trip.endAt || trip.endAt > body.photoTakenAt)
+      throw new Violation('no fare above the fault-free one', [{ ...body, trip }]);
+  }
+
+  /** The pack's credit is spent within a few trips, so that most fares go to the card. */
+  private async browse(): Promise<void> {
+    const { dice, shopper } = this;
+    if (dice.chance(0.1)) await shopper.buyPack();
+    if (dice.chance(0.03)) await shopper.book();
+    if (dice.chance(0.2)) await shopper.cancelBooking();
+    if (dice.chance(0.01)) await shopper.redeem();
+  }
+
+  /** For a step that follows from what the server has already confirmed, and so may not be refused. */
+  private async confirmed(send: () => Promise<Answer<'GET /trips/:id'>>): Promise<Trip> {
+    const reply = await this.persist(send);
+    if (!succeeded(reply)) throw new Violation('no acknowledged write lost', [reply.body]);
+    const { id, state, startAt, costCents } = reply.body;
+    const earlier = this.shop.promises.trips.get(id);
+    this.shop.promises.trips.set(id, {
+      startAt: earlier?.startAt ?? startAt,
+      costCents: isLiveTrip(state) ? undefined : costCents,
+    });
+    return reply.body;
+  }
+
+  private async persist<Reply extends { status: number }>(
+    send: () => Promise<Reply>,
+  ): Promise<Reply> {
+    const reply = await send();
+    return reply.status === 504 ? this.persist(send) : reply;
+  }
+}

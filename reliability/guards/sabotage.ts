@@ -1,0 +1,130 @@
+import type { Invariant } from '../shared/violation';
+
+export interface Edit {
+  /** From `apps/server`. */
+  file: string;
+  /** Must occur exactly once. */
+  find: string;
+  replace: string;
+}
+
+export interface Sabotage {
+  /** The guard that the edits take away. */
+  guard: string;
+  edits: Edit[];
+  /** Any one of these shows that the simulation noticed. */
+  breaks: Invariant[];
+}
+
+const TABLES = 'migrations/0000_tables.sql';
+
+const inFeature = (file: string, find: string, replace: string): Edit => ({
+  file: `src/features/${file}`,
+  find,
+  replace,
+});
+
+const notUnique = (index: string): Edit => ({
+  file: TABLES,
+  find: `CREATE UNIQUE INDEX "${index}"`,
+  replace: `CREATE INDEX "${index}"`,
+});
+
+export const SABOTAGES: Sabotage[] = [
+  {
+    guard: 'Only an available vehicle can be taken',
+    edits: [
+      notUnique('reservations_one_per_vehicle'),
+      notUnique('trips_live_by_vehicle'),
+      inFeature('reservations/take-vehicle.ts', " and state = 'available'", ''),
+    ],
+    breaks: ['one holder a vehicle'],
+  },
+  {
+    guard: 'A rider holds one vehicle',
+    edits: [notUnique('reservations_one_per_rider')],
+    breaks: ['one ride a rider'],
+  },
+  {
+    guard: 'The meter starts at the confirmed unlock',
+    edits: [
+      inFeature(
+        'trips/starting.ts',
+        "? ask(trip, 'start', now) :",
+        "? { ...ask(trip, 'start', now), startAt: new Date(now) } :",
+      ),
+    ],
+    breaks: ['no charge without an unlock'],
+  },
+  {
+    guard: 'The meter stops at the photo',
+    edits: [inFeature('trips/lifecycle/steps.ts', 'parking?.photoAt ?? null', 'null')],
+    breaks: ['no fare above the fault-free one'],
+  },
+  {
+    guard: 'An unanswered pause counts from the request',
+    edits: [inFeature('trips/pausing.ts', 'openPause(trip, now)', 'trip')],
+    breaks: ['no fare above the fault-free one'],
+  },
+  {
+    guard: 'A pause ends when the rider rides on',
+    edits: [inFeature('trips/lifecycle/steps.ts', 'closePause(trustSpot(trip), at)', 'trip')],
+    breaks: ['an undisturbed fare is exact'],
+  },
+  {
+    guard: 'A trip is written only over the version that was read',
+    edits: [inFeature('trips/store.ts', ', eq(trips.version, before.version)', '')],
+    breaks: ['no server error', 'the books balance', 'one holder a vehicle'],
+  },
+  {
+    guard: 'A repeated purchase finds the first',
+    edits: [
+      {
+        file: 'src/platform/http/idempotency.ts',
+        find: 'return hasIdempotencyKey(request)',
+        replace: 'return false',
+      },
+    ],
+    breaks: ['nothing bought twice'],
+  },
+  {
+    guard: 'A repeated charge carries the same key',
+    edits: [
+      {
+        file: 'src/gateways/stripe/charges.ts',
+        find: 'payment-${request.id}',
+        replace: '${Math.random()}',
+      },
+    ],
+    breaks: ['the books equal Stripe’s'],
+  },
+  {
+    guard: 'A repeated refund carries the same key',
+    edits: [
+      { file: 'src/gateways/stripe/refunds.ts', find: 'refund-${id}', replace: '${Math.random()}' },
+    ],
+    breaks: ['the books equal Stripe’s'],
+  },
+  {
+    guard: 'A posting has two sides',
+    edits: [inFeature('ledger/posting.ts', 'amountCents !== 0', 'amountCents > 0')],
+    breaks: ['the books balance'],
+  },
+  {
+    guard: 'A job finishes payments left open',
+    edits: [
+      inFeature('payments/collector.ts', '(id) => this.advance(id)', 'async () => undefined'),
+    ],
+    breaks: ['nothing stuck'],
+  },
+  {
+    guard: 'A vehicle left unlocked is locked',
+    edits: [inFeature('fleet/lock-guard.ts', 'return this.lock(vehicle);', 'return undefined;')],
+    breaks: ['nothing stuck'],
+  },
+  {
+    guard: 'A booking takes stock',
+    edits: [inFeature('long-rentals/booking.ts', 'await takeStock(tx, stay, offer);', '')],
+    breaks: ['no overbooking', 'no server error'],
+  },
+];

@@ -1,0 +1,91 @@
+import type { LatLng, Vehicle } from '@scooter/core/api';
+import type { TestSandbox } from '@scooter/sandbox/testing/test-sandbox';
+import { found } from '@scooter/server';
+import type { Dice } from '../shared/dice';
+import type { Tally } from '../shared/tally';
+import { legalSpot } from './town';
+
+type Simulator = TestSandbox['standIns']['fleet']['simulator'];
+type Twin = NonNullable<ReturnType<Simulator['get']>>;
+
+const FAULTS = ['deaf', 'silent', 'late', 'twice'] as const;
+const FAULT_RATE = 0.04;
+const RECOVERY_RATE = 0.5;
+/** How often a rider goes for the vehicle that another has just chosen. */
+const RIVALRY_RATE = 0.04;
+
+/** The vehicles as they really are, whatever the server believes. */
+export class Street {
+  private readonly faulty = new Set<Twin>();
+  private readonly unlockListeners = new Map<string, () => void>();
+  private onMap: Vehicle[] = [];
+  private lastChosen: Vehicle | undefined;
+
+  constructor(
+    private readonly simulator: Simulator,
+    private readonly tally: Tally,
+  ) {
+    simulator.on('changed', ({ id, condition }) => {
+      if (!condition.locked) this.unlockListeners.get(id)?.();
+    });
+  }
+
+  showMap(vehicles: Vehicle[]): void {
+    this.onMap = vehicles;
+  }
+
+  choose(dice: Dice): Vehicle | undefined {
+    if (!dice.chance(RIVALRY_RATE))
+      [this.lastChosen] = this.onMap.splice(dice.between(0, this.onMap.length - 1), 1);
+    return this.lastChosen;
+  }
+
+  /** Replaces the vehicle's earlier listener. */
+  onUnlock(vehicleId: string, listener: () => void): void {
+    this.unlockListeners.set(vehicleId, listener);
+  }
+
+  positionOf(vehicleId: string): LatLng {
+    const { lat, lng } = this.twin(vehicleId).condition;
+    return { lat, lng };
+  }
+
+  isLocked(vehicleId: string): boolean {
+    return this.twin(vehicleId).condition.locked;
+  }
+
+  /** The server hears of it with the vehicle's next report. */
+  rideAway(vehicleId: string, dice: Dice): void {
+    if (!this.isLocked(vehicleId))
+      this.twin(vehicleId).adjust({ ...legalSpot(dice), batteryPct: 100 });
+  }
+
+  /** May give the vehicle a fault, and answers whether it has one now. */
+  tempt(vehicleId: string, dice: Dice): boolean {
+    const twin = this.twin(vehicleId);
+    if (dice.chance(FAULT_RATE)) {
+      const fault = dice.pick(FAULTS);
+      twin.adjust({ fault });
+      this.faulty.add(twin);
+      this.tally.add(`fault: vehicle ${fault}`);
+    }
+    return this.faulty.has(twin);
+  }
+
+  repairSome(dice: Dice): void {
+    for (const twin of this.faulty) if (dice.chance(RECOVERY_RATE)) this.repair(twin);
+  }
+
+  repairAll(): void {
+    for (const twin of this.faulty) this.repair(twin);
+  }
+
+  private repair(twin: Twin): void {
+    twin.adjust({ fault: 'none' });
+    this.faulty.delete(twin);
+  }
+
+  private twin(vehicleId: string): Twin {
+    return found(this.simulator.get(vehicleId));
+  }
+}
