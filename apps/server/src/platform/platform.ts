@@ -7,7 +7,7 @@ import { MINUTE_MS, type Clock } from './clock';
 import type { Config } from './config';
 import type { Db, OpenDatabase } from './database/types';
 import { createApp } from './http/app';
-import { drain } from './http/drain';
+import { prepareDrain } from './http/drain';
 import { Replays } from './http/idempotency';
 import { observeRequests } from './http/observe';
 import { RequestRates, SHARE_RATES_MS } from './http/request-rates';
@@ -48,6 +48,7 @@ export async function openPlatform(config: Config, clock: Clock): Promise<OpenPl
   const log = createLogger(config.logLevel);
   const { db, needsVacuum, close: closeDatabase } = await openDatabase(config.database, log);
   const app = await createApp(config, clock, log);
+  const drain = prepareDrain(app, config.vehicleTimeoutMs + STOP_GRACE_MS);
   const metrics = new Registry();
   observeRequests(app, metrics);
   const changes = await ChangeFeed.open(db);
@@ -82,7 +83,7 @@ export async function openPlatform(config: Config, clock: Clock): Promise<OpenPl
       onClose: (close) => void closers.unshift(close),
     },
     async close() {
-      await drain(app, config.vehicleTimeoutMs + STOP_GRACE_MS);
+      await drain();
       await jobs.stop();
       for (const close of closers) await close();
     },

@@ -37,7 +37,9 @@ export async function openPostgres(
   });
   // Without listeners, a connection that breaks between two queries would end the process.
   pool.on('connect', (client) =>
-    client.on('error', (err) => log.warn({ err }, 'database connection lost')),
+    client.on('error', (err) => {
+      if (!pool.ending) log.warn({ err }, 'database connection lost');
+    }),
   );
   pool.on('error', () => undefined);
   return {
