@@ -1,4 +1,4 @@
-import { lte } from 'drizzle-orm';
+import { inArray, lte, sql } from 'drizzle-orm';
 import { bearerToken, commonRefusals, found, HOUR_MS, type Call, type Db } from '../../platform';
 import { changeTrip } from './change';
 import type { TripContext } from './context';
@@ -28,21 +28,22 @@ export function readPhoto({ photos }: TripContext, { photoKey }: TripRow): Promi
   return photos.read(found(photoKey));
 }
 
-export async function flagMissingPhotos({ db, clock, alerts }: TripContext): Promise<boolean> {
-  const due = await db
-    .select({ id: trips.id })
-    .from(trips)
-    .where(lte(trips.photoDueAt, clock.now()))
-    .limit(BATCH_SIZE);
-  for (const { id } of due) {
-    await db.transaction(async (tx) => {
-      const trip = await lockTrip(tx, id);
-      if (!trip.photoDueAt) return;
-      await amendTrip(tx, trip, { photoDueAt: null });
-      await alerts.raise(tx, { kind: 'missing_photo', vehicleId: trip.vehicleId, tripId: trip.id });
-    });
-  }
-  return due.length > 0;
+export function flagMissingPhotos({ db, clock, alerts }: TripContext): Promise<boolean> {
+  return db.transaction(async (tx) => {
+    const due = tx
+      .select({ id: trips.id })
+      .from(trips)
+      .where(lte(trips.photoDueAt, clock.now()))
+      .limit(BATCH_SIZE)
+      .for('no key update', { skipLocked: true });
+    const flagged = await tx
+      .update(trips)
+      .set({ photoDueAt: null, version: sql`${trips.version} + 1` })
+      .where(inArray(trips.id, due))
+      .returning({ tripId: trips.id, vehicleId: trips.vehicleId });
+    for (const trip of flagged) await alerts.raise(tx, { kind: 'missing_photo', ...trip });
+    return flagged.length > 0;
+  });
 }
 
 async function tripOfUploader(
