@@ -7,7 +7,7 @@ import { succeeded, type Answer, type Phone } from '../shared/phone';
 import { Shopper, type Shop } from '../shared/shopper';
 import { Violation } from '../shared/violation';
 
-const MAX_THINKING_MS = 400;
+const MAX_THINKING_MS = 600;
 
 /** Takes the same vehicle again and again, shops in between, and notes all that the server confirms. */
 export class Commuter {
@@ -17,7 +17,7 @@ export class Commuter {
 
   constructor(
     private readonly shop: Shop,
-    private readonly vehicle: Vehicle,
+    private readonly habits: { vehicle: Vehicle; buysPacks: boolean },
     rider: { userId: string; phone: Phone; dice: Dice },
   ) {
     ({ phone: this.phone, dice: this.dice } = rider);
@@ -34,7 +34,8 @@ export class Commuter {
   }
 
   private async start(): Promise<Trip | undefined> {
-    const { phone, vehicle } = this;
+    const { phone } = this;
+    const { vehicle } = this.habits;
     const reserved = await phone.send('POST /reservations', { body: { vehicleId: vehicle.id } });
     if (!succeeded(reserved)) return undefined;
     const body = { reservationId: reserved.body.id, position: standingAt(vehicle) };
@@ -58,10 +59,9 @@ export class Commuter {
       throw new Violation('no fare above the fault-free one', [{ ...body, trip }]);
   }
 
-  /** The pack's credit is spent within a few trips, so that most fares go to the card. */
   private async browse(): Promise<void> {
     const { dice, shopper } = this;
-    if (dice.chance(0.1)) await shopper.buyPack();
+    if (this.habits.buysPacks) await shopper.buyPack();
     if (dice.chance(0.03)) await shopper.book();
     if (dice.chance(0.2)) await shopper.cancelBooking();
     if (dice.chance(0.01)) await shopper.redeem();

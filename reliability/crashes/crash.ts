@@ -8,25 +8,33 @@ import { Promises, type Shop } from '../shared/shopper';
 import { Tally } from '../shared/tally';
 import { Balancer } from './balancer';
 import { Commuter } from './commuter';
-import type { Target } from './target';
+import type { Target, Victim } from './target';
 
-const RIDERS = 10;
+export interface Plan {
+  kills: number;
+  seed: number;
+  onProgress(line: string): void;
+}
+
+const RIDERS = 6;
+/** The others buy no credit, so that their fares go to the card. */
+const PACK_BUYERS = 2;
 const MOMENTS = [
   'POST /trips/:id/start',
   'POST /trips/:id/finish',
   'POST /packs/:id/purchase',
 ] as const;
-const KILLS_PER_SERVICE_CRASH = 15;
+const WAVES_PER_SERVICE_CRASH = 10;
 const KILLS_PER_KILLED_START = 10;
 const OUTAGE_MS = 1000;
 
 /** Kills the target's servers under load, then holds its books against what riders were told. */
 export async function crash(
   startTarget: (vehicleCount: number) => Promise<Target>,
-  { kills, seed }: { kills: number; seed: number },
+  plan: Plan,
 ): Promise<Tally> {
   const target = await startTarget(RIDERS);
-  return new CrashRun(target, new Dice(String(seed))).play(kills).finally(target.close);
+  return new CrashRun(target, new Dice(String(plan.seed))).play(plan).finally(target.close);
 }
 
 class CrashRun {
@@ -43,11 +51,11 @@ class CrashRun {
     this.balancer = new Balancer(urls, dice.for('balancer'), this.tally);
   }
 
-  async play(kills: number): Promise<Tally> {
+  async play(plan: Plan): Promise<Tally> {
     const commuters = await this.hireCommuters();
     const work = [
       ...commuters.map((commuter) => commuter.commuteUntil(this.over.signal)),
-      this.wreck(kills),
+      this.wreck(plan),
     ];
     await Promise.all(work.map((each) => each.finally(() => this.over.abort())));
     await this.audit();
@@ -62,23 +70,32 @@ class CrashRun {
       target.vehicles.map(async (vehicle, index) => {
         const { userId, token } = await target.rider();
         const phone = new Phone(this.balancer.network, token);
-        return new Commuter(shop, vehicle, { userId, phone, dice: this.dice.for(index) });
+        const habits = { vehicle, buysPacks: index < PACK_BUYERS };
+        return new Commuter(shop, habits, { userId, phone, dice: this.dice.for(index) });
       }),
     );
   }
 
-  private async wreck(kills: number): Promise<void> {
-    for (let kill = 0; kill < kills; kill++) {
-      const { url, daemon } = this.dice.pick(this.target.servers);
-      const moment = MOMENTS[kill % MOMENTS.length] ?? MOMENTS[0];
-      await this.balancer.midway(url, moment, this.over.signal);
-      await daemon.kill();
-      this.tally.add(`kills during ${moment}`);
-      if (kill % KILLS_PER_KILLED_START === 1) await this.killWhileStarting(daemon);
-      await daemon.start();
-      if (kill % KILLS_PER_SERVICE_CRASH === 0) await this.crashServices();
-      await this.target.hurryHeartbeats();
+  /** A wave kills one server or all of them, each at a moment of its own. */
+  private async wreck({ kills, onProgress }: Plan): Promise<void> {
+    const { target, dice } = this;
+    for (let wave = 0, done = 0; done < kills; wave++) {
+      const chosen = dice.chance(0.5) ? target.servers : [dice.pick(target.servers)];
+      const victims = chosen.slice(0, kills - done);
+      await Promise.all(victims.map((victim) => this.killAndRestart(victim, done++)));
+      if (wave % WAVES_PER_SERVICE_CRASH === 0) await this.crashServices();
+      await target.hurryHeartbeats();
+      onProgress(`${done} kills in ${this.promises.trips.size} trips`);
     }
+  }
+
+  private async killAndRestart({ url, daemon }: Victim, turn: number): Promise<void> {
+    const moment = MOMENTS[turn % MOMENTS.length] ?? MOMENTS[0];
+    await this.balancer.midway(url, moment, this.over.signal);
+    await daemon.kill();
+    this.tally.add(`kills during ${moment}`);
+    if (turn % KILLS_PER_KILLED_START === 1) await this.killWhileStarting(daemon);
+    await daemon.start();
   }
 
   private async killWhileStarting(daemon: Daemon): Promise<void> {

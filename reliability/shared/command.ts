@@ -2,9 +2,19 @@ import { InvalidArgumentError } from 'commander';
 import type { Tally } from './tally';
 import { Violation } from './violation';
 
+const PROGRESS_EVERY_MS = 30_000;
+
 export function parseCount(value: string): number {
   if (!/^\d{1,9}$/.test(value)) throw new InvalidArgumentError('Give a whole number.');
   return Number(value);
+}
+
+let shownAtMs = performance.now();
+
+export function showProgress(line: string): void {
+  if (performance.now() - shownAtMs < PROGRESS_EVERY_MS) return;
+  shownAtMs = performance.now();
+  console.log(line);
 }
 
 /** Prints the run's tally, or its failure with the command that repeats it, and exits. */
