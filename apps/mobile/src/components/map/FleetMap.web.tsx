@@ -2,6 +2,7 @@ import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+import { useFormat } from '../../hooks/useFormat';
 import { useTheme } from '../../hooks/useTheme';
 import type { FleetMapProps, Viewport } from '../../types/map';
 import { Text } from '../ui/Text';
@@ -10,11 +11,13 @@ import { usePins } from './usePins';
 import type { WebMap } from './web/WebMap';
 
 export const FleetMap = memo(function FleetMap(props: FleetMapProps): ReactElement {
-  const { focus, zones, route, position, inset = NO_INSET, styleUrl } = props;
+  const { focus, zones, places, route, position, inset = NO_INSET, styleUrl } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { distance } = useFormat();
   const container = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<WebMap | null>(null);
+  const [isDrawn, setDrawn] = useState(false);
   const [hasFailed, setFailed] = useState(false);
   const [viewport, setViewport] = useState<Viewport | null>(null);
   const pins = usePins(props, viewport);
@@ -31,7 +34,12 @@ export const FleetMap = memo(function FleetMap(props: FleetMapProps): ReactEleme
     import('./web/WebMap')
       .then(({ WebMap }) => {
         if (!isWanted || !container.current) return;
-        const events = { onSelect, onPressGround, onViewport: setViewport };
+        const events = {
+          onSelect,
+          onPressGround,
+          onViewport: setViewport,
+          onDrawn: () => setDrawn(true),
+        };
         created = new WebMap(container.current, { ...start(), ...events, colors, styleUrl });
         setMap(created);
       })
@@ -40,6 +48,7 @@ export const FleetMap = memo(function FleetMap(props: FleetMapProps): ReactEleme
       isWanted = false;
       created?.remove();
       setMap(null);
+      setDrawn(false);
     };
   }, [colors, styleUrl, start, onSelect, onPressGround]);
 
@@ -48,12 +57,19 @@ export const FleetMap = memo(function FleetMap(props: FleetMapProps): ReactEleme
   useEffect(() => map?.moveTo(focus), [map, focus]);
   useEffect(() => map?.overlays.setZones(zones), [map, zones]);
   useEffect(() => map?.overlays.setRoute(route), [map, route]);
+  useEffect(() => map?.bearings?.setZones(zones, t('map.noParking')), [map, zones, t]);
+  useEffect(() => map?.bearings?.setPlaces(places), [map, places]);
+  useEffect(() => map?.bearings?.setPosition(position, distance), [map, position, distance]);
   useEffect(() => map?.markers.setPins(pins), [map, pins]);
   useEffect(() => map?.markers.setPosition(position, t('map.you')), [map, position, t]);
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.ground, { backgroundColor: colors.ground }]}>
-      <div ref={container} style={{ position: 'absolute', inset: 0 }} />
+      <div
+        ref={container}
+        aria-busy={!isDrawn && !hasFailed}
+        style={{ position: 'absolute', inset: 0 }}
+      />
       {hasFailed && <Text color="muted">{t('map.cannotDraw')}</Text>}
     </View>
   );

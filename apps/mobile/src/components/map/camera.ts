@@ -2,13 +2,13 @@ import type { LatLng } from '@scooter/core/api';
 import type { Bounds, MapFocus, MapInset } from '../../types/map';
 
 export const CITY_ZOOM = 13;
-export const NEARBY_ZOOM = 15;
+export const NEARBY_ZOOM = 16;
 export const WALKING_ZOOM = 15.5;
 /** How far a tap on a cluster zooms in. */
 export const CLUSTER_ZOOM_STEP = 2;
 export const CAMERA_MOVE_MS = 350;
 /** The room left around fitted points, so that their pins show whole. */
-const FIT_PADDING_PT = 56;
+const FIT_PADDING_PT = 72;
 export const NO_INSET: MapInset = { top: 0, bottom: 0 };
 
 /** About 55 m. Fitting points closer than this would zoom in until the map says nothing. */

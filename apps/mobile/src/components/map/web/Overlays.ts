@@ -1,35 +1,10 @@
 import type { Palette } from '@scooter/core';
 import type { LatLng, Zones } from '@scooter/core/api';
-import type { Geometry } from 'geojson';
-import type {
-  GeoJSONSource,
-  LayerSpecification,
-  Map as MapLibre,
-  StyleSpecification,
-} from 'maplibre-gl';
-import {
-  NO_PARKING_OPACITY,
-  noParkingPolygons,
-  OUTSIDE_OPACITY,
-  outsidePolygons,
-} from '../zoneShapes';
-import { gridPattern, hatchPattern, PATTERN_PIXEL_RATIO } from './patterns';
+import type { LayerSpecification } from 'maplibre-gl';
+import { noParkingPolygons, OUTSIDE_OPACITY, outsidePolygons } from '../zoneShapes';
+import type { Shapes } from './Shapes';
 
-const SOURCES = ['outside', 'noParking', 'route'] as const;
-type SourceId = (typeof SOURCES)[number];
-
-const NOTHING: Geometry = { type: 'MultiPolygon', coordinates: [] };
-
-/** A style with nothing to fetch. */
-export function plainStyle(colors: Palette): StyleSpecification {
-  return {
-    version: 8,
-    sources: {},
-    layers: [{ id: 'ground', type: 'background', paint: { 'background-color': colors.ground } }],
-  };
-}
-
-function layers(colors: Palette): LayerSpecification[] {
+export function overlayLayers(colors: Palette): LayerSpecification[] {
   return [
     {
       id: 'outside',
@@ -60,42 +35,18 @@ function layers(colors: Palette): LayerSpecification[] {
   ];
 }
 
-/** The zones and the route. What is set before the style has loaded is drawn once it has. */
+/** The zones and the route. */
 export class Overlays {
-  private readonly shapes = new Map<SourceId, Geometry>();
-
-  constructor(
-    private readonly map: MapLibre,
-    colors: Palette,
-    { hasStreets }: { hasStreets: boolean },
-  ) {
-    map.on('style.load', () => {
-      const density = { pixelRatio: PATTERN_PIXEL_RATIO };
-      if (!hasStreets) {
-        map.addImage('grid', gridPattern(colors.line), density);
-        map.addLayer({ id: 'grid', type: 'background', paint: { 'background-pattern': 'grid' } });
-      }
-      map.addImage('hatch', hatchPattern(colors.danger, NO_PARKING_OPACITY), density);
-      for (const id of SOURCES) {
-        map.addSource(id, { type: 'geojson', data: this.shapes.get(id) ?? NOTHING });
-      }
-      for (const layer of layers(colors)) map.addLayer(layer);
-    });
-  }
+  constructor(private readonly shapes: Shapes<'outside' | 'noParking' | 'route'>) {}
 
   setZones(zones: Zones | undefined): void {
     const type = 'MultiPolygon';
-    this.draw('outside', zones && { type, coordinates: outsidePolygons(zones) });
-    this.draw('noParking', zones && { type, coordinates: noParkingPolygons(zones) });
+    this.shapes.draw('outside', zones && { type, coordinates: outsidePolygons(zones) });
+    this.shapes.draw('noParking', zones && { type, coordinates: noParkingPolygons(zones) });
   }
 
   setRoute(route: readonly LatLng[] | undefined): void {
     const coordinates = route?.map(({ lat, lng }) => [lng, lat]);
-    this.draw('route', coordinates && { type: 'LineString', coordinates });
-  }
-
-  private draw(id: SourceId, shape = NOTHING): void {
-    this.shapes.set(id, shape);
-    void this.map.getSource<GeoJSONSource>(id)?.setData(shape);
+    this.shapes.draw('route', coordinates && { type: 'LineString', coordinates });
   }
 }

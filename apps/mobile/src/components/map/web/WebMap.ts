@@ -1,5 +1,11 @@
 import type { Palette } from '@scooter/core';
-import { AttributionControl, Map as MapLibre, ScaleControl, setWorkerUrl } from 'maplibre-gl';
+import {
+  AttributionControl,
+  Map as MapLibre,
+  prewarm,
+  ScaleControl,
+  setWorkerUrl,
+} from 'maplibre-gl';
 import 'maplibre-gl/dist/maplibre-gl.css';
 import type { MapFocus, MapInset, Viewport } from '../../../types/map';
 import {
@@ -10,12 +16,19 @@ import {
   startingCamera,
 } from '../camera';
 import type { Pin } from '../usePins';
+import { NO_PARKING_OPACITY } from '../zoneShapes';
+import { Bearings } from './Bearings';
 import './map.css';
 import { Markers } from './Markers';
-import { Overlays, plainStyle } from './Overlays';
+import { overlayLayers, Overlays } from './Overlays';
+import { gridPattern, hatchPattern } from './patterns';
+import { groundLayers, nameLayers, plainStyle } from './plainLayers';
+import { Shapes } from './Shapes';
 
 // metro.config.js copies the worker into `public`, so that it comes from our own origin.
 setWorkerUrl(`${process.env.EXPO_BASE_URL ?? ''}/maplibre-gl-worker.mjs`);
+// Workers otherwise end with the last map, and the next one could not fetch them while offline.
+prewarm();
 
 interface Options {
   focus: MapFocus;
@@ -24,13 +37,24 @@ interface Options {
   colors: Palette;
   styleUrl?: string | null;
   onViewport: (viewport: Viewport) => void;
+  onDrawn: () => void;
   onSelect: (id: string) => void;
   onPressGround: () => void;
+}
+
+function createShapes(map: MapLibre, { colors, styleUrl }: Options): Shapes<string> {
+  const overlays = overlayLayers(colors);
+  const hatch = hatchPattern(colors.danger, NO_PARKING_OPACITY);
+  if (styleUrl) return new Shapes(map, overlays, { hatch });
+  const layers = [...groundLayers(colors), ...overlays, ...nameLayers(colors)];
+  return new Shapes(map, layers, { hatch, grid: gridPattern(colors.line) });
 }
 
 /** A MapLibre map, driven by `FleetMap`'s effects. */
 export class WebMap {
   readonly overlays: Overlays;
+  /** Absent where a style brings streets. */
+  readonly bearings: Bearings | undefined;
   readonly markers: Markers;
   private readonly map: MapLibre;
   private inset: MapInset;
@@ -61,10 +85,11 @@ export class WebMap {
     container.style.setProperty('--map-ink', options.colors.muted);
     container.style.setProperty('--map-rider', options.colors.bike);
 
-    this.overlays = new Overlays(this.map, options.colors, {
-      hasStreets: Boolean(options.styleUrl),
-    });
+    const shapes = createShapes(this.map, options);
+    this.overlays = new Overlays(shapes);
+    this.bearings = options.styleUrl ? undefined : new Bearings(shapes);
     this.markers = new Markers(this.map, (pin) => this.press(pin));
+    void this.map.once('idle', options.onDrawn);
     this.map.on('click', options.onPressGround);
     this.map.on('moveend', () => this.reportViewport());
   }

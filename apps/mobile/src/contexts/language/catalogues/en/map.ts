@@ -1,6 +1,7 @@
 export const map = {
   title: 'Map',
   you: 'Your position',
+  noParking: 'No parking',
   cannotDraw: 'This browser can’t draw the map.',
   cluster: '{{total}} vehicles. Zoom in',
   pin: '{{type}} {{plate}}, {{battery}}% battery, {{range}} km range',

@@ -3,6 +3,7 @@ import type { map as english } from '../en/map';
 export const map: typeof english = {
   title: 'Mapa',
   you: 'Tu posición',
+  noParking: 'Prohibido aparcar',
   cannotDraw: 'Este navegador no puede dibujar el mapa.',
   cluster: '{{total}} vehículos. Acercar',
   pin: '{{type}} {{plate}}, {{battery}} % de batería, {{range}} km de autonomía',

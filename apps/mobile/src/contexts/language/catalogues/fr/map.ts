@@ -3,6 +3,7 @@ import type { map as english } from '../en/map';
 export const map: typeof english = {
   title: 'Carte',
   you: 'Votre position',
+  noParking: 'Stationnement interdit',
   cannotDraw: 'Ce navigateur ne peut pas afficher la carte.',
   cluster: '{{total}} véhicules. Zoomer',
   pin: '{{type}} {{plate}}, batterie à {{battery}} %, {{range}} km d’autonomie',

@@ -3,6 +3,7 @@ import type { map as english } from '../en/map';
 export const map: typeof english = {
   title: 'Mappa',
   you: 'La tua posizione',
+  noParking: 'Divieto di sosta',
   cannotDraw: 'Questo browser non può mostrare la mappa.',
   cluster: '{{total}} veicoli. Ingrandisci',
   pin: '{{type}} {{plate}}, batteria al {{battery}}%, {{range}} km di autonomia',
