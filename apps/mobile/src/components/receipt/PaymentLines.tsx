@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { ListRow } from '../ui/ListRow';
 import { Section } from '../ui/Section';
+import { cardName } from '../wallet/cardName';
 
 /** Credit and card always show. These parts show only where they hold something. */
 const RARE_PARTS = [
@@ -27,7 +28,7 @@ export function PaymentLines({ trip }: { trip: Trip }): ReactElement {
       <ListRow title={t('receipt.part.credit')} value={money(trip.creditUsedCents)} />
       <ListRow
         title={t('receipt.part.card')}
-        detail={card ? `${card.brand.toUpperCase()} •••• ${card.last4}` : undefined}
+        detail={card ? cardName(card) : undefined}
         value={money(trip.cardChargeCents)}
       />
       {RARE_PARTS.map(({ name, color }) => {

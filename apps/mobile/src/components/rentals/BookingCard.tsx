@@ -1,3 +1,4 @@
+import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import type { LongRental } from '@scooter/core/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,9 @@ import { useFormat } from '../../hooks/useFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { Button } from '../ui/Button';
 import { Plate } from '../ui/Plate';
+import { Readout } from '../ui/Readout';
 import { Text } from '../ui/Text';
+import { Fact } from '../vehicle/Fact';
 
 const STATUS_COLORS = {
   requested: 'warning',
@@ -39,15 +42,16 @@ export function BookingCard({ booking, onCancel, onPay }: BookingCardProps): Rea
           <Text variant="heading">{model}</Text>
           <Text variant="heading">{money(priceCents, currency)}</Text>
         </View>
-        <Text>{pointName}</Text>
-        <Text color="muted">
-          {calendarDate(startDate)} – {calendarDate(endDate)}
-        </Text>
+        <Fact icon={faLocationDot} text={pointName} />
         {refundCents > 0 && (
           <Text color="good">
             {t('rentals.refunded', { amount: money(refundCents, currency) })}
           </Text>
         )}
+      </View>
+      <View style={styles.headline}>
+        <Readout label={t('rentals.startDate')} value={calendarDate(startDate)} />
+        <Readout label={t('rentals.endDate')} value={calendarDate(endDate)} />
       </View>
       {status === 'requested' && (
         <Button variant="secondary" label={t('rentals.finishPaying')} onPress={onPay} />

@@ -2,8 +2,13 @@ import { addDays, type StayProblem } from '@scooter/core';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { space } from '../../contexts/theme/tokens';
 import type { BookingValues } from '../../hooks/forms/bookingSchema';
 import { DateField } from '../ui/DateField';
+
+/** iOS opens its wheels under the field, and they need the screen's whole width. */
+const FIELD_MIN_WIDTH = Platform.OS === 'ios' ? 320 : 160;
 
 interface DateRangeFieldsProps {
   control: Control<BookingValues>;
@@ -16,6 +21,11 @@ export function DateRangeFields({ control, today, problem }: DateRangeFieldsProp
   const { t } = useTranslation();
   const start = useController({ control, name: 'startDate' });
   const end = useController({ control, name: 'endDate' });
+  const column = {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: FIELD_MIN_WIDTH * useWindowDimensions().fontScale,
+  };
   const message = problem ? t(`rentals.problem.${problem}`) : undefined;
   const isStartWrong = problem === 'start_in_past';
 
@@ -25,21 +35,29 @@ export function DateRangeFields({ control, today, problem }: DateRangeFieldsProp
   }
 
   return (
-    <>
-      <DateField
-        label={t('rentals.startDate')}
-        value={start.field.value}
-        onChange={moveStart}
-        min={today}
-        error={isStartWrong ? message : start.fieldState.error?.message}
-      />
-      <DateField
-        label={t('rentals.endDate')}
-        value={end.field.value}
-        onChange={end.field.onChange}
-        min={start.field.value || today}
-        error={(isStartWrong ? undefined : message) ?? end.fieldState.error?.message}
-      />
-    </>
+    <View style={styles.fields}>
+      <View style={column}>
+        <DateField
+          label={t('rentals.startDate')}
+          value={start.field.value}
+          onChange={moveStart}
+          min={today}
+          error={isStartWrong ? message : start.fieldState.error?.message}
+        />
+      </View>
+      <View style={column}>
+        <DateField
+          label={t('rentals.endDate')}
+          value={end.field.value}
+          onChange={end.field.onChange}
+          min={start.field.value || today}
+          error={(isStartWrong ? undefined : message) ?? end.fieldState.error?.message}
+        />
+      </View>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  fields: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.sm, rowGap: space.lg },
+});

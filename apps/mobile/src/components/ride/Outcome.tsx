@@ -1,3 +1,4 @@
+import type { Vehicle } from '@scooter/core/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../ui/Button';
@@ -5,8 +6,7 @@ import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
 
 interface OutcomeProps {
-  /** The vehicle's plate. */
-  plate: string;
+  vehicle: Pick<Vehicle, 'type' | 'plate'>;
   title: string;
   message: string;
   action?: { label: string; onPress: () => void };
@@ -14,10 +14,13 @@ interface OutcomeProps {
 }
 
 /** How a reservation or a start came to nothing. */
-export function Outcome({ plate, onDone, ...state }: OutcomeProps): ReactElement {
+export function Outcome({ vehicle, onDone, ...state }: OutcomeProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Screen title={plate} footer={<Button label={t('common.done')} onPress={onDone} />}>
+    <Screen
+      title={`${t(`common.${vehicle.type}`)} ${vehicle.plate}`}
+      footer={<Button label={t('common.done')} onPress={onDone} />}
+    >
       <EmptyState {...state} />
     </Screen>
   );

@@ -7,7 +7,7 @@ import { space, TOUCH_TARGET } from '../../contexts/theme/tokens';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-export const HEADER_HEIGHT = TOUCH_TARGET + 2 * space.sm;
+const HEADER_HEIGHT = TOUCH_TARGET + 2 * space.sm;
 
 /** About what one letter of a title takes, to tell whether it fits on a line. */
 const TITLE_LETTER_WIDTH = 17;

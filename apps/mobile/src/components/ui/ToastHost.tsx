@@ -1,24 +1,27 @@
 import type { ReactElement } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastProvider } from 'react-native-toast-notifications';
 import { PanelThemeProvider } from '../../contexts/theme/ThemeContext';
-import { space } from '../../contexts/theme/tokens';
+import { MAIN_ACTION_HEIGHT, space } from '../../contexts/theme/tokens';
 import type { ProviderProps } from '../../types/ui';
 import { Notice } from './Notice';
-import { HEADER_HEIGHT } from './ScreenHeader';
 
 const SHOW_MS = 3_500;
+const FOOTER_HEIGHT = MAIN_ACTION_HEIGHT + space.md + space.lg;
 
-/** Toasts appear under the header, where they cover neither the way back nor the main action. */
+/** Toasts appear just above the main action, clear of the figure that they are often about. */
 export function ToastHost({ children }: ProviderProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState(({ height }) => height);
+  // On iOS the library keeps clear of the home bar and the keyboard by itself.
+  const systemHeight = Platform.OS === 'android' ? Math.max(insets.bottom, keyboardHeight) : 0;
   return (
     <ToastProvider
-      placement="top"
+      placement="bottom"
       duration={SHOW_MS}
-      // On iOS the library keeps clear of the status bar by itself.
-      offsetTop={HEADER_HEIGHT + (Platform.OS === 'android' ? insets.top : 0)}
+      offsetBottom={FOOTER_HEIGHT + systemHeight}
       renderToast={({ type, message }) => (
         <View style={styles.toast}>
           <PanelThemeProvider>

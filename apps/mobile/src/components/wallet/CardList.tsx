@@ -5,6 +5,7 @@ import type { PaymentMethod } from '@scooter/core/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTheme } from '../../hooks/useTheme';
 import { ChoiceRow } from '../ui/ChoiceRow';
 import { IconButton } from '../ui/IconButton';
 import { ListRow } from '../ui/ListRow';
@@ -27,6 +28,7 @@ export function CardList({
   onAdd,
 }: CardListProps): ReactElement {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   return (
     <Section title={t('wallet.cards.title')}>
       <View role="radiogroup" aria-label={t('wallet.cards.default')}>
@@ -46,13 +48,15 @@ export function CardList({
                   onPress={() => onMakeDefault(card)}
                 />
               </View>
-              <IconButton
-                icon={faTrashCan}
-                color="muted"
-                label={t('wallet.cards.remove', { card: cardName(card) })}
-                disabled={disabled}
-                onPress={() => onRemove(card)}
-              />
+              <View style={[styles.bin, { borderColor: colors.line }]}>
+                <IconButton
+                  icon={faTrashCan}
+                  color="muted"
+                  label={t('wallet.cards.remove', { card: cardName(card) })}
+                  disabled={disabled}
+                  onPress={() => onRemove(card)}
+                />
+              </View>
             </View>
           );
         })}
@@ -69,6 +73,7 @@ export function CardList({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row' },
   choice: { flex: 1 },
+  bin: { justifyContent: 'center', borderBottomWidth: StyleSheet.hairlineWidth },
 });

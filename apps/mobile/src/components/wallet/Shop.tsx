@@ -1,15 +1,13 @@
 import type { Pack, PassOffer } from '@scooter/core/api';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { space } from '../../contexts/theme/tokens';
 import { useFormat } from '../../hooks/useFormat';
 import type { Product } from '../../hooks/usePayments';
 import { BarGauge } from '../ui/BarGauge';
-import { Plate } from '../ui/Plate';
 import { Section } from '../ui/Section';
 import { Text } from '../ui/Text';
-import { Touchable } from '../ui/Touchable';
+import { Tile, Tiles } from '../ui/Tile';
 
 interface ShopProps {
   packs: Pack[];
@@ -62,23 +60,7 @@ function Shelf({
   return (
     <Section title={title} gap={space.md}>
       <Text color="muted">{note}</Text>
-      <View style={styles.shelf}>{children}</View>
+      <Tiles>{children}</Tiles>
     </Section>
   );
 }
-
-function Tile({ onPress, children }: { onPress: () => void; children: ReactNode }): ReactElement {
-  return (
-    <Touchable onPress={onPress} style={styles.tile}>
-      <Plate outline="line" style={styles.plate}>
-        {children}
-      </Plate>
-    </Touchable>
-  );
-}
-
-const styles = StyleSheet.create({
-  shelf: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  tile: { flexGrow: 1 },
-  plate: { flexGrow: 1, padding: space.md, gap: space.xs },
-});

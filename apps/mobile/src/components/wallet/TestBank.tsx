@@ -39,6 +39,9 @@ function TestCardChoice({
 }: Extract<TestBankQuestion, { kind: 'card' }>): ReactElement {
   const { t } = useTranslation();
   const [chosenId, choose] = useState(cards[0]?.id);
+  const oneOfEachKind = cards.filter(
+    (card) => card === cards.find(({ behaviour }) => behaviour === card.behaviour),
+  );
   const title = t('wallet.testBank.cardsTitle');
   return (
     <ConfirmDialog
@@ -50,11 +53,11 @@ function TestCardChoice({
       onCancel={() => answer()}
     >
       <View role="radiogroup" aria-label={title}>
-        {cards.map((card) => (
+        {oneOfEachKind.map((card) => (
           <ChoiceRow
             key={card.id}
-            title={cardName(card)}
-            detail={t(`wallet.testBank.${card.behaviour}`)}
+            title={t(`wallet.testBank.${card.behaviour}`)}
+            detail={cardName(card)}
             selected={card.id === chosenId}
             onPress={() => choose(card.id)}
           />

@@ -1,18 +1,15 @@
-import { faClock } from '@fortawesome/free-solid-svg-icons/faClock';
-import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
 import { addDays, checkStay } from '@scooter/core';
 import type { RentalPoint } from '@scooter/core/api';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { DateRangeFields } from '../../components/rentals/DateRangeFields';
 import { ModelChoice } from '../../components/rentals/ModelChoice';
+import { PointFacts } from '../../components/rentals/PointFacts';
 import { QuotePanel } from '../../components/rentals/QuotePanel';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
-import { Fact } from '../../components/vehicle/Fact';
 import { PaymentSplit, splitPrice } from '../../components/wallet/PaymentSplit';
 import { bookingSchema, type BookingValues } from '../../hooks/forms/bookingSchema';
 import { useApiForm } from '../../hooks/forms/useApiForm';
@@ -120,10 +117,7 @@ function BookingForm({
         </>
       }
     >
-      <View>
-        <Fact icon={faLocationDot} text={point.address} />
-        <Fact icon={faClock} text={t('rentals.open', { hours: point.openingHours })} />
-      </View>
+      <PointFacts point={point} />
       <ModelChoice point={point} control={form.control} />
       <DateRangeFields control={form.control} today={point.today} problem={problem} />
       {quote && <QuotePanel quote={quote} lateFeeCents={dayCents * point.lateCancelFeeDays} />}

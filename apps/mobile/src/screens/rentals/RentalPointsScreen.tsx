@@ -4,13 +4,13 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { FleetMap } from '../../components/map/FleetMap';
-import { PointRow } from '../../components/rentals/PointRow';
+import { PointCard } from '../../components/rentals/PointCard';
+import { RentalHero } from '../../components/rentals/RentalHero';
 import { Chip } from '../../components/ui/Chip';
 import { ChipGroup } from '../../components/ui/ChipGroup';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
-import { Text } from '../../components/ui/Text';
 import { space } from '../../contexts/theme/tokens';
 import { useAppConfig } from '../../hooks/useAppConfig';
 import { useCity } from '../../hooks/useCity';
@@ -60,13 +60,12 @@ function Points({
   if (!selected)
     return <EmptyState title={t('rentals.noPointsTitle')} message={t('rentals.noPoints')} />;
 
-  const row = (point: RentalPoint): ReactElement => (
-    <PointRow key={point.id} point={point} onPress={() => onOpen(point.id)} />
+  const card = (point: RentalPoint): ReactElement => (
+    <PointCard key={point.id} point={point} onPress={() => onOpen(point.id)} />
   );
   return (
     <>
       <View style={styles.top}>
-        <Text color="muted">{t('rentals.intro')}</Text>
         <ChipGroup label={t('rentals.title')}>
           {VIEWS.map((name) => (
             <Chip
@@ -80,7 +79,10 @@ function Points({
         </ChipGroup>
       </View>
       {view === 'list' ? (
-        <ScrollView contentContainerStyle={styles.rows}>{nearestFirst.map(row)}</ScrollView>
+        <ScrollView contentContainerStyle={styles.list}>
+          <RentalHero />
+          {nearestFirst.map(card)}
+        </ScrollView>
       ) : (
         <>
           <View style={styles.map}>
@@ -92,7 +94,7 @@ function Points({
               styleUrl={styleUrl}
             />
           </View>
-          <View style={styles.rows}>{row(selected)}</View>
+          <View style={styles.selected}>{card(selected)}</View>
         </>
       )}
     </>
@@ -100,7 +102,8 @@ function Points({
 }
 
 const styles = StyleSheet.create({
-  top: { paddingHorizontal: space.lg, paddingBottom: space.md, gap: space.md },
-  rows: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  top: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
+  list: { paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.md },
+  selected: { padding: space.lg },
   map: { flex: 1 },
 });

@@ -42,7 +42,7 @@ export function Receipt({ tripId, onDone }: ReceiptProps): ReactElement {
     const cause = trip.endReason === 'no_unlock' ? 'noUnlock' : 'lapsed';
     return (
       <Outcome
-        plate={trip.plate}
+        vehicle={{ type: trip.vehicleType, plate: trip.plate }}
         title={t(`ride.start.${cause}Title`)}
         message={t(`ride.start.${cause}`)}
         action={cause === 'noUnlock' ? support : undefined}

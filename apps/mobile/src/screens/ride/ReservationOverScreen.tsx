@@ -17,7 +17,7 @@ export function ReservationOverScreen({
   const hasExpired = useSecondsUntil(reservation.expiresAt) <= 1;
   return (
     <Outcome
-      plate={reservation.vehicle.plate}
+      vehicle={reservation.vehicle}
       title={hasExpired ? t('ride.reservation.expiredTitle') : t('ride.reservation.endedTitle')}
       message={t('ride.reservation.ended')}
       onDone={onDone}

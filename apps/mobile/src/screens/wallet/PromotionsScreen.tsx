@@ -3,6 +3,7 @@ import { faTag } from '@fortawesome/free-solid-svg-icons/faTag';
 import { normaliseCode } from '@scooter/core';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../components/ui/Button';
 import { Field } from '../../components/ui/Field';
 import { ListRow } from '../../components/ui/ListRow';
@@ -67,7 +68,7 @@ export function PromotionsScreen({ navigation }: ScreenProps<'Promotions'>): Rea
         {({ referral, offers }) => (
           <>
             <ReferralPanel referral={referral} />
-            <Section title={t('wallet.offers.haveCode')} gap={space.sm}>
+            <View style={styles.redemption}>
               <Field
                 label={t('wallet.offers.code')}
                 value={code}
@@ -95,7 +96,7 @@ export function PromotionsScreen({ navigation }: ScreenProps<'Promotions'>): Rea
                   })}
                 />
               )}
-            </Section>
+            </View>
             <Section title={t('wallet.offers.current')}>
               {offers.length === 0 && <Text color="muted">{t('wallet.offers.none')}</Text>}
               {offers.map((offer) => (
@@ -116,3 +117,5 @@ export function PromotionsScreen({ navigation }: ScreenProps<'Promotions'>): Rea
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ redemption: { marginTop: space.sm, gap: space.sm } });

@@ -12,7 +12,9 @@ const WORDS: Translated<{ title: string; version: string }> = {
 
 export function termsPage({ version, publishedAt, texts }: Terms, language: Language): PublicPage {
   const words = WORDS[language];
-  const date = publishedAt.toLocaleDateString(language, { dateStyle: 'long', timeZone: 'UTC' });
+  // Bare English would put the month first.
+  const locale = language === 'en' ? 'en-GB' : language;
+  const date = publishedAt.toLocaleDateString(locale, { dateStyle: 'long', timeZone: 'UTC' });
   const lines = texts[language].split(/[\r\n]+/).filter((line) => line.trim());
   return {
     language,

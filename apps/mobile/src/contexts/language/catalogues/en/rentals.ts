@@ -8,8 +8,10 @@ export const rentals = {
   noPointsTitle: 'No rental points yet',
   noPoints: 'Until then, ride by the minute from the map.',
   model: 'Model',
-  rates: '{{day}} a day · {{month}} a month',
-  needs: 'Licence {{categories}} · In stock today: {{available}}',
+  perDay: '{{day}} a day',
+  perMonth: '{{month}} a month',
+  needs: 'Licence {{categories}}',
+  stock: 'In stock today: {{available}}',
   startDate: 'Pick-up day',
   endDate: 'Return day',
   problem: {

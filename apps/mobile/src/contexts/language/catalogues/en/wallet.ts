@@ -102,7 +102,6 @@ export const wallet = {
     invitation: 'Ride with me on Lampo. Sign up with my code: {{code}}',
     copied: 'Invitation copied',
     cannotShare: 'Sharing isn’t available here. Send your code by hand.',
-    haveCode: 'Have a code?',
     code: 'Promo code',
     redeem: 'Redeem',
     redeemed: '{{amount}} added to your wallet.',

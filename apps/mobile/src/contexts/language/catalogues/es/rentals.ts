@@ -10,8 +10,10 @@ export const rentals: typeof english = {
   noPointsTitle: 'Aún no hay puntos de alquiler',
   noPoints: 'Mientras tanto, viaja por minutos desde el mapa.',
   model: 'Modelo',
-  rates: '{{day}} al día · {{month}} al mes',
-  needs: 'Permiso {{categories}} · Disponibles hoy: {{available}}',
+  perDay: '{{day}} al día',
+  perMonth: '{{month}} al mes',
+  needs: 'Permiso {{categories}}',
+  stock: 'Disponibles hoy: {{available}}',
   startDate: 'Día de recogida',
   endDate: 'Día de devolución',
   problem: {

@@ -104,7 +104,6 @@ export const wallet: typeof english = {
     invitation: 'Muévete conmigo en Lampo. Regístrate con mi código: {{code}}',
     copied: 'Invitación copiada',
     cannotShare: 'No se puede compartir aquí. Envía tu código a mano.',
-    haveCode: '¿Tienes un código?',
     code: 'Código promocional',
     redeem: 'Canjear',
     redeemed: '{{amount}} añadidos a tu monedero.',

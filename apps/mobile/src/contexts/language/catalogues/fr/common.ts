@@ -16,7 +16,7 @@ export const common: typeof english = {
   scooter: 'Scooter',
   bike: 'Vélo',
   offline: 'Hors ligne',
-  needsConnection: 'Reconnectez-vous pour continuer.',
+  needsConnection: 'Il faut une connexion pour continuer.',
   noConnection: 'Pas de connexion',
   loadsWhenOnline: 'Tout s’affichera dès le retour du réseau.',
   couldNotLoad: 'Chargement impossible',

@@ -10,8 +10,10 @@ export const rentals: typeof english = {
   noPointsTitle: 'Pas encore de point de location',
   noPoints: 'En attendant, roulez à la minute depuis la carte.',
   model: 'Modèle',
-  rates: '{{day}} par jour · {{month}} par mois',
-  needs: 'Permis {{categories}} · Disponibles ce jour : {{available}}',
+  perDay: '{{day}} par jour',
+  perMonth: '{{month}} par mois',
+  needs: 'Permis {{categories}}',
+  stock: 'Disponibles ce jour : {{available}}',
   startDate: 'Jour du retrait',
   endDate: 'Jour du retour',
   problem: {

@@ -54,15 +54,15 @@ export const ride: typeof english = {
   },
   trip: {
     riding: 'En route',
-    paused: 'Pause, verrouillé',
+    paused: 'En pause',
     time: 'Durée du trajet',
     cost: 'Coût',
     pause: 'Pause et verrouillage',
     pauseRate: '{{price}}/min en pause',
     autoPaused:
       'Le véhicule était à l’arrêt depuis un moment : nous l’avons verrouillé, au tarif pause.',
-    mayPark: 'Parking autorisé ici',
-    noParking: 'Parking interdit ici',
+    mayPark: 'Stationnement autorisé',
+    noParking: 'Stationnement interdit',
     slide: 'Glisser pour terminer',
   },
   finish: {

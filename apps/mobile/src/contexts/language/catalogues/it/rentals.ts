@@ -10,8 +10,10 @@ export const rentals: typeof english = {
   noPointsTitle: 'Ancora nessun punto di noleggio',
   noPoints: 'Nel frattempo, viaggia al minuto dalla mappa.',
   model: 'Modello',
-  rates: '{{day}} al giorno · {{month}} al mese',
-  needs: 'Patente {{categories}} · Disponibili oggi: {{available}}',
+  perDay: '{{day}} al giorno',
+  perMonth: '{{month}} al mese',
+  needs: 'Patente {{categories}}',
+  stock: 'Disponibili oggi: {{available}}',
   startDate: 'Giorno del ritiro',
   endDate: 'Giorno della riconsegna',
   problem: {

@@ -106,7 +106,6 @@ export const wallet: typeof english = {
     invitation: 'Viaggia con me su Lampo. Iscriviti con il mio codice: {{code}}',
     copied: 'Invito copiato',
     cannotShare: 'La condivisione non è disponibile qui. Invia il codice a mano.',
-    haveCode: 'Hai un codice?',
     code: 'Codice promo',
     redeem: 'Riscatta',
     redeemed: '{{amount}} aggiunti al tuo portafoglio.',
