@@ -109,6 +109,17 @@ describe('a code', () => {
     expect(replies.map(({ status }) => status).sort()).toEqual([200, 400, 400, 400, 400]);
   });
 
+  it('signs in a repeat of the request that used it, and no other', async () => {
+    const email = newEmail();
+    const body = { email, code: await requestCode(sandbox, { email }) };
+    const statusUnder = async (idempotencyKey: string): Promise<number> =>
+      (await sandbox.send('POST /auth/verify', { body, idempotencyKey })).status;
+
+    expect(await Promise.all([statusUnder('first'), statusUnder('first')])).toEqual([200, 200]);
+    expect(await statusUnder('second')).toBe(400);
+    expect((await verify(email, body.code)).body.code).toBe('code_expired');
+  });
+
   it('still works on the fifth try', async () => {
     const email = newEmail();
     const code = await requestCode(sandbox, { email });

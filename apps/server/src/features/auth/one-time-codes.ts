@@ -1,11 +1,11 @@
-import { createHmac, randomInt } from 'node:crypto';
+import { createHmac, randomInt, randomUUID } from 'node:crypto';
 import {
   normaliseCode,
   ONE_TIME_CODE_LENGTH,
   ONE_TIME_CODE_MINUTES,
   type Language,
 } from '@scooter/core';
-import { and, eq, gt, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
 import { addMs, MINUTE_MS, type Platform } from '../../platform';
 import type { Messenger } from '../messenger';
 import type { Contact } from '../riders';
@@ -27,6 +27,7 @@ export interface CodeRequest {
 }
 
 const TRIES = 5;
+const USED = 'used:';
 
 export class OneTimeCodes {
   constructor(
@@ -53,25 +54,32 @@ export class OneTimeCodes {
       throw contact.kind === 'email' ? refuse.email_unreachable() : refuse.phone_unreachable();
   }
 
-  /** Uses the code up, or throws. */
-  async redeem(purpose: CodePurpose, contact: Contact, typedCode: string): Promise<void> {
+  /** Uses the code up, or throws. Only a repeat of that request, whose answer may be lost, passes again. */
+  async redeem(
+    purpose: CodePurpose,
+    contact: Contact,
+    typedCode: string,
+    requestKey: string = randomUUID(),
+  ): Promise<void> {
     const { db, clock } = this.platform;
     const contactHash = this.hash(purpose, contact.address);
     const isTheirs = eq(oneTimeCodes.contactHash, contactHash);
     // The try is counted before the code is compared, so simultaneous guesses gain nothing.
-    const tried = await db
+    const [tried] = await db
       .update(oneTimeCodes)
       .set({ triesLeft: sql`${oneTimeCodes.triesLeft} - 1` })
       .where(and(isTheirs, gt(oneTimeCodes.triesLeft, 0), gt(oneTimeCodes.expiresAt, clock.now())))
       .returning();
-    if (tried.length === 0) throw refuse.code_expired();
+    if (!tried) throw refuse.code_expired();
+    const unusedHash = this.hash(contactHash, normaliseCode(typedCode));
+    const usedHash = USED + this.hash(unusedHash, requestKey);
     const matched = await db
-      .delete(oneTimeCodes)
-      .where(
-        and(isTheirs, eq(oneTimeCodes.codeHash, this.hash(contactHash, normaliseCode(typedCode)))),
-      )
+      .update(oneTimeCodes)
+      .set({ codeHash: usedHash })
+      .where(and(isTheirs, inArray(oneTimeCodes.codeHash, [unusedHash, usedHash])))
       .returning();
-    if (matched.length === 0) throw refuse.code_wrong();
+    if (matched.length > 0) return;
+    throw tried.codeHash.startsWith(USED) ? refuse.code_expired() : refuse.code_wrong();
   }
 
   async prune(): Promise<void> {

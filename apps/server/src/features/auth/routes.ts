@@ -20,9 +20,9 @@ export function addAuthRoutes({ http, clock }: Platform, { codes, signIns, staff
     await codes.send({ purpose: 'rider', contact: readContact(body), language, ip: request.ip });
     return CODE_SENT;
   });
-  http.route('POST /auth/verify', async ({ body, language }) => {
+  http.route('POST /auth/verify', async ({ body, language, requestKey }) => {
     const contact = readContact(body);
-    await codes.redeem('rider', contact, body.code);
+    await codes.redeem('rider', contact, body.code, requestKey);
     return signIns.beginForRider(contact, language);
   });
   http.route('POST /auth/sign-out', ({ sessionId }) => signIns.end(sessionId), { replay: false });
