@@ -105,6 +105,15 @@ describe('the map', () => {
     expect(nearest.headers.get('content-encoding')).toBeNull();
   });
 
+  it('gives the nearest thousand to a client that asks for more', async () => {
+    const { cityId } = await openFleet(
+      sandbox,
+      Array.from({ length: 1001 }, () => ({})),
+    );
+    const query = { cityId, ...pointAt(0, 0), limit: 10_000 };
+    expect((await rider.call('GET /vehicles', { query })).items).toHaveLength(1000);
+  });
+
   it('refuses half a position and an unknown city', async () => {
     const { cityId } = await openFleetOfOne(sandbox);
     const half = await rider.send('GET /vehicles', { query: { cityId, lat: 45 } });

@@ -16,7 +16,7 @@ export function addMapRoutes({ http, changes }: Platform, cities: Cities, map: L
     if (!hasPlace && limit === undefined)
       return withJsonArray({}, 'items', cityMap.shown(type), jsonIfShown);
     const from = hasPlace ? parseInput(latLng, { lat, lng }) : city.centre;
-    const pins = cityMap.nearest(from, limit ?? MAX_NEAREST_VEHICLES, type);
+    const pins = cityMap.nearest(from, Math.min(limit ?? Infinity, MAX_NEAREST_VEHICLES), type);
     return new RawJson(`{"items":[${pins.map((pin) => pin.json).join(',')}]}`);
   });
 

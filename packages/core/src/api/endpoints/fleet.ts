@@ -10,7 +10,6 @@ import {
   vehicleType,
 } from '../schemas/common';
 import {
-  MAX_NEAREST_VEHICLES,
   alert,
   alertKind,
   fleetVehicle,
@@ -27,7 +26,7 @@ export const fleetEndpoints = {
     query: latLngQuery.partial().extend({
       cityId: id,
       type: vehicleType.optional(),
-      limit: z.coerce.number<number>().int().min(1).max(MAX_NEAREST_VEHICLES).optional(),
+      limit: z.coerce.number<number>().int().min(1).optional(),
     }),
     response: list(vehicle),
   },
