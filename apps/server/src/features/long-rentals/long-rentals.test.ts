@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@scooter/core';
 import { useSandbox } from '@scooter/sandbox/testing';
+import { chargeFare, giveCredit, walletOf } from '@scooter/sandbox/testing/money';
+import { reserve } from '@scooter/sandbox/testing/ride';
 import { describe, expect, test } from 'vitest';
 
 const sandbox = await useSandbox({ frozenAt: new Date('2030-03-04T09:00:00Z') });
@@ -125,6 +127,21 @@ describe('booking', () => {
     const [rider, body] = await Promise.all([sandbox.rider(), newStay(change)]);
     expect((await rider.send('POST /long-rentals', { body })).body.code).toEqual(code);
     expect((await rider.call('GET /long-rentals')).items).toEqual([]);
+  });
+
+  test('is paid from credit, never by a pass, and leaves the rider free to reserve', async () => {
+    const [rider, body] = await Promise.all([sandbox.rider(), newStay()]);
+    await rider.call('POST /passes', { body: { durationHours: 24 } });
+    await giveCredit(sandbox, rider, 20_000);
+    await rider.call('POST /long-rentals', { body });
+    expect((await walletOf(rider)).creditCents).toBe(4000);
+    expect((await reserve(rider)).status).toBe('active');
+  });
+
+  test('is refused to a rider in debt', async () => {
+    const [rider, body] = await Promise.all([sandbox.rider({ testCard: null }), newStay()]);
+    await chargeFare(sandbox, rider, 500);
+    expect((await rider.send('POST /long-rentals', { body })).body.code).toBe('debt');
   });
 
   test('blocks deleting the account until it is cancelled', async () => {
