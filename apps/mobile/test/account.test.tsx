@@ -1,30 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Client } from '@scooter/sandbox/testing/client';
 import { beginRide } from '@scooter/sandbox/testing/ride';
-import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
 import { App } from '../src/App';
 import { tokenStore } from '../src/contexts/session/tokenStore';
-import { openApp, press, sandbox } from './support/app';
+import { openApp, openFromMenu, pickDate, press, sandbox, type } from './support/app';
 import { phone } from './support/phone';
 
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
-
-const type = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-
-/** Through the dialog on Android, and the wheels on iOS. */
-async function pickDate(label: string, date: Date) {
-  await press(label);
-  const picker =
-    Platform.OS === 'android'
-      ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0]
-      : screen.getByTestId('wheels').props;
-  await act(async () => picker.onValueChange({}, date));
-}
 
 /** A phone's network stack reads the file that a form part names. Node's has to be handed its bytes. */
 function sendFilePartsLikeAPhone() {
@@ -42,12 +27,6 @@ function sendFilePartsLikeAPhone() {
     append.call(this, name, new Blob([file.bytesSync()], { type }), fileName);
   });
   return files;
-}
-
-async function openProfile(rider: { token: string }) {
-  await openApp(rider);
-  await press('Menu');
-  await press('Profile');
 }
 
 it('signs a new rider up, and sends their licence for review', async () => {
@@ -94,7 +73,7 @@ it('drops a token that the keychain kept from an earlier install', async () => {
 });
 
 it('shows the terms in a web view that runs no script', async () => {
-  await openProfile(await sandbox.rider());
+  await openFromMenu(await sandbox.rider(), 'Profile');
   await press('Terms of use');
   const webView = await waitFor(() => screen.UNSAFE_getByType('WebView' as never));
   expect(webView.props.source.html).toContain('Version');
@@ -103,7 +82,7 @@ it('shows the terms in a web view that runs no script', async () => {
 
 it('hands the rider’s data to the share sheet as a file', async () => {
   const rider = await sandbox.rider();
-  await openProfile(rider);
+  await openFromMenu(rider, 'Profile');
   await press('Download my data');
   await waitFor(() => expect(shareAsync).toHaveBeenCalled());
 
@@ -121,7 +100,7 @@ it('refuses to delete the account during a trip', async () => {
 });
 
 it('deletes the account, and its token from the keychain', async () => {
-  await openProfile(await sandbox.rider());
+  await openFromMenu(await sandbox.rider(), 'Profile');
   for (const step of ['Delete account', 'Delete my account', 'Delete for good']) await press(step);
   expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
   await waitFor(() => expect(phone.keychain.size).toBe(0));

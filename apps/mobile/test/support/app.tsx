@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import type { LatLng } from '@scooter/core/api';
 import { Driver } from '@scooter/sandbox/testing/driver';
 import { timeoutManager } from '@tanstack/react-query';
-import { configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import axios, { AxiosError } from 'axios';
+import { Platform } from 'react-native';
 import { App } from '../../src/App';
 import { tokenStore } from '../../src/contexts/session/tokenStore';
 import { phone } from './phone';
@@ -41,7 +43,7 @@ export async function openApp({ token }: { token: string }, at?: LatLng) {
 
 export async function enabled(
   name: string | RegExp,
-  role: 'button' | 'checkbox' | 'switch' = 'button',
+  role: 'button' | 'checkbox' | 'radio' | 'switch' = 'button',
 ) {
   await waitFor(() => expect(screen.getByRole(role, { name })).toBeEnabled());
   return screen.getByRole(role, { name });
@@ -49,4 +51,25 @@ export async function enabled(
 
 export async function press(...control: Parameters<typeof enabled>) {
   fireEvent.press(await enabled(...control));
+}
+
+export async function openFromMenu(rider: { token: string }, destination: string) {
+  await openApp(rider);
+  await press('Menu');
+  await press(destination);
+}
+
+export async function type(label: string, text: string) {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Through the dialog on Android, and the wheels on iOS, which a second press puts away. */
+export async function pickDate(label: string, date: Date) {
+  await press(label);
+  const picker =
+    Platform.OS === 'android'
+      ? jest.mocked(DateTimePickerAndroid.open).mock.lastCall![0]
+      : screen.getByTestId('wheels').props;
+  await act(async () => picker.onValueChange({}, date));
+  if (Platform.OS === 'ios') await press(label);
 }
