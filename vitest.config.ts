@@ -17,6 +17,8 @@ export default defineConfig({
           name: 'node',
           include: [`${roots}/**/*.test.ts`],
           exclude: [dataTests, servicesTests, '**/node_modules/**'],
+          // Each file has its own sandbox. Loading and compiling everything anew would double the time.
+          isolate: false,
           ...timeouts,
         },
       },

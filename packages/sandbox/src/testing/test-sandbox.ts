@@ -42,7 +42,13 @@ export async function startTestSandbox(options: TestSandboxOptions = {}): Promis
     frozenAt: TEST_START,
     ...options,
     dataDir,
-    settings: { VEHICLE_TIMEOUT_MS: '1500', ...database.settings, ...s3, ...options.settings },
+    settings: {
+      VEHICLE_TIMEOUT_MS: '1500',
+      LOG_LEVEL: 'error',
+      ...database.settings,
+      ...s3,
+      ...options.settings,
+    },
   });
   return new TestSandbox(sandbox, dataDir, async () => {
     await sandbox.close();
