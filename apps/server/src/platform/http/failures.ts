@@ -7,6 +7,13 @@ import type { Outcome } from './types';
 
 export const JSON_TYPE = 'application/json; charset=utf-8';
 
+interface HttpError {
+  code?: unknown;
+  statusCode?: number;
+  /** Set by the static file server, for such things as a range past a file's end. */
+  expose?: boolean;
+}
+
 export function failureOutcome(error: unknown, request: FastifyRequest): Outcome {
   const refusal = toRefusal(error, request);
   if (refusal.code === 'internal_error')
@@ -22,9 +29,10 @@ export function sendFailure(error: unknown, request: FastifyRequest, reply: Fast
 function toRefusal(error: unknown, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
   if (isUnreachable(error)) return commonRefusals.unavailable();
-  const { code, statusCode = 500 } = error as { code?: unknown; statusCode?: number };
+  const { code, expose, statusCode = 500 } = error as HttpError;
   // An outside service's error can carry a status too, but that one is no fault of the caller.
-  if (!String(code).startsWith('FST_') || statusCode >= 500) return commonRefusals.internal_error();
+  const isFromFramework = String(code).startsWith('FST_') || expose === true;
+  if (!isFromFramework || statusCode >= 500) return commonRefusals.internal_error();
   if (statusCode !== 413) return commonRefusals.bad_request();
   return commonRefusals.too_large({ limit: describeSize(request.routeOptions.bodyLimit) });
 }
