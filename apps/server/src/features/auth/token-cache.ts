@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
-import type { Db, Platform, Principal } from '../../platform';
+import { prepared, type Db, type Platform, type Principal } from '../../platform';
 import { staffMembers } from '../staff';
 import { signIns } from './tables';
 
@@ -57,8 +57,8 @@ export class TokenCache {
   }
 }
 
-async function readEntry(db: Db, tokenHash: string): Promise<Entry | undefined> {
-  const [row] = await db
+const selectSignIn = prepared('sign_in', (db) =>
+  db
     .select({
       sessionId: signIns.id,
       userId: signIns.userId,
@@ -67,7 +67,11 @@ async function readEntry(db: Db, tokenHash: string): Promise<Entry | undefined> 
     })
     .from(signIns)
     .leftJoin(staffMembers, eq(staffMembers.id, signIns.staffId))
-    .where(eq(signIns.tokenHash, tokenHash));
+    .where(eq(signIns.tokenHash, sql.placeholder('tokenHash'))),
+);
+
+async function readEntry(db: Db, tokenHash: string): Promise<Entry | undefined> {
+  const [row] = await selectSignIn(db).execute({ tokenHash });
   if (!row) return undefined;
   const { sessionId, userId, expiresAt, member } = row;
   if (userId) return { expiresAt, principal: { role: 'rider', id: userId, sessionId } };

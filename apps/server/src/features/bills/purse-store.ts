@@ -1,6 +1,6 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
-import type { Db } from '../../platform';
+import { prepared, type Db } from '../../platform';
 import { lockWallet, post, type Owner } from '../ledger';
 import { callOffPayments } from '../payments';
 import { Purse } from './purse';
@@ -13,22 +13,25 @@ const TAKE_NEW_VALUES = Object.fromEntries(
   ]),
 );
 
-export async function loadPurse(tx: Db, owner: Owner): Promise<Purse> {
-  const balances = await lockWallet(tx, owner);
-  const owesNothing = balances.pendingCents + balances.debtCents + balances.carriedCents === 0;
-  if (owesNothing) return new Purse(balances, []);
-  const owing = await tx
+const selectOwing = prepared('owing_bills', (db) =>
+  db
     .select()
     .from(bills)
     .where(
       and(
-        eq(bills.userId, owner.userId),
-        eq(bills.currency, owner.currency),
+        eq(bills.userId, sql.placeholder('userId')),
+        eq(bills.currency, sql.placeholder('currency')),
         sql`${bills.owedCents} > 0`,
       ),
     )
-    .orderBy(bills.id);
-  return new Purse(balances, owing);
+    .orderBy(bills.id),
+);
+
+export async function loadPurse(tx: Db, owner: Owner): Promise<Purse> {
+  const balances = await lockWallet(tx, owner);
+  const owesNothing = balances.pendingCents + balances.debtCents + balances.carriedCents === 0;
+  if (owesNothing) return new Purse(balances, []);
+  return new Purse(balances, await selectOwing(tx).execute({ ...owner }));
 }
 
 export async function savePurse(tx: Db, purse: Purse, now: Date): Promise<void> {

@@ -1,6 +1,6 @@
-import { and, desc, eq, isNull } from 'drizzle-orm';
+import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import type { SavedCard } from '../../gateways/stripe';
-import { found, onlyRow, type Db } from '../../platform';
+import { found, onlyRow, prepared, type Db } from '../../platform';
 import { refuse } from './refusals';
 import { cards, stripeRemovals } from './tables';
 
@@ -8,12 +8,16 @@ import { cards, stripeRemovals } from './tables';
 
 export type Card = typeof cards.$inferSelect;
 
-export function cardsOf(db: Db, userId: string): Promise<Card[]> {
-  return db
+const selectCards = prepared('cards_of', (db) =>
+  db
     .select()
     .from(cards)
-    .where(and(eq(cards.userId, userId), isNull(cards.removedAt)))
-    .orderBy(desc(cards.id));
+    .where(and(eq(cards.userId, sql.placeholder('userId')), isNull(cards.removedAt)))
+    .orderBy(desc(cards.id)),
+);
+
+export function cardsOf(db: Db, userId: string): Promise<Card[]> {
+  return selectCards(db).execute({ userId });
 }
 
 export async function defaultCardOf(db: Db, userId: string): Promise<Card | undefined> {

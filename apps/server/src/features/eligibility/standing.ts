@@ -1,6 +1,6 @@
 import type { LicenceCategory } from '@scooter/core';
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { commonRefusals, type Db } from '../../platform';
+import { commonRefusals, prepared, type Db } from '../../platform';
 import { licences } from '../licences';
 import { users } from '../riders';
 import { currentTermsVersion } from '../terms';
@@ -34,12 +34,16 @@ export const riderStanding = sql<Standing>`json_build_object(
   )
 )`;
 
-export async function lockStanding(tx: Db, userId: string): Promise<Standing> {
-  const [rider] = await tx
+const selectForUpdate = prepared('lock_standing', (db) =>
+  db
     .select({ standing: riderStanding })
     .from(users)
-    .where(and(eq(users.id, userId), isNull(users.deletedAt)))
-    .for('no key update');
+    .where(and(eq(users.id, sql.placeholder('userId')), isNull(users.deletedAt)))
+    .for('no key update'),
+);
+
+export async function lockStanding(tx: Db, userId: string): Promise<Standing> {
+  const [rider] = await selectForUpdate(tx).execute({ userId });
   if (!rider) throw commonRefusals.not_signed_in();
   return rider.standing;
 }

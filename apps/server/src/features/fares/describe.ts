@@ -1,22 +1,26 @@
-import { eq, inArray } from 'drizzle-orm';
-import type { Db } from '../../platform';
+import { eq, sql } from 'drizzle-orm';
+import { prepared, type Db } from '../../platform';
 import { bills, type Bill } from '../bills';
 import { payments, type Payment } from '../payments';
 import type { FareDescription } from './types';
 
 type Charge = Pick<Payment, 'purpose' | 'refId' | 'cardBrand' | 'cardLast4'>;
 
+const selectFares = prepared('fares', (db) => {
+  const { purpose, refId, cardBrand, cardLast4 } = payments;
+  return db
+    .select({ bill: bills, charge: { purpose, refId, cardBrand, cardLast4 } })
+    .from(bills)
+    .leftJoin(payments, eq(payments.id, bills.paymentId))
+    .where(sql`${bills.id} = any(${sql.placeholder('tripIds')})`);
+});
+
 export async function describeFares(
   db: Db,
   tripIds: string[],
 ): Promise<Map<string, FareDescription>> {
   if (tripIds.length === 0) return new Map();
-  const { purpose, refId, cardBrand, cardLast4 } = payments;
-  const rows = await db
-    .select({ bill: bills, charge: { purpose, refId, cardBrand, cardLast4 } })
-    .from(bills)
-    .leftJoin(payments, eq(payments.id, bills.paymentId))
-    .where(inArray(bills.id, tripIds));
+  const rows = await selectFares(db).execute({ tripIds });
   return new Map(rows.map(({ bill, charge }) => [bill.id, describe(bill, charge)]));
 }
 

@@ -1,15 +1,30 @@
 import { setImmediate } from 'node:timers/promises';
-import { eq, gt, type SQL, sql } from 'drizzle-orm';
+import { gt, sql } from 'drizzle-orm';
 import { stampOf } from '../../gateways/vehicles';
-import type { Db, Platform } from '../../platform';
+import { prepared, type Db, type Platform } from '../../platform';
 import type { Registry } from './registry';
 import { vehicleReports, vehicles } from './tables';
-import type { StampedReport } from './vehicle';
+import type { StampedReport, StoredVehicle } from './vehicle';
 
 /** Keyed by vehicle id. The trigger on `vehicles` publishes it too. */
 export const VEHICLE_TOPIC = 'vehicle';
 
 const BATCH_SIZE = 2000;
+
+const givenIds = sql`any(${sql.placeholder('ids')}::uuid[])`;
+const selectVehicles = prepared('vehicles', (db) =>
+  db
+    .select()
+    .from(vehicles)
+    .where(sql`${vehicles.id} = ${givenIds}`)
+    .orderBy(vehicles.id),
+);
+const selectReports = prepared('vehicle_reports', (db) =>
+  db
+    .select()
+    .from(vehicleReports)
+    .where(sql`${vehicleReports.vehicleId} = ${givenIds}`),
+);
 
 /** Fills the registry, and keeps it in step with the database whichever process changes that. */
 export async function followDatabase({ db, changes }: Platform, registry: Registry): Promise<void> {
@@ -20,35 +35,33 @@ export async function followDatabase({ db, changes }: Platform, registry: Regist
 }
 
 async function loadAll(db: Db, registry: Registry): Promise<void> {
-  let lastId = await load(db, registry, undefined);
-  while (lastId !== undefined) {
+  let last: StoredVehicle | undefined;
+  do {
+    const batch = await db
+      .select()
+      .from(vehicles)
+      .where(last && gt(vehicles.id, last.id))
+      .orderBy(vehicles.id)
+      .limit(BATCH_SIZE);
+    await take(db, registry, batch);
     await setImmediate();
-    lastId = await load(db, registry, gt(vehicles.id, lastId));
-  }
+    last = batch.at(-1);
+  } while (last);
 }
 
 async function loadSome(db: Db, registry: Registry, ids: string[]): Promise<void> {
   for (let start = 0; start < ids.length; start += BATCH_SIZE) {
-    const batch = sql.param(ids.slice(start, start + BATCH_SIZE));
-    await load(db, registry, sql`${vehicles.id} = any(${batch}::uuid[])`);
+    const batch = await selectVehicles(db).execute({ ids: ids.slice(start, start + BATCH_SIZE) });
+    await take(db, registry, batch);
   }
 }
 
-/** Loads one batch, and gives its last id. */
-async function load(
-  db: Db,
-  registry: Registry,
-  filter: SQL | undefined,
-): Promise<string | undefined> {
-  const rows = await db
-    .select({ stored: vehicles, saved: vehicleReports })
-    .from(vehicles)
-    .leftJoin(vehicleReports, eq(vehicleReports.vehicleId, vehicles.id))
-    .where(filter)
-    .orderBy(vehicles.id)
-    .limit(BATCH_SIZE);
-  for (const { stored, saved } of rows) registry.takeStored(stored, saved && restore(saved));
-  return rows.at(-1)?.stored.id;
+/** Only a vehicle that is new to this process needs its saved report. */
+async function take(db: Db, registry: Registry, batch: StoredVehicle[]): Promise<void> {
+  const ids = batch.map(({ id }) => id).filter((id) => !registry.get(id));
+  const saved = ids.length > 0 ? await selectReports(db).execute({ ids }) : [];
+  const reports = new Map(saved.map((row) => [row.vehicleId, restore(row)]));
+  for (const stored of batch) registry.takeStored(stored, reports.get(stored.id) ?? null);
 }
 
 function restore(saved: typeof vehicleReports.$inferSelect): StampedReport {

@@ -1,7 +1,20 @@
 import type { VehicleState } from '@scooter/core';
-import { and, eq, inArray } from 'drizzle-orm';
-import type { Db } from '../../platform';
+import { and, eq, sql } from 'drizzle-orm';
+import { prepared, type Db } from '../../platform';
 import { vehicles } from './tables';
+
+const updateState = prepared('change_vehicle_state', (db) =>
+  db
+    .update(vehicles)
+    .set({ state: sql`${sql.placeholder('to')}` })
+    .where(
+      and(
+        eq(vehicles.id, sql.placeholder('id')),
+        sql`${vehicles.state} = any(${sql.placeholder('from')})`,
+      ),
+    )
+    .returning({ id: vehicles.id }),
+);
 
 /** One guarded statement. False means that the vehicle was in none of the `from` states. */
 export async function changeState(
@@ -10,11 +23,7 @@ export async function changeState(
   from: VehicleState | readonly VehicleState[],
   to: VehicleState,
 ): Promise<boolean> {
-  const changed = await tx
-    .update(vehicles)
-    .set({ state: to })
-    .where(and(eq(vehicles.id, id), inArray(vehicles.state, [from].flat())))
-    .returning({ id: vehicles.id });
+  const changed = await updateState(tx).execute({ id, from: [from].flat(), to });
   return changed.length > 0;
 }
 

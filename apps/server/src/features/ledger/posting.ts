@@ -1,6 +1,6 @@
 import type { Currency } from '@scooter/core';
-import { and, eq } from 'drizzle-orm';
-import { newId, onlyRow, type Db } from '../../platform';
+import { and, eq, sql } from 'drizzle-orm';
+import { newId, onlyRow, prepared, type Db } from '../../platform';
 import type { Account } from './accounts';
 import { ledgerEntries, wallets } from './tables';
 
@@ -18,14 +18,20 @@ export interface Transfer {
   refId: string;
 }
 
+const upsertWallet = prepared('lock_wallet', (db) =>
+  db
+    .insert(wallets)
+    .values({ userId: sql.placeholder('userId'), currency: sql.placeholder('currency') })
+    .onConflictDoUpdate({
+      target: [wallets.userId, wallets.currency],
+      set: { currency: sql`excluded.currency` },
+    })
+    .returning(),
+);
+
 /** Opens the wallet if need be, and holds it until the transaction ends. */
 export async function lockWallet(tx: Db, { userId, currency }: Owner): Promise<Balances> {
-  const rows = await tx
-    .insert(wallets)
-    .values({ userId, currency })
-    .onConflictDoUpdate({ target: [wallets.userId, wallets.currency], set: { currency } })
-    .returning();
-  return onlyRow(rows);
+  return onlyRow(await upsertWallet(tx).execute({ userId, currency }));
 }
 
 export function balancesOf(db: Db, userId: string): Promise<Balances[]> {

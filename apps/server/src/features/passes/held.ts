@@ -1,10 +1,24 @@
 import type { Currency } from '@scooter/core';
-import { and, eq, gt } from 'drizzle-orm';
-import { addMs, HOUR_MS, type Db } from '../../platform';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { addMs, HOUR_MS, prepared, type Db } from '../../platform';
 import type { Purchase } from '../purchases';
 import { passes } from './tables';
 
 export type HeldPass = typeof passes.$inferSelect;
+
+const selectEndingAfter = prepared('passes_ending_after', (db) =>
+  db
+    .select()
+    .from(passes)
+    .where(
+      and(
+        eq(passes.userId, sql.placeholder('userId')),
+        eq(passes.currency, sql.placeholder('currency')),
+        gt(passes.endAt, sql.placeholder('from')),
+      ),
+    )
+    .orderBy(passes.endAt),
+);
 
 export function passesEndingAfter(
   db: Db,
@@ -12,11 +26,7 @@ export function passesEndingAfter(
   currency: Currency,
   from: Date,
 ): Promise<HeldPass[]> {
-  return db
-    .select()
-    .from(passes)
-    .where(and(eq(passes.userId, userId), eq(passes.currency, currency), gt(passes.endAt, from)))
-    .orderBy(passes.endAt);
+  return selectEndingAfter(db).execute({ userId, currency, from });
 }
 
 /** Starts now, or when the rider's last pass ends. The purchase's item is the number of hours. */

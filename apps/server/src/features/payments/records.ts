@@ -1,5 +1,5 @@
-import { and, eq, inArray, isNotNull } from 'drizzle-orm';
-import { addMs, onlyRow, SECOND_MS, type Db } from '../../platform';
+import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { addMs, onlyRow, prepared, SECOND_MS, type Db } from '../../platform';
 import type { Card } from '../cards';
 import { isOpen, type OpenStatus, type Payment } from './payment';
 import { refuse } from './refusals';
@@ -44,8 +44,15 @@ export async function callOffPayments(tx: Db, paymentIds: string[], now: Date): 
     .where(and(inArray(payments.id, paymentIds), isNotNull(payments.dueAt)));
 }
 
+const selectPayment = prepared('payment', (db) =>
+  db
+    .select()
+    .from(payments)
+    .where(eq(payments.id, sql.placeholder('id'))),
+);
+
 export async function findPayment(db: Db, id: string): Promise<Payment | undefined> {
-  const [payment] = await db.select().from(payments).where(eq(payments.id, id));
+  const [payment] = await selectPayment(db).execute({ id });
   return payment;
 }
 

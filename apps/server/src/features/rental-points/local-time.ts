@@ -1,8 +1,9 @@
 import { DateTime } from 'luxon';
+import { dateIn } from '../../platform';
 import type { Point } from './tables';
 
 export function todayAt({ timeZone }: Point, now: Date): string {
-  return DateTime.fromJSDate(now, { zone: timeZone }).toFormat('yyyy-MM-dd');
+  return dateIn(timeZone, now);
 }
 
 /** The instant at which the point's wall clock shows `time` on `date`. */

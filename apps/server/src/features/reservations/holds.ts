@@ -1,5 +1,5 @@
-import { and, eq, gt } from 'drizzle-orm';
-import { found, type Db } from '../../platform';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { found, prepared, type Db } from '../../platform';
 import type { Fleet } from '../fleet';
 import { reservations, type ReservationRow } from './tables';
 
@@ -11,21 +11,34 @@ export function statusAt(
   return status === 'active' && expiresAt <= now ? 'expired' : status;
 }
 
-/** Someone else's reservation is as missing as an unknown one. */
-export async function ownReservation(db: Db, userId: string, id: string): Promise<ReservationRow> {
-  const [row] = await db
+const selectOwn = prepared('own_reservation', (db) =>
+  db
     .select()
     .from(reservations)
-    .where(and(eq(reservations.id, id), eq(reservations.userId, userId)));
+    .where(
+      and(
+        eq(reservations.id, sql.placeholder('id')),
+        eq(reservations.userId, sql.placeholder('userId')),
+      ),
+    ),
+);
+
+/** Someone else's reservation is as missing as an unknown one. */
+export async function ownReservation(db: Db, userId: string, id: string): Promise<ReservationRow> {
+  const [row] = await selectOwn(db).execute({ id, userId });
   return found(row);
 }
 
-/** The reservation by which a rider holds a vehicle, also once it has become a trip. */
-export async function holdOf(db: Db, userId: string): Promise<ReservationRow | undefined> {
-  const [row] = await db
+const selectHold = prepared('hold_of', (db) =>
+  db
     .select()
     .from(reservations)
-    .where(and(eq(reservations.userId, userId), reservations.holding));
+    .where(and(eq(reservations.userId, sql.placeholder('userId')), reservations.holding)),
+);
+
+/** The reservation by which a rider holds a vehicle, also once it has become a trip. */
+export async function holdOf(db: Db, userId: string): Promise<ReservationRow | undefined> {
+  const [row] = await selectHold(db).execute({ userId });
   return row;
 }
 

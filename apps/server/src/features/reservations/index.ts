@@ -1,12 +1,10 @@
 import { asc, eq } from 'drizzle-orm';
 import { SECOND_MS } from '../../platform';
-import { prepareCheckRider } from './check-rider';
-import type { ReservationContext, ReservationNeeds } from './context';
+import type { ReservationContext } from './context';
 import { expireReservations, remindRiders } from './deadlines';
 import { giveUp, holdOf, statusAt } from './holds';
 import { addReservationRoutes } from './routes';
 import { reservations, type ReservationRow } from './tables';
-import { prepareTakeVehicle } from './take-vehicle';
 import { viewReservation, type ReservationView } from './view';
 
 export { convertReservation, holdOf, ownReservation, releaseHold, statusAt } from './holds';
@@ -18,12 +16,7 @@ export interface Reservations {
   viewIfActive(reservation: ReservationRow): ReservationView | null;
 }
 
-export function openReservations(needs: ReservationNeeds): Reservations {
-  const context: ReservationContext = {
-    ...needs,
-    checkRider: prepareCheckRider(needs.db),
-    takeVehicle: prepareTakeVehicle(needs.db),
-  };
+export function openReservations(context: ReservationContext): Reservations {
   const { clock, jobs, fleet, riderData } = context;
   addReservationRoutes(context);
   jobs.sweep('expire reservations', SECOND_MS, () => expireReservations(context));

@@ -9,11 +9,13 @@ import {
   newId,
   Refusal,
 } from '../../platform';
+import { checkRider } from './check-rider';
 import type { ReservationContext } from './context';
 import { giveUp, statusAt } from './holds';
 import { refuse } from './refusals';
 import { requirementsIn } from './requirements';
 import { reservations, type ReservationRow } from './tables';
+import { takeVehicle } from './take-vehicle';
 
 export interface ReservationRequest {
   userId: string;
@@ -67,14 +69,15 @@ async function checkAndTake(
   context: ReservationContext,
   request: ReservationRequest,
 ): Promise<ReservationRow> {
-  const { clock, cities, fleet } = context;
+  const { db, clock, cities, fleet } = context;
   const vehicle = found(fleet.get(request.vehicleId));
   const city = cities.require(vehicle.cityId);
-  await context.checkRider(request.userId, requirementsIn(city, clock.now()));
+  await checkRider(db, request.userId, requirementsIn(city, clock.now()));
   if (!fleet.isRentable(vehicle.id)) throw refuse.vehicle_unavailable();
 
   const reservation = newReservation(request, vehicle, clock.now());
-  const { isTaken, waitSeconds } = await context.takeVehicle(
+  const { isTaken, waitSeconds } = await takeVehicle(
+    db,
     reservation,
     city.settings.unusedReservationsPerHour,
   );
@@ -85,13 +88,15 @@ async function checkAndTake(
 }
 
 function newReservation(
-  request: ReservationRequest,
+  { userId, vehicleId, requestKey }: ReservationRequest,
   { lat, lng }: Pick<ReservationRow, 'lat' | 'lng'>,
   now: Date,
 ): ReservationRow {
   return {
-    ...request,
     id: newId(),
+    userId,
+    vehicleId,
+    requestKey,
     status: 'active',
     holding: true,
     unused: false,

@@ -1,5 +1,5 @@
 import { sql, type SQL } from 'drizzle-orm';
-import { addMs, HOUR_MS, onlyRow, type Db } from '../../platform';
+import { addMs, HOUR_MS, onlyRow, prepared, type Db } from '../../platform';
 import type { ReservationRow } from './tables';
 
 export interface Taking {
@@ -8,8 +8,6 @@ export interface Taking {
   waitSeconds: number | null;
 }
 
-export type TakeVehicle = (reservation: ReservationRow, unusedLimit: number) => Promise<Taking>;
-
 const given = (name: keyof ReservationRow | 'hourAgo' | 'unusedAllowed'): SQL =>
   sql`${sql.placeholder(name)}`;
 
@@ -17,7 +15,7 @@ const given = (name: keyof ReservationRow | 'hourAgo' | 'unusedAllowed'): SQL =>
  * One statement that takes the vehicle and stores the reservation, or does neither. A rider who
  * already holds something breaks a unique index, which undoes it all.
  */
-export function prepareTakeVehicle(db: Db): TakeVehicle {
+const takeAndHold = prepared('take_vehicle', (db) => {
   // Waits for a deletion of the rider that is under way, and then finds no row.
   const rider = db.$with('rider', {}).as(sql`
     select from users where id = ${given('userId')} and deleted_at is null for share`);
@@ -36,7 +34,7 @@ export function prepareTakeVehicle(db: Db): TakeVehicle {
       ${given('lat')}, ${given('lng')}, ${given('createdAt')}, ${given('expiresAt')}
     from taken
     returning id`);
-  const statement = db
+  return db
     .with(rider, oneTooMany, taken, held)
     .select({
       isTaken: sql<boolean>`count(*) > 0`,
@@ -44,13 +42,16 @@ export function prepareTakeVehicle(db: Db): TakeVehicle {
         number | null
       >`(select extract(epoch from created_at - ${given('hourAgo')})::float8 from one_too_many)`,
     })
-    .from(sql`held`)
-    .prepare('take_vehicle');
+    .from(sql`held`);
+});
 
-  return async (reservation, unusedLimit) => {
-    const hourAgo = addMs(reservation.createdAt, -HOUR_MS);
-    return onlyRow(
-      await statement.execute({ ...reservation, hourAgo, unusedAllowed: unusedLimit - 1 }),
-    );
-  };
+export async function takeVehicle(
+  db: Db,
+  reservation: ReservationRow,
+  unusedLimit: number,
+): Promise<Taking> {
+  const hourAgo = addMs(reservation.createdAt, -HOUR_MS);
+  return onlyRow(
+    await takeAndHold(db).execute({ hourAgo, unusedAllowed: unusedLimit - 1, ...reservation }),
+  );
 }

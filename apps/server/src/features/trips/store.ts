@@ -1,25 +1,33 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { found, type Db } from '../../platform';
+import { found, prepared, type Db } from '../../platform';
 import { lockLiveRider, lockRider } from '../riders';
 import { trips, type TripRow } from './tables';
 
-/** The reads behind every request and report. Building them anew would cost more than running them. */
-export class TripReader {
-  private readonly byId;
-  private readonly liveByVehicle;
+const givenId = sql.placeholder('id');
+const selectTrip = prepared('trip', (db) => db.select().from(trips).where(eq(trips.id, givenId)));
+const selectLive = prepared('live_trip', (db) =>
+  db
+    .select()
+    .from(trips)
+    .where(and(eq(trips.vehicleId, givenId), isNull(trips.closedAt))),
+);
+const selectOwner = prepared('trip_owner', (db) =>
+  db.select({ userId: trips.userId }).from(trips).where(eq(trips.id, givenId)),
+);
+const selectLocked = prepared('lock_trip', (db) =>
+  db
+    .select()
+    .from(trips)
+    .where(and(eq(trips.id, givenId), eq(trips.userId, sql.placeholder('userId'))))
+    .for('no key update'),
+);
 
-  constructor(db: Db) {
-    const id = sql.placeholder('id');
-    this.byId = db.select().from(trips).where(eq(trips.id, id)).prepare('trip');
-    this.liveByVehicle = db
-      .select()
-      .from(trips)
-      .where(and(eq(trips.vehicleId, id), isNull(trips.closedAt)))
-      .prepare('live_trip');
-  }
+/** The reads behind every request and report. */
+export class TripReader {
+  constructor(private readonly db: Db) {}
 
   async load(id: string): Promise<TripRow> {
-    const [trip] = await this.byId.execute({ id });
+    const [trip] = await selectTrip(this.db).execute({ id });
     return found(trip);
   }
 
@@ -30,14 +38,14 @@ export class TripReader {
   }
 
   async liveOn(vehicleId: string): Promise<TripRow | undefined> {
-    const [trip] = await this.liveByVehicle.execute({ id: vehicleId });
+    const [trip] = await selectLive(this.db).execute({ id: vehicleId });
     return trip;
   }
 }
 
 /** The trip as it is now, locked after its rider, for a change that is part of a wider transaction. */
 export async function lockTrip(tx: Db, id: string): Promise<TripRow> {
-  const [owned] = await tx.select({ userId: trips.userId }).from(trips).where(eq(trips.id, id));
+  const [owned] = await selectOwner(tx).execute({ id });
   const { userId } = found(owned);
   await lockRider(tx, userId);
   return selectForUpdate(tx, userId, id);
@@ -50,11 +58,7 @@ export async function lockOwnTrip(tx: Db, userId: string, id: string): Promise<T
 }
 
 async function selectForUpdate(tx: Db, userId: string, id: string): Promise<TripRow> {
-  const [trip] = await tx
-    .select()
-    .from(trips)
-    .where(and(eq(trips.id, id), eq(trips.userId, userId)))
-    .for('no key update');
+  const [trip] = await selectLocked(tx).execute({ id, userId });
   return found(trip);
 }
 
