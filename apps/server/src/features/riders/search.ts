@@ -1,9 +1,11 @@
 import { compactPhone, normaliseEmail } from '@scooter/core';
 import { id } from '@scooter/core/api';
-import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, lt, sql, type Column, type SQL } from 'drizzle-orm';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { toPage, type Db, type Page, type PageQuery } from '../../platform';
 import { users, type Rider } from './tables';
+
+const RECENT_RIDERS = 5000;
 
 /** What staff can find a rider by: the start of any of these, typed without case or accents. */
 export function searchTermsOf({
@@ -22,27 +24,38 @@ export async function searchRiders(
   db: Db,
   query: PageQuery & { search?: string },
 ): Promise<Page<Rider>> {
-  const rows = await db
+  const { search, cursor, limit } = query;
+  const rest = cursor ? lt(users.id, cursor) : undefined;
+  const newest = (count: number) =>
+    db.select().from(users).where(rest).orderBy(desc(users.id)).limit(count);
+  if (!search) return toPage(await newest(limit + 1), query);
+
+  // A common word fills the page from the newest riders, where the index would list every match.
+  const recent = newest(RECENT_RIDERS).as('recent');
+  const amongRecent = await db
+    .select()
+    .from(recent)
+    .where(matches(recent, search))
+    .orderBy(desc(recent.id))
+    .limit(limit + 1);
+  if (amongRecent.length > limit) return toPage(amongRecent, query);
+
+  const amongAll = await db
     .select()
     .from(users)
-    .where(
-      and(
-        query.search ? matches(query.search) : undefined,
-        query.cursor ? lt(users.id, query.cursor) : undefined,
-      ),
-    )
-    // Ordering a search by an expression keeps the planner from walking the id index past every
-    // rider who does not match. Ids sort the same as text.
-    .orderBy(desc(query.search ? sql`${users.id}::text collate "C"` : users.id))
-    .limit(query.limit + 1);
-  return toPage(rows, query);
+    .where(and(matches(users, search), rest))
+    // Ordering by an expression keeps the planner from walking the id index past every rider who
+    // does not match. Ids sort the same as text.
+    .orderBy(desc(sql`${users.id}::text collate "C"`))
+    .limit(limit + 1);
+  return toPage(amongAll, query);
 }
 
-function matches(typed: string): SQL {
-  if (id.safeParse(typed).success) return eq(users.id, typed);
+function matches(riders: Record<'id' | 'searchTerms', Column>, typed: string): SQL {
+  if (id.safeParse(typed).success) return eq(riders.id, typed);
   const prefixes = prefixesOf(typed).map((prefix) => `'${prefix.replace(/['\\]/g, '\\$&')}':*`);
   if (prefixes.length === 0) return sql`false`;
-  return sql`array_to_tsvector(${users.searchTerms}) @@ ${prefixes.join(' & ')}::text::tsquery`;
+  return sql`array_to_tsvector(${riders.searchTerms}) @@ ${prefixes.join(' & ')}::text::tsquery`;
 }
 
 function prefixesOf(typed: string): string[] {
