@@ -3,6 +3,14 @@ import type { LatLng, Vehicle } from '@scooter/core/api';
 import type { Driver, Rider } from '@scooter/sandbox/testing/driver';
 import { freshVehicle } from '@scooter/sandbox/testing/ride';
 
+// The page's own, for the script that runs in it.
+declare const location: { protocol: string };
+declare const localStorage: {
+  getItem(key: string): string | null;
+  setItem(key: string, value: string): void;
+};
+declare const sessionStorage: typeof localStorage;
+
 export const button = (page: Page, name: string | RegExp): Locator =>
   page.getByRole('button', { name, exact: true });
 
