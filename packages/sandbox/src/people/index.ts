@@ -19,10 +19,7 @@ export function startPeople(): StandIn {
       const { staff, signIns } = server.accounts;
       host.route('POST /sandbox/riders', riderOptions, ({ input }) => createRider(server, input));
       host.route('POST /sandbox/staff', z.object({}), async () => {
-        const { id } = await staff.createAdministrator(
-          'admin@lampo.example',
-          'Sandbox administrator',
-        );
+        const { id } = await staff.createAdministrator('admin@lampo.example', 'Sandbox admin');
         // It never lapses, since skipping time would otherwise sign it out.
         return { token: await signIns.beginForStaff(id, null) };
       });

@@ -75,5 +75,6 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: space.md,
+    rowGap: space.xs,
   },
 });

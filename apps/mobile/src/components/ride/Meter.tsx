@@ -2,7 +2,7 @@ import { priceTrip } from '@scooter/core';
 import type { Trip } from '@scooter/core/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { space } from '../../contexts/theme/tokens';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
@@ -10,6 +10,7 @@ import { Readout } from '../ui/Readout';
 import { Text } from '../ui/Text';
 
 const HOUR_SECONDS = 3600;
+const NARROW_SCREEN_PT = 350;
 
 function readMeter(trip: Trip, at: number): { seconds: number; costCents: number } {
   const startAt = trip.startAt ? Date.parse(trip.startAt) : at;
@@ -38,10 +39,11 @@ export function Meter({ trip, stoppedAt, compact }: MeterProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const now = useNow();
+  const { width } = useWindowDimensions();
   const { seconds, costCents } = readMeter(trip, stoppedAt ? Date.parse(stoppedAt) : now);
   const clock = format.clock(seconds);
-  // With hours in it, the large clock would leave the cost no room.
-  const isLarge = !compact && seconds < HOUR_SECONDS;
+  // With hours in it, or on a narrow screen, the large clock would leave the cost no room.
+  const isLarge = !compact && seconds < HOUR_SECONDS && width >= NARROW_SCREEN_PT;
 
   return (
     <View style={styles.meter}>

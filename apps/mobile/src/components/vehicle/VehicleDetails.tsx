@@ -56,7 +56,7 @@ export function VehicleDetails({
           )}
         </View>
         <View style={styles.readouts}>
-          <Readout label={t('map.battery')} value={`${vehicle.batteryPct}%`} />
+          <Readout label={t('map.battery')} value={format.percent(vehicle.batteryPct)} />
           <Readout label={t('map.range')} value={`${Math.floor(vehicle.rangeKm)} km`} />
           {position && (
             <Readout

@@ -10,6 +10,7 @@ export interface Formats {
   /** A `YYYY-MM-DD` day, which is the same in every time zone. */
   calendarDate: (date: string) => string;
   distance: (metres: number) => string;
+  percent: (pct: number) => string;
   /** "45 s", "12 min" or "1 h 05 min". */
   duration: (seconds: number) => string;
   /** "04:09" or "1:04:09". */
@@ -23,6 +24,7 @@ export function createFormats(locale: string): Formats {
   const day = new Intl.DateTimeFormat(locale, DAY);
   const time = new Intl.DateTimeFormat(locale, TIME);
   const dayAndTime = new Intl.DateTimeFormat(locale, { ...DAY, ...TIME });
+  const percent = new Intl.NumberFormat(locale, { style: 'percent' });
   const decimal = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
 
   return {
@@ -34,6 +36,7 @@ export function createFormats(locale: string): Formats {
     calendarDate: (date) => day.format(toLocalDate(date)),
     distance: (metres) =>
       Math.round(metres) < 1000 ? `${Math.round(metres)} m` : `${decimal.format(metres / 1000)} km`,
+    percent: (pct) => percent.format(pct / 100),
     duration,
     clock,
   };

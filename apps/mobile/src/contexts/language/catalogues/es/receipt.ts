@@ -91,7 +91,7 @@ export const receipt: typeof english = {
     back: 'Volver al recibo',
   },
   history: {
-    title: 'Historial de viajes',
+    title: 'Mis viajes',
     emptyTitle: 'Aún no hay viajes',
     empty: 'Aquí verás tus viajes y sus recibos.',
     findVehicle: 'Buscar un vehículo',

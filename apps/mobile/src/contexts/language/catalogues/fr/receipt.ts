@@ -90,7 +90,7 @@ export const receipt: typeof english = {
     back: 'Retour au reçu',
   },
   history: {
-    title: 'Historique des trajets',
+    title: 'Mes trajets',
     emptyTitle: 'Aucun trajet pour l’instant',
     empty: 'Vos trajets et leurs reçus apparaîtront ici.',
     findVehicle: 'Trouver un véhicule',

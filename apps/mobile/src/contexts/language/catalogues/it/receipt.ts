@@ -89,7 +89,7 @@ export const receipt: typeof english = {
     back: 'Torna alla ricevuta',
   },
   history: {
-    title: 'Cronologia corse',
+    title: 'Le mie corse',
     emptyTitle: 'Ancora nessuna corsa',
     empty: 'Qui troverai le tue corse e le ricevute.',
     findVehicle: 'Trova un veicolo',
