@@ -1,0 +1,89 @@
+import { wholeRide } from '@scooter/sandbox/testing/ride';
+import { press } from '../support/account';
+import { openApp } from '../support/rider';
+import { tour } from './tour';
+
+tour('wallet', async ({ app, page, sandbox }) => {
+  await openApp(page, await sandbox.rider());
+  await app.goTo('account.menu.wallet');
+  await app.shot('wallet', 'wallet.packs.note');
+  await press(page, /^€?20[.,]00/);
+  await app.shot('wallet-pack', 'wallet.packs.terms');
+  await app.confirm('wallet.pay');
+  await app.shot('wallet-pack-bought', 'wallet.paid.pack');
+  await press(page, /^24\sh/);
+  await app.shot('wallet-pass', 'wallet.passes.startsNow');
+  await app.confirm('wallet.pay');
+  await app.text('wallet.paid.pass').waitFor();
+
+  await sandbox.setStripe({ outage: true });
+  try {
+    await press(page, /^€?10[.,]00/);
+    await app.confirm('wallet.pay');
+    await app.shot('wallet-pending', 'wallet.open.pending');
+  } finally {
+    await sandbox.setStripe({ outage: false });
+  }
+  await page.mouse.move(160, 400);
+  await page.mouse.wheel(0, 2000);
+  await app.shot('wallet-transactions', 'wallet.types.pack');
+  await app.press('wallet.cards.add');
+  await app.press('wallet.addCard.action');
+  await app.shot('wallet-test-cards', 'wallet.testBank.cardsTitle');
+});
+
+tour('3-D Secure', async ({ app, page, sandbox }) => {
+  await openApp(page, await sandbox.rider({ testCard: 'pm_card_authenticationRequired' }));
+  await app.goTo('account.menu.wallet');
+  await press(page, /^€?10[.,]00/);
+  await app.confirm('wallet.pay');
+  await app.shot('wallet-bank-check', 'wallet.testBank.secureTitle');
+  await app.press('common.cancel');
+  await app.shot('wallet-unconfirmed', 'wallet.open.confirm');
+});
+
+tour('debt', async ({ app, page, sandbox }) => {
+  const rider = await sandbox.rider({ testCard: 'pm_card_chargeCustomerFail' });
+  const { vehicle } = await wholeRide(sandbox, { rider });
+  await openApp(page, rider, { at: vehicle });
+  await app.shot('map-debt', 'map.block.debt');
+  await app.press('map.fix.debt');
+  await app.press('wallet.pay');
+  await page.getByRole('alert').waitFor();
+  await app.shot('wallet-debt');
+  await app.press('common.back');
+  await app.goTo('account.menu.history');
+  await press(page, new RegExp(vehicle.plate));
+  await app.shot('receipt-debt', 'receipt.status.debt');
+});
+
+tour('promotions', async ({ app, page, sandbox }) => {
+  await openApp(page, await sandbox.rider());
+  await app.goTo('account.menu.promotions');
+  await app.shot('promotions', 'wallet.offers.yourCode');
+  await app.fill('wallet.offers.code', 'NOSUCHCODE');
+  await app.press('wallet.offers.redeem');
+  await page.getByRole('alert').waitFor();
+  await app.shot('promotions-refused');
+});
+
+tour('rentals', async ({ app, page, sandbox }) => {
+  await openApp(page, await sandbox.rider());
+  await app.goTo('account.menu.bookings');
+  await app.shot('rentals-no-bookings', 'rentals.noBookingsTitle');
+  await app.press('rentals.findPoint');
+  await app.shot('rentals-points', 'rentals.list');
+  await app.text('rentals.map').click();
+  await page.locator('.map-pin[aria-label*="Paris"]').click();
+  await app.shot('rentals-map');
+  await press(page, /^Paris.*09:00/);
+  await app.text('rentals.total').waitFor();
+  await app.shot('rentals-booking');
+  await page.mouse.move(160, 400);
+  await page.mouse.wheel(0, 2000);
+  await app.shot('rentals-quote');
+  await app.press('rentals.book');
+  await app.shot('rentals-bookings', 'rentals.status.confirmed');
+  await app.press('rentals.cancel.action');
+  await app.shot('rentals-cancel', 'rentals.cancel.title');
+});
