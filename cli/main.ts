@@ -43,6 +43,11 @@ program
     (await import('./create-admin')).createAdmin(email, name),
   );
 
+program
+  .command('audit')
+  .description('check the ledger and compare it with Stripe, with the same settings as serve')
+  .action(async () => (await import('./audit')).runAudit());
+
 await program.parseAsync().catch((error: unknown) => {
   console.error(explainFailure(error));
   process.exit(1);

@@ -6,7 +6,7 @@ export type { LiveVehicle, Placement, VehicleRow } from './features/fleet';
 export { decodeText, parseJson } from './features/text-files';
 export { applyZoneFile, readZoneFile, type ZoneFile } from './features/zone-files';
 export { readContact, updateRider } from './features/riders';
-export { checkLedger, reconcile, type StripeRecords } from './features/books';
+export { auditBooks, checkLedger, reconcile } from './features/books';
 export { allPacks, createPack } from './features/packs';
 export { setPassOffer } from './features/passes';
 export { createPromotion } from './features/promotions';

@@ -34,6 +34,8 @@ export class ChangeFeed {
   }
 
   static async open(db: Db): Promise<ChangeFeed> {
+    // Only a dump from another server leaves rows from the future. Every poll would take them as new.
+    await db.delete(changes).where(sql`xid >= pg_snapshot_xmax(pg_current_snapshot())`);
     const { rows } = await db.execute<{ snapshot: string }>(
       sql`select pg_current_snapshot()::text as snapshot`,
     );

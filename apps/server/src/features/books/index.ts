@@ -1,2 +1,3 @@
+export { auditBooks } from './audit';
 export { checkLedger } from './ledger-checks';
-export { reconcile, type StripeRecord, type StripeRecords } from './reconcile';
+export { reconcile } from './reconcile';

@@ -1,20 +1,8 @@
 import { eq } from 'drizzle-orm';
+import type { StripeRecord, StripeRecords } from '../../gateways/stripe';
 import type { Db } from '../../platform';
 import { cardRefunds } from '../bills';
 import { payments } from '../payments';
-
-/** A payment intent or a refund, as Stripe lists it. */
-export interface StripeRecord {
-  id: string;
-  status: string | null;
-  amount: number;
-  currency: string;
-}
-
-export interface StripeRecords {
-  intents: StripeRecord[];
-  refunds: StripeRecord[];
-}
 
 interface OurRecord {
   stripeId: string | null;

@@ -2,11 +2,13 @@ import Stripe from 'stripe';
 import { createCardVault, type CardVault } from './card-vault';
 import { createCharges, type Charges } from './charges';
 import { readEvent, type StripeEvent } from './events';
+import { listRecords, type StripeRecords } from './records';
 import { createRefunds, type Refunds } from './refunds';
 
 export type { SavedCard } from './card-vault';
 export type { ChargeRequest, ChargeState } from './charges';
 export type { StripeEvent } from './events';
+export type { StripeRecord, StripeRecords } from './records';
 export type { RefundRequest, RefundState } from './refunds';
 
 export interface StripeSettings {
@@ -20,6 +22,7 @@ export interface StripeGateway {
   vault: CardVault;
   charges: Charges;
   refunds: Refunds;
+  listRecords(): Promise<StripeRecords>;
   /** Null when the signature is missing, wrong or stale. */
   readEvent(body: Buffer, signature: string): StripeEvent | null;
 }
@@ -54,6 +57,7 @@ export function createStripeGateway(settings: StripeSettings): StripeGateway {
     vault: createCardVault(stripe),
     charges: createCharges(stripe),
     refunds: createRefunds(stripe),
+    listRecords: () => listRecords(stripe),
     readEvent: (body, signature) => readEvent(stripe, body, signature, settings.webhookSecret),
   };
 }
