@@ -4,7 +4,7 @@ export { commonRefusals, found } from './common-refusals';
 export { loadConfig, SETTING_NAMES, SettingsError, type Config, type Settings } from './config';
 export { idColumn, instantColumn, newId } from './database/columns';
 export { brokenConstraint } from './database/errors';
-export { prepared } from './database/prepared';
+export { placeholdersFor, prepared, valuesOf } from './database/prepared';
 export { onlyRow, toPage, type Page, type PageQuery } from './database/rows';
 export type { Db } from './database/types';
 export { FolderInUseError, lockFolder } from './folder-lock';

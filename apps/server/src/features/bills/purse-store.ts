@@ -1,17 +1,14 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
-import { toSnakeCase } from 'drizzle-orm/casing';
-import { prepared, type Db } from '../../platform';
+import { placeholdersFor, prepared, valuesOf, type Db } from '../../platform';
 import { lockWallet, post, type Owner } from '../ledger';
 import { callOffPayments } from '../payments';
-import { Purse } from './purse';
+import { Purse, type Bill } from './purse';
 import { bills, cardRefunds, walletTransactions } from './tables';
 
-const TAKE_NEW_VALUES = Object.fromEntries(
-  Object.keys(getTableColumns(bills)).map((name) => [
-    name,
-    sql.raw(`excluded.${toSnakeCase(name)}`),
-  ]),
-);
+const upsertBill = prepared('save_bill', (db) => {
+  const given = placeholdersFor(Object.keys(getTableColumns(bills)) as (keyof Bill)[]);
+  return db.insert(bills).values(given).onConflictDoUpdate({ target: bills.id, set: given });
+});
 
 const selectOwing = prepared('owing_bills', (db) =>
   db
@@ -37,12 +34,7 @@ export async function loadPurse(tx: Db, owner: Owner): Promise<Purse> {
 export async function savePurse(tx: Db, purse: Purse, now: Date): Promise<void> {
   await post(tx, purse.opening, purse.transfers, now);
   await callOffPayments(tx, [...purse.outdatedPaymentIds], now);
-  if (purse.changedBills.size > 0) {
-    await tx
-      .insert(bills)
-      .values([...purse.changedBills])
-      .onConflictDoUpdate({ target: bills.id, set: TAKE_NEW_VALUES });
-  }
+  for (const bill of purse.changedBills) await upsertBill(tx).execute(valuesOf(bills, bill));
   if (purse.lines.length > 0) {
     await tx
       .insert(walletTransactions)

@@ -1,6 +1,6 @@
 import type { Currency } from '@scooter/core';
 import { and, eq, sql } from 'drizzle-orm';
-import { newId, onlyRow, prepared, type Db } from '../../platform';
+import { newId, onlyRow, placeholdersFor, prepared, type Db } from '../../platform';
 import type { Account } from './accounts';
 import { ledgerEntries, wallets } from './tables';
 
@@ -49,6 +49,25 @@ export function balancesAfter(before: Balances, transfers: Transfer[]): Balances
   };
 }
 
+const writePosting = prepared('post', (db) => {
+  const { userId, currency, createdAt, entries } = placeholdersFor([
+    'userId',
+    'currency',
+    'createdAt',
+    'entries',
+  ]);
+  const written = db.$with('written', {}).as(sql`
+    insert into ${ledgerEntries} (posting_id, ref_id, account, amount_cents, user_id, currency, created_at)
+    select entry.*, ${userId}, ${currency}, ${createdAt}
+    from json_to_recordset(${entries}::text::json)
+      as entry ("postingId" uuid, "refId" uuid, account text, "amountCents" bigint)`);
+  return db
+    .with(written)
+    .update(wallets)
+    .set(placeholdersFor(['creditCents', 'pendingCents', 'debtCents', 'carriedCents']))
+    .where(and(eq(wallets.userId, userId), eq(wallets.currency, currency)));
+});
+
 /** The only way that a balance changes. One statement writes the entries and the new totals. */
 export async function post(
   tx: Db,
@@ -56,17 +75,13 @@ export async function post(
   transfers: Transfer[],
   createdAt: Date,
 ): Promise<void> {
-  const { userId, currency, ...totals } = balancesAfter(locked, transfers);
-  const entries = toEntries(transfers).map((entry) => ({ ...entry, userId, currency, createdAt }));
+  const entries = toEntries(transfers);
   if (entries.length === 0) return;
-  const written = tx
-    .$with('written')
-    .as(tx.insert(ledgerEntries).values(entries).returning({ id: ledgerEntries.id }));
-  await tx
-    .with(written)
-    .update(wallets)
-    .set(totals)
-    .where(and(eq(wallets.userId, userId), eq(wallets.currency, currency)));
+  await writePosting(tx).execute({
+    ...balancesAfter(locked, transfers),
+    entries: JSON.stringify(entries),
+    createdAt,
+  });
 }
 
 type Entry = Pick<

@@ -1,27 +1,36 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import DataLoader from 'dataloader';
+import { and, isNull, sql } from 'drizzle-orm';
 import { commonRefusals, prepared, type Db } from '../../platform';
 import { judge, riderStanding, type Requirements } from '../eligibility';
 import { users } from '../riders';
 import { refuseIfOwing, riderDebt } from '../wallet';
 
-const selectFacts = prepared('check_rider', (db) =>
+/** Throws the refusal unless the rider may reserve. */
+export type CheckRider = (userId: string, requirements: Requirements) => Promise<void>;
+
+const selectFacts = prepared('check_riders', (db) =>
   db
-    .select({ standing: riderStanding, debt: riderDebt })
+    .select({ id: users.id, standing: riderStanding, debt: riderDebt })
     .from(users)
-    .where(and(eq(users.id, sql.placeholder('userId')), isNull(users.deletedAt))),
+    .where(and(sql`${users.id} = any(${sql.placeholder('userIds')})`, isNull(users.deletedAt))),
 );
 
 /**
- * Throws the refusal unless the rider may reserve. It reads the facts in one round trip, and leaves
+ * Reads the facts of all riders who ask in one turn of the event loop in one round trip, and leaves
  * the judging to the features that own the rules.
  */
-export async function checkRider(
-  db: Db,
-  userId: string,
-  requirements: Requirements,
-): Promise<void> {
-  const [rider] = await selectFacts(db).execute({ userId });
-  if (!rider) throw commonRefusals.not_signed_in();
-  judge(rider.standing, requirements);
-  refuseIfOwing(rider.debt);
+export function createCheckRider(db: Db): CheckRider {
+  const facts = new DataLoader(
+    async (userIds: readonly string[]) => {
+      const riders = await selectFacts(db).execute({ userIds });
+      return userIds.map((userId) => riders.find(({ id }) => id === userId));
+    },
+    { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate },
+  );
+  return async (userId, requirements) => {
+    const rider = await facts.load(userId);
+    if (!rider) throw commonRefusals.not_signed_in();
+    judge(rider.standing, requirements);
+    refuseIfOwing(rider.debt);
+  };
 }

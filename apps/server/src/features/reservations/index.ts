@@ -1,6 +1,7 @@
 import { asc, eq } from 'drizzle-orm';
 import { SECOND_MS } from '../../platform';
-import type { ReservationContext } from './context';
+import { createCheckRider } from './check-rider';
+import type { ReservationContext, ReservationNeeds } from './context';
 import { expireReservations, remindRiders } from './deadlines';
 import { giveUp, holdOf, statusAt } from './holds';
 import { addReservationRoutes } from './routes';
@@ -16,7 +17,8 @@ export interface Reservations {
   viewIfActive(reservation: ReservationRow): ReservationView | null;
 }
 
-export function openReservations(context: ReservationContext): Reservations {
+export function openReservations(needs: ReservationNeeds): Reservations {
+  const context: ReservationContext = { ...needs, checkRider: createCheckRider(needs.db) };
   const { clock, jobs, fleet, riderData } = context;
   addReservationRoutes(context);
   jobs.sweep('expire reservations', SECOND_MS, () => expireReservations(context));

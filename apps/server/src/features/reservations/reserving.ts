@@ -9,7 +9,6 @@ import {
   newId,
   Refusal,
 } from '../../platform';
-import { checkRider } from './check-rider';
 import type { ReservationContext } from './context';
 import { giveUp, statusAt } from './holds';
 import { refuse } from './refusals';
@@ -72,7 +71,7 @@ async function checkAndTake(
   const { db, clock, cities, fleet } = context;
   const vehicle = found(fleet.get(request.vehicleId));
   const city = cities.require(vehicle.cityId);
-  await checkRider(db, request.userId, requirementsIn(city, clock.now()));
+  await context.checkRider(request.userId, requirementsIn(city, clock.now()));
   if (!fleet.isRentable(vehicle.id)) throw refuse.vehicle_unavailable();
 
   const reservation = newReservation(request, vehicle, clock.now());

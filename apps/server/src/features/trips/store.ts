@@ -1,5 +1,5 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import { found, prepared, type Db } from '../../platform';
+import { found, placeholdersFor, prepared, valuesOf, type Db } from '../../platform';
 import { lockLiveRider, lockRider } from '../riders';
 import { trips, type TripRow } from './tables';
 
@@ -62,17 +62,36 @@ async function selectForUpdate(tx: Db, userId: string, id: string): Promise<Trip
   return found(trip);
 }
 
+const prepareUpdate = (name: string, fields: string[]) =>
+  prepared(name, (db) =>
+    db
+      .update(trips)
+      .set(placeholdersFor(fields))
+      .where(and(eq(trips.id, givenId), eq(trips.version, sql.placeholder('knownVersion'))))
+      .returning({ id: trips.id }),
+  );
+
+/** A trip's steps change only so many sets of fields, and each set gets its statement. */
+const updates = new Map<string, ReturnType<typeof prepareUpdate>>();
+
+function updateOf(fields: string[]): ReturnType<typeof prepareUpdate> {
+  const key = fields.join();
+  const update = updates.get(key) ?? prepareUpdate(`write_trip_${updates.size}`, fields);
+  updates.set(key, update);
+  return update;
+}
+
 /** Writes what differs. Null, with nothing written, if the stored trip is no longer `before`. */
 export async function writeTrip(db: Db, before: TripRow, after: TripRow): Promise<TripRow | null> {
   const next = { ...after, version: before.version + 1 };
   const changed = Object.entries(next).filter(
     ([key, value]) => value !== before[key as keyof TripRow],
   );
-  const written = await db
-    .update(trips)
-    .set(Object.fromEntries(changed))
-    .where(and(eq(trips.id, before.id), eq(trips.version, before.version)))
-    .returning({ id: trips.id });
+  const written = await updateOf(changed.map(([field]) => field))(db).execute({
+    ...valuesOf(trips, Object.fromEntries(changed)),
+    id: before.id,
+    knownVersion: before.version,
+  });
   return written.length > 0 ? next : null;
 }
 

@@ -1,3 +1,4 @@
+import { getTableColumns, sql, type SQL, type Table } from 'drizzle-orm';
 import type { Db } from './types';
 
 /**
@@ -16,4 +17,21 @@ export function prepared<Statement>(
     bySession.set(session, statement);
     return statement;
   };
+}
+
+/** Stands for these fields of a row in a prepared write. `valuesOf` fills them in. */
+export function placeholdersFor<Field extends string>(fields: Field[]): Record<Field, SQL> {
+  const entries = fields.map((field) => [field, sql`${sql.placeholder(field)}`]);
+  return Object.fromEntries(entries) as Record<Field, SQL>;
+}
+
+/** Drizzle's own placeholders would also encode a null, which stores a JSON null or throws. */
+export function valuesOf(table: Table, row: object): Record<string, unknown> {
+  const columns = getTableColumns(table);
+  return Object.fromEntries(
+    Object.entries(row).map(([field, value]) => [
+      field,
+      value === null ? null : columns[field]?.mapToDriverValue(value),
+    ]),
+  );
 }
