@@ -1,4 +1,4 @@
-import { createHash } from 'node:crypto';
+import { hash } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
 import { LRUCache } from 'lru-cache';
 import { prepared, type Db, type Platform, type Principal } from '../../platform';
@@ -15,7 +15,7 @@ interface Entry {
 
 /** Tokens are 256 random bits, so a plain hash keeps a copy of the database from signing anyone in. */
 export function hashToken(token: string): string {
-  return createHash('sha256').update(token).digest('base64url');
+  return hash('sha256', token, 'base64url');
 }
 
 /** Says whose a token is, without a query for one seen before. */

@@ -68,6 +68,10 @@ export class Fleet {
     return this.registry.roster(cityId).byPlate();
   }
 
+  inCityByPublicId(cityId: string): readonly LiveVehicle[] {
+    return this.registry.roster(cityId).byPublicId();
+  }
+
   /** Whether it is on the map now: available, locked, priced, charged enough and heard from lately. */
   isRentable(id: string): boolean {
     const vehicle = this.registry.get(id);

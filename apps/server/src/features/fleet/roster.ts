@@ -15,6 +15,7 @@ export class Roster {
   private readonly audible = new RecencyList<TrackedVehicle>();
   private appliedRules: MapRules | null = null;
   private sortedByPlate: TrackedVehicle[] = [];
+  private sortedByPublicId: TrackedVehicle[] = [];
 
   /** Its vehicles share this one string, which makes looking the city up cheap on each report. */
   constructor(private readonly cityId: string) {}
@@ -36,6 +37,15 @@ export class Roster {
       this.sortedByPlate = this.vehicles.toSorted((a, b) => (a.plate < b.plate ? -1 : 1));
     }
     return this.sortedByPlate;
+  }
+
+  /** Few public ids change between two calls, and sorting what is nearly in order is quick. */
+  byPublicId(): readonly TrackedVehicle[] {
+    const added = this.vehicles.slice(this.sortedByPublicId.length);
+    this.sortedByPublicId = this.sortedByPublicId
+      .concat(added)
+      .sort((a, b) => (a.publicId < b.publicId ? -1 : 1));
+    return this.sortedByPublicId;
   }
 
   /** The vehicles that time, or a change of rules, may have affected since the last call. */

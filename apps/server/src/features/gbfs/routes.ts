@@ -3,14 +3,14 @@ import { LRUCache } from 'lru-cache';
 import { commonRefusals, type Platform } from '../../platform';
 import { type Cities, preparePerZonesVersion } from '../cities';
 import type { Fleet } from '../fleet';
-import { envelope } from './envelope';
+import { envelope, envelopeBytes } from './envelope';
 import { geofencingZones } from './geofencing';
 import { discovery, manifest, systemInformation } from './system';
 import { pricingPlans, vehicleStatus, vehicleTypes } from './vehicles';
 
 const SLOW_TTL_SECONDS = 300;
 /** A status file this large is too costly to write for every caller, so callers share it briefly. */
-const SHARE_FROM_CHARACTERS = 2_000_000;
+const SHARE_FROM_VEHICLES = 8000;
 const SHARE_FOR_MS = 500;
 
 export function addGbfsRoutes(platform: Platform, cities: Cities, fleet: Fleet): void {
@@ -48,13 +48,15 @@ export function addGbfsRoutes(platform: Platform, cities: Cities, fleet: Fleet):
   });
 }
 
-function statusWriter({ clock }: Platform, fleet: Fleet): (city: City) => string {
-  const shared = new LRUCache<string, string>({ ttl: SHARE_FOR_MS, ttlAutopurge: true });
+function statusWriter({ clock }: Platform, fleet: Fleet): (city: City) => Promise<Buffer> {
+  const shared = new LRUCache<string, Promise<Buffer>>({ ttl: SHARE_FOR_MS, ttlAutopurge: true });
+  const write = async (city: City): Promise<Buffer> =>
+    envelopeBytes(await vehicleStatus(city, fleet), clock.now(), 0);
   return (city) => {
     const recent = shared.get(city.id);
     if (recent) return recent;
-    const json = envelope(vehicleStatus(city, fleet), clock.now(), 0);
-    if (json.length >= SHARE_FROM_CHARACTERS) shared.set(city.id, json);
-    return json;
+    const file = write(city);
+    if (fleet.inCity(city.id).length >= SHARE_FROM_VEHICLES) shared.set(city.id, file);
+    return file;
   };
 }

@@ -1,6 +1,7 @@
 import { RESERVATION_MINUTES, VEHICLE_TYPES, type VehicleType } from '@scooter/core';
 import type { City, Tariff } from '@scooter/core/api';
-import { DEFAULT_FULL_RANGE_KM, type Fleet, type LiveVehicle } from '../fleet';
+import type { RawJson } from '../../platform';
+import { DEFAULT_FULL_RANGE_KM, withJsonArray, type Fleet, type LiveVehicle } from '../fleet';
 import { FEED_LANGUAGE, localised } from './envelope';
 
 const KINDS: Record<VehicleType, { name: string; formFactor: string; propulsion: string }> = {
@@ -50,23 +51,27 @@ export function pricingPlans(city: City): object {
  * Sorted by the random public id, and with no report times, so that neither the order nor the
  * rhythm of reports links the two ends of a trip.
  */
-export function vehicleStatus(city: City, fleet: Fleet): object {
-  const vehicles = fleet
-    .inCity(city.id)
-    .filter((vehicle) => city.tariffs[vehicle.type] && !mayHaveRider(vehicle))
-    .sort((a, b) => (a.publicId < b.publicId ? -1 : 1));
+export function vehicleStatus(city: City, fleet: Fleet): Promise<RawJson> {
+  const isListed = (vehicle: LiveVehicle): boolean =>
+    city.tariffs[vehicle.type] !== undefined && !mayHaveRider(vehicle);
+  // Also before writing, or a trip that ended meanwhile would show its new id in the old one's place.
+  const vehicles = fleet.inCityByPublicId(city.id).filter(isListed);
+  return withJsonArray({}, 'vehicles', vehicles, (vehicle) =>
+    isListed(vehicle) ? JSON.stringify(statusOf(vehicle, fleet)) : null,
+  );
+}
+
+function statusOf(vehicle: LiveVehicle, fleet: Fleet): object {
   return {
-    vehicles: vehicles.map((vehicle) => ({
-      vehicle_id: vehicle.publicId,
-      vehicle_type_id: vehicle.type,
-      pricing_plan_id: vehicle.type,
-      lat: toSixDecimals(vehicle.lat),
-      lon: toSixDecimals(vehicle.lng),
-      is_reserved: vehicle.state === 'reserved',
-      is_disabled: vehicle.state !== 'reserved' && !fleet.isRentable(vehicle.id),
-      current_fuel_percent: vehicle.batteryPct / 100,
-      current_range_meters: Math.round(vehicle.fullRangeKm * vehicle.batteryPct * 10),
-    })),
+    vehicle_id: vehicle.publicId,
+    vehicle_type_id: vehicle.type,
+    pricing_plan_id: vehicle.type,
+    lat: toSixDecimals(vehicle.lat),
+    lon: toSixDecimals(vehicle.lng),
+    is_reserved: vehicle.state === 'reserved',
+    is_disabled: vehicle.state !== 'reserved' && !fleet.isRentable(vehicle.id),
+    current_fuel_percent: vehicle.batteryPct / 100,
+    current_range_meters: Math.round(vehicle.fullRangeKm * vehicle.batteryPct * 10),
   };
 }
 

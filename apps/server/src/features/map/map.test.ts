@@ -52,6 +52,13 @@ describe('the map', () => {
     expect(await idsOnMap({ ...near, limit: 1 })).toEqual([first]);
   });
 
+  it('keeps a plate’s letters, whatever their alphabet', async () => {
+    const plate = 'Ø-Ж 東 🛵';
+    const { cityId } = await openFleetOfOne(sandbox, { plate });
+    const { items } = await rider.call('GET /vehicles', { query: { cityId, limit: 1 } });
+    expect(items).toMatchObject([{ plate }]);
+  });
+
   it('leaves out a vehicle under the city’s minimum battery', async () => {
     const { cityId, id } = await openFleetOfOne(sandbox, { batteryPct: 10 });
     expect(await idsOnMap({ cityId })).toEqual([id]);

@@ -9,6 +9,14 @@ const EARTH_RADIUS_M = 6_371_000;
 const areApart = (a: Point, b: Point): boolean =>
   lengthSquared(a[0] - b[0], a[1] - b[1], a[2] - b[2]) > (NOTICEABLE_MOVE_M / EARTH_RADIUS_M) ** 2;
 
+const escapeUnit = (unit: string): string =>
+  `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
+
+function toAsciiJson(value: object): string {
+  // JSON.stringify gives a string in linked pieces. A Buffer makes it one, which is quicker to join.
+  return Buffer.from(JSON.stringify(value).replace(/[\x80-\uffff]/g, escapeUnit)).toString();
+}
+
 export type Trees = Record<VehicleType, PointTree<Pin>>;
 
 /** A vehicle as the map last took it. */
@@ -34,11 +42,9 @@ export class Pin implements Placed<Pin>, Linked<Pin> {
     return this.leaf !== null;
   }
 
+  /** In ASCII, so that many can be turned into bytes by copying alone. */
   get json(): string {
-    // JSON.stringify gives a string in linked pieces. This makes it one, which is quicker to join.
-    return (this.cachedJson ??= Buffer.from(
-      JSON.stringify(describeVehicle(this.vehicle)),
-    ).toString());
+    return (this.cachedJson ??= toAsciiJson(describeVehicle(this.vehicle)));
   }
 
   /** Shows the vehicle as it now is, and says whether a rider would notice the difference. */

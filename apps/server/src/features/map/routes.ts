@@ -5,6 +5,9 @@ import { withJsonArray } from '../fleet';
 import type { LiveMap } from './live-map';
 import type { Pin } from './pin';
 
+/** About the least that gzip makes smaller. */
+const TWO_VEHICLES_BYTES = 400;
+
 const jsonIfShown = (pin: Pin): string | null => (pin.isShown ? pin.json : null);
 
 export function addMapRoutes({ http, changes }: Platform, cities: Cities, map: LiveMap): void {
@@ -17,16 +20,21 @@ export function addMapRoutes({ http, changes }: Platform, cities: Cities, map: L
       return withJsonArray({}, 'items', cityMap.shown(type), jsonIfShown);
     const from = hasPlace ? parseInput(latLng, { lat, lng }) : city.centre;
     const pins = cityMap.nearest(from, Math.min(limit ?? Infinity, MAX_NEAREST_VEHICLES), type);
-    return new RawJson(`{"items":[${pins.map((pin) => pin.json).join(',')}]}`);
+    const json = `{"items":[${pins.map((pin) => pin.json).join(',')}]}`;
+    return new RawJson(Buffer.from(json, 'ascii'));
   });
 
-  http.route('GET /vehicles/changes', async ({ query }) => {
-    await changes.fresh();
-    const cityMap = map.of(cities.require(query.cityId).id);
-    const since = map.timeline.since(query.cursor);
-    const pins = since === null ? cityMap.shown() : cityMap.changedSince(since);
-    const removedIds = pins.filter((pin) => !pin.isShown).map((pin) => pin.vehicle.id);
-    const fields = { cursor: map.timeline.nextCursor(), reset: since === null, removedIds };
-    return withJsonArray(fields, 'vehicles', pins, jsonIfShown);
-  });
+  http.route(
+    'GET /vehicles/changes',
+    async ({ query }) => {
+      await changes.fresh();
+      const cityMap = map.of(cities.require(query.cityId).id);
+      const since = map.timeline.since(query.cursor);
+      const pins = since === null ? cityMap.shown() : cityMap.changedSince(since);
+      const removedIds = pins.filter((pin) => !pin.isShown).map((pin) => pin.vehicle.id);
+      const fields = { cursor: map.timeline.nextCursor(), reset: since === null, removedIds };
+      return withJsonArray(fields, 'vehicles', pins, jsonIfShown);
+    },
+    { compressFromBytes: TWO_VEHICLES_BYTES },
+  );
 }

@@ -66,7 +66,7 @@ export class Router {
   route<K extends EndpointKey>(
     key: K,
     handler: Handler<K>,
-    { replay = true }: RouteOptions = {},
+    { replay = true, compressFromBytes }: RouteOptions = {},
   ): void {
     const endpoint: Endpoint = endpoints[key];
     const [method, url] = key.split(' ') as [string, string];
@@ -77,6 +77,7 @@ export class Router {
       bodyLimit:
         endpoint.upload?.maxBytes ??
         (endpoint.access === 'admin' ? ADMIN_JSON_LIMIT_BYTES : JSON_LIMIT_BYTES),
+      ...(compressFromBytes && { compress: { threshold: compressFromBytes, encodings: ['gzip'] } }),
       // Before the body is read, so that a stranger cannot make the server hold an upload.
       onRequest: key === UNLIMITED ? [] : [(request, reply) => this.admit(request, reply, roles)],
       handler: async (request, reply) => {

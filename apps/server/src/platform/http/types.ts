@@ -56,6 +56,8 @@ export type Handler<K extends EndpointKey> = (call: Call<K>) => Answer<K> | Prom
 export interface RouteOptions {
   /** False where the handler is safe to repeat by itself, or its answer holds a secret. */
   replay?: boolean;
+  /** For an answer that is fetched so often that even a small one is worth compressing. */
+  compressFromBytes?: number;
 }
 
 /** A staff request whose input is valid, reads included. */
