@@ -21,18 +21,21 @@ const BYTE_ORDER_MARK = '\uFEFF';
  */
 const BEFORE_FORMULA = /(^|[;\t\r\n])(?=\s*[=+\-@])/g;
 
-/** Holds one page in memory at a time, and reads no faster than the caller downloads. */
+/** Holds two pages in memory at a time, and reads no faster than the caller downloads. */
 export function streamCsv<Row>(columns: Columns<Row>, readPage: ReadPage<Row>): Readable {
+  const readers = Object.values(columns);
+  const write = (rows: Row[]): string =>
+    toLines(rows.map((row) => readers.map((read) => read(row))));
   async function* chunks(): AsyncGenerator<string> {
     yield BYTE_ORDER_MARK + toLines([Object.keys(columns)]);
-    const readers = Object.values(columns);
-    for (
-      let rows = await readPage(undefined);
-      rows.length > 0;
-      rows = await readPage(rows.at(-1))
-    ) {
-      yield toLines(rows.map((row) => readers.map((read) => read(row))));
-      await setImmediate();
+    for (let rows = await readPage(undefined); rows.length > 0;) {
+      // The database reads the next page while this one is written.
+      const [next, lines] = await Promise.all([
+        readPage(rows.at(-1)),
+        setImmediate(rows).then(write),
+      ]);
+      yield lines;
+      rows = next;
     }
   }
   return Readable.from(chunks(), { objectMode: false });
