@@ -3,6 +3,7 @@ import { LANGUAGES } from '@scooter/core';
 import { beginRide } from '@scooter/sandbox/testing/ride';
 import { expectAccessible } from './support/accessibility';
 import { field, openFromMenu, press, shown, storedText } from './support/account';
+import { cutServer } from './support/network';
 import { button, openApp } from './support/rider';
 import { expect, test } from './support/sandbox';
 
@@ -86,6 +87,7 @@ test('changes to the name, notifications and language are saved and shown', asyn
   await press(page, 'Profile');
   await press(page, 'Personal data');
   await field(page, 'Full name').fill('Núria Puig');
+  await expectAccessible(page);
   await press(page, 'Save');
   await expect(shown(page, 'Núria Puig')).toBeVisible();
 
@@ -155,10 +157,7 @@ test('with the server out of reach the saved profile shows, and nothing tapped i
   const notifications = page.getByRole('switch', { name: 'Notifications' });
   await openApp(page, rider);
   await expect.poll(() => storedText(page)).toContain(rider.userId);
-  await page.route(
-    (url) => !url.pathname.startsWith('/app/'),
-    (route) => route.abort(),
-  );
+  await cutServer(page);
   await page.reload();
 
   await openFromMenu(page, 'Profile');

@@ -1,6 +1,8 @@
 import type { Page } from '@playwright/test';
 import { beginRide, reserve, standingAt } from '@scooter/sandbox/testing/ride';
 import { readTrip } from '@scooter/sandbox/testing/ride-checks';
+import { expectAccessible } from './support/accessibility';
+import { cutServer } from './support/network';
 import {
   button,
   expectReceipt,
@@ -14,13 +16,6 @@ import {
 import { expect, test } from './support/sandbox';
 
 const setOffline = (page: Page, isOffline: boolean) => page.context().setOffline(isOffline);
-
-/** A phone has the app installed, so only the server is out of reach when it starts offline. */
-const cutServer = (page: Page) =>
-  page.route(
-    (url) => !url.pathname.startsWith('/app/'),
-    (route) => route.abort(),
-  );
 
 const expectStored = (page: Page, key: string, text: string) =>
   expect.poll(() => page.evaluate((name) => localStorage.getItem(name), key)).toContain(text);
@@ -75,6 +70,7 @@ test('a cut between the photo and the finish bills only to the photo, even acros
   await cutServer(page);
   await takeParkingPhoto(page);
   await expect(page.getByText(/^Your trip ended at/)).toBeVisible();
+  await expectAccessible(page);
   const shownCost = await page.getByRole('group', { name: /^Cost: / }).getAttribute('aria-label');
 
   await sandbox.advance(600);

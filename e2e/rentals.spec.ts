@@ -21,6 +21,7 @@ for (const timezoneId of ['Pacific/Auckland', 'America/Los_Angeles']) {
       await expectAccessible(page);
       await page.getByRole('radio', { name: 'Map' }).check();
       await page.locator('.map-pin[aria-label*="Paris"]').click();
+      await expectAccessible(page);
       await press(page, /^Paris Bastille.*Open 09:00/);
 
       await page.getByRole('radio', { name: /^125cc/ }).check();

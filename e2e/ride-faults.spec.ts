@@ -1,5 +1,6 @@
 import { beginRide, slideToStart } from '@scooter/sandbox/testing/ride';
 import { readTrip } from '@scooter/sandbox/testing/ride-checks';
+import { expectAccessible } from './support/accessibility';
 import {
   button,
   expectReceipt,
@@ -23,6 +24,7 @@ test('a vehicle that never unlocks is tried twice, costs nothing and leads to su
   await button(page, 'START').click();
 
   await expect(page.getByText('The vehicle didn’t unlock')).toBeVisible(TWO_SILENCES);
+  await expectAccessible(page);
   await expect(button(page, 'Contact support')).toBeVisible();
   expect(await readTrip(ride)).toMatchObject({ endReason: 'no_unlock', costCents: 0 });
 });
@@ -38,6 +40,7 @@ test('a lock that never answers stops the meter at the photo and leads to suppor
   await takeParkingPhoto(page);
 
   await expect(page.getByText('Locking the vehicle…')).toBeVisible();
+  await expectAccessible(page);
   await expect(page.getByRole('alert')).toContainText('The meter has stopped', TWO_SILENCES);
   await expect(button(page, 'Contact support')).toBeVisible();
   await expect(page.getByText('Not billed')).toBeVisible();

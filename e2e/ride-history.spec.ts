@@ -28,6 +28,8 @@ test('a receipt opens from the history, takes a damage report and can be dispute
   await expectAccessible(page);
   await page.getByRole('textbox').fill('The left one is loose');
   await button(page, 'Send').click();
+  await expect(button(page, 'Back to the receipt')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Back to the receipt').click();
   const { items } = await (await sandbox.admin()).call('GET /ops/damage-reports');
   expect(items).toContainEqual(expect.objectContaining({ tripId: ride.trip.id, part: 'mirrors' }));

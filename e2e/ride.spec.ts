@@ -77,6 +77,7 @@ test('a reservation expires after 15 minutes, and its vehicle is free again', as
   await sandbox.advance(15 * 60);
 
   await expect(page.getByText('Your reservation has expired')).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Done').click();
   await openVehicle(page, vehicle);
   await expect(button(page, 'Reserve')).toBeEnabled();
@@ -187,6 +188,7 @@ test('with the camera denied, finishing is blocked and the settings are offered'
   await expect(page.getByText('The camera is switched off')).toBeVisible();
   await expect(button(page, 'Take the parking photo')).toBeHidden();
   expect((await readTrip(ride)).state).toBe('finishing');
+  await expectAccessible(page);
 
   await button(page, 'Open settings').click();
   await page.context().grantPermissions(['camera']);
@@ -206,6 +208,7 @@ test('with location denied, the map shows the chosen city and reserving is disab
   await expect(page.getByText('Allow location access to reserve a vehicle.')).toBeVisible();
   await expect(page.locator('.map-pin').first()).toBeAttached();
   await button(page, 'Nearest vehicles').click();
+  await expectAccessible(page);
   await page.getByRole('listitem').first().click();
   await expect(button(page, 'Reserve')).toBeDisabled();
   await expect(button(page, 'Open settings')).toBeVisible();

@@ -40,6 +40,10 @@ test('check 1: a new rider signs up and sends a licence, which is pending, so Re
   await press(page, 'Continue');
   await expect(field(page, 'Licence number')).toBeVisible();
   await expectAccessible(page);
+  await press(page, 'Photograph the front');
+  await expect(page.getByRole('heading', { name: 'Front of licence' })).toBeVisible();
+  await expectAccessible(page);
+  await press(page, 'Close');
   await sendLicence(page);
 
   await expect(shown(page, 'Pending')).toBeVisible();
@@ -118,6 +122,7 @@ test('each wrong field is named beside it, and what was typed stays', async ({ p
   await expect(field(page, 'Referral code (optional)')).toHaveAccessibleDescription(/do not know/);
   await press(page, 'Read the terms');
   await expect(page.frameLocator('iframe').getByText(/^Version \d/)).toBeVisible();
+  await expectAccessible(page);
   await press(page, 'Back');
   await expect(field(page, 'Full name')).toHaveValue('Ada Riera');
   await expect(field(page, 'Referral code (optional)')).toHaveValue('NOBODY');

@@ -133,6 +133,7 @@ test('a purchase that needs 3-D Secure can be confirmed later', async ({ page, s
   await press(page, /^€10\.00/);
   await press(page, 'Pay €10.00');
   await expect(button(page, 'Approve')).toBeVisible();
+  await expectAccessible(page);
   await press(page, 'Cancel');
   await expectFigure(page, 'Credit: €0.00');
   await press(page, 'Confirm with my bank');
