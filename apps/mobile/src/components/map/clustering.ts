@@ -29,6 +29,12 @@ export function withMargin([west, south, east, north]: Bounds): Bounds {
   return [west - x, south - y, east + x, north + y];
 }
 
+function within(vehicles: readonly MapVehicle[], [west, south, east, north]: Bounds): MapVehicle[] {
+  return vehicles.filter(
+    ({ lat, lng }) => lng >= west && lng <= east && lat >= south && lat <= north,
+  );
+}
+
 /** Indexes the one zoom in view: every change to the fleet needs a new index, so it must be cheap. */
 function indexAt(vehicles: readonly MapVehicle[], zoom: number): Supercluster<Led, Led> {
   const index = new Supercluster<Led, Led>({
@@ -53,7 +59,9 @@ function indexAt(vehicles: readonly MapVehicle[], zoom: number): Supercluster<Le
 /** The pins for a view. Where they would be too many, they are clustered as if from further out. */
 export function groupVehicles(vehicles: readonly MapVehicle[], viewport: Viewport): VehicleGroup[] {
   const zoom = Math.max(0, Math.floor(viewport.zoom));
-  const features = indexAt(vehicles, zoom).getClusters(withMargin(viewport.bounds), zoom);
+  const filled = withMargin(viewport.bounds);
+  // The second margin keeps whole the clusters that stand on the edge of the first.
+  const features = indexAt(within(vehicles, withMargin(filled)), zoom).getClusters(filled, zoom);
   if (features.length > MAX_GROUPS && zoom > 0) {
     return groupVehicles(vehicles, { ...viewport, zoom: zoom - 1 });
   }

@@ -68,7 +68,11 @@ export function groundLayers(colors: Palette): LayerSpecification[] {
 /** These lie above the zones. */
 export function nameLayers(colors: Palette): LayerSpecification[] {
   return [
-    { ...labels('banNames', colors.danger, colors.ground), minzoom: DISTRICT_ZOOM },
+    // The padding thins the names out where a city has many small areas.
+    {
+      ...labels('banNames', colors.danger, colors.ground, { 'text-padding': 32 }),
+      minzoom: DISTRICT_ZOOM,
+    },
     labels('placeNames', colors.text, colors.surface, {
       'text-anchor': 'left',
       'text-justify': 'left',
