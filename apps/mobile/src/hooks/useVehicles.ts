@@ -6,8 +6,8 @@ import { useApi } from './useApi';
 import { useIsOnline } from './useIsOnline';
 import { useSavedCopy } from './useSavedCopy';
 
-/** A pin that someone reserves must leave the map within 2 s. */
-const POLL_MS = 1000;
+/** A pin that someone reserves must leave the map within 2 s, and each poll costs a kilobyte of headers. */
+const POLL_MS = 1200;
 const SAVED_VEHICLES = 500;
 
 interface Fleet {

@@ -32,7 +32,7 @@ export const fleetEndpoints = {
   },
   'GET /vehicles/changes': {
     access: 'rider',
-    summary: 'What changed on a city’s map. Poll it every second',
+    summary: 'What changed on a city’s map. Poll it about once a second',
     query: z.object({ cityId: id, cursor: text(64).optional() }),
     response: vehicleChanges,
   },
