@@ -8,7 +8,8 @@ import type { TrackedVehicle } from './vehicle';
 const SAVE_EVERY_MS = 15 * SECOND_MS;
 /** A heartbeat that says nothing new is saved only this often. */
 const RESAVE_AFTER_MS = 5 * MINUTE_MS;
-const BATCH_SIZE = 1000;
+/** Small, because requests wait while a batch is serialised. */
+const BATCH_SIZE = 250;
 
 const saysTheSame = (a: Report, b: Report): boolean =>
   a.lat === b.lat &&
