@@ -73,7 +73,9 @@ export const SABOTAGES: Sabotage[] = [
   },
   {
     guard: 'A trip is written only over the version that was read',
-    edits: [inFeature('trips/store.ts', ', eq(trips.version, before.version)', '')],
+    edits: [
+      inFeature('trips/store.ts', ", eq(trips.version, sql.placeholder('knownVersion'))", ''),
+    ],
     breaks: ['no server error', 'the books balance', 'one holder a vehicle'],
   },
   {
