@@ -18,7 +18,7 @@ export function Outcome({ vehicle, onDone, ...state }: OutcomeProps): ReactEleme
   const { t } = useTranslation();
   return (
     <Screen
-      title={`${t(`common.${vehicle.type}`)} ${vehicle.plate}`}
+      title={`${t(`common.${vehicle.type}`)} ${vehicle.plate.replaceAll(' ', '\u00a0')}`}
       footer={<Button label={t('common.done')} onPress={onDone} />}
     >
       <EmptyState {...state} />

@@ -20,7 +20,7 @@ import { useMapFocus } from './useMapFocus';
 import { VehicleSheet, type SheetContent } from './VehicleSheet';
 
 /** About a vehicle's sheet: the map keeps the chosen pin above it. */
-const SHEET_HEIGHT = 460;
+const SHEET_HEIGHT = 410;
 
 interface CityMapProps {
   city: City;

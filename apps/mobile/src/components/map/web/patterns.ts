@@ -17,7 +17,7 @@ function pattern(
 
 export function gridPattern(hexColor: string): ImageData {
   return pattern(128, hexColor, (x, y) => {
-    if (x < 2 || y < 2) return 0.55;
+    if (x < 2 || y < 2) return 0.7;
     return x % 32 === 0 || y % 32 === 0 ? 0.35 : 0;
   });
 }

@@ -41,6 +41,12 @@ export function groundLayers(colors: Palette): LayerSpecification[] {
   const land = { source: 'countries', maxzoom: REGION_ZOOM };
   const rings = { source: 'rings', minzoom: DISTRICT_ZOOM };
   return [
+    {
+      ...rings,
+      id: 'ringFill',
+      type: 'fill',
+      paint: { 'fill-color': colors.surface, 'fill-opacity': 0.14 },
+    },
     { id: 'grid', type: 'background', paint: { 'background-pattern': 'grid' } },
     { ...land, id: 'land', type: 'fill', paint: { 'fill-color': colors.surface } },
     {
@@ -48,12 +54,6 @@ export function groundLayers(colors: Palette): LayerSpecification[] {
       id: 'borders',
       type: 'line',
       paint: { 'line-color': colors.muted, 'line-opacity': 0.5 },
-    },
-    {
-      ...rings,
-      id: 'ringFill',
-      type: 'fill',
-      paint: { 'fill-color': colors.surface, 'fill-opacity': 0.22 },
     },
     {
       ...rings,
