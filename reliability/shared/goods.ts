@@ -8,8 +8,8 @@ export interface Goods {
 }
 
 export const PROMO = { code: 'FAULTS', maxUsesPerUser: 3 };
-/** So few that riders compete for the last one. */
-export const RENTAL = { model: '125cc', stock: 3 };
+/** Only one, so that even a few riders compete for it. */
+export const RENTAL = { model: '125cc', stock: 1 };
 
 const currency = 'EUR';
 
