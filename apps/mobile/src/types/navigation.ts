@@ -1,4 +1,5 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { Currency } from '@scooter/core';
 import type { Contact } from './accountForms';
 
 type AccountParams = {
@@ -26,7 +27,7 @@ type RideParams = {
 };
 
 type WalletParams = {
-  Wallet: undefined;
+  Wallet: { currency: Currency } | undefined;
   AddCard: { onboarding: true } | undefined;
   Promotions: undefined;
 };

@@ -40,7 +40,7 @@ export function BookingsScreen({ navigation }: ScreenProps<'Bookings'>): ReactEl
             key={booking.id}
             booking={booking}
             onCancel={() => askToCancel(booking.id)}
-            onPay={() => navigation.navigate('Wallet')}
+            onPay={() => navigation.navigate('Wallet', { currency: booking.currency })}
           />
         ));
       return cards.length === 0 ? (

@@ -73,7 +73,7 @@ function ReceiptBody({ trip }: { trip: Trip }): ReactElement {
       <ReceiptNotices
         trip={trip}
         isPhotoQueued={isPhotoQueued}
-        onSettle={() => navigation.navigate('Wallet')}
+        onSettle={() => navigation.navigate('Wallet', { currency: trip.currency })}
       />
       <FareLines trip={trip} />
       <PaymentLines trip={trip} />

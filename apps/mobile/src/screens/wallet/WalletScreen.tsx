@@ -1,6 +1,5 @@
-import type { Currency } from '@scooter/core';
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/ui/Chip';
@@ -19,12 +18,11 @@ import type { ScreenProps } from '../../types/navigation';
 import { WalletBalance } from './WalletBalance';
 import { WalletCards } from './WalletCards';
 
-export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactElement {
+export function WalletScreen({ navigation, route }: ScreenProps<'Wallet'>): ReactElement {
   const { t } = useTranslation();
   const { city } = useCity();
   const currencies = [...new Set(useCities().data?.map(({ currency }) => currency))];
-  const [chosenCurrency, chooseCurrency] = useState<Currency>();
-  const walletQuery = useWallet(chosenCurrency ?? city?.currency);
+  const walletQuery = useWallet(route.params?.currency ?? city?.currency);
   const transactions = useTransactions();
   const addCard = (): void => navigation.navigate('AddCard');
   useRefreshWhenSettled(walletQuery.data);
@@ -59,7 +57,7 @@ export function WalletScreen({ navigation }: ScreenProps<'Wallet'>): ReactElemen
                         key={currency}
                         label={currency}
                         selected={currency === wallet.currency}
-                        onPress={() => chooseCurrency(currency)}
+                        onPress={() => navigation.setParams({ currency })}
                       />
                     ))}
                   </ChipGroup>
