@@ -71,14 +71,12 @@ function readBirthDate(birthDate: string, now: Date): string {
 async function recordConsents(tx: Db, before: Rider, after: Rider, createdAt: Date): Promise<void> {
   const entry = { userId: after.id, createdAt };
   if (after.acceptedTermsVersion !== before.acceptedTermsVersion) {
-    await tx
-      .insert(consents)
-      .values({
-        ...entry,
-        subject: 'terms',
-        termsVersion: after.acceptedTermsVersion,
-        given: true,
-      });
+    await tx.insert(consents).values({
+      ...entry,
+      subject: 'terms',
+      termsVersion: after.acceptedTermsVersion,
+      given: true,
+    });
   }
   if (after.notificationsOn !== before.notificationsOn) {
     await tx
