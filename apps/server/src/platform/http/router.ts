@@ -6,6 +6,7 @@ import { failureOutcome, JSON_TYPE } from './failures';
 import { hasIdempotencyKey, requestKeyOf, type Replays } from './idempotency';
 import { bearerToken, readInput, type Input } from './input';
 import { languageOf } from './language';
+import { inLockstep } from './lockstep';
 import type { RequestRates } from './request-rates';
 import {
   RawJson,
@@ -101,6 +102,7 @@ export class Router {
     reply: FastifyReply,
     roles?: Principal['role'][],
   ): Promise<void> {
+    await inLockstep();
     if (roles) request.principal = await this.principalOf(request);
     this.rates.spend(request, reply);
     if (!roles) return;
