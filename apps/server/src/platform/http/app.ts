@@ -26,6 +26,8 @@ export async function createApp(
     return503OnClosing: false,
     trustProxy: config.trustedProxies ?? false,
     requestTimeout: 120_000,
+    // Longer than proxies and clients keep an idle connection, so none reuses one as it closes.
+    keepAliveTimeout: 620_000,
     frameworkErrors: sendFailure,
   });
   // Bodies stay bytes until a route asks: a webhook's signature and a file import both need them so.
