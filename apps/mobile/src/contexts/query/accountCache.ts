@@ -74,7 +74,7 @@ export function eraseAccountCache(): Promise<void> {
   return AsyncStorage.removeItem(STORAGE_KEY);
 }
 
-/** The map polls every second, and each poll asks for a save whether or not it brought news. */
+/** The map polls often, and each poll asks for a save whether or not it brought news. */
 function skipUnchanged(persister: Persister): Persister {
   let saved: unknown[] = [];
   return {
