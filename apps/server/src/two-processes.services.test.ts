@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { s3Client, startCluster } from '@scooter/sandbox/services';
 import { bookProblems } from '@scooter/sandbox/testing/books';
 import { beginRide, parkingPhoto, reserve } from '@scooter/sandbox/testing/ride';
@@ -134,24 +135,6 @@ it('lets a vehicle in with credentials from one process, and both then hear it',
   }
 });
 
-it('finishes on one process a ride begun on the other, which was then killed', async () => {
-  const vehicle = vehicles.pop();
-  const { rider, params } = await beginRide(null, { rider: await cluster.rider(), vehicle });
-  await first.kill();
-
-  const elsewhere = second.as(rider);
-  await elsewhere.call('POST /trips/:id/park', { params, body: {} });
-  const body = { helmetStored: true, photoTakenAt: new Date().toISOString() };
-  const trip = await elsewhere.call('POST /trips/:id/finish', { params, body });
-  expect(trip.state).toBe('ended');
-  expect(cluster.simulator.get(vehicle.id).condition.locked).toBe(true);
-  await expect.poll(() => cluster.stripe.charges()).toMatchObject([{ amount: trip.costCents }]);
-  await expect.poll(() => bookProblems(cluster.backstage.platform.db, cluster.stripe)).toEqual([]);
-
-  await first.start();
-  expect((await rider.call('GET /trips/:id', { params })).state).toBe('ended');
-});
-
 it('keeps a photo in S3, where the other process reads it', async () => {
   const { rider, trip, params } = await beginRide(null, {
     rider: await cluster.rider(),
@@ -170,19 +153,46 @@ it('keeps a photo in S3, where the other process reads it', async () => {
   expect(served).toEqual(Buffer.from(await Body.transformToByteArray()));
 });
 
+// No later test may reserve: a restarted process offers a vehicle only once its report is saved or repeated.
+it('finishes on one process a ride begun on the other, which was then killed', async () => {
+  const vehicle = vehicles.pop();
+  const { rider, params } = await beginRide(null, { rider: await cluster.rider(), vehicle });
+  await first.kill();
+
+  const elsewhere = second.as(rider);
+  await elsewhere.call('POST /trips/:id/park', { params, body: {} });
+  const body = { helmetStored: true, photoTakenAt: new Date().toISOString() };
+  const trip = await elsewhere.call('POST /trips/:id/finish', { params, body });
+  expect(trip.state).toBe('ended');
+  expect(cluster.simulator.get(vehicle.id).condition.locked).toBe(true);
+  await expect.poll(() => cluster.stripe.charges()).toMatchObject([{ amount: trip.costCents }]);
+  await expect.poll(() => bookProblems(cluster.backstage.platform.db, cluster.stripe)).toEqual([]);
+
+  await first.start();
+  expect((await rider.call('GET /trips/:id', { params })).state).toBe('ended');
+});
+
 // Last, since it uses up the address that photo uploads and webhooks come from.
 it('counts an address’s requests across both processes', async () => {
-  // Counts begin again with each minute of the clock, so a try that spans two proves nothing.
   const minute = () => Math.floor(Date.now() / 60_000);
-  const spend = (process) =>
-    times(REQUESTS_PER_MINUTE * 0.6, () => process.as().send('GET /app-config'));
-  let startedIn;
-  const isDecided = async () =>
-    (await second.as().send('GET /app-config')).status === 429 || minute() !== startedIn;
+  const spend = (process, count) => times(count, () => process.as().send('GET /app-config'));
+
+  // A process hears the total when it hands in a tenth of the limit, so it is asked in tenths.
+  async function isRefusedWithinOwnLimit() {
+    await spend(first, REQUESTS_PER_MINUTE);
+    for (let tenths = 1; tenths < 10; tenths += 1) {
+      const replies = await spend(second, REQUESTS_PER_MINUTE / 10);
+      if (replies.some(({ status }) => status === 429)) return true;
+      await setTimeout(1000);
+    }
+    return false;
+  }
+
+  // Counts begin again with each minute of the clock, so a try that spans two proves nothing.
+  let startedIn, isRefused;
   do {
     startedIn = minute();
-    await spend(first);
-    await spend(second);
-    await expect.poll(isDecided, { interval: 1000 }).toBe(true);
+    isRefused = await isRefusedWithinOwnLimit();
   } while (minute() !== startedIn);
+  expect(isRefused).toBe(true);
 });
