@@ -3,6 +3,7 @@ export * from './geo';
 export * from './http';
 export * from './money';
 export * from './palette';
+export * from './photo';
 export * from './rental';
 export * from './ride';
 export * from './vocabulary';

@@ -1,8 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import { createPermissionHook, PermissionStatus } from 'expo-modules-core';
 import { File, Paths } from 'expo-file-system';
 import { useEffect, useImperativeHandle, type Ref } from 'react';
 import { View } from 'react-native';
-import { parkingPhoto } from '@scooter/sandbox/testing/ride';
+import sharp, { type Sharp } from 'sharp';
 import { phone } from './phone';
 
 const permission = async () => ({
@@ -17,6 +18,12 @@ export const useCameraPermissions = createPermissionHook({
   requestMethod: permission,
 });
 
+export async function cacheJpeg(image: Sharp): Promise<string> {
+  const file = new File(Paths.cache, `${randomUUID()}.jpg`);
+  file.write(new Uint8Array(await image.jpeg().toBuffer()));
+  return file.uri;
+}
+
 /** Like a phone's camera, it leaves a JPEG in the cache folder. */
 export function CameraView({
   ref,
@@ -27,9 +34,8 @@ export function CameraView({
 }) {
   useImperativeHandle(ref, () => ({
     async takePictureAsync() {
-      const file = new File(Paths.cache, `camera-${Date.now()}.jpg`);
-      file.write(new Uint8Array(await parkingPhoto()));
-      return { uri: file.uri };
+      const image = sharp({ create: { ...phone.cameraSize, channels: 3, background: '#889' } });
+      return { uri: await cacheJpeg(image), ...phone.cameraSize };
     },
   }));
   useEffect(() => onCameraReady(), []);

@@ -31,6 +31,7 @@ jest.mock('@react-native-community/datetimepicker', () => ({
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
 jest.mock('react-native-maps', () => require('./maps'));
 jest.mock('expo-camera', () => require('./camera'));
+jest.mock('expo-image-manipulator', () => require('./imageManipulator'));
 
 jest.mock('expo-constants', () => ({
   __esModule: true,

@@ -2,13 +2,20 @@ import type { LatLng } from '@scooter/core/api';
 
 type Watcher = (location: { coords: object }) => void;
 
-/** The hardware behind the mocked native modules. */
-export const phone = {
+const defaults = () => ({
   allowsLocation: true,
   allowsCamera: true,
+  cameraSize: { width: 3024, height: 4032 },
+  /** Runs in the middle of resizing a photo, to delay it or make it fail. */
+  whileResizing: (): Promise<void> => Promise.resolve(),
   hasNetwork: true,
-  keychain: new Map<string, string>(),
   coords: null as object | null,
+});
+
+/** The hardware behind the mocked native modules. */
+export const phone = {
+  ...defaults(),
+  keychain: new Map<string, string>(),
   watchers: new Set<Watcher>(),
 
   standAt({ lat, lng }: LatLng, accuracy: number | null = 5) {
@@ -17,12 +24,7 @@ export const phone = {
   },
 
   reset() {
-    Object.assign(this, {
-      allowsLocation: true,
-      allowsCamera: true,
-      hasNetwork: true,
-      coords: null,
-    });
+    Object.assign(this, defaults());
     this.keychain.clear();
   },
 };

@@ -11,6 +11,7 @@ import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
 import { SettingsOpener } from '../ui/SettingsOpener';
+import { shrinkPhoto } from './shrinkPhoto';
 import { takeJpeg } from './takeJpeg';
 import { Viewfinder, type Frame } from './Viewfinder';
 
@@ -20,7 +21,7 @@ interface PhotoCaptureProps {
   shutterLabel?: string;
   disabledReason?: string;
   /**
-   * Gets a JPEG, as a temporary file on a phone and a data URI in a browser, and the server's time
+   * Gets a JPEG, as a temporary file on a phone and a URI in a browser's memory, and the server's time
    * at the press of the shutter. The shutter stays busy until it returns.
    */
   onCapture: (uri: string, takenAt: number) => void | Promise<void>;
@@ -42,7 +43,8 @@ export function PhotoCapture(props: PhotoCaptureProps): ReactElement {
     const takenAt = clock.now();
     setShot('taking');
     try {
-      await props.onCapture(await takeJpeg(camera.current), takenAt);
+      const photo = await takeJpeg(camera.current);
+      await props.onCapture(await shrinkPhoto(photo), takenAt);
       setShot('idle');
     } catch {
       setShot('failed');

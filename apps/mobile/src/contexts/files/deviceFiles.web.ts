@@ -1,12 +1,12 @@
 import type { DeviceFiles } from '../../types/deviceFiles';
 
 export const deviceFiles: DeviceFiles = {
-  async toFormPart(dataUri, fileName) {
-    const photo = await (await fetch(dataUri)).blob();
+  async toFormPart(uri, fileName) {
+    const photo = await (await fetch(uri)).blob();
     return new File([photo], fileName, { type: photo.type });
   },
 
-  // A browser's photo is a data URI, which lives only in memory.
+  // A browser's photo lives only in memory.
   discard: () => undefined,
 
   async offerJson(fileName, json) {

@@ -1,9 +1,9 @@
+import { MAX_PHOTO_SIDE_PX } from '@scooter/core';
 import pLimit from 'p-limit';
 import sharp from 'sharp';
 import { refuseFor } from './refusals';
 
 const MAX_MEGAPIXELS = 50;
-const MAX_SIDE_PX = 2048;
 // JPEG, PNG and WebP. sharp also reads SVG, TIFF and more, whose parsers no upload should reach.
 const SIGNATURE = /^(\xff\xd8\xff|\x89PNG|RIFF.{4}WEBP)/s;
 
@@ -23,7 +23,7 @@ export async function reencode(field: string, bytes: Buffer): Promise<Buffer> {
   return takeTurns(() =>
     image
       .rotate()
-      .resize(MAX_SIDE_PX, MAX_SIDE_PX, { fit: 'inside', withoutEnlargement: true })
+      .resize(MAX_PHOTO_SIDE_PX, MAX_PHOTO_SIDE_PX, { fit: 'inside', withoutEnlargement: true })
       .flatten({ background: 'white' })
       .jpeg({ quality: 82 })
       .toBuffer()

@@ -1,0 +1,60 @@
+import { beginRide, type Ride } from '@scooter/sandbox/testing/ride';
+import { readTrip } from '@scooter/sandbox/testing/ride-checks';
+import { screen, waitFor } from '@testing-library/react-native';
+import axios from 'axios';
+import sharp from 'sharp';
+import { openApp, press, sandbox } from './support/app';
+import { phone } from './support/phone';
+
+let uploaded: ArrayBuffer;
+axios.interceptors.request.use((request) => {
+  if (request.url?.endsWith('/photo')) uploaded = request.data;
+  return request;
+});
+
+/** Ends a trip on the phone, and gives it once the server has its photo. */
+async function finishWithPhoto(): Promise<Ride> {
+  const ride = await beginRide(sandbox);
+  await ride.rider.call('POST /trips/:id/park', { params: ride.params, body: {} });
+  await openApp(ride.rider, ride.vehicle);
+  await press(/helmets/, 'checkbox');
+  await press('Take the parking photo');
+  await waitFor(async () =>
+    expect(await readTrip(ride)).toMatchObject({
+      state: 'ended',
+      parkingPhotoUrl: expect.any(String),
+    }),
+  );
+  return ride;
+}
+
+async function uploadedSize() {
+  const { width, height } = await sharp(Buffer.from(uploaded)).metadata();
+  return [width, height];
+}
+
+test.each([
+  { taken: [4032, 3024], sent: [2048, 1536] },
+  { taken: [3024, 4032], sent: [1536, 2048] },
+  { taken: [640, 480], sent: [640, 480] },
+])('a photo of $taken pixels is uploaded at $sent', async ({ taken: [width, height], sent }) => {
+  phone.cameraSize = { width, height };
+  await finishWithPhoto();
+  expect(await uploadedSize()).toEqual(sent);
+});
+
+test('a photo that cannot be shrunk is uploaded whole', async () => {
+  phone.whileResizing = () => Promise.reject(new Error('Out of memory'));
+  await finishWithPhoto();
+  expect(await uploadedSize()).toEqual([3024, 4032]);
+});
+
+test('the meter stops at the shutter, however long the shrinking takes', async () => {
+  phone.whileResizing = async () => {
+    await sandbox.advance(600);
+    await screen.findByText(/^1\d:\d\d$/);
+  };
+  const ride = await finishWithPhoto();
+  expect(await uploadedSize()).toEqual([1536, 2048]);
+  expect((await readTrip(ride)).unbilledSeconds).toBeGreaterThanOrEqual(600);
+});
