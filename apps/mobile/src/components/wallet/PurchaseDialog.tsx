@@ -1,3 +1,4 @@
+import { splitPrice } from '@scooter/core';
 import type { PaymentMethod, Wallet } from '@scooter/core/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,7 +6,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { Product } from '../../hooks/usePayments';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
-import { PaymentSplit, splitPrice } from './PaymentSplit';
+import { PaymentSplit } from './PaymentSplit';
 
 interface PurchaseDialogProps {
   product: Product;
@@ -28,7 +29,7 @@ export function PurchaseDialog({
   const format = useFormat();
   const isOnline = useIsOnline();
   const money = (cents: number): string => format.money(cents, product.currency);
-  const split = splitPrice(product.priceCents, wallet, { usesCredit: product.kind === 'pass' });
+  const split = splitPrice(product, wallet);
   const needsCard = split.cardCents > 0 && !card;
   const words =
     product.kind === 'pack'

@@ -1,4 +1,4 @@
-import { addDays, checkStay } from '@scooter/core';
+import { addDays, checkStay, splitPrice } from '@scooter/core';
 import type { RentalPoint } from '@scooter/core/api';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -10,7 +10,7 @@ import { QuotePanel } from '../../components/rentals/QuotePanel';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
-import { PaymentSplit, splitPrice } from '../../components/wallet/PaymentSplit';
+import { PaymentSplit } from '../../components/wallet/PaymentSplit';
 import { bookingSchema, type BookingValues } from '../../hooks/forms/bookingSchema';
 import { useApiForm } from '../../hooks/forms/useApiForm';
 import { useCards } from '../../hooks/useCards';
@@ -75,7 +75,9 @@ function BookingForm({
   );
   const quote = quoteQuery.data;
   const split =
-    quote?.available && wallet && splitPrice(quote.priceCents, wallet, { usesCredit: true });
+    quote?.available &&
+    wallet &&
+    splitPrice({ kind: 'booking', priceCents: quote.priceCents }, wallet);
   const needsCard = split && split.cardCents > 0 && !card;
   const dayCents = point.offers.find((offer) => offer.model === model)?.dayCents ?? 0;
   const refusal = form.refusal ?? quoteQuery.error?.message;

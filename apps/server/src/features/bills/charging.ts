@@ -1,3 +1,4 @@
+import { splitPrice } from '@scooter/core';
 import { newId, type Db } from '../../platform';
 import type { Card } from '../cards';
 import { isForRide, isOpen, openPayment, type Payment } from '../payments';
@@ -10,14 +11,15 @@ import { refundToSources } from './refunding';
  */
 export function spendCreditFirst(purse: Purse, bill: Bill): Bill[] {
   if (bill.totalCents === 0) return [];
-  if (bill.kind !== 'pack') purse.payWithCredit(bill);
-  if (bill.kind === 'trip') purse.awaitingNextCharge().forEach((old) => purse.payWithCredit(old));
-  if (bill.owedCents === 0) return [];
-
-  const forCard = [bill, ...purse.awaitingNextCharge()];
-  if (totalOwed(forCard) >= purse.minimumChargeCents) return forCard;
-  purse.reclassify(bill, 'carried');
-  return [];
+  const carried = purse.awaitingNextCharge();
+  const split = splitPrice(
+    { kind: bill.kind, priceCents: bill.owedCents },
+    { ...purse.balances, carriedCents: totalOwed(carried) },
+  );
+  if (split.creditCents > 0) purse.payWithCredit(bill);
+  if (bill.kind === 'trip') carried.forEach((old) => purse.payWithCredit(old));
+  if (split.carriedCents > 0) purse.reclassify(bill, 'carried');
+  return split.cardCents > 0 ? [bill, ...carried] : [];
 }
 
 export interface CardCharge extends Pick<Payment, 'purpose' | 'refId'> {

@@ -1,0 +1,40 @@
+import type { Currency } from '../vocabulary';
+import { MINIMUM_CHARGE_CENTS } from './minimum-charge';
+
+export interface Priced {
+  kind: 'trip' | 'pack' | 'pass' | 'booking';
+  priceCents: number;
+}
+
+export interface Funds {
+  currency: Currency;
+  creditCents: number;
+  /** Earlier amounts that wait for the next charge. */
+  carriedCents: number;
+}
+
+export interface Split {
+  currency: Currency;
+  creditCents: number;
+  cardCents: number;
+  /** The part of `cardCents` that was carried from earlier. */
+  broughtForwardCents: number;
+  /** Too little for a card, so it joins the next charge. */
+  carriedCents: number;
+}
+
+/** How a price is met: from credit first, unless it buys credit, and then by card. */
+export function splitPrice({ kind, priceCents }: Priced, funds: Funds): Split {
+  const creditCents = kind === 'pack' ? 0 : Math.min(funds.creditCents, priceCents);
+  const restCents = priceCents - creditCents;
+  const isCharged =
+    restCents > 0 && restCents + funds.carriedCents >= MINIMUM_CHARGE_CENTS[funds.currency];
+  const broughtForwardCents = isCharged ? funds.carriedCents : 0;
+  return {
+    currency: funds.currency,
+    creditCents,
+    broughtForwardCents,
+    cardCents: isCharged ? restCents + broughtForwardCents : 0,
+    carriedCents: isCharged ? 0 : restCents,
+  };
+}
