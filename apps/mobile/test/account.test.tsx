@@ -4,6 +4,7 @@ import { beginRide } from '@scooter/sandbox/testing/ride';
 import { fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import sharp from 'sharp';
 import { App } from '../src/App';
 import { tokenStore } from '../src/contexts/session/tokenStore';
 import { openApp, openFromMenu, pickDate, press, sandbox, type } from './support/app';
@@ -14,7 +15,7 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 /** A phone's network stack reads the file that a form part names. Node's has to be handed its bytes. */
 function sendFilePartsLikeAPhone() {
   const { append } = FormData.prototype;
-  const files: File[] = [];
+  const files: { file: File; bytes: Buffer }[] = [];
   jest.spyOn(FormData.prototype, 'append').mockImplementation(function (
     this: FormData,
     name,
@@ -23,7 +24,7 @@ function sendFilePartsLikeAPhone() {
     if (typeof part === 'string') return append.call(this, name, part);
     const { uri, type, name: fileName } = part as { uri: string; type: string; name: string };
     const file = new File(uri);
-    files.push(file);
+    files.push({ file, bytes: Buffer.from(file.bytesSync()) });
     append.call(this, name, new Blob([file.bytesSync()], { type }), fileName);
   });
   return files;
@@ -62,7 +63,9 @@ it('signs a new rider up, and sends their licence for review', async () => {
     birthDate: '1994-03-01',
     licence: { status: 'pending', expiry: '2099-06-30', categories: ['B'] },
   });
-  expect(photos.map(({ exists }) => exists)).toEqual([false, false]);
+  expect(photos.map(({ file }) => file.exists)).toEqual([false, false]);
+  for (const { bytes } of photos)
+    expect(await sharp(bytes).metadata()).toMatchObject({ width: 1536, height: 2048 });
 });
 
 it('drops a token that the keychain kept from an earlier install', async () => {
@@ -70,6 +73,23 @@ it('drops a token that the keychain kept from an earlier install', async () => {
   render(<App />);
   expect(await screen.findByRole('button', { name: 'Get started' })).toBeOnTheScreen();
   expect(phone.keychain.size).toBe(0);
+});
+
+it('ends the token of a sign-out made offline, once a later launch is online', async () => {
+  const rider = await sandbox.rider();
+  await openFromMenu(rider, 'Profile');
+  await press('Sign out');
+  phone.hasNetwork = false;
+  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
+  await screen.findByRole('button', { name: 'Get started' });
+  screen.unmount();
+  expect((await rider.send('GET /me')).status).toBe(200);
+
+  phone.hasNetwork = true;
+  render(<App />);
+  await screen.findByRole('button', { name: 'Get started' });
+  await waitFor(() => expect(phone.keychain.size).toBe(0));
+  expect((await rider.send('GET /me')).status).toBe(401);
 });
 
 it('shows the terms in a web view that runs no script', async () => {

@@ -1,4 +1,5 @@
 import { normaliseCode } from '@scooter/core';
+import { endedTokenStore } from '../contexts/session/tokenStore';
 import type { Contact } from '../types/accountForms';
 import { useApi } from './useApi';
 import { useSession } from './useSession';
@@ -23,9 +24,9 @@ export function useAuth(): Auth {
     },
 
     signOut() {
-      // The phone forgets the rider whether or not the server can be told.
-      api.call('POST /auth/sign-out').catch(() => undefined);
-      session.end('signedOut');
+      // The phone forgets the rider now, and the server is told as soon as it can be reached.
+      const end = (): void => session.end('signedOut');
+      if (session.token) endedTokenStore.write(session.token).then(end, end);
     },
   };
 }

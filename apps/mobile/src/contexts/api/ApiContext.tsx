@@ -2,6 +2,7 @@ import { createContext, useEffect, useMemo, useState, type ReactElement } from '
 import type { ProviderProps } from '../../types/ui';
 import { ConnectionContext } from '../connection/ConnectionContext';
 import { useReconnection } from '../connection/useReconnection';
+import { revokeEndedToken } from '../session/revocation';
 import { SessionContext } from '../session/SessionContext';
 import { useRequired } from '../useRequired';
 import { ApiClient } from './ApiClient';
@@ -30,6 +31,10 @@ export function ApiProvider({ children }: ProviderProps): ReactElement {
 
   useEffect(() => void clock.restore(), [clock]);
   useReconnection(api, isOnline, setIsOnline);
+  // A sign-out brings a new client, so this also runs straight after one.
+  useEffect(() => {
+    if (isOnline) revokeEndedToken(api).catch(() => undefined);
+  }, [api, isOnline]);
 
   return (
     <ApiContext value={api}>

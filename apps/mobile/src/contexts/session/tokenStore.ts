@@ -3,6 +3,7 @@ import * as SecureStore from 'expo-secure-store';
 import type { TokenStore } from '../../types/tokenStore';
 
 const TOKEN_KEY = 'lampo.token';
+const ENDED_TOKEN_KEY = 'lampo.endedToken';
 /** The iOS keychain outlives an uninstall and this flag does not, so a new install starts clean. */
 const SIGNED_IN_KEY = 'lampo.signedIn';
 
@@ -23,4 +24,11 @@ export const tokenStore: TokenStore = {
     await AsyncStorage.removeItem(SIGNED_IN_KEY);
     await SecureStore.deleteItemAsync(TOKEN_KEY, options);
   },
+};
+
+/** A token that the rider has signed out of, until the server has been told. */
+export const endedTokenStore: TokenStore = {
+  read: () => SecureStore.getItemAsync(ENDED_TOKEN_KEY, options),
+  write: (token) => SecureStore.setItemAsync(ENDED_TOKEN_KEY, token, options),
+  clear: () => SecureStore.deleteItemAsync(ENDED_TOKEN_KEY, options),
 };
