@@ -100,3 +100,44 @@ describe('importing a fleet', () => {
     expect((await admin.send(VEHICLES, { params: await newCityParams(), body })).status).toBe(413);
   });
 });
+
+describe('a file in a form', () => {
+  const fleetFile = 'plate,type,lat,lng\nA1,scooter,45.46,9.19';
+
+  function formWith(...files: string[]): FormData {
+    const form = new FormData();
+    form.set('note', 'Not a file');
+    for (const file of files) form.append('upload', new Blob([file]), 'data.txt');
+    return form;
+  }
+
+  it('is imported like a bare one, up to the size limit', async () => {
+    const params = await newCityParams();
+    const zoneFile = JSON.stringify(square).padEnd(MAX_IMPORT_BYTES);
+    await admin.call(ZONES, { params, body: formWith(zoneFile) });
+    await admin.call(VEHICLES, { params, body: formWith(fleetFile) });
+    expect(await allows(params, 500, 500)).toBe(true);
+    expect(await platesIn(params)).toEqual(['A1 scooter']);
+  });
+
+  it.each([
+    ['no file', formWith(), 'not_one_file'],
+    ['two files', formWith(fleetFile, fleetFile), 'not_one_file'],
+    ['an empty file', formWith(''), 'empty_file'],
+    ['a file just past the limit', formWith(fleetFile.padEnd(MAX_IMPORT_BYTES + 1)), 'too_large'],
+    ['a file far past it', formWith(fleetFile.padEnd(MAX_IMPORT_BYTES + 1e6)), 'too_large'],
+  ])('is refused when the form has %s', async (_what, body, code) => {
+    const params = await newCityParams();
+    expect((await admin.send(VEHICLES, { params, body })).body.code).toBe(code);
+    expect(await platesIn(params)).toEqual([]);
+  });
+
+  it.each(['multipart/form-data', 'multipart/form-data; boundary=x'])(
+    'is not confused with a bare file that claims to be %s',
+    async (type) => {
+      const parts = { params: await newCityParams(), headers: { 'content-type': type } };
+      const refused = await admin.send(VEHICLES, { ...parts, body: fleetFile });
+      expect(refused).toMatchObject({ status: 400, body: { code: 'not_one_file' } });
+    },
+  );
+});

@@ -3,6 +3,7 @@ import type { Cities } from '../cities';
 import type { Fleet, LiveVehicle } from '../fleet';
 import { type FleetRow, plateKey } from '../fleet-files';
 import { ImportWorker } from './import-worker';
+import { uploadedFile } from './uploaded-file';
 
 /** Importing a file twice gives the same result, and the answers are too large to keep for replays. */
 const NO_REPLAY = { replay: false };
@@ -14,7 +15,8 @@ export function addImportRoutes(platform: Platform, cities: Cities, fleet: Fleet
 
   http.route(
     'POST /ops/cities/:id/zones',
-    async ({ params: { id }, query: { role, dryRun }, body: bytes }) => {
+    async ({ params: { id }, query: { role, dryRun }, body, request }) => {
+      const bytes = await uploadedFile(request, body);
       await changes.catchUp();
       // If another import is saved meanwhile, this file is applied again on top of that one.
       for (;;) {
@@ -31,7 +33,8 @@ export function addImportRoutes(platform: Platform, cities: Cities, fleet: Fleet
 
   http.route(
     'POST /ops/cities/:id/vehicles',
-    async ({ params: { id }, query: { dryRun }, body: bytes }) => {
+    async ({ params: { id }, query: { dryRun }, body, request }) => {
+      const bytes = await uploadedFile(request, body);
       await changes.catchUp();
       const rows = await worker.run('importFleet', { bytes, centre: cities.require(id).centre });
       const vehicles = withKnownSpelling(rows, fleet.inCity(id));
