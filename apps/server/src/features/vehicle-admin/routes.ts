@@ -13,8 +13,8 @@ interface Needs {
 }
 
 export function addVehicleAdminRoutes(platform: Platform, { cities, fleet, link }: Needs): void {
-  const { http, changes, clock } = platform;
-  const view = new StaffView(cities, clock);
+  const { http, changes } = platform;
+  const view = new StaffView(fleet);
   const actions = new StaffActions(platform, fleet, link);
 
   http.route('GET /ops/vehicles', async ({ query }) => {

@@ -40,6 +40,17 @@ it('shows a silent vehicle as offline', async () => {
   });
 });
 
+it.each([
+  [9, 'offline'],
+  [10, 'available'],
+])('shows a vehicle at %i per cent as %s, as riders find it', async (batteryPct, state) => {
+  const { cityId, id } = await openFleetOfOne(sandbox);
+  await sandbox.setVehicle(id, { batteryPct });
+  const { items } = await admin.call('GET /ops/cities/:id/fleet', { params: { id: cityId } });
+  expect(items).toMatchObject([{ id, state }]);
+  expect(await plates({ cityId, state: 'available' })).toHaveLength(Number(fleet.isRentable(id)));
+});
+
 it('takes a vehicle out of service and returns it', async () => {
   const params = await openFleetOfOne(sandbox);
   for (const on of [true, true, false, false]) {

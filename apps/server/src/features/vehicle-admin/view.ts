@@ -1,24 +1,17 @@
 import type { VehicleState } from '@scooter/core';
 import type { fleetVehicle } from '@scooter/core/api';
 import type { z } from 'zod';
-import type { Clock } from '../../platform';
-import type { Cities } from '../cities';
-import { describeVehicle, isSilent, type LiveVehicle } from '../fleet';
+import { describeVehicle, type Fleet, type LiveVehicle } from '../fleet';
 
 export type StaffVehicle = z.output<typeof fleetVehicle>;
 
 /** Vehicles as staff see them. */
 export class StaffView {
-  constructor(
-    private readonly cities: Cities,
-    private readonly clock: Clock,
-  ) {}
+  constructor(private readonly fleet: Fleet) {}
 
-  /** A vehicle that would be available if only it spoke shows as offline. */
-  stateOf(vehicle: LiveVehicle): VehicleState {
-    if (vehicle.state !== 'available') return vehicle.state;
-    const city = this.cities.require(vehicle.cityId);
-    return isSilent(vehicle, city, this.clock.now().getTime()) ? 'offline' : 'available';
+  /** Available means on the riders' map. One that is silent, flat, unlocked or unpriced is offline. */
+  stateOf({ id, state }: LiveVehicle): VehicleState {
+    return state === 'available' && !this.fleet.isRentable(id) ? 'offline' : state;
   }
 
   describe(vehicle: LiveVehicle): StaffVehicle {
