@@ -8,7 +8,8 @@ export interface RiderDataHolder {
   catchUp?(userId: string): Promise<void>;
   /** Throws the refusal if the account cannot go yet. */
   checkDeletable?(tx: Db, userId: string): Promise<void>;
-  export?(tx: Db, userId: string): Promise<unknown>;
+  /** A list that may be too large to hold at once comes in pages, none of them empty. */
+  export?(tx: Db, userId: string): Promise<unknown> | AsyncIterable<object[]>;
   /** Work on outside services is staged here, for a sweep to carry out. */
   erase(tx: Db, userId: string): Promise<void>;
 }

@@ -16,7 +16,7 @@ export function addPrivacyRoutes(
   http.route('DELETE /me', ({ userId }) => deleteRider(userId));
   http.route('GET /me/export', async ({ userId, reply }) => {
     await limits.spend(`exports by ${userId}`, EXPORTS_PER_RIDER);
-    const json = JSON.stringify(await exportRiderData(platform, userId), null, 2);
+    const json = await exportRiderData(platform, userId);
     void reply.header('content-disposition', 'attachment; filename="my-data.json"');
     return json;
   });

@@ -8,7 +8,11 @@ import {
   wholeRide,
 } from '@scooter/sandbox/testing/ride';
 import { isLocked, openAlertsOf, readTrip } from '@scooter/sandbox/testing/ride-checks';
+import { eq } from 'drizzle-orm';
 import { describe, expect, it } from 'vitest';
+import { newId, onlyRow } from '../../platform';
+import { TRIPS_PER_EXPORT_PAGE } from './rider-data';
+import { trips } from './tables';
 
 const sandbox = await useSandbox();
 const admin = await sandbox.admin();
@@ -116,6 +120,18 @@ describe('a rider’s trips', () => {
     expect((await ride.rider.send('GET /me/export')).body).toMatchObject({
       reservations: [{ vehicleId: ride.vehicle.id }],
       trips: [{ id: ride.trip.id, startLat: ride.vehicle.lat, route: [spot] }],
+    });
+  });
+
+  it('are all in that export once and in order, however many there are', async () => {
+    const { rider, trip } = await wholeRide(sandbox);
+    const { db } = sandbox.server.platform;
+    const row = onlyRow(await db.select().from(trips).where(eq(trips.id, trip.id)));
+    const ids = Array.from({ length: 2 * TRIPS_PER_EXPORT_PAGE }, () => newId());
+    await db.insert(trips).values(ids.map((id) => ({ ...row, id, reservationId: null })));
+
+    expect(await rider.call('GET /me/export')).toMatchObject({
+      trips: [trip.id, ...ids].sort().map((id) => ({ id })),
     });
   });
 

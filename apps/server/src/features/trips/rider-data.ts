@@ -1,9 +1,12 @@
-import { and, asc, eq, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, asc, eq, gt, inArray, isNull, sql, type SQL } from 'drizzle-orm';
 import type { Db, RiderDataHolder } from '../../platform';
 import { changeTrip } from './change';
 import type { TripContext } from './context';
 import { refuse } from './refusals';
 import { tripPoints, trips } from './tables';
+
+/** A ten-minute trip has over a hundred points. */
+export const TRIPS_PER_EXPORT_PAGE = 50;
 
 const liveOf = (userId: string): SQL | undefined =>
   and(eq(trips.userId, userId), isNull(trips.closedAt));
@@ -35,17 +38,31 @@ export function tripData(context: TripContext): RiderDataHolder {
   };
 }
 
-async function exportTrips(tx: Db, userId: string): Promise<unknown> {
+async function* exportTrips(tx: Db, userId: string): AsyncGenerator<object[]> {
+  let page = await tripsWithRoutes(tx, userId);
+  while (page.length > 0) {
+    yield page;
+    page = await tripsWithRoutes(tx, userId, page.at(-1)?.id);
+  }
+}
+
+function tripsWithRoutes(tx: Db, userId: string, afterId?: string): Promise<{ id: string }[]> {
   const { id, plate, state, startAt, endAt, currency, costCents, dispute } = trips;
   const travel = { startLat: trips.startLat, startLng: trips.startLng, distanceM: trips.distanceM };
-  const route = sql`json_agg(json_build_object('lat', ${tripPoints.lat}, 'lng', ${tripPoints.lng}) order by ${tripPoints.version}) filter (where ${tripPoints.tripId} is not null)`;
+  const { lat, lng, version } = tripPoints;
+  const points = tx
+    .select({
+      json: sql`json_agg(json_build_object('lat', ${lat}, 'lng', ${lng}) order by ${version})`,
+    })
+    .from(tripPoints)
+    .where(eq(tripPoints.tripId, id));
+  const route = sql`${points}`;
   return tx
     .select({ id, plate, state, startAt, endAt, currency, costCents, dispute, ...travel, route })
     .from(trips)
-    .leftJoin(tripPoints, eq(tripPoints.tripId, id))
-    .where(eq(trips.userId, userId))
-    .groupBy(id)
-    .orderBy(asc(id));
+    .where(and(eq(trips.userId, userId), afterId ? gt(id, afterId) : undefined))
+    .orderBy(asc(id))
+    .limit(TRIPS_PER_EXPORT_PAGE);
 }
 
 /** Keeps what the accounts need: times, distance and amounts. An open dispute ends with its author. */
