@@ -1,16 +1,20 @@
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
+import { type Column, type SQL, sql } from 'drizzle-orm';
 import Papa from 'papaparse';
+import type { Place } from './period';
 
-export const PAGE_SIZE = 1000;
+export const PAGE_SIZE = 500;
 
-type Cell = string | number | Date | null | undefined;
+type Cell = string | number | null;
 
-/** Each column's heading, and how to get its cell from a row. */
-export type Columns<Row> = Record<string, (row: Row) => Cell>;
+/** Each column's heading, and what the database puts in its cells. */
+type Columns = Record<string, Column | SQL>;
+
+type Row = Place & { cells: Cell[] };
 
 /** Gives up to `PAGE_SIZE` rows that follow `last`, or the first rows without it. */
-export type ReadPage<Row> = (last: Row | undefined) => Promise<Row[]>;
+type ReadPage = (last: Place | undefined) => Promise<Row[]>;
 
 /** Without it, Excel reads the file in a legacy encoding. */
 const BYTE_ORDER_MARK = '\uFEFF';
@@ -21,11 +25,18 @@ const BYTE_ORDER_MARK = '\uFEFF';
  */
 const BEFORE_FORMULA = /(^|[;\t\r\n])(?=\s*[=+\-@])/g;
 
+/** A row's cells as one value. Decoding each field by itself would take most of an export's time. */
+export function cellsOf(columns: Columns): SQL<Cell[]> {
+  return sql`json_build_array(${sql.join(Object.values(columns), sql`, `)})`;
+}
+
+export function isoText(instant: Column): SQL {
+  return sql`to_char(${instant} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`;
+}
+
 /** Holds two pages in memory at a time, and reads no faster than the caller downloads. */
-export function streamCsv<Row>(columns: Columns<Row>, readPage: ReadPage<Row>): Readable {
-  const readers = Object.values(columns);
-  const write = (rows: Row[]): string =>
-    toLines(rows.map((row) => readers.map((read) => read(row))));
+export function streamCsv(columns: Columns, readPage: ReadPage): Readable {
+  const write = (rows: Row[]): string => toLines(rows.map(({ cells }) => cells));
   async function* chunks(): AsyncGenerator<string> {
     yield BYTE_ORDER_MARK + toLines([Object.keys(columns)]);
     for (let rows = await readPage(undefined); rows.length > 0;) {

@@ -68,7 +68,12 @@ describe('exports', () => {
 
   it('keep a negative amount a number', async () => {
     expect(await download('transactions', '2030-03-30')).toMatchObject([
-      { type: 'trip', amount_cents: '-83', ref_id: beforeMidnight.trip.id },
+      {
+        type: 'trip',
+        created_at: '2030-03-30T22:31:00.000Z',
+        amount_cents: '-83',
+        ref_id: beforeMidnight.trip.id,
+      },
       { type: 'trip', amount_cents: '-116' },
     ]);
   });

@@ -14,7 +14,7 @@ export function addReportRoutes(platform: Platform, cities: Cities): void {
   http.route('GET /ops/exports/trips', ({ query, reply }) => {
     const period = periodOf(query);
     void reply.headers(saveAs('trips', query));
-    return exportTrips(db, cities, period);
+    return exportTrips(db, period);
   });
   http.route('GET /ops/exports/transactions', ({ query, reply }) => {
     const period = periodOf(query);
