@@ -1,6 +1,6 @@
 import { compactPhone, normaliseEmail } from '@scooter/core';
 import { id } from '@scooter/core/api';
-import { and, desc, eq, lt, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, sql, type Column, type SQL } from 'drizzle-orm';
 import { parsePhoneNumberFromString } from 'libphonenumber-js';
 import { toPage, type Db, type Page, type PageQuery } from '../../platform';
 import { users, type Rider } from './tables';
@@ -40,14 +40,15 @@ export async function searchRiders(
     .limit(limit + 1);
   if (amongRecent.length > limit) return toPage(amongRecent, query);
 
+  // The offset keeps the planner from walking the id index past every rider who does not match.
+  // Only ids are sorted, as there may be a great many.
+  const matching = sql`select ${users.id} from ${users} where ${and(matches(users, search), rest)} offset 0`;
+  const pageIds = sql`(select id from (${matching}) as matching order by id desc limit ${limit + 1})`;
   const amongAll = await db
     .select()
     .from(users)
-    .where(and(matches(users, search), rest))
-    // Ordering by an expression keeps the planner from walking the id index past every rider who
-    // does not match. Ids sort the same as text.
-    .orderBy(desc(sql`${users.id}::text collate "C"`))
-    .limit(limit + 1);
+    .where(inArray(users.id, pageIds))
+    .orderBy(desc(users.id));
   return toPage(amongAll, query);
 }
 
