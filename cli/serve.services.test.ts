@@ -21,6 +21,26 @@ const anyone = serve.as();
 const health = async () => (await anyone.send('GET /health')).status;
 const newRide = async () => ({ rider: await cluster.rider(), vehicle: vehicles.pop() });
 
+async function lockRider({ userId }) {
+  const holder = new pg.Client(cluster.postgres.url);
+  await holder.connect();
+  onTestFinished(() => holder.end());
+  await holder.query('begin');
+  await holder.query('select from users where id = $1 for update', [userId]);
+  return holder;
+}
+
+it('reserves for others while one rider’s row is locked, and for that rider afterwards', async () => {
+  const [held, other] = [await newRide(), await newRide()];
+  const holder = await lockRider(held.rider);
+
+  const waiting = reserve(held.rider, held.vehicle);
+  expect(await reserve(other.rider, other.vehicle)).toMatchObject({ status: 'active' });
+  await holder.query('commit');
+
+  expect(await waiting).toMatchObject({ status: 'active' });
+});
+
 it('lets four processes start together on an empty database', async () => {
   const { settings } = await createTestDatabase(cluster.postgres.url);
   const started = await inThrowawayFolder(async (folder, onClose) => {
@@ -160,11 +180,7 @@ describe('without its database', () => {
 
   it('gives up on a row that stays locked, instead of waiting for ever', async () => {
     const rider = await cluster.rider();
-    const holder = new pg.Client(cluster.postgres.url);
-    await holder.connect();
-    onTestFinished(() => holder.end());
-    await holder.query('begin');
-    await holder.query('select from users where id = $1 for update', [rider.userId]);
+    await lockRider(rider);
 
     expect((await rider.send('PATCH /me', { body: { name: 'Ana' } })).status).toBe(503);
   });

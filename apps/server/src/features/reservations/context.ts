@@ -4,6 +4,7 @@ import type { Cities } from '../cities';
 import type { Fleet } from '../fleet';
 import type { Notifications } from '../notifications';
 import type { CheckRider } from './check-rider';
+import type { TakeVehicle } from './take-vehicle';
 
 export interface ReservationNeeds extends Platform {
   cities: Cities;
@@ -16,4 +17,6 @@ export interface ReservationNeeds extends Platform {
 
 export interface ReservationContext extends ReservationNeeds {
   checkRider: CheckRider;
+  takeTogether: TakeVehicle;
+  takeAlone: TakeVehicle;
 }

@@ -6,6 +6,7 @@ import { expireReservations, remindRiders } from './deadlines';
 import { giveUp, holdOf, statusAt } from './holds';
 import { addReservationRoutes } from './routes';
 import { reservations, type ReservationRow } from './tables';
+import { takingAlone, takingTogether } from './take-vehicle';
 import { viewReservation, type ReservationView } from './view';
 
 export { convertReservation, holdOf, ownReservation, releaseHold, statusAt } from './holds';
@@ -18,7 +19,12 @@ export interface Reservations {
 }
 
 export function openReservations(needs: ReservationNeeds): Reservations {
-  const context: ReservationContext = { ...needs, checkRider: createCheckRider(needs.db) };
+  const context: ReservationContext = {
+    ...needs,
+    checkRider: createCheckRider(needs.db),
+    takeTogether: takingTogether(needs.db),
+    takeAlone: takingAlone(needs.db),
+  };
   const { clock, jobs, fleet, riderData } = context;
   addReservationRoutes(context);
   jobs.sweep('expire reservations', SECOND_MS, () => expireReservations(context));

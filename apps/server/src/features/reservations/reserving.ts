@@ -14,7 +14,7 @@ import { giveUp, statusAt } from './holds';
 import { refuse } from './refusals';
 import { requirementsIn } from './requirements';
 import { reservations, type ReservationRow } from './tables';
-import { takeVehicle } from './take-vehicle';
+import type { TakeVehicle } from './take-vehicle';
 
 export interface ReservationRequest {
   userId: string;
@@ -30,20 +30,20 @@ const REFUSAL_BY_CONSTRAINT: Record<string, (() => Refusal) | undefined> = {
 
 /**
  * Tries first and asks questions only after a refusal, which keeps the usual case short. The
- * obstacle may be an earlier copy of this request, or a hold whose time is up.
+ * obstacle may be an earlier copy of this request, a hold whose time is up, or a passing lock.
  */
 export async function reserve(
   context: ReservationContext,
   request: ReservationRequest,
 ): Promise<ReservationRow> {
-  const first = await attempt(context, request);
+  const first = await attempt(context, request, context.takeTogether);
   if (!(first instanceof Refusal)) return first;
   const repeated = await findEarlierCopy(context, request);
   if (repeated) return repeated;
 
   await endOverdueHolds(context, request);
   await context.changes.catchUp();
-  const second = await attempt(context, request);
+  const second = await attempt(context, request, context.takeAlone);
   if (!(second instanceof Refusal)) return second;
   const overtaken = await findEarlierCopy(context, request);
   if (overtaken) return overtaken;
@@ -53,9 +53,10 @@ export async function reserve(
 async function attempt(
   context: ReservationContext,
   request: ReservationRequest,
+  take: TakeVehicle,
 ): Promise<ReservationRow | Refusal> {
   try {
-    return await checkAndTake(context, request);
+    return await checkAndTake(context, request, take);
   } catch (error) {
     const refusal =
       error instanceof Refusal ? error : REFUSAL_BY_CONSTRAINT[brokenConstraint(error) ?? '']?.();
@@ -67,19 +68,17 @@ async function attempt(
 async function checkAndTake(
   context: ReservationContext,
   request: ReservationRequest,
+  take: TakeVehicle,
 ): Promise<ReservationRow> {
-  const { db, clock, cities, fleet } = context;
+  const { clock, cities, fleet } = context;
   const vehicle = found(fleet.get(request.vehicleId));
   const city = cities.require(vehicle.cityId);
   await context.checkRider(request.userId, requirementsIn(city, clock.now()));
   if (!fleet.isRentable(vehicle.id)) throw refuse.vehicle_unavailable();
 
   const reservation = newReservation(request, vehicle, clock.now());
-  const { isTaken, waitSeconds } = await takeVehicle(
-    db,
-    reservation,
-    city.settings.unusedReservationsPerHour,
-  );
+  const unusedLimit = city.settings.unusedReservationsPerHour;
+  const { isTaken, waitSeconds } = await take({ reservation, unusedLimit });
   if (waitSeconds !== null)
     throw refuse.too_many_unused_reservations({ minutes: Math.ceil(waitSeconds / 60) });
   if (!isTaken) throw refuse.vehicle_unavailable();

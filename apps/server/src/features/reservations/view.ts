@@ -14,8 +14,13 @@ export function viewReservation(
 ): ReservationView {
   const status = statusAt(row, clock.now());
   const vehicle = describeVehicle(found(fleet.get(row.vehicleId)));
+  const { id, userId, vehicleId, createdAt, expiresAt } = row;
   return {
-    ...row,
+    id,
+    userId,
+    vehicleId,
+    createdAt,
+    expiresAt,
     status,
     vehicle:
       status === 'active'
