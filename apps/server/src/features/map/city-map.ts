@@ -1,6 +1,7 @@
 import type { VehicleType } from '@scooter/core';
 import type { LatLng } from '@scooter/core/api';
-import { type LiveVehicle, RecencyList } from '../fleet';
+import { describeVehicle, type LiveVehicle, RecencyList } from '../fleet';
+import { JsonShelf } from './json-shelf';
 import { findNearest } from './nearest';
 import { Pin, type Trees } from './pin';
 import { PointTree } from './point-tree';
@@ -12,11 +13,15 @@ export class CityMap {
   private readonly pins: Pin[] = [];
   private readonly trees: Trees = { scooter: new PointTree(), bike: new PointTree() };
   private readonly changed = new RecencyList<Pin>();
+  private readonly json = new JsonShelf((index) =>
+    describeVehicle((this.pins[index] as Pin).vehicle),
+  );
 
   constructor(private readonly timeline: Timeline) {}
 
   put(vehicle: LiveVehicle, isShown: boolean): void {
     const pin = (this.pins[vehicle.indexInCity] ??= new Pin(vehicle));
+    this.json.forget(pin.index);
     const isNoticeable = isShown ? pin.show(this.trees) : pin.hide(this.trees);
     // A new pin is stamped even if hidden: a cursor from before this process began may still show it.
     if (isNoticeable || pin.stamp === 0) {
@@ -25,10 +30,13 @@ export class CityMap {
     }
   }
 
-  nearest(from: LatLng, limit: number, type: VehicleType | undefined): Pin[] {
-    const { trees } = this;
-    return findNearest(type ? [trees[type]] : [trees.scooter, trees.bike], from, limit);
+  nearestAsJson(from: LatLng, limit: number, type: VehicleType | undefined): Buffer {
+    const trees = type ? [this.trees[type]] : [this.trees.scooter, this.trees.bike];
+    return this.json.join('{"items":[', findNearest(trees, from, limit), ']}');
   }
+
+  readonly jsonIfShown = (pin: Pin): string | null =>
+    pin.isShown ? this.json.text(pin.index) : null;
 
   shown(type?: VehicleType): Pin[] {
     return this.pins.filter((pin) => pin.isShown && (!type || pin.vehicle.type === type));

@@ -27,8 +27,10 @@ it('finds what a sort by true distance finds, after any additions, moves and rem
     fc.integer({ min: 1, max: 120 }),
     (staying, leaving, from, limit) => {
       const tree = new PointTree<Item>();
+      const items: Item[] = [];
       const add = (at: LatLng, start = at): Item => {
-        const item: Item = { ...at, leaf: null, slot: 0 };
+        const item: Item = { ...at, index: items.length, leaf: null, slot: 0 };
+        items.push(item);
         for (const { lat, lng } of [start, at]) tree.put(item, toPoint(lat, lng));
         return item;
       };
@@ -36,7 +38,7 @@ it('finds what a sort by true distance finds, after any additions, moves and rem
       const stayers = staying.map((at, index) => add(at, leaving[index]));
       for (const item of leavers) tree.remove(item);
 
-      const found = findNearest([tree], from, limit);
+      const found = Array.from(findNearest([tree], from, limit), (index) => items[index]);
       const expected = stayers
         .map((item) => distanceM(from, item))
         .sort((a, b) => a - b)

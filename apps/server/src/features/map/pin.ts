@@ -1,5 +1,5 @@
 import type { VehicleType } from '@scooter/core';
-import { describeVehicle, type Linked, type LiveVehicle } from '../fleet';
+import type { Linked, LiveVehicle } from '../fleet';
 import { lengthSquared, type Placed, type Point, type PointTree, toPoint } from './point-tree';
 
 /** A parked vehicle's GPS wanders by about this much, which is not worth a rider's data. */
@@ -9,19 +9,10 @@ const EARTH_RADIUS_M = 6_371_000;
 const areApart = (a: Point, b: Point): boolean =>
   lengthSquared(a[0] - b[0], a[1] - b[1], a[2] - b[2]) > (NOTICEABLE_MOVE_M / EARTH_RADIUS_M) ** 2;
 
-const escapeUnit = (unit: string): string =>
-  `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
-
-function toAsciiJson(value: object): string {
-  // JSON.stringify gives a string in linked pieces. A Buffer makes it one, which is quicker to join.
-  return Buffer.from(JSON.stringify(value).replace(/[\x80-\uffff]/g, escapeUnit)).toString();
-}
-
 export type Trees = Record<VehicleType, PointTree<Pin>>;
 
 /** A vehicle as the map last took it. */
 export class Pin implements Placed<Pin>, Linked<Pin> {
-  private cachedJson: string | null = null;
   leaf: PointTree<Pin> | null = null;
   slot = 0;
   /** When riders' maps last had to change for it. */
@@ -38,13 +29,12 @@ export class Pin implements Placed<Pin>, Linked<Pin> {
     this.type = vehicle.type;
   }
 
-  get isShown(): boolean {
-    return this.leaf !== null;
+  get index(): number {
+    return this.vehicle.indexInCity;
   }
 
-  /** In ASCII, so that many can be turned into bytes by copying alone. */
-  get json(): string {
-    return (this.cachedJson ??= toAsciiJson(describeVehicle(this.vehicle)));
+  get isShown(): boolean {
+    return this.leaf !== null;
   }
 
   /** Shows the vehicle as it now is, and says whether a rider would notice the difference. */
@@ -61,7 +51,6 @@ export class Pin implements Placed<Pin>, Linked<Pin> {
     this.type = type;
     this.batteryPct = batteryPct;
     this.fullRangeKm = fullRangeKm;
-    this.cachedJson = null;
     if (isNoticeable) this.noticedAt = point;
     return isNoticeable;
   }

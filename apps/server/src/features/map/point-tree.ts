@@ -1,4 +1,6 @@
-const LEAF_CAPACITY = 48;
+const LEAF_CAPACITY = 64;
+/** A leaf packs x, y, z and the index of each item. */
+const STRIDE = 4;
 /** This many halvings of the cube leave under a metre a side, where splitting stops helping. */
 const MAX_DEPTH = 75;
 const RADIANS_PER_DEGREE = Math.PI / 180;
@@ -20,14 +22,16 @@ export function toPoint(lat: number, lng: number): Point {
 
 export const lengthSquared = (x: number, y: number, z: number): number => x * x + y * y + z * z;
 
-export interface Collector<Item> {
+export interface Collector {
   /** The squared distance beyond which nothing is wanted. */
   readonly bound: number;
-  offer(item: Item, distanceSquared: number): void;
+  offer(index: number, distanceSquared: number): void;
 }
 
 /** An item remembers where it is kept, so that moving it needs no search. */
 export interface Placed<Item extends Placed<Item>> {
+  /** What a search knows it by. */
+  readonly index: number;
   leaf: PointTree<Item> | null;
   slot: number;
 }
@@ -39,7 +43,7 @@ export interface Placed<Item extends Placed<Item>> {
  */
 export class PointTree<Item extends Placed<Item>> {
   private readonly items: Item[] = [];
-  private readonly coordinates: number[] = [];
+  private readonly packed: number[] = [];
   private low: PointTree<Item> | null = null;
   private high: PointTree<Item> | null = null;
   private readonly axis: Axis;
@@ -73,12 +77,12 @@ export class PointTree<Item extends Placed<Item>> {
     const lastSlot = leaf.items.length - 1;
     leaf.write(leaf.items[lastSlot] as Item, slot, leaf.pointAt(lastSlot));
     leaf.items.pop();
-    leaf.coordinates.length -= 3;
+    leaf.packed.length -= STRIDE;
     item.leaf = null;
   }
 
   /** Offers the collector every item that could be within its bound, near ones early. */
-  collect(from: Point, collector: Collector<Item>, gapX = 0, gapY = 0, gapZ = 0): void {
+  collect(from: Point, collector: Collector, gapX = 0, gapY = 0, gapZ = 0): void {
     const { axis, low, high } = this;
     if (!low || !high) {
       this.offerItems(from, collector);
@@ -93,15 +97,17 @@ export class PointTree<Item extends Placed<Item>> {
       (gap < 0 ? high : low).collect(from, collector, x, y, z);
   }
 
-  private offerItems(from: Point, collector: Collector<Item>): void {
-    const { items, coordinates } = this;
-    for (let slot = 0; slot < items.length; slot += 1) {
+  private offerItems(from: Point, collector: Collector): void {
+    const { packed } = this;
+    const [x, y, z] = from;
+    for (let at = 0; at < packed.length; at += STRIDE) {
       const distanceSquared = lengthSquared(
-        (coordinates[slot * 3] as number) - from[0],
-        (coordinates[slot * 3 + 1] as number) - from[1],
-        (coordinates[slot * 3 + 2] as number) - from[2],
+        (packed[at] as number) - x,
+        (packed[at + 1] as number) - y,
+        (packed[at + 2] as number) - z,
       );
-      if (distanceSquared < collector.bound) collector.offer(items[slot] as Item, distanceSquared);
+      if (distanceSquared < collector.bound)
+        collector.offer(packed[at + 3] as number, distanceSquared);
     }
   }
 
@@ -130,13 +136,15 @@ export class PointTree<Item extends Placed<Item>> {
     item.leaf = this;
     item.slot = slot;
     this.items[slot] = item;
-    this.coordinates[slot * 3] = point[0];
-    this.coordinates[slot * 3 + 1] = point[1];
-    this.coordinates[slot * 3 + 2] = point[2];
+    const at = slot * STRIDE;
+    this.packed[at] = point[0];
+    this.packed[at + 1] = point[1];
+    this.packed[at + 2] = point[2];
+    this.packed[at + 3] = item.index;
   }
 
   private pointAt(slot: number): Point {
-    return this.coordinates.slice(slot * 3, slot * 3 + 3) as [number, number, number];
+    return this.packed.slice(slot * STRIDE, slot * STRIDE + 3) as [number, number, number];
   }
 
   private split(): void {
@@ -145,6 +153,6 @@ export class PointTree<Item extends Placed<Item>> {
     this.low = new PointTree(this, depth + 1, min, cut(max));
     this.high = new PointTree(this, depth + 1, cut(min), max);
     this.items.splice(0).forEach((item, slot) => this.descend(item, this.pointAt(slot)));
-    this.coordinates.length = 0;
+    this.packed.length = 0;
   }
 }

@@ -1,14 +1,14 @@
-import { latLng, MAX_NEAREST_VEHICLES } from '@scooter/core/api';
+import { latLng } from '@scooter/core/api';
+import { z } from 'zod';
 import { parseInput, type Platform, RawJson } from '../../platform';
 import type { Cities } from '../cities';
 import { withJsonArray } from '../fleet';
 import type { LiveMap } from './live-map';
-import type { Pin } from './pin';
 
 /** About the least that gzip makes smaller. */
 const TWO_VEHICLES_BYTES = 400;
 
-const jsonIfShown = (pin: Pin): string | null => (pin.isShown ? pin.json : null);
+const place = z.compile(latLng);
 
 export function addMapRoutes({ http, changes }: Platform, cities: Cities, map: LiveMap): void {
   http.route('GET /vehicles', async ({ query: { cityId, type, lat, lng, limit } }) => {
@@ -17,11 +17,9 @@ export function addMapRoutes({ http, changes }: Platform, cities: Cities, map: L
     const hasPlace = lat !== undefined || lng !== undefined;
     const cityMap = map.of(city.id);
     if (!hasPlace && limit === undefined)
-      return withJsonArray({}, 'items', cityMap.shown(type), jsonIfShown);
-    const from = hasPlace ? parseInput(latLng, { lat, lng }) : city.centre;
-    const pins = cityMap.nearest(from, Math.min(limit ?? Infinity, MAX_NEAREST_VEHICLES), type);
-    const json = `{"items":[${pins.map((pin) => pin.json).join(',')}]}`;
-    return new RawJson(Buffer.from(json, 'ascii'));
+      return withJsonArray({}, 'items', cityMap.shown(type), cityMap.jsonIfShown);
+    const from = hasPlace ? parseInput(place, { lat, lng }) : city.centre;
+    return new RawJson(cityMap.nearestAsJson(from, limit ?? Infinity, type));
   });
 
   http.route(
@@ -33,7 +31,7 @@ export function addMapRoutes({ http, changes }: Platform, cities: Cities, map: L
       const pins = since === null ? cityMap.shown() : cityMap.changedSince(since);
       const removedIds = pins.filter((pin) => !pin.isShown).map((pin) => pin.vehicle.id);
       const fields = { cursor: map.timeline.nextCursor(), reset: since === null, removedIds };
-      return withJsonArray(fields, 'vehicles', pins, jsonIfShown);
+      return withJsonArray(fields, 'vehicles', pins, cityMap.jsonIfShown);
     },
     { compressFromBytes: TWO_VEHICLES_BYTES },
   );
