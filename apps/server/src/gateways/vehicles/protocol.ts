@@ -20,19 +20,21 @@ const commandId = z.string().min(1).max(64);
 
 export const commandMessage = z.object({ id: commandId, action, expiresAt: z.int() });
 
-export const reportMessage = z.object({
-  sentAt: z.int(),
-  /** Any number that differs from one power-on to the next. */
-  boot: z.int(),
-  /** Counts up within a boot. */
-  seq: z.int().min(0),
-  lat,
-  lng,
-  batteryPct: z.number().min(0).max(100),
-  locked: z.boolean(),
-  speedKmh: z.number().min(0).max(300),
-  ack: z.object({ id: commandId, action, result: z.enum(['done', 'moving']) }).optional(),
-});
+export const reportMessage = z.compile(
+  z.object({
+    sentAt: z.int(),
+    /** Any number that differs from one power-on to the next. */
+    boot: z.int(),
+    /** Counts up within a boot. */
+    seq: z.int().min(0),
+    lat,
+    lng,
+    batteryPct: z.number().min(0).max(100),
+    locked: z.boolean(),
+    speedKmh: z.number().min(0).max(300),
+    ack: z.object({ id: commandId, action, result: z.enum(['done', 'moving']) }).optional(),
+  }),
+);
 
 export type Action = z.infer<typeof action>;
 export type CommandMessage = z.infer<typeof commandMessage>;

@@ -2,7 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { and, eq, isNull, lte, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
-import { v5 } from 'uuid';
+import { parse, v5 } from 'uuid';
 import { addMs, DAY_MS, type Clock } from '../clock';
 import { commonRefusals } from '../common-refusals';
 import type { Db } from '../database/types';
@@ -10,7 +10,7 @@ import { idempotentRequests as requests } from '../tables';
 import { bytesOf } from './input';
 import type { Outcome } from './types';
 
-const KEY_NAMESPACE = '0b0e5e0c-3a5b-4c57-9d0b-6f1f5a1c7e21';
+const KEY_NAMESPACE = parse('0b0e5e0c-3a5b-4c57-9d0b-6f1f5a1c7e21');
 const WAIT_MS = 50;
 // Longer than any handler runs. It tells a live process from a dead one, so it is on real time.
 const leaseEnd = sql`now() + interval '24 seconds'`;
@@ -20,7 +20,7 @@ export const hasIdempotencyKey = (request: FastifyRequest): boolean =>
 
 export function requestKeyOf(request: FastifyRequest, ownerId: string): string {
   return hasIdempotencyKey(request)
-    ? v5(`${ownerId} ${String(request.headers['idempotency-key'])}`, KEY_NAMESPACE)
+    ? v5(Buffer.from(`${ownerId} ${String(request.headers['idempotency-key'])}`), KEY_NAMESPACE)
     : randomUUID();
 }
 

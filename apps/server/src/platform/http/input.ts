@@ -42,17 +42,20 @@ function isUnknownReference(issue: z.core.$ZodIssue): boolean {
   return issue.code === 'invalid_format' && String(issue.path.at(-1)).endsWith('Id');
 }
 
-export function readInput(endpoint: Endpoint, request: FastifyRequest): Input {
-  const params = (endpoint.params ?? idParams).safeParse({ ...(request.params as object) });
-  if (!params.success) throw commonRefusals.not_found();
-  return {
-    params: params.data as Record<string, string>,
-    query: endpoint.query && parseInput(endpoint.query, request.query),
-    body: endpoint.body
-      ? parseInput(endpoint.body, readJson(request))
-      : endpoint.upload?.as === 'bytes'
-        ? bytesOf(request)
-        : undefined,
+/** Compiles the endpoint's schemas once, for all its requests. */
+export function inputReader(endpoint: Endpoint): (request: FastifyRequest) => Input {
+  const params = z.compile(endpoint.params ?? idParams);
+  const query = endpoint.query && z.compile(endpoint.query);
+  const body = endpoint.body && z.compile(endpoint.body);
+  const takesBytes = endpoint.upload?.as === 'bytes';
+  return (request) => {
+    const path = params.safeParse({ ...(request.params as object) });
+    if (!path.success) throw commonRefusals.not_found();
+    return {
+      params: path.data as Record<string, string>,
+      query: query && parseInput(query, request.query),
+      body: body ? parseInput(body, readJson(request)) : takesBytes ? bytesOf(request) : undefined,
+    };
   };
 }
 

@@ -4,7 +4,7 @@ import type { ChangeFeed } from '../change-feed';
 import { commonRefusals } from '../common-refusals';
 import { failureOutcome, JSON_TYPE } from './failures';
 import { hasIdempotencyKey, requestKeyOf, type Replays } from './idempotency';
-import { bearerToken, readInput, type Input } from './input';
+import { bearerToken, inputReader, type Input } from './input';
 import { languageOf } from './language';
 import { inLockstep } from './lockstep';
 import type { RequestRates } from './request-rates';
@@ -35,6 +35,12 @@ const UNLIMITED: EndpointKey = 'GET /health';
 const JSON_LIMIT_BYTES = 64 * 1024;
 // Terms in four languages are the largest JSON body.
 const ADMIN_JSON_LIMIT_BYTES = 1024 * 1024;
+
+interface Route<K extends EndpointKey> {
+  key: K;
+  handler: Handler<K>;
+  readInput: (request: FastifyRequest) => Input;
+}
 
 /** Serves the contract's endpoints: access, input, replays and the answer's shape are all done here. */
 export class Router {
@@ -72,6 +78,7 @@ export class Router {
     const endpoint: Endpoint = endpoints[key];
     const [method, url] = key.split(' ') as [string, string];
     const roles = ROLES_BY_ACCESS[endpoint.access];
+    const readInput = inputReader(endpoint);
     this.app.route({
       method,
       url,
@@ -82,7 +89,7 @@ export class Router {
       // Before the body is read, so that a stranger cannot make the server hold an upload.
       onRequest: key === UNLIMITED ? [] : [(request, reply) => this.admit(request, reply, roles)],
       handler: async (request, reply) => {
-        const run = (): Promise<Outcome> => this.run(key, handler, request, reply);
+        const run = (): Promise<Outcome> => this.run({ key, handler, readInput }, request, reply);
         const { principal } = request;
         const { status, payload } = await (replay && principal && hasIdempotencyKey(request)
           ? this.replays.once(request, principal.id, run)
@@ -111,15 +118,14 @@ export class Router {
   }
 
   private async run<K extends EndpointKey>(
-    key: K,
-    handler: Handler<K>,
+    { key, handler, readInput }: Route<K>,
     request: FastifyRequest,
     reply: FastifyReply,
   ): Promise<Outcome> {
     const endpoint: Endpoint = endpoints[key];
     const writes = !key.startsWith('GET');
     try {
-      const input = readInput(endpoint, request);
+      const input = readInput(request);
       const call = new RouteCall(input, request, reply) as unknown as Call<K>;
       const { principal } = request;
       if (!principal || principal.role === 'rider')
