@@ -1,6 +1,6 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
 import { cityNamed } from '@scooter/sandbox/testing/ride';
-import { fact, openOffice, OWN_DESK, settled } from './support/office';
+import { fact, goTo, openOffice, OWN_DESK, row, settled } from './support/office';
 import { expect, test } from './support/sandbox';
 
 test.use(OWN_DESK);
@@ -47,6 +47,26 @@ test('the map follows a vehicle among 50,000, and a click on it opens it', async
     if (!page.url().includes(known.id)) await page.locator('canvas').click();
     await expect(page).toHaveURL(`/office/vehicles/${known.id}`, { timeout: 2000 });
   }).toPass();
+});
+
+test('one map serves page after page, with the label and size of each', async ({
+  page,
+  sandbox,
+}) => {
+  await openOffice(page, await sandbox.admin());
+  await settled(page);
+  const first = await page.getByLabel('Live fleet map').elementHandle();
+  await goTo(page, 'Cities');
+  await row(page, 'Rome').getByRole('link').click();
+  const map = page.getByLabel('Zone map');
+  await expect(map).toBeVisible();
+  expect(await map.evaluate((canvas, earlier) => canvas === earlier, first)).toBe(true);
+
+  const widthOf = async (part: Locator) => Math.round((await part.boundingBox())!.width);
+  await page.setViewportSize({ width: 1200, height: 800 });
+  await expect(async () =>
+    expect(await widthOf(map)).toBe(await widthOf(page.locator('.maplibregl-map'))),
+  ).toPass();
 });
 
 test('a street style is drawn with its credit', async ({ page, sandbox }) => {

@@ -9,7 +9,8 @@
   clip-path: var(--cut-large);
 }
 
-.map .canvas {
+.map .canvas,
+.map .canvas > div {
   position: absolute;
   inset: 0;
   font: inherit;

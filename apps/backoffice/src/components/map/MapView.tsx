@@ -3,9 +3,10 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
 import { MapContext } from '../../contexts/MapContext';
 import { useWorkspace } from '../../hooks/useContexts';
+import { useIsPainted } from '../../hooks/useIsPainted';
 import { usePalette } from '../../hooks/usePalette';
 import { Empty } from '../data/Empty';
-import { createMap } from './createMap';
+import { borrowMap } from './borrowMap';
 import type { Frame } from './geometry';
 import classes from './MapView.module.css';
 
@@ -21,24 +22,23 @@ interface Props {
 }
 
 function Canvas({ label, frame, children }: Props): ReactNode {
-  const container = useRef<HTMLDivElement>(null);
+  const host = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<MapLibreMap | null>(null);
+  const [isDrawn, setDrawn] = useState(false);
   const { mapStyleUrl: styleUrl } = useWorkspace();
   const palette = usePalette();
+  const isPainted = useIsPainted();
   const [west, south, east, north] = frame;
 
   useEffect(() => {
-    if (!container.current) return;
-    const created = createMap({
-      container: container.current,
-      label,
-      styleUrl,
-      palette,
-      onReady: setMap,
-    });
-    // React cleans a parent up before its children, and they still need the map to leave it.
-    return () => queueMicrotask(() => created.remove());
-  }, [label, styleUrl, palette]);
+    if (isPainted && host.current) return borrowMap(host.current, { styleUrl, palette }, setMap);
+  }, [isPainted, styleUrl, palette]);
+
+  useEffect(() => map?.getCanvas().setAttribute('aria-label', label), [map, label]);
+
+  useEffect(() => {
+    if (map) return map.on('idle', () => setDrawn(true)).unsubscribe;
+  }, [map]);
 
   useEffect(() => {
     map?.fitBounds([west, south, east, north], FIT);
@@ -46,7 +46,7 @@ function Canvas({ label, frame, children }: Props): ReactNode {
 
   return (
     <>
-      <div ref={container} className={classes.canvas} aria-busy={!map} />
+      <div ref={host} className={classes.canvas} aria-busy={!isDrawn} />
       {map && <MapContext value={map}>{children}</MapContext>}
     </>
   );

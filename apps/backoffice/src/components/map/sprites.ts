@@ -14,7 +14,8 @@ type Painter = (context: OffscreenCanvasRenderingContext2D) => void;
 
 function addSprite(map: MapLibreMap, name: string, sizePx: number, paint: Painter): void {
   const side = sizePx * PIXEL_RATIO;
-  const context = new OffscreenCanvas(side, side).getContext('2d');
+  // Drawn in memory, since reading pixels back would wait for the graphics card.
+  const context = new OffscreenCanvas(side, side).getContext('2d', { willReadFrequently: true });
   if (!context) return;
   context.scale(PIXEL_RATIO, PIXEL_RATIO);
   paint(context);
