@@ -1,8 +1,6 @@
-import { useMemo } from 'react';
-import { createFormats, type Formats } from '../contexts/language/formats';
+import { formatsFor, type Formats } from '../contexts/language/formats';
 import { useLanguage } from './useLanguage';
 
 export function useFormat(): Formats {
-  const { locale } = useLanguage();
-  return useMemo(() => createFormats(locale), [locale]);
+  return formatsFor(useLanguage().locale);
 }

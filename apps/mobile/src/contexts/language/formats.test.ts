@@ -1,5 +1,5 @@
 import { runInThisContext } from 'node:vm';
-import { createFormats } from './formats';
+import { formatsFor } from './formats';
 import { toCalendarDate, toLocalDate } from './localDates';
 
 // Jest hands tests a copy of process.env, and only the real one sets the time zone.
@@ -20,23 +20,19 @@ describe.each(['Europe/Madrid', 'Pacific/Kiritimati', 'Pacific/Pago_Pago', 'Amer
 
     it('a day on which the clocks change is shown and picked as itself', () => {
       expect(toCalendarDate(toLocalDate('2027-03-28'))).toBe('2027-03-28');
-      expect(createFormats('fr-FR').calendarDate('2027-09-05')).toBe('5 sept. 2027');
+      expect(formatsFor('fr-FR').calendarDate('2027-09-05')).toBe('5 sept. 2027');
     });
   },
 );
 
 it('writes money and distances the local way', () => {
-  expect(createFormats('en-GB').money(1250, 'EUR')).toBe('€12.50');
-  expect(createFormats('it-IT').money(1250, 'EUR')).toBe('12,50\u00a0€');
-  expect([12.4, 999.6, 1540].map(createFormats('es-ES').distance)).toEqual([
-    '12 m',
-    '1 km',
-    '1,5 km',
-  ]);
+  expect(formatsFor('en-GB').money(1250, 'EUR')).toBe('€12.50');
+  expect(formatsFor('it-IT').money(1250, 'EUR')).toBe('12,50\u00a0€');
+  expect([12.4, 999.6, 1540].map(formatsFor('es-ES').distance)).toEqual(['12 m', '1 km', '1,5 km']);
 });
 
 it('writes durations and timers, never below zero', () => {
-  const { duration, clock } = createFormats('en-GB');
+  const { duration, clock } = formatsFor('en-GB');
   expect([45, 725, 3600, 3900].map(duration)).toEqual(['45 s', '12 min', '1 h', '1 h 05 min']);
   expect([-3, 249.9, 3849].map(clock)).toEqual(['00:00', '04:09', '1:04:09']);
 });

@@ -20,16 +20,37 @@ export interface Formats {
 const DAY = { day: 'numeric', month: 'short', year: 'numeric' } as const;
 const TIME = { hour: '2-digit', minute: '2-digit' } as const;
 
-export function createFormats(locale: string): Formats {
+/** An `Intl` formatter is slow to make, and every row of a list needs several. */
+function reuse<Value>(made: Map<string, Value>, key: string, make: () => Value): Value {
+  const value = made.get(key) ?? make();
+  made.set(key, value);
+  return value;
+}
+
+const madeFormats = new Map<string, Formats>();
+
+export function formatsFor(locale: string): Formats {
+  // A formatter keeps the time zone that it was made in, and a phone travels.
+  const key = `${locale} ${new Date().getTimezoneOffset()}`;
+  return reuse(madeFormats, key, () => createFormats(locale));
+}
+
+function createFormats(locale: string): Formats {
   const day = new Intl.DateTimeFormat(locale, DAY);
   const time = new Intl.DateTimeFormat(locale, TIME);
   const dayAndTime = new Intl.DateTimeFormat(locale, { ...DAY, ...TIME });
   const percent = new Intl.NumberFormat(locale, { style: 'percent' });
   const decimal = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
+  const currencies = new Map<string, Intl.NumberFormat>();
+  const moneyIn = (currency: string): Intl.NumberFormat =>
+    reuse(
+      currencies,
+      currency,
+      () => new Intl.NumberFormat(locale, { style: 'currency', currency }),
+    );
 
   return {
-    money: (cents, currency) =>
-      (cents / 100).toLocaleString(locale, { style: 'currency', currency }),
+    money: (cents, currency) => moneyIn(currency).format(cents / 100),
     date: (instant) => day.format(new Date(instant)),
     time: (instant) => time.format(new Date(instant)),
     dateTime: (instant) => dayAndTime.format(new Date(instant)),
