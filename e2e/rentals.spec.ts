@@ -46,3 +46,26 @@ for (const timezoneId of ['Pacific/Auckland', 'America/Los_Angeles']) {
     });
   });
 }
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: { width: 320, height: 568 } });
+
+  test('rental points that would overlap share a pin, which zooms in to them', async ({
+    page,
+    sandbox,
+  }) => {
+    await openApp(page, await sandbox.rider());
+    await openFromMenu(page, 'Rental points');
+    await page.getByRole('radio', { name: 'Map' }).check();
+    const clusters = page.locator('.map-pin[aria-label*="rental points"]');
+    await expect(clusters.first()).toBeVisible();
+    await expect(button(page, 'Valencia Ruzafa')).toBeHidden();
+
+    const lefts = await Promise.all(
+      (await clusters.all()).map(async (pin) => (await pin.boundingBox())!.x),
+    );
+    await clusters.nth(lefts.indexOf(Math.min(...lefts))).click();
+    await button(page, 'Valencia Ruzafa').click();
+    await expect(button(page, /^Valencia Ruzafa.*Open 09:00/)).toBeVisible();
+  });
+});

@@ -32,7 +32,7 @@ export interface FleetMapProps {
   focus: MapFocus;
   vehicles?: readonly MapVehicle[];
   places?: readonly MapPlace[];
-  /** The vehicle or place that stands out. It is never folded into a cluster. */
+  /** The vehicle or place that stands out. Such a vehicle is never folded into a cluster. */
   selectedId?: string;
   zones?: Zones;
   route?: readonly LatLng[];

@@ -9,6 +9,8 @@ export const Polygon = (props: object) => <View testID="polygon" {...props} />;
 export const Polyline = (props: object) => <View testID="polyline" {...props} />;
 export const Marker = jest.fn((props: MapMarkerProps) => <View testID="marker" {...props} />);
 
+const spanOf = (values: number[]) => [Math.min(...values), Math.max(...values)] as const;
+
 /** Like Google's map, it says when it is ready, and what it shows after each move of the camera. */
 export default function MapView({ ref, ...props }: MapViewProps & { ref: Ref<object> }) {
   function show({ center, zoom = 16 }: Partial<Camera>) {
@@ -17,10 +19,16 @@ export default function MapView({ ref, ...props }: MapViewProps & { ref: Ref<obj
     const latitudeDelta = (longitudeDelta * squeeze * SCREEN.height) / SCREEN.width;
     props.onRegionChangeComplete?.({ ...center!, latitudeDelta, longitudeDelta }, {});
   }
+  function fit(points: Camera['center'][]) {
+    const [south, north] = spanOf(points.map(({ latitude }) => latitude));
+    const [west, east] = spanOf(points.map(({ longitude }) => longitude));
+    const center = { latitude: (south + north) / 2, longitude: (west + east) / 2 };
+    show({ center, zoom: Math.min(16, Math.log2(360 / (east - west))) });
+  }
   useImperativeHandle(ref, () => ({
     animateCamera: show,
     setCamera: show,
-    fitToCoordinates: ([center]: Camera['center'][]) => show({ center }),
+    fitToCoordinates: fit,
   }));
   useEffect(() => {
     props.onMapReady?.();

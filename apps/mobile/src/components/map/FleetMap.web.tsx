@@ -10,6 +10,10 @@ import { NO_INSET } from './camera';
 import { usePins } from './usePins';
 import type { WebMap } from './web/WebMap';
 
+/** Starting WebGL holds the page up, so the rest of the screen shows first. */
+const afterPaint = (): Promise<void> =>
+  new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+
 export const FleetMap = memo(function FleetMap(props: FleetMapProps): ReactElement {
   const { focus, zones, places, route, position, inset = NO_INSET, styleUrl } = props;
   const { t } = useTranslation();
@@ -31,8 +35,8 @@ export const FleetMap = memo(function FleetMap(props: FleetMapProps): ReactEleme
     let created: WebMap | undefined;
     let isWanted = true;
     // MapLibre is a megabyte, which the screens before the map should not wait for.
-    import('./web/WebMap')
-      .then(({ WebMap }) => {
+    Promise.all([import('./web/WebMap'), afterPaint()])
+      .then(([{ WebMap }]) => {
         if (!isWanted || !container.current) return;
         const events = {
           onSelect,
@@ -58,7 +62,7 @@ export const FleetMap = memo(function FleetMap(props: FleetMapProps): ReactEleme
   useEffect(() => map?.overlays.setZones(zones), [map, zones]);
   useEffect(() => map?.overlays.setRoute(route), [map, route]);
   useEffect(() => map?.bearings?.setZones(zones, t('map.noParking')), [map, zones, t]);
-  useEffect(() => map?.bearings?.setPlaces(places), [map, places]);
+  useEffect(() => places && map?.bearings?.setPlaces(pins), [map, places, pins]);
   useEffect(() => map?.bearings?.setPosition(position, distance), [map, position, distance]);
   useEffect(() => map?.markers.setPins(pins), [map, pins]);
   useEffect(() => map?.markers.setPosition(position, t('map.you')), [map, position, t]);

@@ -1,6 +1,6 @@
 import type { LatLng } from '@scooter/core/api';
 import Supercluster from 'supercluster';
-import type { Bounds, MapVehicle, Viewport } from '../../types/map';
+import type { Bounds, MapPlace, MapVehicle, Viewport } from '../../types/map';
 
 /** Native maps stutter past about this many markers. */
 export const MAX_MARKERS = 150;
@@ -12,15 +12,15 @@ const STREET_ZOOM = 18;
 /** The share of the view that is filled beyond each edge, so that a short pan shows no gap. */
 const MARGIN = 0.2;
 
-/** One vehicle, or a cluster. A cluster's `leader` gives it a key that outlives most updates. */
-export interface VehicleGroup {
-  leader: MapVehicle;
-  count: number;
-  at: LatLng;
+interface Placed extends LatLng {
+  id: string;
 }
 
-interface Led {
-  leader: MapVehicle;
+/** One item, or a cluster. A cluster's `leader` gives it a key that outlives most updates. */
+export interface Group<Item> {
+  leader: Item;
+  count: number;
+  at: LatLng;
 }
 
 export function withMargin([west, south, east, north]: Bounds): Bounds {
@@ -29,18 +29,23 @@ export function withMargin([west, south, east, north]: Bounds): Bounds {
   return [west - x, south - y, east + x, north + y];
 }
 
-function within(vehicles: readonly MapVehicle[], [west, south, east, north]: Bounds): MapVehicle[] {
-  return vehicles.filter(
-    ({ lat, lng }) => lng >= west && lng <= east && lat >= south && lat <= north,
-  );
+function within<Item extends LatLng>(
+  items: readonly Item[],
+  [west, south, east, north]: Bounds,
+): Item[] {
+  return items.filter(({ lat, lng }) => lng >= west && lng <= east && lat >= south && lat <= north);
 }
 
 /** Indexes the one zoom in view: every change to the fleet needs a new index, so it must be cheap. */
-function indexAt(vehicles: readonly MapVehicle[], zoom: number): Supercluster<Led, Led> {
-  const index = new Supercluster<Led, Led>({
+function indexAt<Item extends Placed>(
+  items: readonly Item[],
+  zoom: number,
+  radiusPt: number,
+): Supercluster<{ leader: Item }, { leader: Item }> {
+  const index = new Supercluster<{ leader: Item }, { leader: Item }>({
     minZoom: zoom,
     maxZoom: zoom,
-    radius: zoom < STREET_ZOOM ? CLUSTER_RADIUS_PT : 0,
+    radius: zoom < STREET_ZOOM ? radiusPt : 0,
     minPoints: zoom < STREET_ZOOM ? 2 : Infinity,
     map: ({ leader }) => ({ leader }),
     reduce: (cluster, { leader }) => {
@@ -48,7 +53,7 @@ function indexAt(vehicles: readonly MapVehicle[], zoom: number): Supercluster<Le
     },
   });
   return index.load(
-    vehicles.map((leader) => ({
+    items.map((leader) => ({
       type: 'Feature',
       properties: { leader },
       geometry: { type: 'Point', coordinates: [leader.lng, leader.lat] },
@@ -57,13 +62,18 @@ function indexAt(vehicles: readonly MapVehicle[], zoom: number): Supercluster<Le
 }
 
 /** The pins for a view. Where they would be too many, they are clustered as if from further out. */
-export function groupVehicles(vehicles: readonly MapVehicle[], viewport: Viewport): VehicleGroup[] {
+function group<Item extends Placed>(
+  items: readonly Item[],
+  viewport: Viewport,
+  radiusPt: number,
+): Group<Item>[] {
   const zoom = Math.max(0, Math.floor(viewport.zoom));
   const filled = withMargin(viewport.bounds);
   // The second margin keeps whole the clusters that stand on the edge of the first.
-  const features = indexAt(within(vehicles, withMargin(filled)), zoom).getClusters(filled, zoom);
+  const index = indexAt(within(items, withMargin(filled)), zoom, radiusPt);
+  const features = index.getClusters(filled, zoom);
   if (features.length > MAX_GROUPS && zoom > 0) {
-    return groupVehicles(vehicles, { ...viewport, zoom: zoom - 1 });
+    return group(items, { ...viewport, zoom: zoom - 1 }, radiusPt);
   }
   return features.map(({ properties, geometry: { coordinates } }) => {
     const { leader } = properties;
@@ -71,4 +81,16 @@ export function groupVehicles(vehicles: readonly MapVehicle[], viewport: Viewpor
     const [lng = leader.lng, lat = leader.lat] = coordinates;
     return { leader, count: properties.point_count, at: { lat, lng } };
   });
+}
+
+export function groupVehicles(
+  vehicles: readonly MapVehicle[],
+  viewport: Viewport,
+): Group<MapVehicle>[] {
+  return group(vehicles, viewport, CLUSTER_RADIUS_PT);
+}
+
+/** Places are few and have names, so they merge only where they would overlap at this very zoom. */
+export function groupPlaces(places: readonly MapPlace[], viewport: Viewport): Group<MapPlace>[] {
+  return group(places, viewport, CLUSTER_RADIUS_PT / 2 ** (viewport.zoom % 1));
 }

@@ -1,13 +1,13 @@
 import type { TFunction } from 'i18next';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { FleetMapProps, MapPlace, Viewport } from '../../types/map';
-import { groupVehicles, type VehicleGroup } from './clustering';
+import type { FleetMapProps, MapPlace, MapVehicle, Viewport } from '../../types/map';
+import { groupPlaces, groupVehicles, type Group } from './clustering';
 import type { PinLook } from './pinArt';
 import { clusterLook, pinName, vehicleLook } from './pinSteps';
 
 export interface Pin {
-  /** The id of its vehicle or place. A cluster borrows one of its vehicles'. */
+  /** The id of its vehicle or place. A cluster borrows one of its members'. */
   id: string;
   lat: number;
   lng: number;
@@ -26,7 +26,7 @@ export function isSamePin(a: Pin, b: Pin): boolean {
   );
 }
 
-function groupPin({ leader, count, at }: VehicleGroup, isStale: boolean, t: TFunction): Pin {
+function vehiclePin({ leader, count, at }: Group<MapVehicle>, isStale: boolean, t: TFunction): Pin {
   const pin = { id: leader.id, lat: at.lat, lng: at.lng, isSelected: false };
   if (count > 1) {
     return { ...pin, look: clusterLook(count, isStale), label: t('map.cluster', { total: count }) };
@@ -40,8 +40,11 @@ function groupPin({ leader, count, at }: VehicleGroup, isStale: boolean, t: TFun
   return { ...pin, look: vehicleLook(leader, isStale), label };
 }
 
-function placePin({ id, lat, lng, name }: MapPlace): Pin {
-  return { id, lat, lng, look: { kind: 'place' }, label: name, isSelected: false };
+function placePin({ leader, count, at }: Group<MapPlace>, t: TFunction): Pin {
+  const pin = { id: leader.id, lat: at.lat, lng: at.lng, isSelected: false };
+  return count > 1
+    ? { ...pin, look: clusterLook(count, false), label: t('map.placeCluster', { total: count }) }
+    : { ...pin, look: { kind: 'place' }, label: leader.name };
 }
 
 /** What each platform's map draws. */
@@ -56,8 +59,12 @@ export function usePins(
     const selected = vehicles?.find(({ id }) => id === selectedId);
     if (selected) groups.push({ leader: selected, count: 1, at: selected });
     return [
-      ...groups.map((group) => groupPin(group, isStale, t)),
-      ...(places ?? []).map(placePin),
-    ].map((pin) => (pin.id === selectedId ? { ...pin, isSelected: true } : pin));
+      ...groups.map((group) => vehiclePin(group, isStale, t)),
+      ...(viewport && places ? groupPlaces(places, viewport) : []).map((group) =>
+        placePin(group, t),
+      ),
+    ].map((pin) =>
+      pin.id === selectedId && pin.look.kind !== 'cluster' ? { ...pin, isSelected: true } : pin,
+    );
   }, [vehicles, places, selectedId, isStale, viewport, t]);
 }

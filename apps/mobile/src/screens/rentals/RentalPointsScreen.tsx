@@ -1,8 +1,9 @@
 import { distanceM } from '@scooter/core';
 import type { RentalPoint } from '@scooter/core/api';
+import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { FleetMap } from '../../components/map/FleetMap';
 import { PointCard } from '../../components/rentals/PointCard';
 import { RentalHero } from '../../components/rentals/RentalHero';
@@ -61,7 +62,7 @@ function Points({
     return <EmptyState title={t('rentals.noPointsTitle')} message={t('rentals.noPoints')} />;
 
   const card = (point: RentalPoint): ReactElement => (
-    <PointCard key={point.id} point={point} onPress={() => onOpen(point.id)} />
+    <PointCard point={point} onPress={() => onOpen(point.id)} />
   );
   return (
     <>
@@ -79,10 +80,13 @@ function Points({
         </ChipGroup>
       </View>
       {view === 'list' ? (
-        <ScrollView contentContainerStyle={styles.list}>
-          <RentalHero />
-          {nearestFirst.map(card)}
-        </ScrollView>
+        <FlashList
+          data={nearestFirst}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <View style={styles.row}>{card(item)}</View>}
+          ListHeaderComponent={RentalHero}
+          contentContainerStyle={styles.list}
+        />
       ) : (
         <>
           <View style={styles.map}>
@@ -103,7 +107,8 @@ function Points({
 
 const styles = StyleSheet.create({
   top: { paddingHorizontal: space.lg, paddingTop: space.sm, paddingBottom: space.md },
-  list: { paddingHorizontal: space.lg, paddingBottom: space.lg, gap: space.md },
+  list: { paddingHorizontal: space.lg, paddingBottom: space.lg },
+  row: { paddingTop: space.md },
   selected: { padding: space.lg },
   map: { flex: 1 },
 });

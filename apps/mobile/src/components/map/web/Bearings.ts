@@ -1,7 +1,7 @@
 import { offsetByM } from '@scooter/core';
 import type { LatLng, Zones } from '@scooter/core/api';
 import type { FeatureCollection, Geometry, Position } from 'geojson';
-import type { MapPlace } from '../../../types/map';
+import type { Pin } from '../usePins';
 import { noParkingPolygons } from '../zoneShapes';
 import type { Shapes } from './Shapes';
 
@@ -34,6 +34,8 @@ function collection(shapes: [geometry: Geometry, name?: string][]): FeatureColle
 
 /** What orients a rider on a map with no streets: distance rings, names and coastlines. */
 export class Bearings {
+  private hasCountries = false;
+
   constructor(private readonly shapes: Shapes<Source>) {}
 
   setPosition(rider: LatLng | null | undefined, formatDistance: (metres: number) => string): void {
@@ -59,9 +61,11 @@ export class Bearings {
     );
   }
 
-  setPlaces(places: readonly MapPlace[] | undefined): void {
-    if (!places) return;
-    this.shapes.draw('placeNames', collection(places.map((place) => [toPoint(place), place.name])));
+  setPlaces(pins: readonly Pin[]): void {
+    const places = pins.filter(({ look }) => look.kind === 'place');
+    this.shapes.draw('placeNames', collection(places.map((pin) => [toPoint(pin), pin.label])));
+    if (this.hasCountries) return;
+    this.hasCountries = true;
     // Only places lie far enough apart to need the countries, and the map works without them.
     import('./countries')
       .then(({ countries }) => this.shapes.draw('countries', countries()))

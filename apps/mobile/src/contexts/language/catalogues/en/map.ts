@@ -4,6 +4,7 @@ export const map = {
   noParking: 'No parking',
   cannotDraw: 'This browser can’t draw the map.',
   cluster: '{{total}} vehicles. Zoom in',
+  placeCluster: '{{total}} rental points. Zoom in',
   pin: '{{type}} {{plate}}, {{battery}}% battery, {{range}} km range',
   filter: {
     label: 'Vehicle type',

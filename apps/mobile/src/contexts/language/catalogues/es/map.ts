@@ -6,6 +6,7 @@ export const map: typeof english = {
   noParking: 'Prohibido aparcar',
   cannotDraw: 'Este navegador no puede dibujar el mapa.',
   cluster: '{{total}} vehículos. Acercar',
+  placeCluster: '{{total}} puntos de alquiler. Acercar',
   pin: '{{type}} {{plate}}, {{battery}} % de batería, {{range}} km de autonomía',
   filter: {
     label: 'Tipo de vehículo',

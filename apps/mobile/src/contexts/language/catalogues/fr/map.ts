@@ -6,6 +6,7 @@ export const map: typeof english = {
   noParking: 'Stationnement interdit',
   cannotDraw: 'Ce navigateur ne peut pas afficher la carte.',
   cluster: '{{total}} véhicules. Zoomer',
+  placeCluster: '{{total}} points de location. Zoomer',
   pin: '{{type}} {{plate}}, batterie à {{battery}} %, {{range}} km d’autonomie',
   filter: {
     label: 'Type de véhicule',

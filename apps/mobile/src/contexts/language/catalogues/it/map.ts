@@ -6,6 +6,7 @@ export const map: typeof english = {
   noParking: 'Divieto di sosta',
   cannotDraw: 'Questo browser non può mostrare la mappa.',
   cluster: '{{total}} veicoli. Ingrandisci',
+  placeCluster: '{{total}} punti di noleggio. Ingrandisci',
   pin: '{{type}} {{plate}}, batteria al {{battery}}%, {{range}} km di autonomia',
   filter: {
     label: 'Tipo di veicolo',
