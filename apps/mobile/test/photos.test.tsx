@@ -34,8 +34,8 @@ async function uploadedSize() {
 }
 
 test.each([
-  { taken: [4032, 3024], sent: [2048, 1536] },
-  { taken: [3024, 4032], sent: [1536, 2048] },
+  { taken: [4032, 3024], sent: [1280, 960] },
+  { taken: [3024, 4032], sent: [960, 1280] },
   { taken: [640, 480], sent: [640, 480] },
 ])('a photo of $taken pixels is uploaded at $sent', async ({ taken: [width, height], sent }) => {
   phone.cameraSize = { width, height };
@@ -55,6 +55,6 @@ test('the meter stops at the shutter, however long the shrinking takes', async (
     await screen.findByText(/^1\d:\d\d$/);
   };
   const ride = await finishWithPhoto();
-  expect(await uploadedSize()).toEqual([1536, 2048]);
+  expect(await uploadedSize()).toEqual([960, 1280]);
   expect((await readTrip(ride)).unbilledSeconds).toBeGreaterThanOrEqual(600);
 });

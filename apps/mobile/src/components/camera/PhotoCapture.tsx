@@ -1,5 +1,6 @@
 import { faCamera } from '@fortawesome/free-solid-svg-icons/faCamera';
 import { faVideoSlash } from '@fortawesome/free-solid-svg-icons/faVideoSlash';
+import { MAX_PHOTO_SIDE_PX, PARKING_PHOTO_SIDE_PX } from '@scooter/core';
 import { CameraView } from 'expo-camera';
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -14,6 +15,8 @@ import { SettingsOpener } from '../ui/SettingsOpener';
 import { shrinkPhoto } from './shrinkPhoto';
 import { takeJpeg } from './takeJpeg';
 import { Viewfinder, type Frame } from './Viewfinder';
+
+const SIDE_PX: Record<Frame, number> = { card: MAX_PHOTO_SIDE_PX, vehicle: PARKING_PHOTO_SIDE_PX };
 
 interface PhotoCaptureProps {
   hint: string;
@@ -44,7 +47,7 @@ export function PhotoCapture(props: PhotoCaptureProps): ReactElement {
     setShot('taking');
     try {
       const photo = await takeJpeg(camera.current);
-      await props.onCapture(await shrinkPhoto(photo), takenAt);
+      await props.onCapture(await shrinkPhoto(photo, SIDE_PX[props.frame]), takenAt);
       setShot('idle');
     } catch {
       setShot('failed');
