@@ -1,16 +1,10 @@
-import type { Locator, Page } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 import { cityNamed } from '@scooter/sandbox/testing/ride';
+import { setStreetStyle, STREET_CREDIT, STREET_STYLE } from './support/network';
 import { fact, goTo, openOffice, OWN_DESK, row, settled } from './support/office';
 import { expect, test } from './support/sandbox';
 
 test.use(OWN_DESK);
-
-async function setStreetStyle(page: Page, mapStyleUrl: string) {
-  await page.route('**/app-config', async (route) => {
-    const config = await (await route.fetch()).json();
-    await route.fulfill({ json: { ...config, mapStyleUrl } });
-  });
-}
 
 test('the map follows a vehicle among 50,000, and a click on it opens it', async ({
   page,
@@ -70,18 +64,10 @@ test('one map serves page after page, with the label and size of each', async ({
 });
 
 test('a street style is drawn with its credit', async ({ page, sandbox }) => {
-  const source = {
-    type: 'geojson',
-    data: { type: 'Point', coordinates: [2, 41] },
-    attribution: 'Street makers',
-  };
-  const layers = [{ id: 'streets', type: 'circle', source: 'streets' }];
-  await page.route('**/style.json', (route) =>
-    route.fulfill({ json: { version: 8, sources: { streets: source }, layers } }),
-  );
+  await page.route('**/style.json', (route) => route.fulfill({ json: STREET_STYLE }));
   await setStreetStyle(page, `${sandbox.url}/style.json`);
   await openOffice(page, await sandbox.admin());
-  await expect(page.getByText('Street makers')).toBeAttached();
+  await expect(page.getByText(STREET_CREDIT)).toBeAttached();
 });
 
 test('the map is still drawn when its street style cannot be loaded', async ({ page, sandbox }) => {

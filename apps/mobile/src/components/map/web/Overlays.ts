@@ -25,6 +25,14 @@ export function overlayLayers(colors: Palette): LayerSpecification[] {
       type: 'line',
       paint: { 'line-color': colors.danger, 'line-width': 1.5, 'line-dasharray': [4, 3] },
     },
+    // A street style may be light in the dark theme, or dark in the light one.
+    {
+      id: 'routeCasing',
+      source: 'route',
+      type: 'line',
+      layout: { 'line-cap': 'round', 'line-join': 'round' },
+      paint: { 'line-color': colors.surface, 'line-width': 9 },
+    },
     {
       id: 'route',
       source: 'route',

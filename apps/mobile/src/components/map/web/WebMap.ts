@@ -50,6 +50,12 @@ function createShapes(map: MapLibre, { colors, styleUrl }: Options): Shapes<stri
   return new Shapes(map, layers, { hatch, grid: gridPattern(colors.line) });
 }
 
+/** The zones and the route are drawn once a style has loaded, and must not wait for a street style that cannot. */
+function fallBackToPlain(map: MapLibre, colors: Palette): void {
+  const failure = map.on('error', () => map.setStyle(plainStyle(colors), { diff: false }));
+  void map.once('style.load', failure.unsubscribe);
+}
+
 /** A MapLibre map, driven by `FleetMap`'s effects. */
 export class WebMap {
   readonly overlays: Overlays;
@@ -77,10 +83,12 @@ export class WebMap {
       attributionControl: false,
       locale: { 'Map.Title': options.title },
     });
+    if (options.styleUrl) fallBackToPlain(this.map, options.colors);
     this.map.touchZoomRotate.disableRotation();
     this.map.keyboard.disableRotation();
+    if (options.styleUrl)
+      this.map.addControl(new AttributionControl({ compact: false }), 'bottom-left');
     this.map.addControl(new ScaleControl({ maxWidth: 80 }), 'bottom-left');
-    if (options.styleUrl) this.map.addControl(new AttributionControl(), 'bottom-left');
     container.style.setProperty('--map-ground', options.colors.ground);
     container.style.setProperty('--map-ink', options.colors.muted);
     container.style.setProperty('--map-rider', options.colors.bike);

@@ -11,6 +11,20 @@
   font: 11px Saira_600SemiBold;
 }
 
+.maplibregl-map .maplibregl-ctrl.maplibregl-ctrl-attrib {
+  /* Clear of the button that finds the rider. */
+  max-width: calc(100vw - 96px);
+  margin: -6px 0 4px 10px;
+  padding: 1px 4px;
+  background: var(--map-ground);
+  font: 10px/13px Saira_400Regular;
+}
+
+.maplibregl-map .maplibregl-ctrl-attrib,
+.maplibregl-map .maplibregl-ctrl-attrib a {
+  color: var(--map-ink);
+}
+
 .map-pin {
   padding: 0;
   border: 0;
