@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from '../ui/Screen';
+import { wholePlate } from '../vehicle/wholePlate';
 
 interface OutcomeProps {
   vehicle: Pick<Vehicle, 'type' | 'plate'>;
@@ -18,7 +19,7 @@ export function Outcome({ vehicle, onDone, ...state }: OutcomeProps): ReactEleme
   const { t } = useTranslation();
   return (
     <Screen
-      title={`${t(`common.${vehicle.type}`)} ${vehicle.plate.replaceAll(' ', '\u00a0')}`}
+      title={`${t(`common.${vehicle.type}`)} ${wholePlate(vehicle.plate)}`}
       footer={<Button label={t('common.done')} onPress={onDone} />}
     >
       <EmptyState {...state} />

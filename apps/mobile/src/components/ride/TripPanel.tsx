@@ -8,6 +8,7 @@ import { Panel } from '../ui/Panel';
 import { Text } from '../ui/Text';
 import { Battery } from '../vehicle/Battery';
 import { FareCover } from '../vehicle/FareCover';
+import { wholePlate } from '../vehicle/wholePlate';
 import { Meter } from './Meter';
 
 export function TripPanel({
@@ -24,7 +25,9 @@ export function TripPanel({
       <View style={styles.status}>
         <FocusedHeading>
           <Text variant="label" color={isPaused ? 'warning' : 'muted'}>
-            {isPaused ? t('ride.trip.paused') : `${t('ride.trip.riding')} · ${trip.plate}`}
+            {isPaused
+              ? t('ride.trip.paused')
+              : `${t('ride.trip.riding')} · ${wholePlate(trip.plate)}`}
           </Text>
         </FocusedHeading>
         {trip.vehicle && <Battery pct={trip.vehicle.batteryPct} />}

@@ -11,18 +11,20 @@ interface EmptyStateProps {
   title: string;
   /** What to do next. */
   message: string;
-  /** Shown in place of the moped. */
+  /** Shown in place of the drawing. */
   icon?: IconDefinition;
+  drawing?: 'scooter' | 'motorcycle';
   action?: { label: string; onPress: () => void };
 }
 
-export function EmptyState({ title, message, icon, action }: EmptyStateProps): ReactElement {
+export function EmptyState(props: EmptyStateProps): ReactElement {
+  const { title, message, icon, drawing = 'scooter', action } = props;
   return (
     <View style={styles.state}>
       {icon ? (
         <Icon icon={icon} color="muted" size={40} />
       ) : (
-        <VehicleDrawing type="scooter" width={200} />
+        <VehicleDrawing type={drawing} width={200} />
       )}
       <Text variant="heading" align="center" style={styles.spaced}>
         {title}

@@ -16,7 +16,7 @@ export function Section({ title, gap, children }: SectionProps): ReactElement {
       <Text role="heading" aria-level={2} variant="heading">
         {title}
       </Text>
-      <View style={{ gap }}>{children}</View>
+      <View style={{ gap, marginTop: gap && space.xs }}>{children}</View>
     </View>
   );
 }

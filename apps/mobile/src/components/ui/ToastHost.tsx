@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ToastProvider } from 'react-native-toast-notifications';
-import { PanelThemeProvider } from '../../contexts/theme/ThemeContext';
+import { InvertedThemeProvider } from '../../contexts/theme/ThemeContext';
 import { MAIN_ACTION_HEIGHT, space } from '../../contexts/theme/tokens';
 import type { ProviderProps } from '../../types/ui';
 import { Notice } from './Notice';
@@ -24,9 +24,9 @@ export function ToastHost({ children }: ProviderProps): ReactElement {
       offsetBottom={FOOTER_HEIGHT + systemHeight}
       renderToast={({ type, message }) => (
         <View style={styles.toast}>
-          <PanelThemeProvider>
+          <InvertedThemeProvider>
             <Notice tone={type === 'success' ? 'good' : 'danger'} message={message as string} />
-          </PanelThemeProvider>
+          </InvertedThemeProvider>
         </View>
       )}
     >

@@ -30,6 +30,12 @@ export function PanelThemeProvider({ children }: ProviderProps): ReactElement {
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
+/** For what floats over a screen, and would otherwise pass for one of its plates. */
+export function InvertedThemeProvider({ children }: ProviderProps): ReactElement {
+  const theme = use(ThemeContext).scheme === 'dark' ? light : dark;
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
 /** Greys saved data by draining its colours. Fading it would cost the text its contrast. */
 export function GreyedThemeProvider({
   isGreyed,

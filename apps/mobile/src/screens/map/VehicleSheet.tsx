@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MapSheet } from '../../components/map/MapSheet';
 import { QueryView } from '../../components/ui/QueryView';
 import { VehicleList } from '../../components/vehicle/VehicleList';
+import { wholePlate } from '../../components/vehicle/wholePlate';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import type { RidingBlock } from '../../hooks/useRidingBlock';
 import { nearestVehicles, type Vehicles } from '../../hooks/useVehicles';
@@ -49,7 +50,10 @@ export function VehicleSheet(props: VehicleSheetProps): ReactElement {
 
   const stillFree = vehicles.data?.find(({ id }) => id === content.id);
   return (
-    <MapSheet title={`${t(`common.${content.type}`)} ${content.plate}`} onClose={onClose}>
+    <MapSheet
+      title={`${t(`common.${content.type}`)} ${wholePlate(content.plate)}`}
+      onClose={onClose}
+    >
       <VehicleOffer
         key={content.id}
         {...{ city, block, position }}

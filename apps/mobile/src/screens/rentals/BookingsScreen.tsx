@@ -61,6 +61,7 @@ export function BookingsScreen({ navigation }: ScreenProps<'Bookings'>): ReactEl
             groups(items)
           ) : (
             <EmptyState
+              drawing="motorcycle"
               title={t('rentals.noBookingsTitle')}
               message={t('rentals.intro')}
               action={{

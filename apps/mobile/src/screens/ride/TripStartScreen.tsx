@@ -2,7 +2,7 @@ import { faPowerOff } from '@fortawesome/free-solid-svg-icons/faPowerOff';
 import type { Trip } from '@scooter/core/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Checklist } from '../../components/ride/Checklist';
 import { RideFailure } from '../../components/ride/RideFailure';
 import { Button } from '../../components/ui/Button';
@@ -17,6 +17,9 @@ import { useFormat } from '../../hooks/useFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSecondsUntil } from '../../hooks/useSecondsUntil';
 import { useCancelTrip, useVehicleCommand } from '../../hooks/useTripActions';
+
+/** With less room, the plate that the rider must match would be cut short. */
+const DRAWING_MIN_SCREEN_PT = 320;
 
 function StartNote({ lapsesAt }: { lapsesAt: string }): ReactElement {
   const { t } = useTranslation();
@@ -33,6 +36,7 @@ export function TripStartScreen({ trip }: { trip: Trip }): ReactElement {
   const isOnline = useIsOnline();
   const command = useVehicleCommand(trip.id);
   const cancel = useCancelTrip(trip.id);
+  const { width, fontScale } = useWindowDimensions();
 
   const footer = (
     <>
@@ -63,7 +67,9 @@ export function TripStartScreen({ trip }: { trip: Trip }): ReactElement {
           <Readout label={t(`common.${trip.vehicleType}`)} value={trip.plate} />
           {trip.vehicle && <Battery pct={trip.vehicle.batteryPct} />}
         </View>
-        <VehicleDrawing type={trip.vehicleType} width={136} />
+        {width / fontScale >= DRAWING_MIN_SCREEN_PT && (
+          <VehicleDrawing type={trip.vehicleType} width={136} />
+        )}
       </Panel>
       <Checklist type={trip.vehicleType} />
     </Screen>
