@@ -42,12 +42,17 @@ export async function photographLicence(page: Page) {
   await expect(camera).toBeHidden();
 }
 
-export async function sendLicence(page: Page) {
+export async function fillLicence(page: Page) {
   await photographLicence(page);
   await field(page, 'Licence number').fill(newLicenceNumber());
   await field(page, 'Expiry date').fill('2099-06-30');
   await page.getByRole('checkbox', { name: 'B', exact: true }).check();
+}
+
+export async function sendLicence(page: Page) {
+  await fillLicence(page);
   await press(page, 'Send for review');
 }
 
-export const storedText = (page: Page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
+export const storedText = (page: Page) =>
+  page.evaluate<string>('JSON.stringify({ ...localStorage })');

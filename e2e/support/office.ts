@@ -70,7 +70,7 @@ export function squareGeoJson(centre: LatLng, sideM: number): string {
     [1, 1],
     [-1, 1],
     [-1, -1],
-  ].map(([east, north]) => offsetByM(centre, (east * sideM) / 2, (north * sideM) / 2));
+  ].map(([east = 0, north = 0]) => offsetByM(centre, (east * sideM) / 2, (north * sideM) / 2));
   return JSON.stringify({
     type: 'Polygon',
     coordinates: [corners.map(({ lat, lng }) => [lng, lat])],
@@ -112,7 +112,7 @@ export async function booking(sandbox: Driver, name: string) {
   const { id: pointId, today, models } = items.find((point) => point.offers[0]?.availableToday)!;
   const stay = {
     pointId,
-    model: models[0],
+    model: models[0]!,
     startDate: addDays(today, 1),
     endDate: addDays(today, 4),
   };

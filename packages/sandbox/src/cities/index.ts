@@ -1,10 +1,10 @@
 import type { StandIn, StandInOptions } from '../stand-in';
-import { plant } from './city-seed';
+import { plant, type CitySeed } from './city-seed';
 import { demoCities } from './demo';
 import { describeFolder } from './folder/describe';
 import { readCityFolder } from './folder/read-city-folder';
 
-export { plant, readCityFolder };
+export { demoCities, plant, readCityFolder, type CitySeed };
 
 /** Every folder is read here, before the server exists, so a bad one changes nothing. */
 export function startCities(options: StandInOptions): StandIn {
