@@ -11,6 +11,7 @@ import { useAppConfig } from '../../hooks/useAppConfig';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { isInCity } from '../../hooks/useMapCity';
 import { usePosition } from '../../hooks/usePosition';
+import { isUnderWay, useRide } from '../../hooks/useRide';
 import { useRidingBlock } from '../../hooks/useRidingBlock';
 import { useVehicles } from '../../hooks/useVehicles';
 import { useZones } from '../../hooks/useZones';
@@ -32,6 +33,7 @@ export function CityMap({ city, navigation }: CityMapProps): ReactElement {
   const { status, position } = usePosition();
   const around = position && isInCity(position, city) ? position : city.centre;
   const fleet = useVehicles(city, { around, isWatched: useIsFocused() });
+  const hasRide = isUnderWay(useRide().data);
   const zones = useZones(city.id);
   const styleUrl = useAppConfig().data?.mapStyleUrl;
   const block = useRidingBlock(city, status === 'denied');
@@ -57,7 +59,9 @@ export function CityMap({ city, navigation }: CityMapProps): ReactElement {
       <MapLayout
         map={(inset) => (
           <FleetMap
-            {...{ focus, vehicles, zones, position, styleUrl }}
+            {...{ focus, vehicles, zones, styleUrl }}
+            // A ride covers this map, which would otherwise redraw unseen at each new position.
+            position={hasRide ? null : position}
             inset={selectedId ? { ...inset, bottom: SHEET_HEIGHT } : inset}
             selectedId={selectedId}
             isStale={!isOnline}

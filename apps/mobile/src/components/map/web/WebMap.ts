@@ -63,6 +63,7 @@ export class WebMap {
   readonly bearings: Bearings | undefined;
   readonly markers: Markers;
   private readonly map: MapLibre;
+  private readonly sizeWatcher = new ResizeObserver(() => this.fitContainer());
   private inset: MapInset;
   private hasMoved = false;
 
@@ -78,6 +79,7 @@ export class WebMap {
       center: centre,
       zoom,
       maxZoom: 20,
+      trackResize: false,
       dragRotate: false,
       touchPitch: false,
       attributionControl: false,
@@ -100,6 +102,7 @@ export class WebMap {
     void this.map.once('idle', options.onDrawn);
     this.map.on('click', options.onPressGround);
     this.map.on('moveend', () => this.reportViewport());
+    this.sizeWatcher.observe(container);
   }
 
   setInset(inset: MapInset): void {
@@ -123,7 +126,16 @@ export class WebMap {
   }
 
   remove(): void {
+    this.sizeWatcher.disconnect();
     this.map.remove();
+  }
+
+  /** Under another screen the container has no size, and MapLibre would redraw for that and back. */
+  private fitContainer(): void {
+    const { clientWidth, clientHeight } = this.map.getContainer();
+    const { style } = this.map.getCanvas();
+    const fits = style.width === `${clientWidth}px` && style.height === `${clientHeight}px`;
+    if (clientWidth > 0 && !fits) this.map.resize().redraw();
   }
 
   private press({ id, lat, lng, look }: Pin): void {
