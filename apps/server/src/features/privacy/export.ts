@@ -1,10 +1,11 @@
+import { Readable } from 'node:stream';
 import type { Platform } from '../../platform';
 
 /** Every feature's part as JSON, as it all stood at one moment. */
 export function exportRiderData(
   { db, clock, riderData }: Platform,
   userId: string,
-): Promise<Buffer> {
+): Promise<Readable> {
   return db.transaction(
     async (tx) => {
       // As bytes, since a long history would take ten times the memory as objects.
@@ -14,7 +15,7 @@ export function exportRiderData(
         chunks.push(Buffer.from(`,\n${JSON.stringify(holder.name)}: `));
         for await (const text of toJson(holder.export(tx, userId))) chunks.push(Buffer.from(text));
       }
-      return Buffer.concat([...chunks, Buffer.from('}\n')]);
+      return Readable.from([...chunks, Buffer.from('}\n')], { objectMode: false });
     },
     { isolationLevel: 'repeatable read', accessMode: 'read only' },
   );

@@ -4,14 +4,14 @@ import { type Column, type SQL, sql } from 'drizzle-orm';
 import Papa from 'papaparse';
 import type { Place } from './period';
 
-export const PAGE_SIZE = 500;
+export const PAGE_SIZE = 1000;
 
 type Cell = string | number | null;
 
 /** Each column's heading, and what the database puts in its cells. */
 type Columns = Record<string, Column | SQL>;
 
-type Row = Place & { cells: Cell[] };
+type Row = Place & { cells: string };
 
 /** Gives up to `PAGE_SIZE` rows that follow `last`, or the first rows without it. */
 type ReadPage = (last: Place | undefined) => Promise<Row[]>;
@@ -25,9 +25,9 @@ const BYTE_ORDER_MARK = '\uFEFF';
  */
 const BEFORE_FORMULA = /(^|[;\t\r\n])(?=\s*[=+\-@])/g;
 
-/** A row's cells as one value. Decoding each field by itself would take most of an export's time. */
-export function cellsOf(columns: Columns): SQL<Cell[]> {
-  return sql`json_build_array(${sql.join(Object.values(columns), sql`, `)})`;
+/** A row's cells as JSON text. Decoding each field by itself would take most of an export's time. */
+export function cellsOf(columns: Columns): SQL<string> {
+  return sql`json_build_array(${sql.join(Object.values(columns), sql`, `)})::text`;
 }
 
 export function isoText(instant: Column): SQL {
@@ -36,7 +36,8 @@ export function isoText(instant: Column): SQL {
 
 /** Holds two pages in memory at a time, and reads no faster than the caller downloads. */
 export function streamCsv(columns: Columns, readPage: ReadPage): Readable {
-  const write = (rows: Row[]): string => toLines(rows.map(({ cells }) => cells));
+  const write = (rows: Row[]): string =>
+    toLines(rows.map(({ cells }) => JSON.parse(cells) as Cell[]));
   async function* chunks(): AsyncGenerator<string> {
     yield BYTE_ORDER_MARK + toLines([Object.keys(columns)]);
     for (let rows = await readPage(undefined); rows.length > 0;) {
