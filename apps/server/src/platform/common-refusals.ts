@@ -1,4 +1,4 @@
-import { defineRefusals } from './refusal';
+import { defineRefusals, type Refusal } from './refusal';
 
 export const commonRefusals = defineRefusals({
   bad_request: {
@@ -90,4 +90,9 @@ export const commonRefusals = defineRefusals({
 export function found<Value>(value: Value | null | undefined): Value {
   if (value === null || value === undefined) throw commonRefusals.not_found();
   return value;
+}
+
+export function tooLarge(limitBytes: number): Refusal {
+  const limit = limitBytes < 1024 ** 2 ? `${limitBytes / 1024} KB` : `${limitBytes / 1024 ** 2} MB`;
+  return commonRefusals.too_large({ limit });
 }

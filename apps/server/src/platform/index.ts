@@ -1,6 +1,6 @@
 export { addMs, DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, systemClock, type Clock } from './clock';
 export { coalesce } from './coalesce';
-export { commonRefusals, found } from './common-refusals';
+export { commonRefusals, found, tooLarge } from './common-refusals';
 export { loadConfig, SETTING_NAMES, SettingsError, type Config, type Settings } from './config';
 export { idColumn, instantColumn, newId } from './database/columns';
 export { brokenConstraint } from './database/errors';

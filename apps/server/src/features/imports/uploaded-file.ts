@@ -1,6 +1,6 @@
 import { MAX_IMPORT_BYTES } from '@scooter/core/api';
 import type { FastifyRequest } from 'fastify';
-import { commonRefusals, type Refusal, staffRefusal } from '../../platform';
+import { type Refusal, staffRefusal, tooLarge } from '../../platform';
 
 const LIMITS = { fileSize: MAX_IMPORT_BYTES, files: 1, fields: 20 };
 /** Room for a form's own lines and fields around its file. */
@@ -10,9 +10,9 @@ const MAX_FORM_BYTES = MAX_IMPORT_BYTES + 64 * 1024;
 export async function uploadedFile(request: FastifyRequest, body: Buffer): Promise<Buffer> {
   if (!request.isMultipart()) return body;
   // The parser would read an oversized file to its end before saying so.
-  if (Number(request.headers['content-length']) > MAX_FORM_BYTES) throw tooLarge();
+  if (Number(request.headers['content-length']) > MAX_FORM_BYTES) throw tooLarge(MAX_IMPORT_BYTES);
   const [file] = await filesOf(request).catch((error: { code?: string }) => {
-    throw error.code === 'FST_REQ_FILE_TOO_LARGE' ? tooLarge() : notOneFile();
+    throw error.code === 'FST_REQ_FILE_TOO_LARGE' ? tooLarge(MAX_IMPORT_BYTES) : notOneFile();
   });
   if (!file) throw notOneFile();
   return file;
@@ -22,10 +22,6 @@ async function filesOf(request: FastifyRequest): Promise<Buffer[]> {
   const files: Buffer[] = [];
   for await (const part of request.files({ limits: LIMITS })) files.push(await part.toBuffer());
   return files;
-}
-
-function tooLarge(): Refusal {
-  return commonRefusals.too_large({ limit: `${MAX_IMPORT_BYTES / 1024 ** 2} MB` });
 }
 
 function notOneFile(): Refusal {

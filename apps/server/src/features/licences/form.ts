@@ -7,7 +7,7 @@ import {
 } from '@scooter/core';
 import { calendarDate, MAX_PHOTO_BYTES } from '@scooter/core/api';
 import type { FastifyRequest } from 'fastify';
-import { commonRefusals } from '../../platform';
+import { commonRefusals, tooLarge } from '../../platform';
 import { refuse } from './refusals';
 
 export interface LicenceForm {
@@ -27,7 +27,7 @@ export async function readLicenceForm(
 ): Promise<LicenceForm> {
   // The parser would read an oversized photo to its end before saying so.
   if (Number(request.headers['content-length']) > MAX_FORM_BYTES) {
-    throw commonRefusals.too_large({ limit: `${MAX_PHOTO_BYTES / 1024 ** 2} MB` });
+    throw tooLarge(MAX_PHOTO_BYTES);
   }
   const { files, fields } = await readParts(request).catch(blameSender);
   const front = files.get('front');

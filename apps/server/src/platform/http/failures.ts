@@ -1,5 +1,5 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { commonRefusals } from '../common-refusals';
+import { commonRefusals, tooLarge } from '../common-refusals';
 import { isUnreachable } from '../database/errors';
 import { Refusal } from '../refusal';
 import { languageOf } from './language';
@@ -34,9 +34,5 @@ function toRefusal(error: unknown, request: FastifyRequest): Refusal {
   const isFromFramework = String(code).startsWith('FST_') || expose === true;
   if (!isFromFramework || statusCode >= 500) return commonRefusals.internal_error();
   if (statusCode !== 413) return commonRefusals.bad_request();
-  return commonRefusals.too_large({ limit: describeSize(request.routeOptions.bodyLimit) });
-}
-
-function describeSize(bytes: number): string {
-  return bytes < 1024 ** 2 ? `${bytes / 1024} KB` : `${bytes / 1024 ** 2} MB`;
+  return tooLarge(request.routeOptions.bodyLimit);
 }
