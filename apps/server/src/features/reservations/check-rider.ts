@@ -1,9 +1,9 @@
-import DataLoader from 'dataloader';
 import { and, isNull, sql } from 'drizzle-orm';
 import { commonRefusals, prepared, type Db } from '../../platform';
 import { judge, riderStanding, type Requirements } from '../eligibility';
 import { users } from '../riders';
 import { refuseIfOwing, riderDebt } from '../wallet';
+import { batched } from './batched';
 
 /** Throws the refusal unless the rider may reserve. */
 export type CheckRider = (userId: string, requirements: Requirements) => Promise<void>;
@@ -20,15 +20,12 @@ const selectFacts = prepared('check_riders', (db) =>
  * the judging to the features that own the rules.
  */
 export function createCheckRider(db: Db): CheckRider {
-  const facts = new DataLoader(
-    async (userIds: readonly string[]) => {
-      const riders = await selectFacts(db).execute({ userIds });
-      return userIds.map((userId) => riders.find(({ id }) => id === userId));
-    },
-    { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate },
-  );
+  const factsOf = batched(async (userIds: readonly string[]) => {
+    const riders = await selectFacts(db).execute({ userIds });
+    return userIds.map((userId) => riders.find(({ id }) => id === userId));
+  });
   return async (userId, requirements) => {
-    const rider = await facts.load(userId);
+    const rider = await factsOf(userId);
     if (!rider) throw commonRefusals.not_signed_in();
     judge(rider.standing, requirements);
     refuseIfOwing(rider.debt);

@@ -1,6 +1,6 @@
-import DataLoader from 'dataloader';
 import { sql } from 'drizzle-orm';
 import { onlyRow, prepared, type Db } from '../../platform';
+import { batched } from './batched';
 import type { ReservationRow } from './tables';
 
 export interface Claim {
@@ -80,10 +80,5 @@ export function takingAlone(db: Db): TakeVehicle {
  * or fails the rest, a claim that meets a lock or a unique index is just not taken.
  */
 export function takingTogether(db: Db): TakeVehicle {
-  const takings = new DataLoader((claims: readonly Claim[]) => run(takeMany(db), claims), {
-    cache: false,
-    maxBatchSize: 100,
-    batchScheduleFn: setImmediate,
-  });
-  return (claim) => takings.load(claim);
+  return batched((claims) => run(takeMany(db), claims));
 }
