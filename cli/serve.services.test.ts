@@ -5,7 +5,7 @@ import { createTestDatabase } from '@scooter/sandbox/testing/test-sandbox';
 import { ALL_COMMANDS } from '@scooter/server/vehicles';
 import mqtt from 'mqtt';
 import pg from 'pg';
-import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
 const POOL_SIZE = 4;
 
@@ -39,6 +39,13 @@ it('reserves for others while one rider’s row is locked, and for that rider af
   await holder.query('commit');
 
   expect(await waiting).toMatchObject({ status: 'active' });
+});
+
+it('gives up on a row that stays locked, instead of waiting for ever', async () => {
+  const rider = await cluster.rider();
+  await lockRider(rider);
+
+  expect((await rider.send('PATCH /me', { body: { name: 'Ana' } })).status).toBe(503);
 });
 
 it('lets four processes start together on an empty database', async () => {
@@ -131,7 +138,13 @@ it('finishes a request that is waiting for a vehicle before it stops', async () 
   await serve.start();
 });
 
+// Riders are made on connections of the test's own, which an outage breaks too.
 describe('without its database', () => {
+  let rides;
+  beforeAll(async () => {
+    rides = [await newRide(), await newRide()];
+  });
+
   /** More requests than the pool has connections: reads, transactions and a health check. */
   async function expectRefusals(when, rider, withinMs) {
     const startedAtMs = performance.now();
@@ -159,7 +172,7 @@ describe('without its database', () => {
   }
 
   it('answers 503 at once while it is down, and returns by itself', async () => {
-    const [ride, { pid }] = [await newRide(), serve];
+    const [ride, { pid }] = [rides.pop(), serve];
     await ride.rider.call('GET /me');
     await cluster.postgres.daemon.kill();
     await expectRefusals('With PostgreSQL down', ride.rider, 3000);
@@ -168,7 +181,7 @@ describe('without its database', () => {
   });
 
   it('answers 503 soon after it hangs, then at once, and returns by itself', async () => {
-    const [ride, { pid }] = [await newRide(), serve];
+    const [ride, { pid }] = [rides.pop(), serve];
     await ride.rider.call('GET /me');
     const thaw = await cluster.postgres.freeze();
     onTestFinished(thaw);
@@ -176,12 +189,5 @@ describe('without its database', () => {
     await expectRefusals('With PostgreSQL hung', ride.rider, 3000);
     thaw();
     await expectService(ride, pid);
-  });
-
-  it('gives up on a row that stays locked, instead of waiting for ever', async () => {
-    const rider = await cluster.rider();
-    await lockRider(rider);
-
-    expect((await rider.send('PATCH /me', { body: { name: 'Ana' } })).status).toBe(503);
   });
 });

@@ -46,35 +46,39 @@ export async function startPostgres(folder: string, flags: string[] = []): Promi
     command: postgresProgram('postgres'),
     args: ['-D', dataDir, '-h', LOOPBACK, '-p', String(port), '-k', '', '-N', '300', ...flags],
     logFile: join(folder, 'postgres.log'),
-    isReady: async () => (await backendPids(url)).length > 0,
+    isReady: () => letsIn(url),
     stopSignal: 'SIGINT',
     // No checkpoint is written, so the next start recovers as after a crash.
     killSignal: 'SIGQUIT',
   });
   await daemon.start();
-  return { url, daemon, freeze: () => freeze(url, daemon) };
+  return { url, daemon, freeze: () => freeze(daemon) };
 }
 
-async function backendPids(connectionString: string): Promise<number[]> {
+async function letsIn(connectionString: string): Promise<boolean> {
   const client = new pg.Client({ connectionString });
   await client.connect();
-  const { rows } = await client
-    .query<{ pid: number }>('select pid from pg_stat_activity where pid <> pg_backend_pid()')
-    .finally(() => client.end());
-  return rows.map(({ pid }) => pid);
+  await client.end();
+  return true;
 }
 
-async function freeze(url: string, { pid }: Daemon): Promise<() => void> {
-  const pids = [...(pid ? [pid] : []), ...(await backendPids(url))];
-  const signalAll = (signal: NodeJS.Signals): void => {
-    for (const each of pids) {
-      try {
-        process.kill(each, signal);
-      } catch {
-        // Its connection has closed since it was listed.
-      }
+async function freeze({ pid }: Daemon): Promise<() => void> {
+  if (!pid) throw new Error('PostgreSQL is not running');
+  // The parent first, or it could start a connection that is not on the list and goes on answering.
+  signalAll([pid], 'SIGSTOP');
+  const pgrep = findProgram('pgrep', 'Run: apt-get install procps');
+  const { stdout } = await run(pgrep, ['-P', String(pid)]);
+  const children = stdout.trim().split('\n').map(Number);
+  signalAll(children, 'SIGSTOP');
+  return () => signalAll([pid, ...children], 'SIGCONT');
+}
+
+function signalAll(pids: number[], signal: NodeJS.Signals): void {
+  for (const pid of pids) {
+    try {
+      process.kill(pid, signal);
+    } catch {
+      // Its connection has closed since it was listed.
     }
-  };
-  signalAll('SIGSTOP');
-  return () => signalAll('SIGCONT');
+  }
 }
