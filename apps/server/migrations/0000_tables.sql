@@ -22,6 +22,7 @@ CREATE TABLE "audit_entries" (
 CREATE TABLE "one_time_codes" (
 	"contact_hash" text PRIMARY KEY NOT NULL,
 	"code_hash" text NOT NULL,
+	"request_key" uuid NOT NULL,
 	"tries_left" integer NOT NULL,
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
