@@ -156,6 +156,31 @@ describe('a code', () => {
   });
 });
 
+describe('a repeated request for a code', () => {
+  const askUnder = async (idempotencyKey: string, email: string): Promise<number> =>
+    (await sandbox.send('POST /auth/otp', { body: { email }, idempotencyKey })).status;
+
+  it('sends no second code, and leaves the first one good', async () => {
+    const email = newEmail();
+    const statuses = await Promise.all([askUnder('one', email), askUnder('one', email)]);
+
+    expect([...statuses, await askUnder('one', email)]).toEqual([200, 200, 200]);
+    expect(inbox.read(email).messages).toHaveLength(1);
+    expect((await verify(email, await sandbox.codeSentTo(email))).status).toBe(200);
+  });
+
+  it('sends one if the first could not be sent, or has run out', async () => {
+    const email = newEmail();
+    inbox.isDown = true;
+    expect(await askUnder('one', email).finally(() => (inbox.isDown = false))).toBe(503);
+    await askUnder('one', email);
+    await sandbox.advance(600);
+    await askUnder('one', email);
+
+    expect(inbox.read(email).messages).toHaveLength(2);
+  });
+});
+
 describe('when a code cannot be sent', () => {
   it('names an address that takes no messages', async () => {
     inbox.unreachable.add('gone@example.com').add('+34600000001');

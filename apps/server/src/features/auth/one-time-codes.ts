@@ -5,7 +5,7 @@ import {
   ONE_TIME_CODE_MINUTES,
   type Language,
 } from '@scooter/core';
-import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, ne, or, sql } from 'drizzle-orm';
 import { addMs, MINUTE_MS, type Platform } from '../../platform';
 import type { Messenger } from '../messenger';
 import type { Contact } from '../riders';
@@ -22,6 +22,7 @@ export interface CodeRequest {
   contact: Contact;
   language: Language;
   ip: string;
+  requestKey?: string;
   /** Goes through every step but the sending, so that the answers do not tell who has an account. */
   withhold?: boolean;
 }
@@ -35,23 +36,22 @@ export class OneTimeCodes {
     private readonly messenger: Messenger,
   ) {}
 
-  /** Replaces any earlier code, and resolves once the mail server or Twilio has taken the new one. */
-  async send({ purpose, contact, language, ip, withhold }: CodeRequest): Promise<void> {
+  /**
+   * Replaces any earlier code, and resolves once the mail server or Twilio has taken the new one.
+   * A repeat of the request sends nothing, since a second code would void the one on its way.
+   */
+  async send(request: CodeRequest): Promise<void> {
+    const { purpose, contact, ip, withhold, requestKey = randomUUID() } = request;
     const contactHash = this.hash(purpose, contact.address);
     await spendCodeRequest(this.platform, contactHash, ip);
     if (contact.kind === 'phone' && !withhold) await spendSmsBudget(this.platform, contact);
     const code = String(randomInt(10 ** ONE_TIME_CODE_LENGTH)).padStart(ONE_TIME_CODE_LENGTH, '0');
-    await this.store(contactHash, code);
-    if (withhold) return;
-    const outcome = await this.messenger(
-      contact,
-      codeMessage(code, purpose === 'deletion', language),
-    ).catch((err: unknown) => {
-      this.platform.log.error({ err }, 'a one-time code was not sent');
-      throw refuse.code_not_sent();
+    const isNew = await this.store(contactHash, code, requestKey);
+    if (!isNew || withhold) return;
+    await this.deliver(request, code).catch(async (refusal: unknown) => {
+      await this.forgetRequest(contactHash, requestKey);
+      throw refusal;
     });
-    if (outcome === 'refused')
-      throw contact.kind === 'email' ? refuse.email_unreachable() : refuse.phone_unreachable();
   }
 
   /** Uses the code up, or throws. Only a repeat of that request, whose answer may be lost, passes again. */
@@ -87,17 +87,48 @@ export class OneTimeCodes {
     await db.delete(oneTimeCodes).where(lte(oneTimeCodes.expiresAt, clock.now()));
   }
 
-  private async store(contactHash: string, code: string): Promise<void> {
+  private async deliver({ purpose, contact, language }: CodeRequest, code: string): Promise<void> {
+    const message = codeMessage(code, purpose === 'deletion', language);
+    const outcome = await this.messenger(contact, message).catch((err: unknown) => {
+      this.platform.log.error({ err }, 'a one-time code was not sent');
+      throw refuse.code_not_sent();
+    });
+    if (outcome === 'refused')
+      throw contact.kind === 'email' ? refuse.email_unreachable() : refuse.phone_unreachable();
+  }
+
+  /** False if this request has a code already, which then stays. */
+  private async store(contactHash: string, code: string, requestKey: string): Promise<boolean> {
     const { db, clock } = this.platform;
     const fresh = {
       codeHash: this.hash(contactHash, code),
+      requestKey,
       triesLeft: TRIES,
       expiresAt: addMs(clock.now(), ONE_TIME_CODE_MINUTES * MINUTE_MS),
     };
-    await db
+    const stored = await db
       .insert(oneTimeCodes)
       .values({ contactHash, ...fresh })
-      .onConflictDoUpdate({ target: oneTimeCodes.contactHash, set: fresh });
+      .onConflictDoUpdate({
+        target: oneTimeCodes.contactHash,
+        set: fresh,
+        setWhere: or(
+          ne(oneTimeCodes.requestKey, requestKey),
+          lte(oneTimeCodes.expiresAt, clock.now()),
+        ),
+      })
+      .returning();
+    return stored.length > 0;
+  }
+
+  /** Lets a repeat try again. The code stays good, in case it arrives after all. */
+  private async forgetRequest(contactHash: string, requestKey: string): Promise<void> {
+    await this.platform.db
+      .update(oneTimeCodes)
+      .set({ requestKey: randomUUID() })
+      .where(
+        and(eq(oneTimeCodes.contactHash, contactHash), eq(oneTimeCodes.requestKey, requestKey)),
+      );
   }
 
   private hash(scope: string, value: string): string {

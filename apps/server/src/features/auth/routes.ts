@@ -16,8 +16,8 @@ interface Needs {
 }
 
 export function addAuthRoutes({ http, clock }: Platform, { codes, signIns, staff }: Needs): void {
-  http.route('POST /auth/otp', async ({ body, language, request }) => {
-    await codes.send({ purpose: 'rider', contact: readContact(body), language, ip: request.ip });
+  http.route('POST /auth/otp', async ({ body, language, request: { ip }, requestKey }) => {
+    await codes.send({ purpose: 'rider', contact: readContact(body), language, ip, requestKey });
     return CODE_SENT;
   });
   http.route('POST /auth/verify', async ({ body, language, requestKey }) => {
@@ -27,10 +27,10 @@ export function addAuthRoutes({ http, clock }: Platform, { codes, signIns, staff
   });
   http.route('POST /auth/sign-out', ({ sessionId }) => signIns.end(sessionId), { replay: false });
 
-  http.route('POST /ops/auth/otp', async ({ body, language, request }) => {
+  http.route('POST /ops/auth/otp', async ({ body, language, request: { ip }, requestKey }) => {
     const contact = readContact(body);
     const withhold = !(await staff.findActive(contact.address));
-    await codes.send({ purpose: 'staff', contact, language, ip: request.ip, withhold });
+    await codes.send({ purpose: 'staff', contact, language, ip, requestKey, withhold });
     return CODE_SENT;
   });
   http.route('POST /ops/auth/verify', async ({ body }) => {

@@ -10,6 +10,8 @@ export const oneTimeCodes = pgTable(
   {
     contactHash: text().primaryKey(),
     codeHash: text().notNull(),
+    /** Of the request that asked for the code. */
+    requestKey: uuid().notNull(),
     triesLeft: integer().notNull(),
     expiresAt: instantColumn().notNull(),
   },
