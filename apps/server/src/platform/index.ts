@@ -1,6 +1,6 @@
 export { addMs, DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, systemClock, type Clock } from './clock';
 export { coalesce } from './coalesce';
-export { commonRefusals, found, tooLarge } from './common-refusals';
+export { commonRefusals, found } from './common-refusals';
 export { loadConfig, SETTING_NAMES, SettingsError, type Config, type Settings } from './config';
 export { idColumn, instantColumn, newId } from './database/columns';
 export { brokenConstraint } from './database/errors';
@@ -8,6 +8,7 @@ export { placeholdersFor, prepared, valuesOf } from './database/prepared';
 export { onlyRow, toPage, type Page, type PageQuery } from './database/rows';
 export type { Db } from './database/types';
 export { FolderInUseError, lockFolder } from './folder-lock';
+export { readForm } from './http/form';
 export { bearerToken, parseInput, readJson } from './http/input';
 export { networkOf } from './http/network';
 export { RawJson, type Call, type Principal, type StaffAction } from './http/types';

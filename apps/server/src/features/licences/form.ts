@@ -7,7 +7,7 @@ import {
 } from '@scooter/core';
 import { calendarDate, MAX_PHOTO_BYTES } from '@scooter/core/api';
 import type { FastifyRequest } from 'fastify';
-import { commonRefusals, tooLarge } from '../../platform';
+import { readForm } from '../../platform';
 import { refuse } from './refusals';
 
 export interface LicenceForm {
@@ -18,18 +18,13 @@ export interface LicenceForm {
   categories: LicenceCategory[];
 }
 
-const LIMITS = { fileSize: MAX_PHOTO_BYTES, files: 2, fields: 20, fieldSize: 200 };
-const MAX_FORM_BYTES = LIMITS.files * MAX_PHOTO_BYTES + 64 * 1024;
+const TWO_PHOTOS = { maxFiles: 2, maxFileBytes: MAX_PHOTO_BYTES };
 
 export async function readLicenceForm(
   request: FastifyRequest,
   today: string,
 ): Promise<LicenceForm> {
-  // The parser would read an oversized photo to its end before saying so.
-  if (Number(request.headers['content-length']) > MAX_FORM_BYTES) {
-    throw tooLarge(MAX_PHOTO_BYTES);
-  }
-  const { files, fields } = await readParts(request).catch(blameSender);
+  const { files, fields } = await readForm(request, TWO_PHOTOS);
   const front = files.get('front');
   if (!front) throw refuse.front_photo_missing();
   const back = files.get('back');
@@ -41,23 +36,6 @@ export async function readLicenceForm(
     expiry: readExpiry(fields.get('expiry') ?? '', today),
     categories: readCategories(fields.getAll('categories').join()),
   };
-}
-
-async function readParts(
-  request: FastifyRequest,
-): Promise<{ files: Map<string, Buffer>; fields: URLSearchParams }> {
-  const files = new Map<string, Buffer>();
-  const fields = new URLSearchParams();
-  for await (const part of request.parts({ limits: LIMITS })) {
-    if (part.type === 'file') files.set(part.fieldname, await part.toBuffer());
-    else fields.append(part.fieldname, String(part.value));
-  }
-  return { files, fields };
-}
-
-/** The parser's errors for a broken body carry no status, and would pass for faults of ours. */
-function blameSender(error: { code?: string }): never {
-  throw error.code === 'FST_REQ_FILE_TOO_LARGE' ? error : commonRefusals.bad_request();
 }
 
 function readNumber(typed: string): string {
