@@ -7,6 +7,7 @@ import { commonRefusals } from '../common-refusals';
 import type { Config } from '../config';
 import { isStillUploading, refuseEarly } from './early-refusal';
 import { sendFailure } from './failures';
+import { refuseUnreadableRequest } from './unreadable-request';
 
 // Below this, compressing costs the server more than the bytes cost the rider.
 const COMPRESS_FROM_BYTES = 32 * 1024;
@@ -29,6 +30,7 @@ export async function createApp(
     // Longer than proxies and clients keep an idle connection, so none reuses one as it closes.
     keepAliveTimeout: 620_000,
     frameworkErrors: sendFailure,
+    clientErrorHandler: refuseUnreadableRequest,
   });
   // Bodies stay bytes until a route asks: a webhook's signature and a file import both need them so.
   app.removeAllContentTypeParsers();

@@ -48,6 +48,11 @@ describe('size', () => {
     expect(reply).toMatchObject(tooLarge('20 MB'));
   });
 
+  it('refuses an address and headers of over 16 KB', async () => {
+    const reply = await rider.request('GET', `/cities?${'a'.repeat(17 * 1024)}`);
+    expect(reply).toMatchObject({ ...tooLarge('16 KB'), status: 431 });
+  });
+
   it('refuses a body that does not say how long it is', async () => {
     const response = await fetch(`${sandbox.url}/auth/otp`, {
       method: 'POST',
