@@ -2,7 +2,7 @@ import { faPowerOff } from '@fortawesome/free-solid-svg-icons/faPowerOff';
 import type { Trip } from '@scooter/core/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Checklist } from '../../components/ride/Checklist';
 import { RideFailure } from '../../components/ride/RideFailure';
 import { Button } from '../../components/ui/Button';
@@ -17,9 +17,6 @@ import { useFormat } from '../../hooks/useFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useSecondsUntil } from '../../hooks/useSecondsUntil';
 import { useCancelTrip, useVehicleCommand } from '../../hooks/useTripActions';
-
-/** With less room, the plate that the rider must match would be cut short. */
-const DRAWING_MIN_SCREEN_PT = 320;
 
 function StartNote({ lapsesAt }: { lapsesAt: string }): ReactElement {
   const { t } = useTranslation();
@@ -36,7 +33,6 @@ export function TripStartScreen({ trip }: { trip: Trip }): ReactElement {
   const isOnline = useIsOnline();
   const command = useVehicleCommand(trip.id);
   const cancel = useCancelTrip(trip.id);
-  const { width, fontScale } = useWindowDimensions();
 
   const footer = (
     <>
@@ -67,9 +63,7 @@ export function TripStartScreen({ trip }: { trip: Trip }): ReactElement {
           <Readout label={t(`common.${trip.vehicleType}`)} value={trip.plate} />
           {trip.vehicle && <Battery pct={trip.vehicle.batteryPct} />}
         </View>
-        {width / fontScale >= DRAWING_MIN_SCREEN_PT && (
-          <VehicleDrawing type={trip.vehicleType} width={136} />
-        )}
+        <VehicleDrawing type={trip.vehicleType} width={136} />
       </Panel>
       <Checklist type={trip.vehicleType} />
     </Screen>
@@ -77,6 +71,7 @@ export function TripStartScreen({ trip }: { trip: Trip }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  vehicle: { flexDirection: 'row', alignItems: 'center' },
-  plate: { flex: 1, gap: space.xs },
+  // The rider must match the whole plate, so a long or enlarged one sends the drawing below it.
+  vehicle: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  plate: { flexGrow: 1, flexShrink: 1, gap: space.xs },
 });
