@@ -81,7 +81,9 @@ export class Phone {
 
   /** Takes the screen once it shows the text of `key`, scrolled there if need be. */
   async shot(name: string, key?: ParseKeys) {
-    if (key) await this.text(key).scrollIntoViewIfNeeded();
+    // An answer that was on its way when the network went takes the offline notice down for a moment.
+    if (key)
+      await expect(() => this.text(key).scrollIntoViewIfNeeded()).toPass({ timeout: 60_000 });
     await capture(this.page, name, phoneLooks(this.language));
   }
 }
