@@ -29,10 +29,12 @@ describe('a vehicle left standing', () => {
     await sandbox.advance(29 * MINUTE);
     expect((await readTrip(ride)).state).toBe('riding');
 
-    await sandbox.advance(11 * MINUTE);
+    // After a longer skip, a sweep could come before the next report and find the vehicle out of touch.
+    await sandbox.advance(MINUTE);
+    await expect.poll(() => isLocked(sandbox, ride.vehicle)).toBe(true);
+    await sandbox.advance(10 * MINUTE);
 
     expect(await readTrip(ride)).toMatchObject({ state: 'paused', pausedSeconds: 10 * MINUTE });
-    await expect.poll(() => isLocked(sandbox, ride.vehicle)).toBe(true);
     expect(await messagesTo(ride.rider)).toContain('We paused your trip');
     expect((await ride.rider.call('POST /trips/:id/resume', ride)).state).toBe('riding');
   });
