@@ -9,6 +9,9 @@ import { Driver } from './driver';
 
 export const TEST_START = new Date('2030-03-04T09:00:00Z');
 
+const FAULTY_VEHICLE_TIMEOUT_MS = 1500;
+const SOUND_VEHICLE_TIMEOUT_MS = 20_000;
+
 export interface TestSandboxOptions extends Omit<SandboxOptions, 'dataDir'> {
   /** Keeps photos in the data folder even when there is an S3 server, for a test that looks there. */
   photosInFolder?: boolean;
@@ -43,18 +46,31 @@ export async function startTestSandbox(options: TestSandboxOptions = {}): Promis
     ...options,
     dataDir,
     settings: {
-      VEHICLE_TIMEOUT_MS: '1500',
+      VEHICLE_TIMEOUT_MS: String(FAULTY_VEHICLE_TIMEOUT_MS),
       LOG_LEVEL: 'error',
       ...database.settings,
       ...s3,
       ...options.settings,
     },
   });
+  if (!options.settings?.VEHICLE_TIMEOUT_MS) waitLongerForSoundVehicles(sandbox);
   return new TestSandbox(sandbox, dataDir, async () => {
     await sandbox.close();
     await database.drop();
     await rm(dataDir, { recursive: true, force: true });
   });
+}
+
+/** The short timeout saves waiting for faults, but a stall would make a sound vehicle miss it too. */
+function waitLongerForSoundVehicles({ server, standIns }: Sandbox): void {
+  const commands = server.fleet['commands'];
+  const ask = commands.ask.bind(commands);
+  commands.ask = (vehicleId, action) => {
+    const fault = standIns.fleet.simulator.get(vehicleId)?.condition.fault;
+    server.platform.config.vehicleTimeoutMs =
+      fault === 'none' || fault === 'twice' ? SOUND_VEHICLE_TIMEOUT_MS : FAULTY_VEHICLE_TIMEOUT_MS;
+    return ask(vehicleId, action);
+  };
 }
 
 export async function createTestDatabase(

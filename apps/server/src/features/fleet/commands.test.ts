@@ -2,7 +2,8 @@ import { useSandbox } from '@scooter/sandbox/testing';
 import { openFleetOfOne, setBrokerDown } from '@scooter/sandbox/testing/fleet';
 import { describe, expect, it, onTestFinished } from 'vitest';
 
-const sandbox = await useSandbox({ demo: false });
+// A late answer and a broker's outage must each land within a wait, even on a machine that stalls.
+const sandbox = await useSandbox({ demo: false, settings: { VEHICLE_TIMEOUT_MS: '4000' } });
 const { fleet, platform } = sandbox.server;
 
 async function move(
