@@ -32,6 +32,8 @@ function repairPolygon(polygon: RawPolygon): { ground: Ground; repaired: number 
 
 /** Untangling a ring changes its area only if it crossed itself. */
 function repairRing(ring: LngLat[]): { ground: Ground; crossesItself: boolean } {
+  // Clipper throws on a path with no points.
+  if (ring.length === 0) return { ground: [], crossesItself: false };
   const path = toPath(ring);
   const ground = Clipper.union([path], FillRule.EvenOdd);
   const untangledArea = ground.reduce((sum, part) => sum + signedArea(part), 0);

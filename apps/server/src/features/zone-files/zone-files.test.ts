@@ -57,6 +57,11 @@ describe('GeoJSON', () => {
     expect(load(file)).toMatchObject({ skipped: 3, repaired: 0 });
   });
 
+  it('skips a polygon that was never drawn, and passes over an empty hole', () => {
+    const file = collection(polygon([]), polygon(square, []));
+    expect(load(file)).toEqual({ ...load(polygon(square)), skipped: 1 });
+  });
+
   it('repairs a bow tie into its two halves', () => {
     const result = load(polygon([0, 2, 1, 3].map((corner) => square[corner] ?? [])));
     expect(result.repaired).toBe(1);
