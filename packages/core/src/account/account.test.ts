@@ -51,6 +51,7 @@ describe('contacts', () => {
     ['+34 612 34 56 78', true],
     ['0039 (333) 123-4567', true],
     ['\u202a+33 6.12.34.56.78\u202c', true],
+    ['+49 171 / 1234567', true],
     ['612345678', false],
     ['+34 six', false],
   ])('judges the phone %j as %s', (phone, verdict) => {

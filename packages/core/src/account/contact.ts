@@ -19,7 +19,7 @@ export function isEmail(typed: string): boolean {
 
 /** Drops the punctuation that people type, and the direction marks that contact lists paste. */
 export function compactPhone(typed: string): string {
-  return typed.replace(/[\s().\p{Pd}\p{Cf}]/gu, '').replace(/^00/, '+');
+  return typed.replace(/[\s()./\p{Pd}\p{Cf}]/gu, '').replace(/^00/, '+');
 }
 
 /** A number with its country code, after `+` or `00`. The server also checks that country's lengths. */
