@@ -11,7 +11,7 @@ export function TripActions({ trip }: { trip: StaffTrip }): ReactNode {
   const end = useApiAction('POST /ops/trips/:id/end', 'Trip ended');
   const uphold = useApiAction('POST /ops/trips/:id/uphold', 'Fare upheld');
   const refund = useApiAction('POST /ops/trips/:id/refund', 'Refund made');
-  const refundableCents = trip.costCents - (trip.payment?.refundedCents ?? 0);
+  const refundableCents = trip.payment?.refundableCents ?? 0;
 
   if (isLiveTrip(trip.state)) {
     return (

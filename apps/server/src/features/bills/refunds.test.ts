@@ -59,7 +59,8 @@ describe('a refund', () => {
     expect(await fareOf(sandbox, tripId)).toMatchObject({
       status: 'paid',
       waivedCents: 300,
-      refundedCents: 350,
+      refundedCents: 50,
+      refundableCents: 150,
     });
   });
 

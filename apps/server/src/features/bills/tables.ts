@@ -21,6 +21,7 @@ export const bills = pgTable(
     waivedCents: centsColumn(),
     /** What earlier bills carried into this one's card charge. Their own rows account for it. */
     broughtForwardCents: centsColumn(),
+    /** All refunds, also the parts that paid nothing out because nothing had been paid. */
     refundedCents: centsColumn(),
     refundedToCreditCents: centsColumn(),
     refundedToCardCents: centsColumn(),

@@ -41,7 +41,8 @@ function describe(bill: Bill, charge: Charge | null): FareDescription {
       carriedCents: owedAs('carried') + collectedLaterCents,
       broughtForwardCents: bill.broughtForwardCents,
       waivedCents: bill.waivedCents,
-      refundedCents: bill.refundedCents,
+      refundedCents: bill.refundedToCardCents + bill.refundedToCreditCents,
+      refundableCents: bill.totalCents - bill.refundedCents,
       card:
         involvesCard && charge?.cardBrand && charge.cardLast4
           ? { brand: charge.cardBrand, last4: charge.cardLast4 }

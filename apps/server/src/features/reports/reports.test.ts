@@ -90,6 +90,23 @@ describe('exports', () => {
     expect((await download('transactions', '2030-03-30'))[0]?.rider_name).toBe(cell);
   });
 
+  it('count a refund as refunded if it paid out, and as waived if it dropped a debt', async () => {
+    await sandbox.advance(24 * 3600);
+    for (const testCard of ['pm_card_visa', null]) {
+      const { trip } = await wholeRide(sandbox, {
+        rider: await sandbox.rider({ testCard }),
+        seconds: 120,
+      });
+      const request = { params: { id: trip.id }, body: { amountCents: 16 } };
+      await admin.call('POST /ops/trips/:id/refund', request);
+    }
+
+    expect(await download('trips', '2030-03-31')).toMatchObject([
+      { card_cents: '116', owed_cents: '0', waived_cents: '0', refunded_cents: '16' },
+      { card_cents: '0', owed_cents: '100', waived_cents: '16', refunded_cents: '0' },
+    ]);
+  });
+
   it('lose no row between pages, even when all share one instant', async () => {
     const ids = Array.from({ length: 2 * PAGE_SIZE + 1 }, () => randomUUID()).sort();
     const createdAt = new Date('2029-01-01T23:59:59.999Z');

@@ -9,7 +9,7 @@ import { cellsOf, isoText, PAGE_SIZE, streamCsv } from './csv';
 import { type Period, restOfPeriod } from './period';
 
 /** A trip that never unlocked has no bill. */
-const orZero = (cents: Column): SQL => sql`coalesce(${cents}, 0)`;
+const orZero = (cents: Column | SQL): SQL => sql`coalesce(${cents}, 0)`;
 
 const COLUMNS = {
   trip_id: trips.id,
@@ -30,7 +30,7 @@ const COLUMNS = {
   card_cents: orZero(bills.cardCents),
   owed_cents: orZero(bills.owedCents),
   waived_cents: orZero(bills.waivedCents),
-  refunded_cents: orZero(bills.refundedCents),
+  refunded_cents: orZero(sql`${bills.refundedToCardCents} + ${bills.refundedToCreditCents}`),
 };
 
 /** The trips that were closed in a period, oldest first. */

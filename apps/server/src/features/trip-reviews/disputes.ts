@@ -5,7 +5,7 @@ import {
   amendTrip,
   lockOwnTrip,
   lockTrip,
-  refundedCents,
+  refundableCents,
   trips as tripTable,
   type TripRow,
 } from '../trips';
@@ -60,9 +60,9 @@ async function refund(
   const refunded = await db.transaction(async (tx) => {
     const trip = await lockTrip(tx, params.id);
     if (!wasBilled(trip)) throw staffRefusal(409, 'not_billed', 'This trip has no fare to refund');
-    const before = await refundedCents(fares, tx, trip);
+    const before = await refundableCents(fares, tx, trip);
     await fares.refund(tx, { tripId: trip.id, amountCents: body.amountCents, key: requestKey });
-    const isRepeat = (await refundedCents(fares, tx, trip)) === before;
+    const isRepeat = (await refundableCents(fares, tx, trip)) === before;
     if (isRepeat) return trip;
     return amendTrip(tx, trip, settle(trip, 'refunded', body.note, clock.now()));
   });

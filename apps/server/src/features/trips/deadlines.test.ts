@@ -86,7 +86,7 @@ describe('a finish that arrives after the server ended the trip', () => {
 
     expect(await readTrip(ride)).toMatchObject({
       costCents: 116,
-      payment: { refundedCents: 30 * 33 },
+      payment: { refundedCents: 30 * 33, refundableCents: 116 },
     });
   });
 

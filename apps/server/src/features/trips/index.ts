@@ -14,7 +14,7 @@ import { VehicleQueue } from './vehicle-queue';
 import { listTrips, viewTrip, type TripSummaryView, type TripView } from './views';
 
 export { note as addToTimeline } from './lifecycle/steps';
-export { refundedCents } from './pricing';
+export { refundableCents } from './pricing';
 export { amendTrip, lockOwnTrip, lockTrip } from './store';
 export { trips, type TripRow } from './tables';
 

@@ -3,7 +3,7 @@ import type { Db } from '../../platform';
 import { priceEndedTrip } from './closing';
 import type { TripContext } from './context';
 import { meterStopAt, note } from './lifecycle/steps';
-import { refundedCents } from './pricing';
+import { refundableCents } from './pricing';
 import { amendTrip, lockTrip } from './store';
 import type { Parking, TripRow } from './tables';
 
@@ -45,7 +45,7 @@ async function reprice(
   const endAt = meterStopAt(finished, trip.endAt.getTime());
   const priced = await priceEndedTrip(context, tx, { ...finished, endAt });
 
-  const keptCents = trip.costCents - (await refundedCents(context.fares, tx, trip));
+  const keptCents = await refundableCents(context.fares, tx, trip);
   const amountCents = keptCents - priced.costCents;
   if (amountCents <= 0) return amendTrip(tx, trip, priced);
   await context.fares.refund(tx, { tripId: trip.id, amountCents, key: `late finish ${trip.id}` });

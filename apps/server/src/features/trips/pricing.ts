@@ -43,6 +43,6 @@ export async function priceUntil(
   };
 }
 
-export async function refundedCents(fares: Fares, db: Db, { id }: TripRow): Promise<number> {
-  return (await fares.describe(db, [id])).get(id)?.payment.refundedCents ?? 0;
+export async function refundableCents(fares: Fares, db: Db, { id }: TripRow): Promise<number> {
+  return (await fares.describe(db, [id])).get(id)?.payment.refundableCents ?? 0;
 }

@@ -77,7 +77,10 @@ export const tripPayment = z.object({
   broughtForwardCents: cents,
   /** Was owed, until a waiver or a refund dropped it. */
   waivedCents: cents,
+  /** Went back to the card or to credit. */
   refundedCents: cents,
+  /** The most that a further refund may be. */
+  refundableCents: cents,
   card: z.object({ brand: z.string(), last4: z.string() }).nullable(),
 });
 
