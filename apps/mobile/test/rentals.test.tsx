@@ -1,5 +1,5 @@
 import { addDays } from '@scooter/core';
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { toLocalDate } from '../src/contexts/language/localDates';
 import { openFromMenu, pickDate, press, sandbox } from './support/app';
 
@@ -25,4 +25,16 @@ it('books from a pin on the map for the days picked, and cancels for a full refu
   await press('Cancel booking');
   await press('Yes, cancel it');
   expect(await screen.findByText('€160.00 refunded')).toBeOnTheScreen();
+});
+
+it('takes a refusal down once the rider chooses another model', async () => {
+  const rider = await sandbox.rider({ testCard: 'pm_card_chargeCustomerFail' });
+  await openFromMenu(rider, 'Rental points');
+  await press(/^Paris Bastille/);
+  await press(/^125cc/, 'radio');
+  await press('Book and pay €40.00');
+  await screen.findByText(/card was declined/);
+
+  await press(/^50cc/, 'radio');
+  await waitFor(() => expect(screen.queryByText(/card was declined/)).not.toBeOnTheScreen());
 });

@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect } from 'react';
 import {
   useForm,
   type Control,
@@ -32,11 +33,21 @@ export function useApiForm<Values extends FieldValues>({
   defaultValues,
   send,
 }: Options<Values>): ApiForm<Values> {
-  const { control, handleSubmit, setError, formState } = useForm<Values>({
+  const { control, handleSubmit, setError, clearErrors, subscribe, formState } = useForm<Values>({
     resolver: yupResolver(schema) as unknown as Resolver<Values>,
     defaultValues,
   });
   const { isSubmitting, isDirty, errors } = formState;
+
+  // A refusal is about the values that were sent.
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ type }) => type === 'change' && clearErrors('root'),
+      }),
+    [subscribe, clearErrors],
+  );
 
   const showFailure = ({ fields, message }: ApiError): void => {
     const wrong = Object.entries(fields).filter(([name]) => name in defaultValues);
