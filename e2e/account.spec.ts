@@ -1,10 +1,11 @@
 import { readFile } from 'node:fs/promises';
 import { LANGUAGES } from '@scooter/core';
+import type { Driver } from '@scooter/sandbox/testing/driver';
 import { beginRide } from '@scooter/sandbox/testing/ride';
 import { expectAccessible } from './support/accessibility';
 import { field, openFromMenu, press, shown, storedText } from './support/account';
 import { cutServer } from './support/network';
-import { button, openApp } from './support/rider';
+import { button, openApp, openBesideVehicle, openVehicle } from './support/rider';
 import { expect, test } from './support/sandbox';
 
 test('check 12: deleting the account during a trip is refused with "End your trip first"', async ({
@@ -132,11 +133,14 @@ test('the rider downloads their data as a file', async ({ page, sandbox }) => {
   expect(data).toContain(licence!.number);
 });
 
+async function publishTerms(sandbox: Driver) {
+  const texts = Object.fromEntries(LANGUAGES.map((language) => [language, 'No wheelies.']));
+  return (await sandbox.admin()).call('POST /ops/terms', { body: { texts } });
+}
+
 test('changed terms are shown, and accepted again', async ({ page, sandbox }) => {
   const rider = await sandbox.rider();
-  const staff = await sandbox.admin();
-  const texts = Object.fromEntries(LANGUAGES.map((language) => [language, 'No wheelies.']));
-  const { version } = await staff.call('POST /ops/terms', { body: { texts } });
+  const { version } = await publishTerms(sandbox);
   await openApp(page, rider);
   await openFromMenu(page, 'Profile');
   await press(page, 'Terms of use To accept');
@@ -209,4 +213,19 @@ test('a save whose answer is lost shows the failure and keeps what was typed', a
   await context.setOffline(false);
   await press(page, 'Save');
   await expect(shown(page, 'Núria Puig')).toBeVisible();
+});
+
+test('a refusal over changed terms is gone once they are accepted', async ({ page, sandbox }) => {
+  const { vehicle } = await openBesideVehicle(page, sandbox);
+  await openVehicle(page, vehicle);
+  await page.route('**/reservations', async (route) => {
+    await publishTerms(sandbox);
+    await route.continue();
+  });
+  await press(page, 'Reserve');
+  await press(page, 'Read terms');
+  await press(page, 'Accept the terms');
+
+  await expect(button(page, 'Reserve')).toBeEnabled();
+  await expect(page.getByText('Accept the current terms first')).toHaveCount(0);
 });

@@ -1,6 +1,6 @@
 import { RESERVATION_MINUTES } from '@scooter/core';
 import type { City, LatLng, Vehicle } from '@scooter/core/api';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/ui/Button';
 import { Notice } from '../../components/ui/Notice';
@@ -35,6 +35,12 @@ export function VehicleOffer(props: VehicleOfferProps): ReactElement {
   const isTaken = props.isTaken && !reserve.isPending && !reserve.isSuccess;
   const takenReason = isTaken ? t('map.block.taken') : undefined;
   const reason = isOnline ? (block?.reason ?? takenReason) : t('map.block.offline');
+
+  // A block says the same as the refusal, and unlike it goes away once it is mended.
+  const { isError, reset } = reserve;
+  useEffect(() => {
+    if (block && isError) reset();
+  }, [block, isError, reset]);
 
   return (
     <>
