@@ -1,7 +1,13 @@
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useWindowDimensions, View, type StyleProp, type ViewStyle } from 'react-native';
 import type { ColorName } from '../../contexts/theme/ThemeContext';
+import { space } from '../../contexts/theme/tokens';
 import { Text } from './Text';
+
+/** About what one character takes at display size. */
+const DISPLAY_CHARACTER_WIDTH = 30;
+/** The margins of the screen and of the panel. */
+const DISPLAY_MARGINS = 4 * space.lg;
 
 interface ReadoutProps {
   label: string;
@@ -22,13 +28,16 @@ export function Readout({
   style,
   testID,
 }: ReadoutProps): ReactElement {
+  // Browsers ignore `adjustsFontSizeToFit`, and would cut an amount short.
+  const fitsDisplay =
+    value.length * DISPLAY_CHARACTER_WIDTH <= useWindowDimensions().width - DISPLAY_MARGINS;
   return (
     <View accessible role="group" aria-label={`${label}: ${value}`} style={style}>
       <Text variant="label" color="muted" align={align}>
         {label}
       </Text>
       <Text
-        variant={size}
+        variant={size === 'display' && !fitsDisplay ? 'title' : size}
         color={color}
         align={align}
         numberOfLines={1}
