@@ -89,7 +89,11 @@ tour('changed terms', async ({ app, page, sandbox }) => {
 
 tour('lists', async ({ app, page, sandbox }) => {
   const isHistory = ({ pathname }: URL) => pathname === '/trips';
-  await openApp(page, await sandbox.rider());
+  const rider = await sandbox.rider();
+  const body = { amountCents: 117_823, currency: 'EUR', reason: 'A long balance' } as const;
+  const admin = await sandbox.admin();
+  await admin.call('POST /ops/riders/:id/goodwill', { params: { id: rider.userId }, body });
+  await openApp(page, rider);
   await page.route(isHistory, () => undefined);
   await app.goTo('account.menu.history');
   await app.shot('list-loading', 'receipt.history.title');
@@ -108,4 +112,7 @@ tour('lists', async ({ app, page, sandbox }) => {
   await app.shot('map-offline', 'map.offlineHint');
   await app.goTo('account.menu.bookings');
   await app.shot('list-offline', 'common.noConnection');
+  await app.press('common.back');
+  await app.goTo('account.menu.wallet');
+  await app.shot('wallet-offline', 'common.loadsWhenOnline');
 });

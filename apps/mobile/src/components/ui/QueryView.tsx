@@ -8,6 +8,8 @@ import { space } from '../../contexts/theme/tokens';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useTheme } from '../../hooks/useTheme';
 import { EmptyState } from './EmptyState';
+import { Section } from './Section';
+import { Text } from './Text';
 
 interface Query<Data> {
   data: Data | undefined;
@@ -17,18 +19,36 @@ interface Query<Data> {
 
 interface QueryViewProps<Data> {
   query: Query<Data>;
+  /** For a read that is one part of a screen: its heading, until its data brings its own. */
+  part?: string;
   children: (data: Data) => ReactNode;
 }
 
 /** Shows a read's data, greyed while offline, or else why there is none. */
-export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactElement {
+export function QueryView<Data>({ query, part, children }: QueryViewProps<Data>): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const isOnline = useIsOnline();
 
   if (query.data !== undefined) {
     return <GreyedThemeProvider isGreyed={!isOnline}>{children(query.data)}</GreyedThemeProvider>;
   }
+  if (part === undefined) return <NoData query={query} />;
+  return (
+    <Section title={part}>
+      {isOnline ? (
+        <NoData query={query} />
+      ) : (
+        <Text color="muted">{t('common.loadsWhenOnline')}</Text>
+      )}
+    </Section>
+  );
+}
+
+function NoData({ query }: { query: Query<unknown> }): ReactElement {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const isOnline = useIsOnline();
+
   if (!isOnline) {
     return (
       <EmptyState

@@ -68,7 +68,7 @@ export function WalletBalance({
           onPress={card ? () => pay({ kind: 'debt', currency }) : addCard}
         />
       )}
-      <QueryView query={shop}>
+      <QueryView query={shop} part={t('wallet.packs.title')}>
         {(products) => (
           <Shop {...products} onChoose={(chosen) => !payment.isPending && setProduct(chosen)} />
         )}

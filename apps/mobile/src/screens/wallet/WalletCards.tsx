@@ -18,7 +18,7 @@ export function WalletCards({ onAdd }: { onAdd: () => void }): ReactElement {
   const close = (): void => setRemoving(undefined);
   return (
     <>
-      <QueryView query={cards}>
+      <QueryView query={cards} part={t('wallet.cards.title')}>
         {(items) => (
           <CardList
             cards={items}

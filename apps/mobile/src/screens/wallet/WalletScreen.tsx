@@ -64,13 +64,13 @@ export function WalletScreen({ navigation, route }: ScreenProps<'Wallet'>): Reac
                 )}
                 <WalletBalance wallet={wallet} onAddCard={addCard} />
                 <WalletCards onAdd={addCard} />
-                <Section title={t('wallet.history.title')}>
-                  <QueryView query={transactions}>
-                    {(rows) =>
-                      rows.length === 0 && <Text color="muted">{t('wallet.history.empty')}</Text>
-                    }
-                  </QueryView>
-                </Section>
+                <QueryView query={transactions} part={t('wallet.history.title')}>
+                  {(rows) => (
+                    <Section title={t('wallet.history.title')}>
+                      {rows.length === 0 && <Text color="muted">{t('wallet.history.empty')}</Text>}
+                    </Section>
+                  )}
+                </QueryView>
               </View>
             }
             ListFooterComponent={
