@@ -94,10 +94,14 @@ it('logs each request as JSON, without ids, positions, contacts or tokens', asyn
   await anyone.call('POST /auth/otp', { body: { email: 'private@example.com' } });
   await anyone.request('GET', '/private@example.com');
 
-  await expect.poll(() => serve.output()).toMatch(/"route":"other","status":404.*\n$/);
+  await expect
+    .poll(() => serve.output())
+    .toMatch(/"POST \/auth\/otp".*"route":"other","status":404.*\n/s);
+  // A line that is still being written is left out.
   const lines = serve
     .output()
     .split('\n')
+    .slice(0, -1)
     .filter((line) => line.startsWith('{'));
   expect(lines.map((line) => JSON.parse(line))).toContainEqual(
     expect.objectContaining({ route: 'POST /trips/:id/start', status: 200, level: 30 }),
