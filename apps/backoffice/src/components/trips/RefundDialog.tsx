@@ -1,5 +1,6 @@
 import { TextInput } from '@mantine/core';
-import type { ReactNode } from 'react';
+import type { StaffTrip } from '@scooter/core/api';
+import { useState, type ReactNode } from 'react';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import type { BodyOf, Submit } from '../../types/data';
 import { formatMoney } from '../format/numbers';
@@ -9,12 +10,15 @@ import { MAX_REASON_LENGTH } from '../forms/ReasonDialog';
 import { isPositiveAmount } from '../forms/rules';
 
 interface Props {
-  refundableCents: number;
-  currency: string;
+  trip: StaffTrip;
   onSubmit: Submit<BodyOf<'POST /ops/trips/:id/refund'>>;
 }
 
-export function RefundDialog({ refundableCents, currency, onSubmit }: Props): ReactNode {
+export function RefundDialog({ trip, onSubmit }: Props): ReactNode {
+  // The trip may be read again while the dialog covers it.
+  const [{ currency, state, payment }] = useState(trip);
+  const refundableCents = payment?.refundableCents ?? 0;
+  const seen = { isDisputed: state === 'disputed', refundableCents };
   const most = formatMoney(refundableCents, currency);
   const form = useSubmitForm({
     initialValues: { amountCents: refundableCents, note: '' },
@@ -22,7 +26,8 @@ export function RefundDialog({ refundableCents, currency, onSubmit }: Props): Re
       amountCents: (cents) =>
         cents > refundableCents ? `Enter ${most} or less` : isPositiveAmount(cents),
     },
-    onSubmit: ({ amountCents, note }) => onSubmit({ amountCents, note: note.trim() || undefined }),
+    onSubmit: ({ amountCents, note }) =>
+      onSubmit({ amountCents, note: note.trim() || undefined, seen }),
   });
   return (
     <FormDialog

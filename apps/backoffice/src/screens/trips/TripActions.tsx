@@ -40,11 +40,7 @@ export function TripActions({ trip }: { trip: StaffTrip }): ReactNode {
       )}
       {refundableCents > 0 && (
         <DialogButton label="Refund" hotkey="R" primary>
-          <RefundDialog
-            refundableCents={refundableCents}
-            currency={trip.currency}
-            onSubmit={(body) => refund({ params, body })}
-          />
+          <RefundDialog trip={trip} onSubmit={(body) => refund({ params, body })} />
         </DialogButton>
       )}
     </>

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { staffRefusal, type Call } from '../../platform';
+import { staffRefusal, type Call, type Refusal } from '../../platform';
 import {
   addToTimeline,
   amendTrip,
@@ -64,6 +64,10 @@ async function refund(
     await fares.refund(tx, { tripId: trip.id, amountCents: body.amountCents, key: requestKey });
     const isRepeat = (await refundableCents(fares, tx, trip)) === before;
     if (isRepeat) return trip;
+    const { seen } = body;
+    const isDisputed = trip.state === 'disputed';
+    if (seen && (seen.refundableCents !== before || seen.isDisputed !== isDisputed))
+      throw decidedByColleague();
     return amendTrip(tx, trip, settle(trip, 'refunded', body.note, clock.now()));
   });
   await fares.collect(refunded.id);
@@ -76,11 +80,17 @@ function uphold(
 ): Promise<TripRow> {
   return db.transaction(async (tx) => {
     const trip = await lockTrip(tx, params.id);
-    if (trip.dispute?.status === 'upheld') return trip;
-    if (trip.state !== 'disputed')
-      throw staffRefusal(409, 'no_open_dispute', 'This trip has no open dispute');
+    const { dispute } = trip;
+    if (!dispute) throw staffRefusal(409, 'no_open_dispute', 'This trip has no open dispute');
+    if (dispute.status === 'upheld' && dispute.note === body.note) return trip;
+    if (dispute.status !== 'open') throw decidedByColleague();
     return amendTrip(tx, trip, settle(trip, 'upheld', body.note, clock.now()));
   });
+}
+
+function decidedByColleague(): Refusal {
+  const message = 'A colleague has already decided on this trip. Reload it to see how';
+  return staffRefusal(409, 'already_decided', message);
 }
 
 function settle(
@@ -89,9 +99,11 @@ function settle(
   note: string | undefined,
   now: Date,
 ): TripRow {
+  const { dispute } = trip;
+  const earlierNote = dispute?.status === status ? dispute.note : null;
   return {
     ...addToTimeline(trip, status, now.getTime()),
     state: 'ended',
-    dispute: trip.dispute && { ...trip.dispute, status, note: note ?? null },
+    dispute: dispute && { ...dispute, status, note: note ?? earlierNote },
   };
 }

@@ -57,6 +57,42 @@ describe('a dispute', () => {
     expect((await dispute(ride)).body.code).toBe('dispute_settled');
   });
 
+  it.each([
+    ['refund', 'refund'],
+    ['uphold', 'refund'],
+    ['refund', 'uphold'],
+    ['uphold', 'uphold'],
+  ] as const)('keeps one agent’s %s against another’s %s', async (first, second) => {
+    const ride = await wholeRide(sandbox);
+    await dispute(ride);
+    const seen = { isDisputed: true, refundableCents: ride.trip.costCents };
+    const decide = (action: typeof first, note: string) =>
+      admin.send(`POST /ops/trips/:id/${action}`, {
+        ...ride,
+        body: { amountCents: 20, seen, note },
+      });
+
+    await decide(first, 'First');
+    expect((await decide(second, 'Second')).body.code).toBe('already_decided');
+
+    expect(await readTrip(ride)).toMatchObject({
+      dispute: { note: 'First' },
+      payment: { refundedCents: first === 'refund' ? 20 : 0 },
+    });
+  });
+
+  it('keeps its answer through a further refund that has none', async () => {
+    const ride = await wholeRide(sandbox);
+    await dispute(ride);
+    for (const note of ['Sorry', undefined])
+      await admin.call('POST /ops/trips/:id/refund', { ...ride, body: { amountCents: 20, note } });
+
+    expect(await readTrip(ride)).toMatchObject({
+      dispute: { note: 'Sorry' },
+      payment: { refundedCents: 40 },
+    });
+  });
+
   it('needs a receipt', async () => {
     expect((await dispute(await beginRide(sandbox))).body.code).toBe('nothing_to_dispute');
   });

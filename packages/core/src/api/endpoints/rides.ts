@@ -170,7 +170,12 @@ export const rideEndpoints = {
   'POST /ops/trips/:id/refund': {
     access: 'agent',
     summary: 'Refund a fare or part of it, which settles its dispute',
-    body: z.object({ amountCents: priceCents.min(1), note: text(500).optional() }),
+    body: z.object({
+      amountCents: priceCents.min(1),
+      note: text(500).optional(),
+      /** The trip as the caller saw it. If a colleague has acted since, nothing is refunded. */
+      seen: z.object({ isDisputed: z.boolean(), refundableCents: priceCents }).optional(),
+    }),
     response: staffTrip,
   },
   'POST /ops/trips/:id/uphold': {
