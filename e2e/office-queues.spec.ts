@@ -71,6 +71,41 @@ test('a key that is held down decides one licence only', async ({ page, sandbox 
   expect(await licenceOf(next)).toMatchObject({ status: 'rejected' });
 });
 
+test('a double click decides one licence only', async ({ page, sandbox }) => {
+  await applicant(sandbox, 'Gina Click');
+  const next = await applicant(sandbox, 'Hugo Click');
+  await openOffice(page, await sandbox.admin(), 'queues/licences');
+  await stepTo(page, 'Gina Click');
+  await click(page, 'Approve');
+  await expect(fact(page, 'Name')).toHaveText('Hugo Click');
+  await page.getByRole('button', { name: 'Approve' }).click({ trial: true });
+  await page.mouse.down({ clickCount: 2 });
+  await page.mouse.up({ clickCount: 2 });
+  await typeReason(page, 'r', 'Blurred');
+  expect(await licenceOf(next)).toMatchObject({ status: 'rejected' });
+});
+
+test('a queue stays on its item while a colleague decides others', async ({ page, sandbox }) => {
+  const plates = [];
+  for (const name of ['Ines', 'Jon', 'Kim', 'Lea'])
+    plates.push((await troubledRide(sandbox, name, 'Loose mirror')).vehicle.plate);
+  const [earlier, open, next] = plates;
+  const admin = await sandbox.admin();
+  await openOffice(page, admin, 'queues/damage');
+  await stepTo(page, open);
+  const { items } = await admin.call('GET /ops/damage-reports');
+  const { id } = items.find(({ plate }) => plate === earlier)!;
+  await admin.call('POST /ops/damage-reports/:id/resolve', { params: { id } });
+
+  await click(page, 'Horn');
+  await expect(page.getByText('Horn sounded')).toBeVisible();
+  await expect(queueEntry(page, earlier)).toBeVisible();
+  await click(page, 'Close report');
+
+  await expect(queueEntry(page, open)).toBeHidden();
+  await expect(queueEntry(page, next)).toHaveAttribute('aria-current', 'true');
+});
+
 test('a licence that a colleague has decided keeps their decision, and says so', async ({
   page,
   sandbox,

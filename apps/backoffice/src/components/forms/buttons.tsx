@@ -1,6 +1,6 @@
 import { Button, Popover } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
-import type { ReactNode, Ref } from 'react';
+import type { MouseEvent, ReactNode, Ref } from 'react';
 import { CloseDialogContext } from '../../contexts/DialogContext';
 import { useKey } from '../../hooks/useKey';
 import { useTask } from '../../hooks/useTask';
@@ -19,7 +19,8 @@ interface Appearance {
 }
 
 interface KeyButtonProps extends Appearance {
-  onClick: () => void;
+  /** A press of the hotkey has no event. */
+  onClick: (event?: MouseEvent) => void;
   loading?: boolean;
   ref?: Ref<HTMLButtonElement>;
 }
@@ -51,10 +52,16 @@ export function ActionButton({
   ...appearance
 }: Appearance & { onRun: () => Promise<unknown> }): ReactNode {
   const task = useTask();
+
+  function run(event?: MouseEvent): void {
+    // In a queue, the second click of a double click would land on the next item's button.
+    if ((event?.detail ?? 0) <= 1) void task.run(onRun);
+  }
+
   return (
     <Popover opened={task.error !== null} onDismiss={task.clearError} width={300} withRoles={false}>
       <Popover.Target>
-        <KeyButton {...appearance} loading={task.isRunning} onClick={() => void task.run(onRun)} />
+        <KeyButton {...appearance} loading={task.isRunning} onClick={run} />
       </Popover.Target>
       <Popover.Dropdown p={0} bd={0} bg="none">
         <Failure error={task.error} />

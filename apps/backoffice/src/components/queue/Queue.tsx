@@ -27,12 +27,14 @@ function scrollIntoView(element: HTMLElement | null): void {
 export function Queue<Item extends { id: string }>(props: Props<Item>): ReactNode {
   const { title, list, empty, filter, describe, children } = props;
   const items = list.data ?? [];
-  const [wantedIndex, setWantedIndex] = useState(0);
-  const index = Math.min(wantedIndex, items.length - 1);
+  // A position would skip an item whenever a colleague decides an earlier one.
+  const [passedIds, setPassedIds] = useState<ReadonlySet<string>>(new Set());
+  const firstUnpassed = items.findIndex(({ id }) => !passedIds.has(id));
+  const index = firstUnpassed === -1 ? items.length - 1 : firstUnpassed;
   const current = items[index];
 
   function open(nextIndex: number): void {
-    setWantedIndex(nextIndex);
+    setPassedIds(new Set(items.slice(0, nextIndex).map(({ id }) => id)));
     if (nextIndex >= items.length - 1 && list.hasMore) list.loadMore();
   }
 

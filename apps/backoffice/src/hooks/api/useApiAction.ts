@@ -38,14 +38,26 @@ export function useApiCall<K extends EndpointKey>(key: K): Action<K> {
   };
 }
 
+interface Options {
+  /** For a change that decides no item, so that an open queue must not move on. */
+  keepsQueue?: boolean;
+}
+
 /** Makes a change, and resolves once whatever is on screen shows it. */
-export function useApiAction<K extends EndpointKey>(key: K, doneMessage: string): Action<K> {
+export function useApiAction<K extends EndpointKey>(
+  key: K,
+  doneMessage: string,
+  { keepsQueue }: Options = {},
+): Action<K> {
   const call = useApiCall(key);
   const queryClient = useQueryClient();
 
   return async (request) => {
     const response = await call(request);
-    await queryClient.invalidateQueries({ queryKey: [RECORDS] });
+    await queryClient.invalidateQueries({
+      queryKey: [RECORDS],
+      predicate: ({ meta }) => !(keepsQueue && meta?.isQueue),
+    });
     notifications.clean();
     notifications.show({ message: doneMessage, role: 'status', withCloseButton: false });
     return response;

@@ -35,6 +35,7 @@ export function useApiList<K extends ListKey>(
     queryKey: [RECORDS, key, request, 'pages'],
     queryFn: ({ pageParam, signal }) =>
       api.call(key, withCursor(request, pageParam), { signal }) as Promise<Page<ItemOf<K>>>,
+    meta: { isQueue },
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     ...(isQueue && { gcTime: 0, refetchOnWindowFocus: false, refetchOnReconnect: false }),

@@ -4,22 +4,25 @@ import { ActionButton, DialogButton } from '../../components/forms/buttons';
 import { ConfirmDialog } from '../../components/forms/ConfirmDialog';
 import { useApiAction } from '../../hooks/api/useApiAction';
 
+const KEEPS_QUEUE = { keepsQueue: true };
+
 export function VehicleActions({ vehicle }: { vehicle: FleetVehicle }): ReactNode {
   const params = { id: vehicle.id };
   const isInMaintenance = vehicle.state === 'maintenance';
-  const horn = useApiAction('POST /ops/vehicles/:id/horn', 'Horn sounded');
-  const lock = useApiAction('POST /ops/vehicles/:id/lock', 'Vehicle locked');
+  const horn = useApiAction('POST /ops/vehicles/:id/horn', 'Horn sounded', KEEPS_QUEUE);
+  const lock = useApiAction('POST /ops/vehicles/:id/lock', 'Vehicle locked', KEEPS_QUEUE);
   const setMaintenance = useApiAction(
     'POST /ops/vehicles/:id/maintenance',
     isInMaintenance ? 'Back in service' : 'Taken out of service',
+    KEEPS_QUEUE,
   );
   return (
     <>
       <ActionButton label="Horn" hotkey="H" onRun={() => horn({ params })} />
-      <DialogButton label="Lock" hotkey="L">
+      <DialogButton label="Lock" hotkey="L" disabled={vehicle.state === 'in_trip'}>
         <ConfirmDialog
           title={`Lock ${vehicle.plate}?`}
-          effect="It locks only if it is standing still. Locking does not end a trip."
+          effect="It locks only if it is standing still."
           submitLabel="Lock vehicle"
           onConfirm={() => lock({ params })}
         />
