@@ -1,5 +1,15 @@
 import { cityNamed } from '@scooter/sandbox/testing/ride';
-import { click, dialog, fact, fill, openOffice, OWN_DESK, row, submit } from './support/office';
+import {
+  click,
+  dialog,
+  fact,
+  fill,
+  goTo,
+  openOffice,
+  OWN_DESK,
+  row,
+  submit,
+} from './support/office';
 import { expect, test } from './support/sandbox';
 
 test.use(OWN_DESK);
@@ -26,7 +36,11 @@ test('a city’s tariffs and settings change, and a refused value is marked and 
   await expect(dialog(page).getByLabel('Minimum age')).toHaveAccessibleDescription(/18/);
   await page.keyboard.press('Escape');
   await click(dialog(page), 'Keep editing');
+  const { id } = await cityNamed(sandbox);
+  const colleagues = { params: { id }, body: { settings: { silentMinutes: 45 } } };
+  await (await sandbox.admin()).call('PATCH /ops/cities/:id', colleagues);
   await submit(page, 'Save settings', { 'Minimum age': '21' });
+  await expect(fact(page, 'Longest silence')).toContainText('45');
   await expect(fact(page, 'Minimum age')).toHaveText('21');
   await expect(fact(page, 'Lowest battery')).toHaveText('15%');
 });
@@ -108,4 +122,16 @@ test('new terms must be accepted again', async ({ page, sandbox }) => {
     currentTermsVersion: version,
     acceptedTermsVersion: version - 1,
   });
+});
+
+test('the browser’s Back asks before it drops what was typed', async ({ page, sandbox }) => {
+  await openOffice(page, await sandbox.admin(), 'terms');
+  await goTo(page, 'Promotions');
+  await click(page, 'New promotion');
+  await fill(dialog(page), { Code: 'SPRING' });
+  await page.evaluate(() => history.back());
+  await click(dialog(page), 'Keep editing');
+
+  await expect(dialog(page).getByLabel('Code')).toHaveValue('SPRING');
+  await expect(page).toHaveURL(/promotions$/);
 });

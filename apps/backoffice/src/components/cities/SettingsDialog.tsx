@@ -1,8 +1,8 @@
 import { SimpleGrid } from '@mantine/core';
 import type { CityWithSettings } from '@scooter/core/api';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
-import type { Submit } from '../../types/data';
+import type { BodyOf, Submit } from '../../types/data';
 import { FieldGroup } from '../forms/Fields';
 import { FormDialog } from '../forms/FormDialog';
 import { WholeInput } from '../forms/inputs';
@@ -14,17 +14,30 @@ type Values = Pick<CityWithSettings, 'name' | 'timeZone' | 'centre' | 'minAge' |
 
 const settingRules = Object.fromEntries(SETTINGS.map(({ key }) => [key, isWhole]));
 
+/** Sending the other fields too would undo whatever a colleague has saved meanwhile. */
+function changedFields<Fields extends object>(before: Fields, after: Fields): Partial<Fields> {
+  const changed = Object.entries(after).filter(
+    ([key, value]) => JSON.stringify(value) !== JSON.stringify(before[key as keyof Fields]),
+  );
+  return Object.fromEntries(changed) as Partial<Fields>;
+}
+
 interface Props {
   city: CityWithSettings;
-  onSubmit: Submit<Values>;
+  onSubmit: Submit<BodyOf<'PATCH /ops/cities/:id'>>;
 }
 
 export function SettingsDialog({ city, onSubmit }: Props): ReactNode {
   const { name, timeZone, centre, minAge, settings } = city;
-  const form = useSubmitForm<Values>({
-    initialValues: { name, timeZone, centre, minAge, settings },
+  const [initialValues] = useState<Values>({ name, timeZone, centre, minAge, settings });
+  const form = useSubmitForm({
+    initialValues,
     validate: { ...placeRules, minAge: isWhole, settings: settingRules },
-    onSubmit,
+    onSubmit: (values) =>
+      onSubmit({
+        ...changedFields(initialValues, values),
+        settings: changedFields(initialValues.settings, values.settings),
+      }),
   });
   return (
     <FormDialog form={form} wide title={`Settings in ${name}`} submitLabel="Save settings">

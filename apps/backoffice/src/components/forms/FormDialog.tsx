@@ -1,11 +1,11 @@
 import { Button, Text } from '@mantine/core';
-import { useWindowEvent } from '@mantine/hooks';
 import { useState, type ReactNode } from 'react';
 import { useCloseDialog } from '../../hooks/useContexts';
 import type { Submission } from '../../hooks/useSubmitForm';
 import { Failure, Notice } from '../data/Notice';
 import { Dialog, Footer } from './Dialog';
 import { Form, SubmitButton } from './Form';
+import { StayOnPage } from './StayOnPage';
 
 export interface DialogText {
   title: string;
@@ -28,10 +28,6 @@ export function FormDialog(props: Props): ReactNode {
   const close = useCloseDialog();
   const [isAskingToDiscard, setAskingToDiscard] = useState(false);
 
-  useWindowEvent('beforeunload', (event) => {
-    if (form.isDirty()) event.preventDefault();
-  });
-
   function requestClose(): void {
     if (form.isSaving) return;
     if (form.isDirty()) setAskingToDiscard(true);
@@ -40,6 +36,7 @@ export function FormDialog(props: Props): ReactNode {
 
   return (
     <Dialog title={title} wide={wide} onClose={requestClose}>
+      {form.isDirty() && <StayOnPage onBack={requestClose} />}
       <Form form={form} onSaved={staysOpen ? undefined : close}>
         {effect && <Text size="sm">{effect}</Text>}
         {children}
