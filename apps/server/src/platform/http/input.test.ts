@@ -28,3 +28,18 @@ describe('an id', () => {
     expect((await rider.request('GET', '/trips?cursor=nonsense')).status).toBe(400);
   });
 });
+
+it('words a broken limit in the unit that was typed', async () => {
+  const { id } = (await sandbox.call('GET /cities')).items[0]!;
+  const scooter = { unlockFeeCents: 0, perMinuteCents: 33, pausedPerMinuteCents: 9_999_900 };
+  const body = { name: 'a'.repeat(101), minAge: 16, tariffs: { scooter } };
+  const admin = await sandbox.admin();
+
+  expect((await admin.send('PATCH /ops/cities/:id', { params: { id }, body })).body.fields).toEqual(
+    {
+      name: 'The maximum is 100 characters',
+      minAge: 'The minimum is 18',
+      'tariffs.scooter.pausedPerMinuteCents': 'The maximum is 10000.00 (1000000 cents)',
+    },
+  );
+});

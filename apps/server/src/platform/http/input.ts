@@ -3,6 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { commonRefusals } from '../common-refusals';
 import { inEveryLanguage, Refusal } from '../refusal';
+import { wordLimit } from './limit-wording';
 
 const zodMessages = inEveryLanguage((language) => z.locales[language]().localeError);
 const idParams = z.record(z.string(), id);
@@ -26,7 +27,12 @@ export function parseInput<Schema extends z.ZodType>(
   const fields = inEveryLanguage((language) => {
     const issues = schema.safeParse(value, { error: zodMessages[language] }).error?.issues ?? [];
     return Object.fromEntries(
-      issues.slice(0, 20).map(({ path, message }) => [path.join('.') || 'body', message]),
+      issues
+        .slice(0, 20)
+        .map((issue) => [
+          issue.path.join('.') || 'body',
+          wordLimit(issue, language) ?? issue.message,
+        ]),
     );
   });
   const summary = inEveryLanguage((language) =>
