@@ -68,6 +68,18 @@ export function DegreesInput(props: NumericProps): ReactNode {
   return <ParsedInput parse={parseDecimal} {...props} />;
 }
 
+/** Without a maximum, browsers take a year of six digits. */
+export function DateInput({
+  withTime,
+  ...input
+}: TextInputProps & { withTime?: boolean }): ReactNode {
+  return withTime ? (
+    <TextInput type="datetime-local" max="9999-12-31T23:59" {...input} />
+  ) : (
+    <TextInput type="date" max="9999-12-31" {...input} />
+  );
+}
+
 export function CurrencySelect(props: NativeSelectProps): ReactNode {
   return <NativeSelect label="Currency" data={CURRENCIES} {...props} />;
 }

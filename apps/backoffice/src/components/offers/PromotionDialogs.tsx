@@ -7,7 +7,7 @@ import type { BodyOf, Submit } from '../../types/data';
 import { daysAfter, fromLocalInput, toLocalInput } from '../format/dates';
 import { FieldRow } from '../forms/Fields';
 import { FormDialog } from '../forms/FormDialog';
-import { CurrencySelect, MoneyInput, WholeInput } from '../forms/inputs';
+import { CurrencySelect, DateInput, MoneyInput, WholeInput } from '../forms/inputs';
 import { isFilled, isPositiveAmount, isWhole } from '../forms/rules';
 
 const DEFAULT_DAYS = 30;
@@ -67,8 +67,8 @@ export function NewPromotionDialog({ now, currency, onSubmit }: NewProps): React
         <WholeInput label="Uses for each rider" {...form.getInputProps('maxUsesPerUser')} />
       </FieldRow>
       <FieldRow>
-        <TextInput type="datetime-local" label="Starts" {...form.getInputProps('validFrom')} />
-        <TextInput type="datetime-local" label="Ends" {...form.getInputProps('validTo')} />
+        <DateInput withTime label="Starts" {...form.getInputProps('validFrom')} />
+        <DateInput withTime label="Ends" {...form.getInputProps('validTo')} />
       </FieldRow>
     </FormDialog>
   );
@@ -88,8 +88,8 @@ export function EditPromotionDialog({ promotion, onSubmit }: EditProps): ReactNo
   return (
     <FormDialog form={form} title={`Edit ${promotion.code}`} submitLabel="Save promotion">
       <TextInput label="Title" data-autofocus {...form.getInputProps('title')} />
-      <TextInput
-        type="datetime-local"
+      <DateInput
+        withTime
         label="Ends"
         description="To stop it early, bring this forward."
         {...form.getInputProps('validTo')}

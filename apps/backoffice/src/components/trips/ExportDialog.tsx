@@ -1,4 +1,4 @@
-import { NativeSelect, TextInput } from '@mantine/core';
+import { NativeSelect } from '@mantine/core';
 import type { ReactNode } from 'react';
 import type { ExportRequest } from '../../hooks/api/useExport';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
@@ -7,6 +7,7 @@ import { daysAfter, toUtcDate } from '../format/dates';
 import { optionsOf } from '../format/labels';
 import { FieldRow } from '../forms/Fields';
 import { FormDialog } from '../forms/FormDialog';
+import { DateInput } from '../forms/inputs';
 import { isFilled } from '../forms/rules';
 
 const DEFAULT_DAYS = 30;
@@ -41,8 +42,8 @@ export function ExportDialog({
     >
       <NativeSelect label="Records" data={KINDS} data-autofocus {...form.getInputProps('kind')} />
       <FieldRow>
-        <TextInput type="date" label="First day" {...form.getInputProps('from')} />
-        <TextInput type="date" label="Last day" {...form.getInputProps('to')} />
+        <DateInput label="First day" {...form.getInputProps('from')} />
+        <DateInput label="Last day" {...form.getInputProps('to')} />
       </FieldRow>
     </FormDialog>
   );

@@ -17,7 +17,8 @@ import { useApiList } from '../../hooks/api/useApiList';
 import { useHomeCurrency, useSession } from '../../hooks/useContexts';
 import type { Status } from '../../types/look';
 
-const hasEnded = ({ validTo }: StaffPromotion, now: Date): boolean => new Date(validTo) <= now;
+const hasEnded = ({ validFrom, validTo }: StaffPromotion, now: Date): boolean =>
+  new Date(validTo) <= now || validTo <= validFrom;
 
 function statusOf(promotion: StaffPromotion, now: Date): Status {
   if (hasEnded(promotion, now)) return { label: 'Ended', tone: 'muted' };

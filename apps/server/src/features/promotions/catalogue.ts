@@ -24,7 +24,8 @@ export async function promotionPage(db: Db, query: PageQuery): Promise<Page<Coun
 export async function createPromotion(db: Db, form: NewPromotion): Promise<CountedPromotion> {
   const code = normaliseCode(form.code);
   if (!code) throw wrongField(400, 'code', 'code_empty', 'Enter a code');
-  requireEndAfterStart(form);
+  if (form.validTo <= form.validFrom)
+    throw wrongField(400, 'validTo', 'ends_before_start', 'The end must come after the start');
   const [created] = await db
     .insert(promotions)
     .values({ ...form, code })
@@ -34,7 +35,10 @@ export async function createPromotion(db: Db, form: NewPromotion): Promise<Count
   return { ...created, uses: 0 };
 }
 
-/** `revise` sees the promotion as it is, which stays so until the transaction ends. */
+/**
+ * `revise` sees the promotion as it is, which stays so until the transaction ends. An end before the
+ * start calls it off.
+ */
 export async function revisePromotion(
   tx: Db,
   id: string,
@@ -43,7 +47,6 @@ export async function revisePromotion(
   const isThis = eq(promotions.id, id);
   const [current] = await tx.select().from(promotions).where(isThis).for('no key update');
   const revised = { ...found(current), ...(await revise(found(current))) };
-  requireEndAfterStart(revised);
   await tx.update(promotions).set(revised).where(isThis);
   return found((await selectCounted(tx, isThis, 1))[0]);
 }
@@ -56,14 +59,6 @@ function selectCounted(db: Db, which: SQL | undefined, limit: number): Promise<C
     .where(which)
     .orderBy(desc(promotions.id))
     .limit(limit);
-}
-
-function requireEndAfterStart({
-  validFrom,
-  validTo,
-}: Pick<Promotion, 'validFrom' | 'validTo'>): void {
-  if (validTo > validFrom) return;
-  throw wrongField(400, 'validTo', 'ends_before_start', 'The end must come after the start');
 }
 
 function wrongField(status: number, field: string, code: string, message: string): Error {

@@ -138,6 +138,15 @@ describe('managing promotions', () => {
     expect((await admin.call('GET /ops/promotions')).items[0]).toMatchObject({ id, uses: 1 });
   });
 
+  it('calls off one that has not started, by an end before its start', async () => {
+    const { id, code } = (await createPromotion()).body;
+    const body = { validTo: (await sandbox.now()).toISOString() };
+    await (await sandbox.admin()).call('PATCH /ops/promotions/:id', { params: { id }, body });
+    await sandbox.advance(70);
+
+    expect((await redeem(await sandbox.rider(), code)).status).toBe(409);
+  });
+
   it('pushes an offer once, and only while its code works', async () => {
     const [rider, admin] = [await sandbox.rider(), await sandbox.admin()];
     const token = 'ExponentPushToken[offers]';
