@@ -4,6 +4,7 @@ import { useState, type ReactNode } from 'react';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import { RowTable, type Column } from '../data/DataTable';
 import { Readouts } from '../data/Facts';
+import { Notice } from '../data/Notice';
 import { VEHICLE_TYPE_LABELS } from '../format/labels';
 import { countOf, formatNumber } from '../format/numbers';
 import { FilePicker } from '../forms/FilePicker';
@@ -21,10 +22,16 @@ const columns: Column<Preview['vehicles'][number]>[] = [
   { header: 'Longitude', kind: 'figure', cell: (row) => row.lng.toFixed(5) },
 ];
 
-function ImportPreview({ preview: { vehicles, added, updated } }: { preview: Preview }): ReactNode {
+function ImportPreview({ preview }: { preview: Preview }): ReactNode {
+  const { vehicles, added, updated, skipped } = preview;
   return (
     <>
       <Readouts of={{ New: formatNumber(added), Updated: formatNumber(updated) }} />
+      {skipped > 0 && (
+        <Notice tone="warning" title={`${countOf(skipped, 'vehicle')} in use will stay unchanged`}>
+          <Text size="sm">Import the file again once riders have returned them.</Text>
+        </Notice>
+      )}
       <RowTable
         label="Vehicles as read"
         columns={columns}
@@ -65,7 +72,9 @@ export function FleetImportDialog({ cityName, onPreview, onImport }: Props): Rea
       form={form}
       wide
       title={`Import vehicles into ${cityName}`}
-      submitLabel={preview ? `Import ${countOf(preview.vehicles.length, 'vehicle')}` : 'Preview'}
+      submitLabel={
+        preview ? `Import ${countOf(preview.added + preview.updated, 'vehicle')}` : 'Preview'
+      }
       staysOpen={!preview}
     >
       <FilePicker

@@ -37,6 +37,8 @@ export async function findKnown(
 }
 
 /** A vehicle that is reserved, in a trip or waiting to lock is left as it is. */
+export const isHeld = ({ state }: Known): boolean => !UNHELD_STATES.includes(state);
+
 export async function writeBatch(tx: Db, cityId: string, rows: VehicleRow[]): Promise<Placement[]> {
   const known = await findKnown(tx, cityId, rows);
   const added: VehicleRecord[] = [];
@@ -44,7 +46,7 @@ export async function writeBatch(tx: Db, cityId: string, rows: VehicleRow[]): Pr
   const placements: Placement[] = [];
   for (const row of rows) {
     const vehicle = known.get(plateKeyOf(row));
-    if (vehicle && !UNHELD_STATES.includes(vehicle.state)) continue;
+    if (vehicle && isHeld(vehicle)) continue;
     const record = toRecord(row, vehicle);
     (vehicle ? updated : added).push(record);
     placements.push({ id: record.id, lat: row.lat, lng: row.lng, batteryPct: row.batteryPct });

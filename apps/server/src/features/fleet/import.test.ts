@@ -22,7 +22,7 @@ it('updates a known plate, keeping what the row leaves out', async () => {
     state: 'maintenance',
   });
   const counts = await fleet.importVehicles(cityId, [rowAt('A', elsewhere), rowAt('B', elsewhere)]);
-  expect(counts).toEqual({ added: 1, updated: 1 });
+  expect(counts).toEqual({ added: 1, updated: 1, skipped: 0 });
   expect(fleet.get(id)).toMatchObject({
     ...elsewhere,
     batteryPct: 40,
@@ -34,7 +34,8 @@ it('updates a known plate, keeping what the row leaves out', async () => {
 it('neither moves nor frees a vehicle that is held', async () => {
   const { cityId, id } = await openFleetOfOne(sandbox, { plate: 'A' });
   await fleet.changeState(platform.db, id, 'available', 'reserved');
-  await fleet.importVehicles(cityId, [rowAt('A', elsewhere, { type: 'bike', state: 'available' })]);
+  const rows = [rowAt('A', elsewhere, { type: 'bike', state: 'available' })];
+  expect(await fleet.importVehicles(cityId, rows)).toEqual({ added: 0, updated: 0, skipped: 1 });
   expect(fleet.get(id)).toMatchObject({ ...pointAt(0, 0), type: 'scooter', state: 'reserved' });
 });
 
@@ -44,6 +45,7 @@ it('counts a dry run and changes nothing', async () => {
   expect(await fleet.importVehicles(cityId, rows, { dryRun: true })).toEqual({
     added: 2,
     updated: 1,
+    skipped: 0,
   });
   expect(fleet.inCity(cityId)).toMatchObject([pointAt(0, 0)]);
 });
@@ -57,6 +59,7 @@ it('keeps nothing when a late row fails', async () => {
   expect(await fleet.importVehicles(cityId, rows, { dryRun: true })).toEqual({
     added: 1500,
     updated: 0,
+    skipped: 0,
   });
 });
 

@@ -3,7 +3,7 @@ import { latLng, text, vehicleType } from '@scooter/core/api';
 import { eq, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { type Db, type Platform, SECOND_MS } from '../../platform';
-import { findKnown, plateKeyOf, writeBatch } from './import-batch';
+import { findKnown, isHeld, plateKeyOf, writeBatch } from './import-batch';
 import { VEHICLE_TOPIC } from './loader';
 import { vehicleImportBatches } from './tables';
 import type { ImportCounts, ImportListener, Placement, VehicleRow } from './types';
@@ -40,11 +40,13 @@ export class Importer {
     const { db, changes } = this.platform;
     if (new Set(rows.map(plateKeyOf)).size < rows.length) throw new Error('A plate is repeated');
     const batches: VehicleRow[][] = [];
-    let updated = 0;
+    const counts = { added: 0, updated: 0, skipped: 0 };
     for (let start = 0; start < rows.length; start += BATCH_SIZE) {
       const batch = writableRows.parse(rows.slice(start, start + BATCH_SIZE));
       batches.push(batch);
-      updated += (await findKnown(db, cityId, batch)).size;
+      const known = await findKnown(db, cityId, batch);
+      counts.added += batch.length - known.size;
+      for (const vehicle of known.values()) counts[isHeld(vehicle) ? 'skipped' : 'updated'] += 1;
       await setImmediate();
     }
     if (!dryRun) {
@@ -53,7 +55,7 @@ export class Importer {
       // Another process may have written some of the batches.
       await changes.catchUp();
     }
-    return { added: rows.length - updated, updated };
+    return counts;
   }
 
   private async writeNext(): Promise<boolean> {

@@ -73,6 +73,8 @@ export interface VehicleRow {
 export interface ImportCounts {
   added: number;
   updated: number;
+  /** Known, but held by a rider or waiting to lock. */
+  skipped: number;
 }
 
 /** Where an import put a vehicle. */

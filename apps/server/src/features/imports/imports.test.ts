@@ -74,6 +74,7 @@ describe('importing a fleet', () => {
       vehicles: [{ plate: 'A1', type: 'scooter', lat: 45.46, lng: 9.19 }],
       added: 1,
       updated: 0,
+      skipped: 0,
     });
     expect(await platesIn(params)).toEqual([]);
   });

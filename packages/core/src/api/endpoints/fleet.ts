@@ -84,6 +84,7 @@ export const fleetEndpoints = {
       vehicles: z.array(vehicle.pick({ plate: true, type: true, lat: true, lng: true })),
       added: z.int(),
       updated: z.int(),
+      skipped: z.int(),
     }),
   },
   'GET /ops/alerts': {
