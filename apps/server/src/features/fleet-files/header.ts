@@ -17,7 +17,7 @@ const NAMES: Record<Column, string[]> = {
   lat: ['lat', 'latitude'],
   lng: ['lng', 'lon', 'long', 'longitude'],
 };
-const COLUMNS: Column[] = ['plate', 'type', 'lat', 'lng'];
+export const COLUMNS: Column[] = ['plate', 'type', 'lat', 'lng'];
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_ROWS_ABOVE_HEADER = 50;
 const MAX_CHARACTERS_TO_HEADER = 100_000;

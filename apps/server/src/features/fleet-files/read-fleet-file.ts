@@ -1,6 +1,6 @@
 import type { LatLng } from '@scooter/core/api';
 import Papa from 'papaparse';
-import { decodeText, FileProblem } from '../text-files';
+import { decodeText, FileProblem, isZip } from '../text-files';
 import { findHeader, type Header } from './header';
 import { type FleetRow, plateKey, readRow } from './row';
 
@@ -15,7 +15,7 @@ interface NumberedRow {
 
 /** Every vehicle of a CSV file, or a FileProblem that names every bad row. */
 export function readFleetFile(bytes: Uint8Array, centre: LatLng): FleetRow[] {
-  const text = decodeText(bytes).replace(/\r\n?/g, '\n');
+  const text = csvTextOf(bytes);
   const header = findHeader(text);
   const vehicles: FleetRow[] = [];
   const problemsByRow = new Map<string, string>();
@@ -38,6 +38,18 @@ export function readFleetFile(bytes: Uint8Array, centre: LatLng): FleetRow[] {
     throw new FileProblem('no_vehicles', 'The file has a header row but no vehicles.');
   }
   return vehicles;
+}
+
+function csvTextOf(bytes: Uint8Array): string {
+  const text = decodeText(bytes);
+  if (isZip(text)) {
+    throw new FileProblem(
+      'zipped_file',
+      'The file is a workbook or another ZIP archive. Save the sheet as "CSV UTF-8".',
+    );
+  }
+  // Excel hides a first line such as `sep=;`, so it has no row number.
+  return text.replace(/\r\n?/g, '\n').replace(/^sep=.\n/i, '');
 }
 
 /** The rows that have anything in them. It stops reading as soon as there are too many. */

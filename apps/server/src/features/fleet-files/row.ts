@@ -1,7 +1,7 @@
 import type { VehicleType } from '@scooter/core';
 import type { LatLng } from '@scooter/core/api';
 import { describeFarPoint, isWithinReach } from '../text-files';
-import type { Column, Header } from './header';
+import { type Column, COLUMNS, type Header } from './header';
 
 export interface FleetRow extends LatLng {
   plate: string;
@@ -28,6 +28,8 @@ export function readRow(cells: string[], header: Header, centre: LatLng): FleetR
   const problems: string[] = [];
   const cell = (column: Column): string =>
     (cells[header.positions[column]] ?? '').replace(/\s+/g, ' ').trim();
+  const garbled = COLUMNS.find((column) => /[\p{Cc}\uFFFD]/u.test(cell(column)));
+  if (garbled) return [`${garbled} has an unreadable character; save the file as "CSV UTF-8"`];
   const plate = readPlate(cell('plate'), problems);
   const type = readType(cell('type'), problems);
   const point = {
@@ -50,8 +52,6 @@ function readPlate(text: string, problems: string[]): string {
   if (plate === '') problems.push('plate is missing');
   else if (plate.length > MAX_PLATE_LENGTH) {
     problems.push(`plate is longer than ${MAX_PLATE_LENGTH} characters`);
-  } else if (/[\p{Cc}\uFFFD]/u.test(plate)) {
-    problems.push('plate has an unreadable character; save the file as "CSV UTF-8"');
   } else if (/^\d[.,]\d+E\+\d+$/i.test(plate)) {
     problems.push(`plate ${quote(text)} was rounded by a spreadsheet; format the column as text`);
   }

@@ -1,3 +1,3 @@
 export { FileProblem, type FileProblemDetails } from './file-problem';
 export { describeFarPoint, isWithinReach } from './reach';
-export { decodeText, isRecord, parseJson } from './text';
+export { decodeText, isRecord, isZip, parseJson } from './text';

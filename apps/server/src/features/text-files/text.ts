@@ -8,6 +8,9 @@ export function decodeText(bytes: Uint8Array): string {
   return text;
 }
 
+/** A KMZ, a shapefile and an Excel workbook are all ZIP archives. */
+export const isZip = (text: string): boolean => text.startsWith('PK\u0003\u0004');
+
 export function parseJson(text: string): unknown {
   try {
     return JSON.parse(text);

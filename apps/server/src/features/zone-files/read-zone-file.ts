@@ -1,4 +1,4 @@
-import { decodeText, FileProblem, parseJson } from '../text-files';
+import { decodeText, FileProblem, isZip, parseJson } from '../text-files';
 import { geofencingFeatures, readGeofencing, type RuledZone } from './geofencing';
 import { readGeoJson } from './geojson';
 import { readKml } from './kml';
@@ -7,14 +7,12 @@ import type { Shapes } from './shapes';
 /** GeoJSON and KML hold bare shapes. GBFS geofencing says of each zone whether parking is allowed. */
 export type ZoneFile = { kind: 'shapes'; shapes: Shapes } | { kind: 'ruled'; zones: RuledZone[] };
 
-const ZIP_SIGNATURE = 'PK\u0003\u0004';
-
 /** Tells the format by the content, since uploads arrive with any content type. */
 export function readZoneFile(bytes: Uint8Array): ZoneFile {
   const text = decodeText(bytes).trimStart();
   if (text.startsWith('<')) return { kind: 'shapes', shapes: readKml(text) };
   if (text.startsWith('{') || text.startsWith('[')) return readJson(parseJson(text));
-  if (text.startsWith(ZIP_SIGNATURE)) {
+  if (isZip(text)) {
     throw new FileProblem(
       'zipped_file',
       'The file is a KMZ or another ZIP archive. Unzip it and import the KML inside, or export the map as KML.',
