@@ -1,5 +1,5 @@
 import { MIN_AGE } from '@scooter/core';
-import { staffRefusal } from '../../platform';
+import { Refusal, staffRefusal } from '../../platform';
 import { findPoint, releaseStock, todayAt } from '../rental-points';
 import { lockRider } from '../riders';
 import { lockBooking, updateBooking, viewBooking } from './records';
@@ -9,6 +9,13 @@ import type { RentalDesk } from './types';
 function requireStatus({ status }: Booking, needed: Booking['status']): void {
   if (status !== needed)
     throw staffRefusal(409, 'wrong_booking_status', `This booking is ${status}, not ${needed}`);
+}
+
+/** Eligibility speaks to the rider, and an agent would read "your account" as their own. */
+function retellToStaff(error: unknown): never {
+  if (!(error instanceof Refusal)) throw error;
+  const message = `This rider cannot take the vehicle. Tell them: “${error.message}”`;
+  throw staffRefusal(error.status, error.code, message);
 }
 
 export function pickUp({ db, clock, eligibility }: RentalDesk, id: string): Promise<void> {
@@ -25,12 +32,14 @@ export function pickUp({ db, clock, eligibility }: RentalDesk, id: string): Prom
         `Pick-up is from ${startDate} and before ${endDate}`,
       );
     }
-    await eligibility.require(tx, userId, {
-      onDate: today,
-      validThrough: endDate,
-      minAge: MIN_AGE,
-      categories,
-    });
+    await eligibility
+      .require(tx, userId, {
+        onDate: today,
+        validThrough: endDate,
+        minAge: MIN_AGE,
+        categories,
+      })
+      .catch(retellToStaff);
     await updateBooking(tx, id, { status: 'active' });
   });
 }

@@ -189,6 +189,23 @@ describe('cancelling', () => {
 });
 
 describe('staff', () => {
+  test('hear why a blocked rider cannot pick up', async () => {
+    const { rider, booking, params } = await booked();
+    const admin = await sandbox.admin();
+    await advanceTo(booking.startsAt);
+    await admin.call('POST /ops/riders/:id/block', {
+      params: { id: rider.userId },
+      body: { reason: 'Fraud' },
+    });
+
+    expect((await admin.send('POST /ops/long-rentals/:id/pick-up', { params })).body).toMatchObject(
+      {
+        code: 'account_blocked',
+        message: expect.stringMatching(/^This rider cannot take the vehicle/),
+      },
+    );
+  });
+
   test('hand over on the day, after which there is no cancelling, and take back', async () => {
     const { rider, stay, booking, params } = await booked();
     expect(
