@@ -54,6 +54,12 @@
   content: '';
 }
 
+@media (width < 68em) {
+  .table :is(th, td) + * {
+    padding-left: 0;
+  }
+}
+
 @media (width < 48em) {
   .table {
     width: max-content;

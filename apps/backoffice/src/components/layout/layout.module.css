@@ -69,3 +69,9 @@
     grid-template-columns: minmax(0, 1fr);
   }
 }
+
+@media (48em <= width < 68em) {
+  .split[data-together] {
+    grid-template-columns: minmax(0, 1fr) 15rem;
+  }
+}

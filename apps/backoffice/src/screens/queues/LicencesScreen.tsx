@@ -48,7 +48,7 @@ function Review({ licence }: { licence: ItemOf<'GET /ops/licences'> }): ReactNod
   );
   return (
     <>
-      <Split aside={details}>
+      <Split aside={details} together>
         <Plate>
           <Photo photo={front} caption="Licence front" half />
           <Photo photo={back} caption="Licence back" half />
