@@ -12,5 +12,5 @@ export async function createAdmin(email: string, typedName: string): Promise<voi
   const server = await createServer(config);
   const admin = await server.accounts.staff.createAdministrator(email, name).finally(server.close);
   console.log(`${admin.name} is an administrator.`);
-  console.log(`Sign in at ${config.publicUrl}/office/ with the code sent to ${admin.email}.`);
+  console.log(`Sign in at ${config.publicUrl}/office/ as ${admin.email}.`);
 }

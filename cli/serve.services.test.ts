@@ -76,7 +76,7 @@ it('has no sandbox route or page', async () => {
 it('lets an administrator made by create-admin sign in', async () => {
   const args = [cluster.cli, 'create-admin', 'Ana@Example.com', 'Ana Ruiz'];
   const { stdout } = await run(process.execPath, args, { env: cluster.settings });
-  expect(stdout).toContain('/office/ with the code sent to ana@example.com');
+  expect(stdout).toContain('/office/ as ana@example.com');
 
   const email = 'ana@example.com';
   await anyone.call('POST /ops/auth/otp', { body: { email } });
