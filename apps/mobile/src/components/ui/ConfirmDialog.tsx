@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { SCRIM, space } from '../../contexts/theme/tokens';
 import { Button } from './Button';
+import { DoubleTapShield } from './DoubleTapShield';
 import { Notice } from './Notice';
 import { Plate } from './Plate';
 import { Text } from './Text';
@@ -61,6 +62,7 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
           />
         </Plate>
       </ScrollView>
+      <DoubleTapShield />
     </Modal>
   );
 }

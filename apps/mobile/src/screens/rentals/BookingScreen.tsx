@@ -8,6 +8,7 @@ import { ModelChoice } from '../../components/rentals/ModelChoice';
 import { PointFacts } from '../../components/rentals/PointFacts';
 import { QuotePanel } from '../../components/rentals/QuotePanel';
 import { Button } from '../../components/ui/Button';
+import { DoubleTapShield } from '../../components/ui/DoubleTapShield';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { PaymentSplit } from '../../components/wallet/PaymentSplit';
@@ -116,6 +117,7 @@ function BookingForm({
         <>
           {refusal !== undefined && <Notice message={refusal} />}
           {action}
+          <DoubleTapShield />
         </>
       }
     >

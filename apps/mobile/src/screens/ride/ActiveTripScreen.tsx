@@ -9,6 +9,7 @@ import { RideMap } from '../../components/ride/RideMap';
 import { Slider } from '../../components/ride/Slider';
 import { TripPanel } from '../../components/ride/TripPanel';
 import { TripToolbar } from '../../components/ride/TripToolbar';
+import { DoubleTapShield } from '../../components/ui/DoubleTapShield';
 import { Notice } from '../../components/ui/Notice';
 import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useAppConfig } from '../../hooks/useAppConfig';
@@ -96,6 +97,7 @@ export function ActiveTripScreen({ trip, onMenu }: ActiveTripScreenProps): React
               if (!command.isPending && !park.isPending) command.mutate(pause ? 'pause' : 'resume');
             }}
           />
+          <DoubleTapShield />
         </Dock>
       }
     />

@@ -14,6 +14,7 @@ import { Slider } from '../../components/ride/Slider';
 import { TripToolbar } from '../../components/ride/TripToolbar';
 import { Walk } from '../../components/ride/Walk';
 import { Button } from '../../components/ui/Button';
+import { DoubleTapShield } from '../../components/ui/DoubleTapShield';
 import { SettingsOpener } from '../../components/ui/SettingsOpener';
 import { space } from '../../contexts/theme/tokens';
 import { useAppConfig } from '../../hooks/useAppConfig';
@@ -117,6 +118,7 @@ export function ReservationScreen({
               style={styles.action}
             />
           </View>
+          <DoubleTapShield />
         </Dock>
       }
     />
