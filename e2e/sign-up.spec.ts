@@ -212,3 +212,22 @@ test.describe('on a phone set to Italian', () => {
     await expect.poll(async () => (await signedInRider(page, sandbox.url)).language).toBe('fr');
   });
 });
+
+test('a lost answer costs neither a second code nor the first', async ({ page, sandbox }) => {
+  const email = newEmail();
+  async function continueThroughLostAnswer(path: string) {
+    await page.route(path, (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    await Promise.all([page.waitForEvent('requestfailed'), press(page, 'Continue')]);
+    await expect(page.getByRole('alert').filter({ visible: true })).toBeVisible();
+    const code = await sandbox.codeSentTo(email);
+    await press(page, 'Continue');
+    return code;
+  }
+  await press(page, 'Get started');
+  await field(page, 'Email address').fill(email);
+  const firstCode = await continueThroughLostAnswer('**/auth/otp');
+  await field(page, '6-digit code').fill(firstCode);
+  await continueThroughLostAnswer('**/auth/verify');
+
+  await expect(field(page, 'Full name')).toBeVisible();
+});

@@ -2,6 +2,7 @@ import { normaliseCode } from '@scooter/core';
 import { endedTokenStore } from '../contexts/session/tokenStore';
 import type { Contact } from '../types/accountForms';
 import { useApi } from './useApi';
+import { useIntent } from './useIntent';
 import { useSession } from './useSession';
 
 interface Auth {
@@ -13,13 +14,14 @@ interface Auth {
 export function useAuth(): Auth {
   const api = useApi();
   const session = useSession();
+  const intent = useIntent();
 
   return {
-    sendCode: (contact) => api.call('POST /auth/otp', { body: contact }),
+    sendCode: (contact) => api.call('POST /auth/otp', { body: contact }, { intent }),
 
     async signIn(contact, code) {
       const body = { ...contact, code: normaliseCode(code) };
-      const { token } = await api.call('POST /auth/verify', { body });
+      const { token } = await api.call('POST /auth/verify', { body }, { intent });
       await session.begin(token);
     },
 
