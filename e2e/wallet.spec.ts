@@ -48,6 +48,19 @@ test('check 9: a pack adds its price and bonus, and is listed', async ({ page, s
   await expectAccessible(page);
 });
 
+test('a purchase whose answer is lost warns that it may have gone through', async ({
+  page,
+  sandbox,
+}) => {
+  await openWallet(page, await sandbox.rider());
+  await page.route('**/purchase', (route) => route.fetch().then(() => route.abort()));
+  await press(page, /^€20\.00/);
+  await press(page, 'Pay €20.00');
+
+  await expect(shown(page, /may have gone through/)).toBeVisible();
+  await expectFigure(page, 'Credit: €25.00');
+});
+
 test('check 10: under a 24 h pass, trips on two vehicles cost nothing', async ({
   page,
   sandbox,

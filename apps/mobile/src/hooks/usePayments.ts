@@ -6,6 +6,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { warnIfUnanswered } from '../contexts/api/ApiError';
 import { PaymentsContext } from '../contexts/payments/PaymentsContext';
 import { useRequired } from '../contexts/useRequired';
 import { useApi } from './useApi';
@@ -69,7 +70,8 @@ export function usePay(): UseMutationResult<PaymentOutcome, Error, Payable> {
   }
 
   return useMutation({
-    mutationFn: async (payable: Payable) => confirmWithBank(await begin(payable)),
+    mutationFn: async (payable: Payable) =>
+      confirmWithBank(await begin(payable).catch(warnIfUnanswered)),
     onSettled: useRefreshWallet(),
   });
 }

@@ -12,6 +12,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { warnIfUnanswered } from '../contexts/api/ApiError';
 import { WALLET_KEY } from '../contexts/query/rideCache';
 import { useApi } from './useApi';
 import { useIntent } from './useIntent';
@@ -48,7 +49,9 @@ export function useBook(): UseMutationResult<
   const confirmWithBank = useBankConfirmation();
   return useMutation({
     async mutationFn(body) {
-      const { payment } = await api.call('POST /long-rentals', { body }, { intent });
+      const { payment } = await api
+        .call('POST /long-rentals', { body }, { intent })
+        .catch(warnIfUnanswered);
       // The booking now exists and holds its stock. Bookings offers the bank's step again.
       return confirmWithBank(payment).catch(() => payment);
     },

@@ -17,8 +17,8 @@ export class ApiError extends Error {
     this.fields = fields;
   }
 
-  static unanswered(): ApiError {
-    return new ApiError(NO_ANSWER, { code: 'unanswered', message: i18n.t('common.noAnswer') });
+  static unanswered(message: string = i18n.t('common.noAnswer')): ApiError {
+    return new ApiError(NO_ANSWER, { code: 'unanswered', message });
   }
 
   /** Our server gave no verdict, so the request may or may not have taken effect. */
@@ -29,6 +29,11 @@ export class ApiError extends Error {
 
 export function toApiError(cause: unknown): ApiError {
   return cause instanceof ApiError ? cause : ApiError.unanswered();
+}
+
+/** For a purchase that failed. A plain "try again" could lead the rider to pay twice. */
+export function warnIfUnanswered(error: ApiError): never {
+  throw error.isUnanswered ? ApiError.unanswered(i18n.t('wallet.mayHavePaid')) : error;
 }
 
 declare module '@tanstack/react-query' {

@@ -9,6 +9,8 @@ export const wallet = {
   pay: 'Pay {{amount}}',
   addCardToPay: 'Add a card to pay',
   paying: 'Taking your payment…',
+  mayHavePaid:
+    'The connection dropped, so this may have gone through. Check your wallet’s transactions before you pay again.',
   paid: {
     pack: 'Credit added',
     pass: 'The pass is yours',

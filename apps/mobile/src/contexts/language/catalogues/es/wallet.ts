@@ -11,6 +11,8 @@ export const wallet: typeof english = {
   pay: 'Pagar {{amount}}',
   addCardToPay: 'Añadir tarjeta para pagar',
   paying: 'Procesando tu pago…',
+  mayHavePaid:
+    'Se ha cortado la conexión y puede que el pago se haya hecho. Revisa tus movimientos antes de volver a pagar.',
   paid: {
     pack: 'Saldo añadido',
     pass: 'El pase es tuyo',

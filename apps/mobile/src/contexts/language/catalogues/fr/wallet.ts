@@ -11,6 +11,8 @@ export const wallet: typeof english = {
   pay: 'Payer {{amount}}',
   addCardToPay: 'Ajouter une carte pour payer',
   paying: 'Paiement en cours…',
+  mayHavePaid:
+    'La connexion a été coupée, le paiement a peut-être abouti. Vérifiez vos opérations avant de payer à nouveau.',
   paid: {
     pack: 'Crédit ajouté',
     pass: 'Le pass est à vous',

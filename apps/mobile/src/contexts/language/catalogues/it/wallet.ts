@@ -11,6 +11,8 @@ export const wallet: typeof english = {
   pay: 'Paga {{amount}}',
   addCardToPay: 'Aggiungi una carta per pagare',
   paying: 'Pagamento in corso…',
+  mayHavePaid:
+    'La connessione è caduta e il pagamento potrebbe essere riuscito. Controlla i tuoi movimenti prima di pagare di nuovo.',
   paid: {
     pack: 'Credito aggiunto',
     pass: 'Il pass è tuo',
