@@ -16,7 +16,7 @@ const EVENT_LABELS: Record<Trip['timeline'][number]['kind'], string> = {
   lock_unanswered: 'The lock did not answer',
   ended: 'Ended',
   disputed: 'Disputed',
-  refunded: 'Refunded',
+  refunded: 'Fare lowered',
   upheld: 'Fare upheld',
 };
 

@@ -41,7 +41,7 @@ export const receipt = {
   },
   dispute: {
     open: 'We’re looking into this trip.',
-    refunded: 'We looked into this trip and refunded you.',
+    refunded: 'We looked into this trip and lowered its fare.',
     upheld: 'We looked into this trip, and the fare stands.',
   },
   photoQueued: 'Your parking photo is saved, and uploads by itself.',
@@ -57,7 +57,7 @@ export const receipt = {
     lock_unanswered: 'Lock not confirmed',
     ended: 'Trip ended',
     disputed: 'Review requested',
-    refunded: 'Refunded',
+    refunded: 'Fare lowered',
     upheld: 'Fare confirmed',
   },
   report: {

@@ -45,7 +45,7 @@ export const receipt: typeof english = {
   },
   dispute: {
     open: 'Estamos revisando este viaje.',
-    refunded: 'Revisamos este viaje y te hicimos un reembolso.',
+    refunded: 'Revisamos este viaje y rebajamos su precio.',
     upheld: 'Revisamos este viaje y el importe se mantiene.',
   },
   photoQueued: 'Tu foto está guardada y se subirá sola.',
@@ -61,7 +61,7 @@ export const receipt: typeof english = {
     lock_unanswered: 'Bloqueo sin confirmar',
     ended: 'Viaje terminado',
     disputed: 'Revisión solicitada',
-    refunded: 'Reembolsado',
+    refunded: 'Precio rebajado',
     upheld: 'Importe confirmado',
   },
   report: {

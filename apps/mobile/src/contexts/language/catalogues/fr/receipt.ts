@@ -44,7 +44,7 @@ export const receipt: typeof english = {
   },
   dispute: {
     open: 'Nous examinons ce trajet.',
-    refunded: 'Nous avons examiné ce trajet et vous avons remboursé.',
+    refunded: 'Nous avons examiné ce trajet et réduit son prix.',
     upheld: 'Nous avons examiné ce trajet : le montant est maintenu.',
   },
   photoQueued: 'Votre photo est enregistrée et s’enverra toute seule.',
@@ -60,7 +60,7 @@ export const receipt: typeof english = {
     lock_unanswered: 'Verrouillage non confirmé',
     ended: 'Trajet terminé',
     disputed: 'Examen demandé',
-    refunded: 'Remboursé',
+    refunded: 'Prix réduit',
     upheld: 'Montant confirmé',
   },
   report: {

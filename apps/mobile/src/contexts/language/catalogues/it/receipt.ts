@@ -43,7 +43,7 @@ export const receipt: typeof english = {
   },
   dispute: {
     open: 'Stiamo verificando questa corsa.',
-    refunded: 'Abbiamo verificato la corsa e ti abbiamo rimborsato.',
+    refunded: 'Abbiamo verificato la corsa e ne abbiamo ridotto il prezzo.',
     upheld: 'Abbiamo verificato la corsa e l’importo resta valido.',
   },
   photoQueued: 'La foto è salvata e verrà inviata da sola.',
@@ -59,7 +59,7 @@ export const receipt: typeof english = {
     lock_unanswered: 'Blocco non confermato',
     ended: 'Corsa terminata',
     disputed: 'Verifica richiesta',
-    refunded: 'Rimborsato',
+    refunded: 'Prezzo ridotto',
     upheld: 'Importo confermato',
   },
   report: {
