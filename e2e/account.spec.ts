@@ -67,6 +67,20 @@ test('signing out ends the token, and clears what was saved of the rider', async
   expect(await storedText(page)).not.toContain(rider.userId);
 });
 
+test('signing out in one tab signs the others out too', async ({ page, context, sandbox }) => {
+  await openApp(page, await sandbox.rider());
+  await openFromMenu(page, 'Profile');
+  const other = await context.newPage();
+  await other.goto('/app/');
+  await openFromMenu(other, 'Profile');
+  // No refusal from the server may be what tells it.
+  await cutServer(other);
+  await press(page, 'Sign out');
+  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
+
+  await expect(button(other, 'Get started')).toBeVisible();
+});
+
 test('a 401 returns to Welcome, which says why', async ({ page, sandbox }) => {
   const rider = await sandbox.rider();
   await openApp(page, rider);

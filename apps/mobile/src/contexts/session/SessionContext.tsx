@@ -1,6 +1,6 @@
 import { createContext, useCallback, useEffect, useMemo, useState, type ReactNode } from 'react';
 import type { ProviderProps } from '../../types/ui';
-import { tokenStore } from './tokenStore';
+import { tokenStore, watchToken } from './tokenStore';
 
 export type SignOutReason = 'signedOut' | 'expired' | 'deleted';
 
@@ -27,6 +27,7 @@ export function SessionProvider({ children }: ProviderProps): ReactNode {
       (token) => setState({ token }),
       () => setState({ token: null }),
     );
+    return watchToken((token) => setState({ token }));
   }, []);
 
   useEffect(() => {

@@ -26,6 +26,11 @@ export const tokenStore: TokenStore = {
   },
 };
 
+/** A phone runs one copy of the app, so nothing else changes its token. */
+export function watchToken(_listener: (token: string | null) => void): () => void {
+  return () => undefined;
+}
+
 /** A token that the rider has signed out of, until the server has been told. */
 export const endedTokenStore: TokenStore = {
   read: () => SecureStore.getItemAsync(ENDED_TOKEN_KEY, options),

@@ -9,6 +9,15 @@ export const tokenStore: TokenStore = {
   clear: () => AsyncStorage.removeItem(TOKEN_KEY),
 };
 
+/** Hears of another tab's sign-in or sign-out. Returns a function that stops listening. */
+export function watchToken(listener: (token: string | null) => void): () => void {
+  const hear = ({ key, newValue }: StorageEvent): void => {
+    if (key === TOKEN_KEY) listener(newValue);
+  };
+  addEventListener('storage', hear);
+  return () => removeEventListener('storage', hear);
+}
+
 let endedToken: string | null = null;
 
 /** Only in memory, since the browser's next user could read its storage. */
