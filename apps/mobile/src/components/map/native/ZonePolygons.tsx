@@ -16,16 +16,18 @@ import {
 import { toCoordinate } from './googleCamera';
 
 interface Shape {
-  key: number;
+  key: string;
   bounds: Bounds;
   outline: Coordinate[];
   holes: Coordinate[][];
 }
 
-function toShape(rings: Rings, key: number): Shape {
+function toShape(rings: Rings, index: number): Shape {
   const [outline = [], ...holes] = rings.map(ringPoints);
+  // On iOS a mounted polygon takes a new outline only if its number of points differs.
+  const checksum = outline.reduce((sum, { lat, lng }) => sum + lat + Math.PI * lng, 0);
   return {
-    key,
+    key: `${index} ${checksum}`,
     bounds: boundsOf(outline),
     outline: outline.map(toCoordinate),
     holes: holes.map((hole) => hole.map(toCoordinate)),
