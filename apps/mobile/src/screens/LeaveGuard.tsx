@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { ConfirmDialog } from '../components/ui/ConfirmDialog';
 
 /** Asks before a back button or gesture throws away what was typed. */
@@ -9,6 +10,14 @@ export function LeaveGuard({ when }: { when: boolean }): ReactElement {
   const navigation = useNavigation();
   const [heldAction, setHeldAction] = useState<NavigationAction>();
   usePreventRemove(when, ({ data }) => setHeldAction(data.action));
+
+  // A browser's own Back leaves the app, as a reload does.
+  useEffect(() => {
+    if (!when || Platform.OS !== 'web') return;
+    const ask = (event: Event): void => event.preventDefault();
+    addEventListener('beforeunload', ask);
+    return () => removeEventListener('beforeunload', ask);
+  }, [when]);
 
   const leave = (): void => {
     setHeldAction(undefined);
