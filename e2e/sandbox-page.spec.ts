@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { beginRide, cityNamed } from '@scooter/sandbox/testing/ride';
 import { expectAccessible } from './support/accessibility';
 import { fillDetails, newEmail, press, sendLicence, shown, signIn } from './support/account';
 import { DESK } from './support/browser';
@@ -61,6 +62,25 @@ test('a newcomer with no GPS and no webcam rides from sign-up to receipt', async
   await expectReceipt(phone);
   await expect(phone.getByRole('group', { name: /^Distance: [1-9]/ })).toBeVisible();
   await expectAccessible(page);
+});
+
+test('a ride stays in its city, and a broken vehicle shows as broken after a reload', async ({
+  page,
+  sandbox,
+}) => {
+  const { rider, vehicle, params } = await beginRide(sandbox);
+  await sandbox.setVehicle(vehicle.id, { fault: 'deaf' });
+  const stored = {
+    'lampo.token': rider.token,
+    'lampo.city': (await cityNamed(sandbox, 'Rome')).id,
+    'sandbox.position': JSON.stringify({ lat: vehicle.lat, lng: vehicle.lng }),
+  };
+  await page.addInitScript((items) => void Object.assign(localStorage, items), stored);
+  await page.goto('/');
+
+  await expect(page.getByRole('radio', { name: 'Ignores commands' })).toBeChecked();
+  await expect(page.frameLocator('iframe').getByText('You can park here')).toBeVisible();
+  expect((await rider.call('GET /trips/:id', { params })).distanceKm).toBe(0);
 });
 
 test('the page links straight into the back office', async ({ page, context }) => {

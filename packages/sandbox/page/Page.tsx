@@ -13,7 +13,7 @@ const openBackOffice = async (): Promise<unknown> =>
 
 export function Page(): ReactNode {
   const rider = useRider();
-  useFollowCity();
+  useFollowCity(rider);
   return (
     <main>
       <iframe title="Rider app" src="/sandbox/phone" />

@@ -29,9 +29,13 @@ export function useRider(): Rider | undefined {
   }).data;
 }
 
-/** Puts the phone in the middle of whichever city the app is showing, unless it is there already. */
-export function useFollowCity(): void {
-  const { cityId } = usePhone();
+/**
+ * Puts the phone in the middle of whichever city the app is showing, unless it is there already. It
+ * waits for the end of a ride, since the vehicle would come along.
+ */
+export function useFollowCity(rider: Rider | undefined): void {
+  const { cityId, token } = usePhone();
+  const mayLeave = token === undefined || (rider !== undefined && !rider.vehicle);
   const { data } = useQuery({
     queryKey: ['cities', cityId],
     queryFn: () => call('GET /cities'),
@@ -40,7 +44,7 @@ export function useFollowCity(): void {
   const centre = (data?.items.find(({ id }) => id === cityId) ?? data?.items[0])?.centre;
   useEffect(() => {
     const { position } = phone.get();
-    if (centre && (!position || distanceM(position, centre) > CITY_REACH_M))
+    if (centre && (!position || (mayLeave && distanceM(position, centre) > CITY_REACH_M)))
       phone.set({ position: centre });
-  }, [centre]);
+  }, [centre, mayLeave]);
 }

@@ -1,8 +1,16 @@
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { sandbox } from '../api';
 import { phone } from '../phone/state';
 import { Choice } from './controls';
+
+const VEHICLE_FAULTS = {
+  none: 'Works',
+  late: 'Answers late',
+  deaf: 'Ignores commands',
+  silent: 'Silent',
+};
+type VehicleFault = keyof typeof VEHICLE_FAULTS;
 
 export function Faults({ vehicleId }: { vehicleId: string | undefined }): ReactNode {
   const { data: stripe, isPending } = useQuery({
@@ -10,17 +18,22 @@ export function Faults({ vehicleId }: { vehicleId: string | undefined }): ReactN
     queryFn: () => sandbox<{ outage: boolean; decline: boolean }>('stripe'),
     refetchInterval: false,
   });
+  const vehicle = useQuery({
+    queryKey: ['vehicle', vehicleId],
+    // Changing nothing gives the vehicle as it is.
+    queryFn: vehicleId
+      ? () => sandbox<{ fault: VehicleFault }>(`vehicles/${vehicleId}`, {})
+      : skipToken,
+    refetchInterval: false,
+    gcTime: 0,
+  });
   return (
     <>
       <Choice
-        key={vehicleId}
+        key={`${vehicleId} ${vehicle.isPending}`}
+        initial={vehicle.data?.fault}
         label="My vehicle"
-        options={{
-          none: 'Works',
-          late: 'Answers late',
-          deaf: 'Ignores commands',
-          silent: 'Silent',
-        }}
+        options={VEHICLE_FAULTS}
         choose={vehicleId ? (fault) => sandbox(`vehicles/${vehicleId}`, { fault }) : undefined}
       />
       <Choice
