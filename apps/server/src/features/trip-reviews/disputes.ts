@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { staffRefusal, type Call, type Refusal } from '../../platform';
+import { Refusal, staffRefusal, type Call } from '../../platform';
 import {
   addToTimeline,
   amendTrip,
@@ -61,13 +61,18 @@ async function refund(
     const trip = await lockTrip(tx, params.id);
     if (!wasBilled(trip)) throw staffRefusal(409, 'not_billed', 'This trip has no fare to refund');
     const before = await refundableCents(fares, tx, trip);
-    await fares.refund(tx, { tripId: trip.id, amountCents: body.amountCents, key: requestKey });
+    const { amountCents, seen } = body;
+    const isOvertaken =
+      seen && (seen.refundableCents !== before || seen.isDisputed !== (trip.state === 'disputed'));
+    // Only trying it tells a colleague's refund from a repeat of this one.
+    await fares
+      .refund(tx, { tripId: trip.id, amountCents, key: requestKey })
+      .catch((error: unknown) => {
+        throw isOvertaken && error instanceof Refusal ? decidedByColleague() : error;
+      });
     const isRepeat = (await refundableCents(fares, tx, trip)) === before;
     if (isRepeat) return trip;
-    const { seen } = body;
-    const isDisputed = trip.state === 'disputed';
-    if (seen && (seen.refundableCents !== before || seen.isDisputed !== isDisputed))
-      throw decidedByColleague();
+    if (isOvertaken) throw decidedByColleague();
     return amendTrip(tx, trip, settle(trip, 'refunded', body.note, clock.now()));
   });
   await fares.collect(refunded.id);

@@ -58,28 +58,32 @@ describe('a dispute', () => {
   });
 
   it.each([
-    ['refund', 'refund'],
-    ['uphold', 'refund'],
-    ['refund', 'uphold'],
-    ['uphold', 'uphold'],
-  ] as const)('keeps one agent’s %s against another’s %s', async (first, second) => {
-    const ride = await wholeRide(sandbox);
-    await dispute(ride);
-    const seen = { isDisputed: true, refundableCents: ride.trip.costCents };
-    const decide = (action: typeof first, note: string) =>
-      admin.send(`POST /ops/trips/:id/${action}`, {
-        ...ride,
-        body: { amountCents: 20, seen, note },
+    ['refund', 'refund', 20],
+    ['refund', 'refund', 100],
+    ['uphold', 'refund', 20],
+    ['refund', 'uphold', 20],
+    ['uphold', 'uphold', 20],
+  ] as const)(
+    'keeps one agent’s %s against another’s %s, of %i cents',
+    async (first, second, amountCents) => {
+      const ride = await wholeRide(sandbox);
+      await dispute(ride);
+      const seen = { isDisputed: true, refundableCents: ride.trip.costCents };
+      const decide = (action: typeof first, note: string) =>
+        admin.send(`POST /ops/trips/:id/${action}`, {
+          ...ride,
+          body: { amountCents, seen, note },
+        });
+
+      await decide(first, 'First');
+      expect((await decide(second, 'Second')).body.code).toBe('already_decided');
+
+      expect(await readTrip(ride)).toMatchObject({
+        dispute: { note: 'First' },
+        payment: { refundedCents: first === 'refund' ? amountCents : 0 },
       });
-
-    await decide(first, 'First');
-    expect((await decide(second, 'Second')).body.code).toBe('already_decided');
-
-    expect(await readTrip(ride)).toMatchObject({
-      dispute: { note: 'First' },
-      payment: { refundedCents: first === 'refund' ? 20 : 0 },
-    });
-  });
+    },
+  );
 
   it('keeps its answer through a further refund that has none', async () => {
     const ride = await wholeRide(sandbox);
