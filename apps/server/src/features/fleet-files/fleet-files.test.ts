@@ -75,6 +75,7 @@ describe('a refused fleet file', () => {
     ['a workbook', 'PK\u0003\u0004plate,type,lat,lng', /workbook.*CSV UTF-8/],
     ['a row by its number under a hidden sep= line', `sep=,\n${HEADER}A,car,40.4,-3.7`, /row 2,/],
     ['a legacy degree sign', Buffer.from(`${HEADER}A,bike,40.4°,-3.7`, 'latin1'), /lat.*CSV UTF-8/],
+    ['nothing but a sep= line', 'sep=;\n', /needs a header row/],
     ['no vehicles', HEADER, /no vehicles/],
     ['an unclosed quote', `${HEADER}"A,bike,40.4,-3.7\nB,bike,40.4,-3.7`, /row 2, a quote/],
     ['a legacy encoding', Buffer.from(PLAIN, 'latin1'), /row 2.*CSV UTF-8/],

@@ -49,7 +49,7 @@ function csvTextOf(bytes: Uint8Array): string {
     );
   }
   // Excel hides a first line such as `sep=;`, so it has no row number.
-  return text.replace(/\r\n?/g, '\n').replace(/^sep=.\n/i, '');
+  return text.replace(/\r\n?/g, '\n').replace(/^sep=.\n(?!$)/i, '');
 }
 
 /** The rows that have anything in them. It stops reading as soon as there are too many. */
