@@ -38,6 +38,8 @@ export async function openOffice(page: Page, staff: { token?: string }, path = '
 
 /** Fills fields by their labels. A select takes the text of an option. */
 export async function fill(scope: Locator, values: Record<string, string>) {
+  // A new dialog takes the focus on a timer, and would send the first text to another field.
+  await scope.evaluate(() => new Promise((resolve) => setTimeout(resolve)));
   for (const [label, value] of Object.entries(values)) {
     const field = scope.getByLabel(label, { exact: true });
     const isSelect = await field.evaluate(({ tagName }) => tagName === 'SELECT');
