@@ -28,7 +28,8 @@ for (const [name, source] of Object.entries(SOURCES)) {
     test.setTimeout(20 * 60_000);
     const folder = mkdtempSync(join(tmpdir(), 'scooter-sharing-install-'));
     writeFileSync(join(folder, 'package.json'), '{}');
-    npm(['install', '--legacy-peer-deps', '--no-audit', source(folder)], folder);
+    // A cached list of versions may lack one that a newly published package needs.
+    npm(['install', '--legacy-peer-deps', '--no-audit', '--prefer-online', source(folder)], folder);
     expect(npm(['exec', '--no', '--call', 'scooter-sharing --help'], folder)).toContain('sandbox');
 
     const sandbox = await spawnSandbox([], [join(folder, 'node_modules/.bin/scooter-sharing')]);
