@@ -1,4 +1,17 @@
 const LAYERS = ['screens', 'components', 'hooks', 'contexts', 'types'];
+/** From the bottom up. */
+const MODULES = [
+  'identity',
+  'messaging',
+  'cities',
+  'fleet',
+  'billing',
+  'offers',
+  'rides',
+  'rentals',
+  'reporting',
+];
+const SERVER = '^apps/server/src';
 const APP = '^apps/(mobile|backoffice)/src';
 
 module.exports = {
@@ -30,21 +43,32 @@ module.exports = {
       from: { path: '^packages/core' },
       to: { path: '^(apps/|packages/sandbox)' },
     },
-    {
-      name: 'features-meet-at-their-index',
-      comment: 'Tables are open too, for foreign keys and joins.',
+    ...MODULES.map((name, index) => ({
+      name: `${name}-imports-downwards`,
       severity: 'error',
-      from: { path: '^apps/server/src/features/([^/]+)/' },
+      from: { path: `${SERVER}/modules/${name}/` },
       to: {
-        path: '^apps/server/src/features/',
-        pathNot: ['^apps/server/src/features/$1/', '/(index|tables)\\.ts$'],
+        path: `${SERVER}/(modules/|server\\.ts)`,
+        pathNot: `${SERVER}/modules/(${MODULES.slice(0, index + 1).join('|')})/`,
       },
+    })),
+    {
+      name: 'there-are-nine-modules',
+      severity: 'error',
+      from: {},
+      to: { path: `${SERVER}/modules/`, pathNot: `${SERVER}/modules/(${MODULES.join('|')})/` },
     },
     {
-      name: 'platform-and-gateways-know-no-feature',
+      name: 'modules-meet-at-their-index',
       severity: 'error',
-      from: { path: '^apps/server/src/(platform|gateways)/' },
-      to: { path: '^apps/server/src/(features|wiring)/' },
+      from: { path: `${SERVER}/modules/([^/]+)/`, pathNot: '/tables\\.ts$' },
+      to: { path: `${SERVER}/modules/`, pathNot: [`${SERVER}/modules/$1/`, '/index\\.ts$'] },
+    },
+    {
+      name: 'platform-and-gateways-know-no-module',
+      severity: 'error',
+      from: { path: `${SERVER}/(platform|gateways)/` },
+      to: { path: `${SERVER}/modules/` },
     },
   ],
   options: {

@@ -6,6 +6,22 @@ import tseslint from 'typescript-eslint';
 
 const tests = ['**/*.test.{ts,tsx}', 'e2e/**', 'apps/mobile/test/**'];
 
+/** The tables that a module's index shares for reading and joining. The import rules hide the rest. */
+const SHARED_TABLES = {
+  identity: 'users',
+  cities: 'cities',
+  billing: 'bills|walletTransactions',
+  rides: 'trips',
+};
+
+function forbidWrites(owners) {
+  const tables = owners.map((owner) => SHARED_TABLES[owner]).join('|');
+  const selector = `CallExpression[callee.property.name=/^(insert|update|delete)$/] > Identifier[name=/^(${tables})$/]`;
+  return {
+    'no-restricted-syntax': ['error', { selector, message: 'Only its own module writes a table.' }],
+  };
+}
+
 export default defineConfig(
   globalIgnores(['**/dist*/', '**/.expo/', '.sandbox/', 'test-results/', 'apps/mobile/public/']),
   js.configs.recommended,
@@ -33,6 +49,11 @@ export default defineConfig(
       ],
     },
   },
+  ...['*', ...Object.keys(SHARED_TABLES)].map((name) => ({
+    files: [`apps/server/src/modules/${name}/**/*.ts`],
+    ignores: tests,
+    rules: forbidWrites(Object.keys(SHARED_TABLES).filter((owner) => owner !== name)),
+  })),
   {
     files: ['apps/{mobile,backoffice}/src/**/*.{ts,tsx}'],
     plugins: { 'react-hooks': reactHooks },

@@ -10,7 +10,7 @@ export async function createAdmin(email: string, typedName: string): Promise<voi
 
   const config = loadConfig({ ...process.env, LOG_LEVEL: 'error' });
   const server = await createServer(config);
-  const admin = await server.accounts.staff.createAdministrator(email, name).finally(server.close);
+  const admin = await server.identity.staff.createAdministrator(email, name).finally(server.close);
   console.log(`${admin.name} is an administrator.`);
   console.log(`Sign in at ${config.publicUrl}/office/ as ${admin.email}.`);
 }

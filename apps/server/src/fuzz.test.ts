@@ -7,7 +7,7 @@ import { beginRide, slideToStart } from '@scooter/sandbox/testing/ride';
 import fc from 'fast-check';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { z } from 'zod';
-import { reportMessage } from './gateways/vehicles';
+import { reportMessage } from './gateways/vehicles/protocol';
 
 // FUZZ_SEEDS=20 runs seeds 1 to 20.
 const seeds = Array.from({ length: Number(process.env.FUZZ_SEEDS ?? 1) }, (_, index) => index + 1);

@@ -1,13 +1,45 @@
+export { checkBooks, checkLedger, reconcile } from './modules/billing';
+export {
+  applyZoneFile,
+  NO_ZONES,
+  readZoneFile,
+  timeZoneNamed,
+  type NewCity,
+  type ZoneFile,
+} from './modules/cities';
+export type { LiveVehicle, Placement, VehicleRow } from './modules/fleet';
+export { lockRider, readContact, updateRider } from './modules/identity';
+export {
+  allPacks,
+  createPack,
+  createPromotion,
+  setPassOffer,
+  setReferralReward,
+} from './modules/offers';
+export { createPoint, listPoints } from './modules/rentals';
 export { paths } from './paths';
-export * from './platform';
-export { createServer, type Server } from './server';
-export { NO_ZONES, timeZoneNamed, type NewCity } from './features/cities';
-export type { LiveVehicle, Placement, VehicleRow } from './features/fleet';
-export { decodeText, parseJson } from './features/text-files';
-export { applyZoneFile, readZoneFile, type ZoneFile } from './features/zone-files';
-export { readContact, updateRider } from './features/riders';
-export { auditBooks, checkLedger, reconcile } from './features/books';
-export { allPacks, createPack } from './features/packs';
-export { setPassOffer } from './features/passes';
-export { createPromotion } from './features/promotions';
-export { setReferralReward } from './features/referrals';
+export {
+  addMs,
+  DAY_MS,
+  FolderInUseError,
+  found,
+  loadConfig,
+  lockFolder,
+  MINUTE_MS,
+  newId,
+  openPlatform,
+  parseInput,
+  readJson,
+  Refusal,
+  serveMetrics,
+  SETTING_NAMES,
+  SettingsError,
+  staffRefusal,
+  systemClock,
+  type Clock,
+  type Db,
+  type Settings,
+  type Tx,
+} from './platform';
+export { decodeText, parseJson } from './platform/files';
+export { createServer, type Server, type ServerOptions } from './server';

@@ -1,24 +1,34 @@
 import type { FastifyInstance } from 'fastify';
-import { addSystemRoutes, serveWebApps } from './features/system';
-import { openPlatform, systemClock, type Clock, type Config, type Platform } from './platform';
-import { wireAccounts } from './wiring/accounts';
-import { wireCities } from './wiring/cities';
-import { wireFleet } from './wiring/fleet';
-import { wireMoney } from './wiring/money';
-import { wireOperations } from './wiring/operations';
-import { wireProfile } from './wiring/profile';
-import { wireRentals } from './wiring/rentals';
-import { wireRides } from './wiring/rides';
+import { startBilling } from './modules/billing';
+import { startCities } from './modules/cities';
+import { startFleet } from './modules/fleet';
+import { startIdentity } from './modules/identity';
+import { startMessaging } from './modules/messaging';
+import { startOffers } from './modules/offers';
+import { startRentals } from './modules/rentals';
+import { startReporting } from './modules/reporting';
+import { startRides } from './modules/rides';
+import {
+  addSystemRoutes,
+  openPlatform,
+  serveWebApps,
+  systemClock,
+  type Clock,
+  type Config,
+  type Platform,
+} from './platform';
 
 export interface ServerOptions {
   clock?: Clock;
   /** Tells the apps that vehicles and payments are stand-ins. The server itself behaves the same. */
   simulated?: boolean;
+  /** How long to wait for each vehicle, where VEHICLE_TIMEOUT_MS does not suit them all. */
+  vehicleTimeoutMs?: (vehicleId: string) => number;
 }
 
-export type Services = Awaited<ReturnType<typeof wireFeatures>>;
+export type Modules = Awaited<ReturnType<typeof startModules>>;
 
-export interface Server extends Services {
+export interface Server extends Modules {
   platform: Platform;
   /** Open to more routes until it listens. Start `platform.jobs` once it does. */
   app: FastifyInstance;
@@ -27,28 +37,34 @@ export interface Server extends Services {
 
 export async function createServer(
   config: Config,
-  { clock = systemClock, simulated = false }: ServerOptions = {},
+  {
+    clock = systemClock,
+    simulated = false,
+    vehicleTimeoutMs = () => config.vehicleTimeoutMs,
+  }: ServerOptions = {},
 ): Promise<Server> {
   const { platform, app, close } = await openPlatform(config, clock);
   try {
     addSystemRoutes(platform, simulated);
-    const services = await wireFeatures(platform);
+    const modules = await startModules(platform, vehicleTimeoutMs);
     await serveWebApps(app);
-    return { ...services, platform, app, close };
+    return { ...modules, platform, app, close };
   } catch (error) {
     await close();
     throw error;
   }
 }
 
-async function wireFeatures(platform: Platform) {
-  const accounts = await wireAccounts(platform);
-  const cities = await wireCities(platform);
-  const fleet = await wireFleet(platform, { cities });
-  const money = await wireMoney(platform, { accounts });
-  const rides = await wireRides(platform, { accounts, cities, fleet, money });
-  const rentals = await wireRentals(platform, { accounts, money });
-  await wireProfile(platform, { accounts, money });
-  const operations = await wireOperations(platform, { cities, fleet });
-  return { accounts, cities, fleet, money, rides, rentals, operations };
+/** From the bottom up: a module is handed only those that started before it. */
+async function startModules(platform: Platform, vehicleTimeoutMs: (vehicleId: string) => number) {
+  const identity = await startIdentity(platform);
+  const messaging = startMessaging(platform);
+  const cities = await startCities(platform);
+  const fleet = await startFleet({ ...platform, cities, vehicleTimeoutMs });
+  const billing = startBilling(platform);
+  startOffers({ ...platform, messaging, billing });
+  startRides({ ...platform, messaging, cities, fleet, billing });
+  startRentals({ ...platform, billing });
+  startReporting({ ...platform, cities, fleet });
+  return { identity, messaging, cities, fleet, billing };
 }

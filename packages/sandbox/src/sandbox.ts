@@ -29,6 +29,8 @@ export interface SandboxOptions {
   frozenAt?: Date;
   /** These win over the sandbox's own. */
   settings?: Settings;
+  /** Replaces the vehicle timeout for twins that obey at once, which only a stalled machine makes late. */
+  soundVehicleTimeoutMs?: number;
   report?: (line: string) => void;
 }
 
@@ -87,7 +89,13 @@ async function assemble(
     options.settings,
   ) as Settings;
   const config = loadConfig(settings);
-  const server = await createServer(config, { clock, simulated: true });
+  const { soundVehicleTimeoutMs = vehicleTimeoutMs } = options;
+  const server = await createServer(config, {
+    clock,
+    simulated: true,
+    vehicleTimeoutMs: (id) =>
+      standIns.fleet.obeysAtOnce(id) ? soundVehicleTimeoutMs : vehicleTimeoutMs,
+  });
   closers.push(server.close);
 
   const settle = async (): Promise<void> => {

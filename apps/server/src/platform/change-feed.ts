@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { MINUTE_MS } from './clock';
 import { coalesce } from './coalesce';
 import { onlyRow } from './database/rows';
+import type { Tx } from './database/transactions';
 import type { Db } from './database/types';
 import { changes } from './tables';
 
@@ -42,9 +43,10 @@ export class ChangeFeed {
     return new ChangeFeed(db, onlyRow(rows).snapshot);
   }
 
-  /** Every process, this one included, hears of the keys once `tx` commits. */
-  async publish(tx: Db, topic: string, keys: string[]): Promise<void> {
+  /** Every process hears of the keys once `tx` commits, and this one before the transaction resolves. */
+  async publish(tx: Tx, topic: string, keys: string[]): Promise<void> {
     if (keys.length === 0) return;
+    tx.afterCommit(this.catchUp);
     await tx.execute(
       sql`insert into ${changes} (topic, key) select ${topic}, unnest(${sql.param(keys)}::text[])`,
     );

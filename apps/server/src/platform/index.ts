@@ -1,19 +1,43 @@
 export { addMs, DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, systemClock, type Clock } from './clock';
 export { coalesce } from './coalesce';
-export { commonRefusals, found } from './common-refusals';
 export { loadConfig, SETTING_NAMES, SettingsError, type Config, type Settings } from './config';
-export { idColumn, instantColumn, newId } from './database/columns';
+export { claimDue, type ClaimRules, type RetriedTable } from './database/claims';
+export { newId } from './database/columns';
 export { brokenConstraint } from './database/errors';
 export { placeholdersFor, prepared, valuesOf } from './database/prepared';
 export { onlyRow, toPage, type Page, type PageQuery } from './database/rows';
+export type { Tx } from './database/transactions';
 export type { Db } from './database/types';
+export { defineEvent, type EventSubject } from './event-log';
 export { FolderInUseError, lockFolder } from './folder-lock';
 export { readForm } from './http/form';
 export { bearerToken, parseInput, readJson } from './http/input';
+export { withJsonArray } from './http/json-array';
 export { networkOf } from './http/network';
-export { RawJson, type Call, type Principal, type StaffAction } from './http/types';
+export {
+  CONFIDENTIAL,
+  RawJson,
+  REPEATABLE,
+  type Call,
+  type Principal,
+  type StaffAction,
+} from './http/types';
+export { uploadedFile } from './http/uploaded-file';
 export { dateIn } from './local-date';
 export { serveMetrics } from './metrics-server';
 export { openPlatform, type Platform } from './platform';
-export { defineRefusals, inEveryLanguage, Refusal, staffRefusal, type Translated } from './refusal';
+export { html, Html } from './public-page/html';
+export { sendPage, type PublicPage } from './public-page/page';
+export { found, Refusal, refuse, staffRefusal, wrongField } from './refusal';
 export type { RiderDataHolder } from './rider-data';
+export { addSystemRoutes } from './system/routes';
+export { serveWebApps } from './system/web-apps';
+export {
+  inEveryLanguage,
+  noticeText,
+  TEXTS,
+  type NoticeText,
+  type Texts,
+  type Translated,
+} from './texts';
+export { within } from './within';

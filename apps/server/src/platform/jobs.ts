@@ -20,6 +20,7 @@ export class Jobs {
   private readonly sweeps: Scheduled[] = [];
   private readonly chores: Scheduled[] = [];
   private readonly stopping = new AbortController();
+  private readonly spawned = new Set<Promise<unknown>>();
   private batchesDone = 0;
   private loops: Promise<void>[] = [];
   private readonly durations: Histogram<'name' | 'outcome'>;
@@ -47,6 +48,27 @@ export class Jobs {
   /** Upkeep that goes by real time alone, which `runDue` leaves out. */
   chore(name: string, everyMs: number, job: Job): void {
     this.chores.push(this.schedule(name, everyMs, job));
+  }
+
+  /** Work that no request waits for. Neither a throw nor a rejection reaches the caller. */
+  spawn(name: string, work: () => Promise<unknown> | undefined): void {
+    const fail = (err: unknown): void => this.log.error({ err }, `${name} failed`);
+    try {
+      const running: Promise<unknown> | undefined = work()
+        ?.catch(fail)
+        .finally(() => running && this.spawned.delete(running));
+      if (running) this.spawned.add(running);
+    } catch (error) {
+      fail(error);
+    }
+  }
+
+  /** Resolves once no spawned work is left, nor about to be spawned in this turn of the event loop. */
+  async idle(): Promise<void> {
+    do {
+      await Promise.all(this.spawned);
+      await setImmediate();
+    } while (this.spawned.size > 0);
   }
 
   start(): void {

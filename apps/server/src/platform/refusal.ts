@@ -1,10 +1,7 @@
-import { LANGUAGES, type Language } from '@scooter/core';
+import type { Language } from '@scooter/core';
 import type { ErrorBody } from '@scooter/core/api';
-
-export type Translated<Value = string> = Record<Language, Value>;
-
-export const inEveryLanguage = <Value>(write: (language: Language) => Value): Translated<Value> =>
-  Object.fromEntries(LANGUAGES.map((language) => [language, write(language)])) as Translated<Value>;
+import { REFUSAL_FORMS, type RefusalName } from './refusal-forms';
+import { fillGaps, inEveryLanguage, TEXTS, type Gaps, type Translated } from './texts';
 
 /** An answer other than success, which the caller is meant to read. */
 export class Refusal extends Error {
@@ -17,36 +14,48 @@ export class Refusal extends Error {
     super(text.en);
   }
 
+  /** The same refusal, which a form shows beside this field. */
+  about(field: string): Refusal {
+    const fields = inEveryLanguage((language) => ({ [field]: this.text[language] }));
+    return new Refusal(this.status, this.code, this.text, fields);
+  }
+
   toBody(language: Language): ErrorBody {
     return { code: this.code, message: this.text[language], fields: this.fields?.[language] };
   }
 }
 
-/** `status` is 409 unless given. With `field`, a form shows the message beside that field. */
-type RefusalSpec = Translated & { status?: number; field?: string };
-type Values = Record<string, string | number>;
+/** A function for each refusal in the catalogues: `throw refuse.too_young({ age })`. */
+export const refuse = Object.fromEntries(
+  (Object.keys(TEXTS.en.refusals) as RefusalName[]).map((name) => [
+    name,
+    (gaps: Gaps = {}) => toRefusal(name, gaps),
+  ]),
+) as Record<RefusalName, (gaps?: Gaps) => Refusal>;
 
-/** Gives a function a code, which fills the `{name}` gaps in its text: `throw refuse.too_young({ age })`. */
-export function defineRefusals<Code extends string>(
-  specs: Record<Code, RefusalSpec>,
-): Record<Code, (values?: Values) => Refusal> {
-  const entries = Object.entries<RefusalSpec>(specs).map(([code, spec]) => [
-    code,
-    (values: Values = {}) => toRefusal(code, spec, values),
-  ]);
-  return Object.fromEntries(entries) as Record<Code, (values?: Values) => Refusal>;
+function toRefusal(name: RefusalName, gaps: Gaps): Refusal {
+  const { status = 409, code = name, field } = REFUSAL_FORMS[name] ?? {};
+  const text = inEveryLanguage((language) =>
+    fillGaps(TEXTS[language].refusals[name], gaps, language),
+  );
+  const refusal = new Refusal(status, code, text);
+  return field ? refusal.about(field) : refusal;
 }
 
-function toRefusal(
-  code: string,
-  { status = 409, field, ...templates }: RefusalSpec,
-  values: Values,
-): Refusal {
-  const text = inEveryLanguage((language) =>
-    templates[language].replace(/\{(\w+)\}/g, (_, name: string) => String(values[name])),
-  );
-  const fields = field ? inEveryLanguage((language) => ({ [field]: text[language] })) : undefined;
-  return new Refusal(status, code, text, fields);
+/** The record, or a 404. */
+export function found<Value>(value: Value | null | undefined): Value {
+  if (value === null || value === undefined) throw refuse.not_found();
+  return value;
+}
+
+export function tooLarge(limitBytes: number): Refusal {
+  const limit = limitBytes < 1024 ** 2 ? `${limitBytes / 1024} KB` : `${limitBytes / 1024 ** 2} MB`;
+  return refuse.too_large({ limit });
+}
+
+/** A staff refusal that a form shows beside its field. */
+export function wrongField(status: number, code: string, field: string, message: string): Refusal {
+  return staffRefusal(status, code, message).about(field);
 }
 
 /** A refusal that only staff see. The back office is in English. */

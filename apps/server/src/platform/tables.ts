@@ -1,6 +1,15 @@
-import { sql } from 'drizzle-orm';
-import { customType, index, integer, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { instantColumn } from './database/columns';
+import { isNotNull, sql } from 'drizzle-orm';
+import {
+  customType,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { idColumn, instantColumn } from './database/columns';
 
 const xid8 = customType<{ data: string }>({ dataType: () => 'xid8' });
 
@@ -34,4 +43,35 @@ export const rateCounters = pgTable(
   'rate_counters',
   { key: text().primaryKey(), count: integer().notNull(), expiresAt: instantColumn().notNull() },
   (table) => [index().on(table.expiresAt)],
+);
+
+/** Stored files that no record points at, either not yet or no longer. */
+export const loosePhotos = pgTable(
+  'loose_photos',
+  { key: text().primaryKey(), removeAt: instantColumn().notNull() },
+  (table) => [index().on(table.removeAt)],
+);
+
+/** No foreign keys: writing an event must never wait for a row that another transaction holds. */
+export const events = pgTable(
+  'events',
+  {
+    id: idColumn(),
+    kind: text().notNull(),
+    at: instantColumn().notNull(),
+    by: text({ enum: ['rider', 'staff', 'server'] }),
+    staffId: uuid(),
+    userId: uuid(),
+    cityId: uuid(),
+    vehicleId: uuid(),
+    tripId: uuid(),
+    lat: doublePrecision(),
+    lng: doublePrecision(),
+    data: jsonb().$type<Record<string, unknown>>().notNull(),
+  },
+  (table) => [
+    index().on(table.vehicleId, table.id).where(isNotNull(table.vehicleId)),
+    index().on(table.userId).where(isNotNull(table.userId)),
+    index().on(table.cityId, table.at),
+  ],
 );

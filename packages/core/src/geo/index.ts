@@ -1,2 +1,2 @@
-export { distanceM, offsetByM } from './distance';
+export { distanceM, METRES_PER_DEGREE_LAT, metresPerDegreeLng, offsetByM } from './distance';
 export { createParkingIndex, mayPark, PARKING_TOLERANCE_M, type ParkingIndex } from './parking';

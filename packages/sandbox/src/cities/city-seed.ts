@@ -10,5 +10,5 @@ export interface CitySeed {
 export async function plant({ cities, fleet }: Server, seed: CitySeed): Promise<void> {
   const city = cities.findBySource(seed.city.source) ?? (await cities.create(seed.city));
   const hasVehicles = fleet.inCity(city.id).length > 0;
-  if (!hasVehicles) await fleet.importVehicles(city.id, seed.vehicles);
+  if (!hasVehicles) await fleet.importer.run(city.id, seed.vehicles);
 }

@@ -58,7 +58,7 @@ export class SandboxFleet implements StandIn {
     this.deliveries = deliveries;
     for (const vehicle of fleet.all()) this.addTwin(vehicle);
 
-    fleet.onImport(async (placements) => {
+    fleet.importer.listeners.push(async (placements) => {
       await deliveries.connected();
       await this.simulator.inBursts(placements, (placement) => this.place(fleet, placement));
       await deliveries.settle();
@@ -71,6 +71,11 @@ export class SandboxFleet implements StandIn {
       await deliveries.settle();
       return { id: twin.id, ...twin.condition };
     });
+  }
+
+  obeysAtOnce(vehicleId: string): boolean {
+    const fault = this.simulator.get(vehicleId)?.condition.fault;
+    return fault !== undefined && !['deaf', 'silent', 'late'].includes(fault);
   }
 
   async settle(): Promise<void> {

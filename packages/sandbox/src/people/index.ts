@@ -16,7 +16,7 @@ export function startPeople(): StandIn {
   return {
     attach(host) {
       const { server } = host;
-      const { staff, signIns } = server.accounts;
+      const { staff, signIns } = server.identity;
       host.route('POST /sandbox/riders', riderOptions, ({ input }) => createRider(server, input));
       host.route('POST /sandbox/staff', z.object({}), async () => {
         const { id } = await staff.createAdministrator('admin@lampo.example', 'Sandbox admin');

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { LICENCE_CATEGORIES, utcDateOf } from '@scooter/core';
-import { updateRider, type Server } from '@scooter/server';
+import { lockRider, updateRider, type Server } from '@scooter/server';
 import { saveTestCard } from '../stripe';
 import { licencePicture } from './licence-picture';
 
@@ -18,7 +18,7 @@ export async function createRider(
 ): Promise<{ token: string; userId: string }> {
   const tag = randomBytes(6).toString('hex');
   const contact = { kind: 'email', address: `rider-${tag}@lampo.example` } as const;
-  const { token, userId } = await server.accounts.signIns.beginForRider(contact, 'en');
+  const { token, userId } = await server.identity.signIns.beginForRider(contact, 'en');
   await fillProfile(server, userId, `Rider ${tag}`, options.referredByCode ?? undefined);
   await addApprovedLicence(server, userId, `SANDBOX${tag.toUpperCase()}`);
   if (options.testCard !== null) await saveTestCard(server, userId, options.testCard);
@@ -26,19 +26,19 @@ export async function createRider(
 }
 
 async function fillProfile(
-  { accounts, platform }: Server,
+  { platform }: Server,
   userId: string,
   name: string,
   referredByCode?: string,
 ): Promise<void> {
   const profile = { name, birthDate: '1990-01-01', acceptTerms: true, referredByCode };
   await platform.db.transaction(async (tx) =>
-    updateRider(tx, await accounts.lockRider(tx, userId), profile, platform.clock.now()),
+    updateRider(await lockRider(tx, userId), profile, platform.clock.now()),
   );
 }
 
 async function addApprovedLicence(
-  { accounts: { licences }, platform }: Server,
+  { identity: { licences }, platform }: Server,
   userId: string,
   number: string,
 ): Promise<void> {

@@ -1,4 +1,5 @@
 import type { RequestOf } from '@scooter/core/api';
+import { createPoint, listPoints } from '@scooter/server';
 import type { StandIn, StandInOptions } from '../stand-in';
 
 type PointForm = RequestOf<'POST /ops/rental-points'>['body'];
@@ -46,8 +47,15 @@ const DEMO_POINTS = PLACES.map(([name, address, lat, lng, timeZone]): PointForm 
 
 export function startRentalPoints({ demo }: StandInOptions): StandIn {
   return {
-    async attach({ server: { rentals } }) {
-      if (demo && !(await rentals.hasPoints())) await rentals.openPoints(DEMO_POINTS);
+    async attach({
+      server: {
+        platform: { db, clock },
+      },
+    }) {
+      if (!demo || (await listPoints(db, clock.now())).length > 0) return;
+      await db.transaction(async (tx) => {
+        for (const point of DEMO_POINTS) await createPoint(tx, point);
+      });
     },
   };
 }

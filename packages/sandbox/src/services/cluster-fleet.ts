@@ -37,7 +37,7 @@ export async function openClusterCity(parts: Parts, vehicleCount: number): Promi
     const place = pointAt((index % side) * SPACING_M, Math.floor(index / side) * SPACING_M);
     return rowAt(`T${String(index).padStart(6, '0')}`, place, { batteryPct: 100 });
   });
-  await backstage.fleet.importVehicles(cityId, rows);
+  await backstage.fleet.importer.run(cityId, rows);
   for (const { id, fullRangeKm, lat, lng, batteryPct } of backstage.fleet.inCity(cityId))
     simulator.add({ id, fullRangeKm, lat, lng, batteryPct });
   return { cityId, vehicles: await waitForMaps(parts, cityId, vehicleCount) };

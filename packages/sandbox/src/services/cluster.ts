@@ -116,7 +116,7 @@ export async function startWorld(
   return { mosquitto, stripe, messages, simulator, settings };
 }
 
-async function administratorToken({ accounts: { staff, signIns } }: Server): Promise<string> {
+async function administratorToken({ identity: { staff, signIns } }: Server): Promise<string> {
   const { id } = await staff.createAdministrator('admin@lampo.example', 'Cluster administrator');
   return signIns.beginForStaff(id, null);
 }

@@ -6,7 +6,7 @@ import {
   DAY_MS,
   setPassOffer,
   setReferralReward,
-  type Db,
+  type Tx,
 } from '@scooter/server';
 import type { StandIn } from '../stand-in';
 
@@ -36,7 +36,7 @@ export function startShop(): StandIn {
   };
 }
 
-async function stockShop(tx: Db, now: Date): Promise<void> {
+async function stockShop(tx: Tx, now: Date): Promise<void> {
   for (const pack of PACKS) await createPack(tx, { ...pack, currency });
   for (const pass of PASSES) await setPassOffer(tx, { ...pass, currency, active: true });
   await setReferralReward(tx, { currency, rewardCents: 500 });

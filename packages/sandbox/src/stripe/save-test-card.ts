@@ -28,5 +28,5 @@ export async function saveTestCard(
   const { customer, method } = simulator.enrol(userId, known);
   const { brand, last4, exp_month: expMonth, exp_year: expYear } = method.card;
   const card = { token: method.id, brand, last4, expMonth, expYear };
-  await server.money.cardSetups.keep(userId, customer.id, card);
+  await server.billing.cardSetups.keep(userId, customer.id, card);
 }

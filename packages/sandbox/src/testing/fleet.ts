@@ -28,7 +28,7 @@ export async function openFleet(
 ): Promise<TestFleet> {
   const { fleet } = sandbox.server;
   const { id: cityId } = await openCity(await sandbox.admin());
-  await fleet.importVehicles(
+  await fleet.importer.run(
     cityId,
     rows.map((row, index) =>
       rowAt(`T${String(index).padStart(5, '0')}`, pointAt(index * 100, 0), row),

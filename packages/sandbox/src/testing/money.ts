@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { Currency } from '@scooter/core';
 import type { PaymentMethod, PaymentOutcome, Wallet, WalletTx } from '@scooter/core/api';
-import { newId } from '@scooter/server';
+import { found, lockRider, newId } from '@scooter/server';
+import { sql } from 'drizzle-orm';
 import { afterEach } from 'vitest';
 import { NO_FAULTS, type StripeSimulator } from '../stripe';
 import { licenceForm, signIn } from './accounts';
@@ -80,26 +81,38 @@ export async function smallestPack(rider: Rider): Promise<{ params: { id: string
   return { params: { id: pack.id } };
 }
 
-/** Bills a fare as a trip's closing does, and stops there, as if the server had been killed. */
-export async function billFare(
+async function bill(
   { server }: TestSandbox,
   { userId }: Rider,
-  costCents: number,
-  currency: Currency = 'EUR',
+  fare: { costCents: number; currency: Currency },
+  isKilled: boolean,
 ): Promise<string> {
   const tripId = newId();
-  await server.platform.db.transaction(async (tx) => {
-    await server.accounts.lockRider(tx, userId);
-    await server.money.fares.bill(tx, { tripId, userId, currency, costCents });
-  });
+  await server.platform.db.transaction(
+    async (tx) => server.billing.fares.bill(await lockRider(tx, userId), { tripId, ...fare }),
+    { leavesFollowUpsToJobs: isKilled },
+  );
   return tripId;
 }
 
+/** Bills a fare as a trip's closing does, and stops there, as if the server had been killed. */
+export function billFare(
+  sandbox: TestSandbox,
+  rider: Rider,
+  costCents: number,
+  currency: Currency = 'EUR',
+): Promise<string> {
+  return bill(sandbox, rider, { costCents, currency }, true);
+}
+
 /** Bills and collects a fare of any amount, with no ride to sit through. */
-export async function chargeFare(...fare: Parameters<typeof billFare>): Promise<string> {
-  const tripId = await billFare(...fare);
-  await fare[0].server.money.fares.collect(tripId);
-  return tripId;
+export function chargeFare(
+  sandbox: TestSandbox,
+  rider: Rider,
+  costCents: number,
+  currency: Currency = 'EUR',
+): Promise<string> {
+  return bill(sandbox, rider, { costCents, currency }, false);
 }
 
 export async function refundFare(
@@ -108,15 +121,21 @@ export async function refundFare(
   amountCents: number,
   key: string = randomUUID(),
 ): Promise<void> {
-  await server.platform.db.transaction((tx) =>
-    server.money.fares.refund(tx, { tripId, amountCents, key }),
-  );
-  await server.money.fares.collect(tripId);
+  await server.platform.db.transaction(async (tx) => {
+    const { rows } = await tx.execute<{ id: string }>(
+      sql`select user_id as id from bills where id = ${tripId}`,
+    );
+    await server.billing.bills.refund(await lockRider(tx, found(rows[0]).id), {
+      billId: tripId,
+      amountCents,
+      key,
+    });
+  });
 }
 
 /** How a fare was met, with the receipt's figures side by side. */
 export async function fareOf({ server }: TestSandbox, tripId: string): Promise<object> {
-  const fare = (await server.money.fares.describe(server.platform.db, [tripId])).get(tripId);
+  const fare = (await server.billing.fares.describe(server.platform.db, [tripId])).get(tripId);
   return { ...fare, ...fare?.payment };
 }
 

@@ -43,6 +43,9 @@ export async function startTestSandbox(options: TestSandboxOptions = {}): Promis
   const s3 = JSON.parse(s3Json ?? '{}') as Settings;
   const sandbox = await startSandbox({
     frozenAt: TEST_START,
+    soundVehicleTimeoutMs: options.settings?.VEHICLE_TIMEOUT_MS
+      ? undefined
+      : SOUND_VEHICLE_TIMEOUT_MS,
     ...options,
     dataDir,
     settings: {
@@ -53,24 +56,12 @@ export async function startTestSandbox(options: TestSandboxOptions = {}): Promis
       ...options.settings,
     },
   });
-  if (!options.settings?.VEHICLE_TIMEOUT_MS) waitLongerForSoundVehicles(sandbox);
+
   return new TestSandbox(sandbox, dataDir, async () => {
     await sandbox.close();
     await database.drop();
     await rm(dataDir, { recursive: true, force: true });
   });
-}
-
-/** The short timeout saves waiting for faults, but a stall would make a sound vehicle miss it too. */
-function waitLongerForSoundVehicles({ server, standIns }: Sandbox): void {
-  const commands = server.fleet['commands'];
-  const ask = commands.ask.bind(commands);
-  commands.ask = (vehicleId, action) => {
-    const fault = standIns.fleet.simulator.get(vehicleId)?.condition.fault;
-    server.platform.config.vehicleTimeoutMs =
-      fault === 'none' || fault === 'twice' ? SOUND_VEHICLE_TIMEOUT_MS : FAULTY_VEHICLE_TIMEOUT_MS;
-    return ask(vehicleId, action);
-  };
 }
 
 export async function createTestDatabase(

@@ -6,17 +6,10 @@ import { startBroker } from '@scooter/sandbox/testing/fleet';
 import mqtt, { type MqttClient } from 'mqtt';
 import { pino } from 'pino';
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
-import {
-  ALL_COMMANDS,
-  ALL_REPORTS,
-  commandTopic,
-  CONTROL_TOPIC,
-  newCredentials,
-  requestFor,
-  roundTrip,
-  type VehicleCredentials,
-  VehicleLink,
-} from '.';
+import { roundTrip } from './connection';
+import { CONTROL_TOPIC, newCredentials, requestFor, type VehicleCredentials } from './credentials';
+import { VehicleLink } from './link';
+import { ALL_COMMANDS, ALL_REPORTS, commandTopic } from './protocol';
 
 // With TEST_MQTT_URL, these run against a Mosquitto that is set up as in deploy/mosquitto.
 const folder = mkdtempSync(join(tmpdir(), 'broker-'));

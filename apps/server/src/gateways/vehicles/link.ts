@@ -7,20 +7,20 @@ import {
   CONTROL_RESPONSE_TOPIC,
   CONTROL_TOPIC,
   controlResponse,
-  type ControlResponse,
   errorsIn,
   newCredentials,
   requestFor,
+  type ControlResponse,
   type VehicleCredentials,
 } from './credentials';
 import {
   ALL_REPORTS,
-  type CommandMessage,
   commandTopic,
   decode,
   reportMessage,
-  type ReportMessage,
   vehicleIdOf,
+  type CommandMessage,
+  type ReportMessage,
 } from './protocol';
 
 const CONTROL_TIMEOUT_MS = 5_000;

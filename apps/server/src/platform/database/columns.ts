@@ -1,4 +1,4 @@
-import { timestamp, uuid } from 'drizzle-orm/pg-core';
+import { bigint, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { v7 } from 'uuid';
 
 /** Ids rise with time, so a list pages by its id index alone. */
@@ -7,3 +7,5 @@ export const newId = (): string => v7();
 export const idColumn = () => uuid().primaryKey().$defaultFn(newId);
 
 export const instantColumn = () => timestamp({ withTimezone: true, precision: 3 });
+
+export const centsColumn = () => bigint({ mode: 'number' }).notNull();

@@ -3,7 +3,7 @@ import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
 import { paths } from '../../paths';
-import type { Db, OpenDatabase } from './types';
+import type { Drizzle, OpenDatabase } from './types';
 import { Watchdog } from './watchdog';
 
 const MIGRATION_LOCK = 7_246_001;
@@ -52,12 +52,12 @@ export async function openPostgres(
   };
 }
 
-const drizzleOn = (client: pg.Pool | pg.PoolClient): Db =>
+const drizzleOn = (client: pg.Pool | pg.PoolClient): Drizzle =>
   drizzle(client, { casing: 'snake_case' });
 
 /** Drizzle's own never gives back a connection whose BEGIN fails, so outages would empty the pool. */
-function transactionsOn(pool: pg.Pool): Db['transaction'] {
-  const handles = new WeakMap<pg.PoolClient, Db>();
+function transactionsOn(pool: pg.Pool): Drizzle['transaction'] {
+  const handles = new WeakMap<pg.PoolClient, Drizzle>();
   return async (work, config) => {
     const client = await pool.connect();
     const db = handles.get(client) ?? drizzleOn(client);

@@ -3,8 +3,8 @@ import multipart from '@fastify/multipart';
 import { SERVER_TIME_HEADER } from '@scooter/core';
 import Fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import type { Clock } from '../clock';
-import { commonRefusals } from '../common-refusals';
 import type { Config } from '../config';
+import { refuse } from '../refusal';
 import { isStillUploading, refuseEarly } from './early-refusal';
 import { sendFailure } from './failures';
 import { refuseUnreadableRequest } from './unreadable-request';
@@ -53,9 +53,7 @@ export async function createApp(
     else done(null, payload);
   });
   app.setErrorHandler(sendFailure);
-  app.setNotFoundHandler((request, reply) =>
-    sendFailure(commonRefusals.not_found(), request, reply),
-  );
+  app.setNotFoundHandler((request, reply) => sendFailure(refuse.not_found(), request, reply));
   return app;
 }
 

@@ -1,7 +1,6 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import { commonRefusals, tooLarge } from '../common-refusals';
 import { isUnreachable } from '../database/errors';
-import { Refusal } from '../refusal';
+import { Refusal, refuse, tooLarge } from '../refusal';
 import { languageOf } from './language';
 import type { Outcome } from './types';
 
@@ -28,11 +27,11 @@ export function sendFailure(error: unknown, request: FastifyRequest, reply: Fast
 
 function toRefusal(error: unknown, request: FastifyRequest): Refusal {
   if (error instanceof Refusal) return error;
-  if (isUnreachable(error)) return commonRefusals.unavailable();
+  if (isUnreachable(error)) return refuse.unavailable();
   const { code, expose, statusCode = 500 } = error as HttpError;
   // An outside service's error can carry a status too, but that one is no fault of the caller.
   const isFromFramework = String(code).startsWith('FST_') || expose === true;
-  if (!isFromFramework || statusCode >= 500) return commonRefusals.internal_error();
-  if (statusCode !== 413) return commonRefusals.bad_request();
+  if (!isFromFramework || statusCode >= 500) return refuse.internal_error();
+  if (statusCode !== 413) return refuse.bad_request();
   return tooLarge(request.routeOptions.bodyLimit);
 }

@@ -1,6 +1,5 @@
 import type { FastifyRequest } from 'fastify';
-import { commonRefusals, tooLarge } from '../common-refusals';
-import type { Refusal } from '../refusal';
+import { refuse, tooLarge, type Refusal } from '../refusal';
 
 export interface Form {
   /** By the name of their field. */
@@ -21,7 +20,7 @@ const FRAME_BYTES = 64 * 1024;
 
 /** Reads a multipart/form-data body. */
 export async function readForm(request: FastifyRequest, rules: FormRules): Promise<Form> {
-  const { maxFiles, maxFileBytes, refuseUnreadable = commonRefusals.bad_request } = rules;
+  const { maxFiles, maxFileBytes, refuseUnreadable = refuse.bad_request } = rules;
   // The parser would read an oversized file to its end before saying so.
   if (Number(request.headers['content-length']) > maxFiles * maxFileBytes + FRAME_BYTES)
     throw tooLarge(maxFileBytes);

@@ -4,9 +4,10 @@ import { and, eq, isNull, lte, sql } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import { parse, v5 } from 'uuid';
 import { addMs, DAY_MS, type Clock } from '../clock';
-import { commonRefusals } from '../common-refusals';
+import type { Tx } from '../database/transactions';
 import type { Db } from '../database/types';
-import { idempotentRequests as requests } from '../tables';
+import { refuse } from '../refusal';
+import { idempotentRequests } from '../tables';
 import { bytesOf } from './input';
 import type { Outcome } from './types';
 
@@ -42,8 +43,11 @@ export class Replays {
       .update(bytesOf(request))
       .digest('base64url');
     while (!(await this.claim(key, ownerId, fingerprint))) {
-      const [first] = await this.db.select().from(requests).where(eq(requests.key, key));
-      if (first && first.fingerprint !== fingerprint) throw commonRefusals.idempotency_key_reused();
+      const [first] = await this.db
+        .select()
+        .from(idempotentRequests)
+        .where(eq(idempotentRequests.key, key));
+      if (first && first.fingerprint !== fingerprint) throw refuse.idempotency_key_reused();
       if (first?.status) return { status: first.status, payload: first.body ?? undefined };
       await setTimeout(WAIT_MS);
     }
@@ -52,17 +56,19 @@ export class Replays {
     return outcome;
   }
 
-  async forget(tx: Db, ownerId: string): Promise<void> {
-    await tx.delete(requests).where(eq(requests.ownerId, ownerId));
+  async forget(tx: Tx, ownerId: string): Promise<void> {
+    await tx.delete(idempotentRequests).where(eq(idempotentRequests.ownerId, ownerId));
   }
 
   async prune(): Promise<void> {
-    await this.db.delete(requests).where(lte(requests.expiresAt, this.clock.now()));
+    await this.db
+      .delete(idempotentRequests)
+      .where(lte(idempotentRequests.expiresAt, this.clock.now()));
   }
 
   private async claim(key: string, ownerId: string, fingerprint: string): Promise<boolean> {
     const claimed = await this.db
-      .insert(requests)
+      .insert(idempotentRequests)
       .values({
         key,
         ownerId,
@@ -71,25 +77,26 @@ export class Replays {
         expiresAt: addMs(this.clock.now(), DAY_MS),
       })
       .onConflictDoUpdate({
-        target: requests.key,
+        target: idempotentRequests.key,
         set: { leasedUntil: leaseEnd },
         setWhere: and(
-          isNull(requests.status),
-          eq(requests.fingerprint, fingerprint),
-          lte(requests.leasedUntil, sql`now()`),
+          isNull(idempotentRequests.status),
+          eq(idempotentRequests.fingerprint, fingerprint),
+          lte(idempotentRequests.leasedUntil, sql`now()`),
         ),
       })
-      .returning({ key: requests.key });
+      .returning({ key: idempotentRequests.key });
     return claimed.length > 0;
   }
 
   private async record(key: string, { status, payload }: Outcome): Promise<void> {
     const worthRetrying = status >= 500 || status === 429;
-    if (worthRetrying) await this.db.delete(requests).where(eq(requests.key, key));
+    if (worthRetrying)
+      await this.db.delete(idempotentRequests).where(eq(idempotentRequests.key, key));
     else
       await this.db
-        .update(requests)
+        .update(idempotentRequests)
         .set({ status, body: payload?.toString() ?? null })
-        .where(eq(requests.key, key));
+        .where(eq(idempotentRequests.key, key));
   }
 }

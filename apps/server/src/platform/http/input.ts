@@ -1,8 +1,8 @@
 import { id, type Endpoint } from '@scooter/core/api';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { commonRefusals } from '../common-refusals';
-import { inEveryLanguage, Refusal } from '../refusal';
+import { Refusal, refuse } from '../refusal';
+import { inEveryLanguage } from '../texts';
 import { wordLimit } from './limit-wording';
 
 const zodMessages = inEveryLanguage((language) => z.locales[language]().localeError);
@@ -23,7 +23,7 @@ export function parseInput<Schema extends z.ZodType>(
 ): z.output<Schema> {
   const parsed = schema.safeParse(value);
   if (parsed.success) return parsed.data;
-  if (parsed.error.issues.every(isUnknownReference)) throw commonRefusals.not_found();
+  if (parsed.error.issues.every(isUnknownReference)) throw refuse.not_found();
   const fields = inEveryLanguage((language) => {
     const issues = schema.safeParse(value, { error: zodMessages[language] }).error?.issues ?? [];
     return Object.fromEntries(
@@ -56,7 +56,7 @@ export function inputReader(endpoint: Endpoint): (request: FastifyRequest) => In
   const takesBytes = endpoint.upload?.as === 'bytes';
   return (request) => {
     const path = params.safeParse({ ...(request.params as object) });
-    if (!path.success) throw commonRefusals.not_found();
+    if (!path.success) throw refuse.not_found();
     return {
       params: path.data as Record<string, string>,
       query: query && parseInput(query, request.query),
@@ -71,8 +71,7 @@ export function bytesOf(request: FastifyRequest): Buffer {
 
 export function readJson(request: FastifyRequest): unknown {
   const value = parseJson(bytesOf(request));
-  if (nestsDeeperThan(value, MAX_JSON_DEPTH))
-    throw commonRefusals.too_deep({ levels: MAX_JSON_DEPTH });
+  if (nestsDeeperThan(value, MAX_JSON_DEPTH)) throw refuse.too_deep({ levels: MAX_JSON_DEPTH });
   return value;
 }
 
@@ -85,7 +84,7 @@ function parseJson(bytes: Buffer): unknown {
   try {
     return JSON.parse(utf8.decode(bytes) || '{}');
   } catch {
-    throw commonRefusals.bad_json();
+    throw refuse.bad_json();
   }
 }
 

@@ -1,13 +1,14 @@
 import { endpoints, type Access, type Endpoint, type EndpointKey } from '@scooter/core/api';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import type { ChangeFeed } from '../change-feed';
-import { commonRefusals } from '../common-refusals';
+import type { Config } from '../config';
+import type { RateLimits } from '../rate-limits';
+import { refuse } from '../refusal';
 import { failureOutcome, JSON_TYPE } from './failures';
 import { hasIdempotencyKey, requestKeyOf, type Replays } from './idempotency';
 import { bearerToken, inputReader, type Input } from './input';
 import { languageOf } from './language';
-import { inLockstep } from './lockstep';
-import type { RequestRates } from './request-rates';
+import { networkOf } from './network';
 import {
   RawJson,
   type Authenticator,
@@ -51,7 +52,8 @@ export class Router {
     private readonly app: FastifyInstance,
     private readonly changes: ChangeFeed,
     private readonly replays: Replays,
-    private readonly rates: RequestRates,
+    private readonly limits: RateLimits,
+    private readonly perMinute: Config['requestsPerMinute'],
   ) {
     app.decorateRequest('principal');
   }
@@ -73,7 +75,7 @@ export class Router {
   route<K extends EndpointKey>(
     key: K,
     handler: Handler<K>,
-    { replay = true, compressFromBytes }: RouteOptions = {},
+    { onRepeat = 'replay', compressFromBytes }: RouteOptions = {},
   ): void {
     const endpoint: Endpoint = endpoints[key];
     const [method, url] = key.split(' ') as [string, string];
@@ -91,7 +93,9 @@ export class Router {
       handler: async (request, reply) => {
         const run = (): Promise<Outcome> => this.run({ key, handler, readInput }, request, reply);
         const { principal } = request;
-        const { status, payload } = await (replay && principal && hasIdempotencyKey(request)
+        const { status, payload } = await (onRepeat === 'replay' &&
+        principal &&
+        hasIdempotencyKey(request)
           ? this.replays.once(request, principal.id, run)
           : run());
         void reply.status(status);
@@ -109,12 +113,19 @@ export class Router {
     reply: FastifyReply,
     roles?: Principal['role'][],
   ): Promise<void> {
-    await inLockstep();
     if (roles) request.principal = await this.principalOf(request);
-    this.rates.spend(request, reply);
+    // A signed-in caller is not counted by address, so that no stranger behind the same carrier's
+    // NAT can keep a rider from finishing a trip.
+    const waitSeconds = request.principal
+      ? this.limits.spendPerMinute(request.principal.id, this.perMinute.rider)
+      : this.limits.spendPerMinute(networkOf(request.ip), this.perMinute.address);
+    if (waitSeconds > 0) {
+      void reply.header('retry-after', waitSeconds);
+      throw refuse.too_many_requests();
+    }
     if (!roles) return;
-    if (!request.principal) throw commonRefusals.not_signed_in();
-    if (!roles.includes(request.principal.role)) throw commonRefusals.forbidden();
+    if (!request.principal) throw refuse.not_signed_in();
+    if (!roles.includes(request.principal.role)) throw refuse.forbidden();
   }
 
   private async run<K extends EndpointKey>(

@@ -54,11 +54,16 @@ export type Answer<K extends EndpointKey, E = Endpoints[K]> = E extends { respon
 export type Handler<K extends EndpointKey> = (call: Call<K>) => Answer<K> | Promise<Answer<K>>;
 
 export interface RouteOptions {
-  /** False where the handler is safe to repeat by itself, or its answer holds a secret. */
-  replay?: boolean;
+  /** What a repeated Idempotency-Key gets. By default the first answer is stored and replayed. */
+  onRepeat?: 'replay' | 'answer afresh' | 'keep no copy';
   /** For an answer that is fetched so often that even a small one is worth compressing. */
   compressFromBytes?: number;
 }
+
+/** The handler finds its own work done, and a repeat should see how things stand now. */
+export const REPEATABLE: RouteOptions = { onRepeat: 'answer afresh' };
+/** The answer holds a secret, or a rider's data that a stored copy would keep past their deletion. */
+export const CONFIDENTIAL: RouteOptions = { onRepeat: 'keep no copy' };
 
 /** A staff request whose input is valid, reads included. */
 export interface StaffAction {

@@ -1,6 +1,6 @@
 import { maxHeaderSize, STATUS_CODES } from 'node:http';
 import type { Socket } from 'node:net';
-import { commonRefusals, tooLarge } from '../common-refusals';
+import { refuse, tooLarge } from '../refusal';
 import { JSON_TYPE } from './failures';
 
 const STATUS_BY_ERROR: Record<string, number> = {
@@ -11,7 +11,7 @@ const STATUS_BY_ERROR: Record<string, number> = {
 /** Answers, in the API's own shape, what Node gave up reading. Its language is not known. */
 export function refuseUnreadableRequest({ code }: { code: string }, socket: Socket): void {
   const status = STATUS_BY_ERROR[code] ?? 400;
-  const refusal = status === 431 ? tooLarge(maxHeaderSize) : commonRefusals.bad_request();
+  const refusal = status === 431 ? tooLarge(maxHeaderSize) : refuse.bad_request();
   const body = JSON.stringify(refusal.toBody('en'));
   const head = [
     `HTTP/1.1 ${status} ${STATUS_CODES[status]}`,

@@ -15,6 +15,7 @@ import {
   fleetVehicle,
   vehicle,
   vehicleChanges,
+  vehicleEvent,
   vehicleState,
 } from '../schemas/fleet';
 import type { EndpointTable } from '../endpoint';
@@ -48,6 +49,12 @@ export const fleetEndpoints = {
     response: list(fleetVehicle),
   },
   'GET /ops/vehicles/:id': { access: 'agent', summary: 'One vehicle', response: fleetVehicle },
+  'GET /ops/vehicles/:id/history': {
+    access: 'agent',
+    summary: 'A vehicle’s states, trips and commands, newest first',
+    query: pageQuery,
+    response: list(vehicleEvent),
+  },
   'GET /ops/cities/:id/fleet': {
     access: 'agent',
     summary: 'Every vehicle of a city, for the live map',

@@ -31,6 +31,20 @@ export const vehicleChanges = z.object({
   removedIds: z.array(id),
 });
 
+/** One entry of a vehicle's history. What `data` holds depends on the kind. */
+export const vehicleEvent = z.object({
+  id,
+  kind: z.string(),
+  at: instant,
+  by: z.enum(['rider', 'staff', 'server']).nullable(),
+  staffId: id.nullable(),
+  userId: id.nullable(),
+  tripId: id.nullable(),
+  lat: z.number().nullable(),
+  lng: z.number().nullable(),
+  data: z.record(z.string(), z.unknown()),
+});
+
 export const alertKind = z.enum([
   'no_unlock',
   'no_lock',

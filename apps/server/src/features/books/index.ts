@@ -1,3 +1,0 @@
-export { auditBooks } from './audit';
-export { checkLedger } from './ledger-checks';
-export { reconcile } from './reconcile';

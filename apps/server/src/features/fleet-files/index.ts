@@ -1,2 +1,0 @@
-export { readFleetFile } from './read-fleet-file';
-export { type FleetRow, plateKey } from './row';

@@ -1,1 +1,0 @@
-export { addGbfsRoutes } from './routes';

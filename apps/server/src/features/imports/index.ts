@@ -1,2 +1,0 @@
-export { addImportRoutes } from './routes';
-export type { ImportTasks, TaskOutcome } from './types';

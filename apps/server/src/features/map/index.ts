@@ -1,2 +1,0 @@
-export { LiveMap } from './live-map';
-export { addMapRoutes } from './routes';

@@ -1,1 +1,0 @@
-export { Photos } from './photos';

@@ -1,1 +1,0 @@
-export { addProfileRoutes } from './routes';

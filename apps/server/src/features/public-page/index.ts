@@ -1,2 +1,0 @@
-export { html, type Html } from './html';
-export { sendPage, type PublicPage } from './page';

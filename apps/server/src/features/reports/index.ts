@@ -1,1 +1,0 @@
-export { addReportRoutes } from './routes';

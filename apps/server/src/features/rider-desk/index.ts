@@ -1,1 +1,0 @@
-export { addRiderDeskRoutes } from './routes';

@@ -1,2 +1,0 @@
-export { briefly, orUnavailable, within } from './patience';
-export { retryDueRows } from './retries';

@@ -1,1 +1,0 @@
-export { addVehicleAdminRoutes } from './routes';

@@ -1,0 +1,24 @@
+import { createMail } from '../mail';
+import { createSms } from '../sms';
+
+export interface Message {
+  title: string;
+  body: string;
+}
+
+/** Sends by email or SMS. `refused` means that the address takes no messages; an outage throws. */
+export type Messenger = (
+  to: { kind: 'email' | 'phone'; address: string },
+  message: Message,
+) => Promise<'sent' | 'refused'>;
+
+export function createMessenger(config: {
+  mail: Parameters<typeof createMail>[0];
+  sms: Parameters<typeof createSms>[0];
+}): Messenger {
+  const [mail, sms] = [createMail(config.mail), createSms(config.sms)];
+  return ({ kind, address: to }, { title, body }) =>
+    kind === 'email'
+      ? mail.send({ to, subject: title, text: body })
+      : sms.send({ to, text: `${title}\n${body}` });
+}

@@ -1,0 +1,141 @@
+import { MINIMUM_CHARGE_CENTS } from '@scooter/core';
+import {
+  balancesAfter,
+  type Account,
+  type Balances,
+  type CompanyAccount,
+  type OwedAccount,
+  type Owner,
+  type Transfer,
+} from '../ledger';
+import type { bills, cardRefunds, walletTransactions } from '../tables';
+
+export type Bill = typeof bills.$inferSelect;
+export type Line = Omit<typeof walletTransactions.$inferInsert, keyof Owner | 'createdAt'>;
+export type CardRefundOrder = Pick<
+  typeof cardRefunds.$inferSelect,
+  'id' | 'paymentId' | 'amountCents'
+>;
+
+export const SALES_ACCOUNT: Record<Bill['kind'], CompanyAccount> = {
+  trip: 'fares',
+  pack: 'packs',
+  pass: 'passes',
+  booking: 'bookings',
+};
+
+export const totalOwed = (some: Bill[]): number =>
+  some.reduce((sum, bill) => sum + bill.owedCents, 0);
+
+/**
+ * One rider's money in one currency, for the length of a transaction. Each move here changes a bill
+ * and the ledger together, so the two cannot drift apart. Nothing is stored until it is saved.
+ */
+export class Purse {
+  readonly owner: Owner;
+  readonly transfers: Transfer[] = [];
+  readonly changedBills = new Set<Bill>();
+  readonly lines: Line[] = [];
+  readonly cardRefunds: CardRefundOrder[] = [];
+  /** Payments that were opened for more than is now owed. */
+  readonly outdatedPaymentIds = new Set<string>();
+
+  /** `bills` holds every bill that still owes something, oldest first. */
+  constructor(
+    readonly opening: Balances,
+    readonly bills: Bill[],
+  ) {
+    this.owner = { userId: opening.userId, currency: opening.currency };
+  }
+
+  get balances(): Balances {
+    return balancesAfter(this.opening, this.transfers);
+  }
+
+  get minimumChargeCents(): number {
+    return MINIMUM_CHARGE_CENTS[this.owner.currency];
+  }
+
+  owing(as: OwedAccount): Bill[] {
+    return this.bills.filter((bill) => bill.owedCents > 0 && bill.owedAs === as);
+  }
+
+  /** Carried amounts that no payment is collecting yet. */
+  awaitingNextCharge(): Bill[] {
+    return this.owing('carried').filter((bill) => bill.paymentId === null);
+  }
+
+  move(from: Account, to: Account, amountCents: number, refId: string): void {
+    this.transfers.push({ from, to, amountCents, refId });
+  }
+
+  amend(bill: Bill, change: Partial<Bill>): void {
+    this.changedBills.add(Object.assign(bill, change));
+  }
+
+  raise({ id, kind, totalCents }: Pick<Bill, 'id' | 'kind' | 'totalCents'>): Bill {
+    const bill: Bill = {
+      id,
+      ...this.owner,
+      kind,
+      totalCents,
+      creditCents: 0,
+      cardCents: 0,
+      owedCents: totalCents,
+      owedAs: 'pending',
+      waivedCents: 0,
+      broughtForwardCents: 0,
+      refundedCents: 0,
+      refundedToCreditCents: 0,
+      refundedToCardCents: 0,
+      paymentId: null,
+    };
+    this.bills.push(bill);
+    this.changedBills.add(bill);
+    this.move('pending', SALES_ACCOUNT[kind], totalCents, id);
+    return bill;
+  }
+
+  reclassify(bill: Bill, owedAs: OwedAccount): void {
+    this.move(owedAs, bill.owedAs, bill.owedCents, bill.id);
+    this.amend(bill, { owedAs });
+  }
+
+  payWithCredit(bill: Bill): void {
+    const amountCents = Math.min(bill.owedCents, this.balances.creditCents);
+    this.reduceOwed(bill, amountCents, 'credit', 'creditCents');
+  }
+
+  payWithCard(bill: Bill): void {
+    this.reduceOwed(bill, bill.owedCents, 'card', 'cardCents');
+  }
+
+  waive(bill: Bill, amountCents: number, borneBy: CompanyAccount): void {
+    this.reduceOwed(bill, amountCents, borneBy, 'waivedCents');
+  }
+
+  sendToCard(order: CardRefundOrder, from: CompanyAccount, refId: string): void {
+    this.move(from, 'refunds_due', order.amountCents, refId);
+    this.cardRefunds.push(order);
+  }
+
+  /** Credit repays debt, and a debt too small to charge is carried instead. */
+  rebalance(): void {
+    for (const bill of this.owing('debt')) this.payWithCredit(bill);
+    const debts = this.owing('debt');
+    if (totalOwed(debts) >= this.minimumChargeCents) return;
+    for (const bill of debts) this.reclassify(bill, 'carried');
+  }
+
+  private reduceOwed(
+    bill: Bill,
+    amountCents: number,
+    from: Account,
+    part: 'creditCents' | 'cardCents' | 'waivedCents',
+  ): void {
+    if (amountCents === 0) return;
+    this.move(from, bill.owedAs, amountCents, bill.id);
+    this.amend(bill, { owedCents: bill.owedCents - amountCents, [part]: bill[part] + amountCents });
+    if (bill.paymentId && from !== 'card') this.outdatedPaymentIds.add(bill.paymentId);
+  }
+}

@@ -1,0 +1,66 @@
+import { eq } from 'drizzle-orm';
+import type { SavedCard, StripeGateway } from '../../../gateways/stripe';
+import { onlyRow, type Platform } from '../../../platform';
+import { lockRider } from '../../identity';
+import { stripeCustomers } from '../tables';
+import { addCard, type Card } from './saved-cards';
+
+export interface CompletedSetup {
+  userId: string;
+  /** Undefined unless the setup succeeded and the card has not been removed since. */
+  card: Card | undefined;
+}
+
+/** Saving a card: a setup begins here, the rider confirms it with Stripe, and it completes here. */
+export class CardSetups {
+  constructor(
+    private readonly platform: Platform,
+    private readonly vault: StripeGateway['vault'],
+  ) {}
+
+  async begin(userId: string): Promise<{ setupIntentId: string; clientSecret: string }> {
+    return this.vault.beginSetup(await this.customerOf(userId));
+  }
+
+  /** Safe to repeat, as both the app and a webhook report a setup. Null for one that is not ours. */
+  async complete(setupIntentId: string): Promise<CompletedSetup | null> {
+    const setup = await this.vault.findSetup(setupIntentId);
+    if (!setup) return null;
+    const [customer] = await this.platform.db
+      .select()
+      .from(stripeCustomers)
+      .where(eq(stripeCustomers.customerId, setup.customerId));
+    if (!customer) return null;
+    const { userId, customerId } = customer;
+    return {
+      userId,
+      card: setup.card ? await this.keep(userId, customerId, setup.card) : undefined,
+    };
+  }
+
+  /** Records a card that Stripe already holds, ready for charges, for this customer. */
+  keep(userId: string, customerId: string, card: SavedCard): Promise<Card | undefined> {
+    return this.platform.db.transaction(async (tx) => {
+      const rider = await lockRider(tx, userId);
+      if (rider.deletedAt) return undefined;
+      await tx.insert(stripeCustomers).values({ userId, customerId }).onConflictDoNothing();
+      return addCard(rider, { ...card, customerId });
+    });
+  }
+
+  private async customerOf(userId: string): Promise<string> {
+    const { db } = this.platform;
+    const [known] = await db
+      .select()
+      .from(stripeCustomers)
+      .where(eq(stripeCustomers.userId, userId));
+    if (known) return known.customerId;
+    const customerId = await this.vault.createCustomer(userId);
+    const rows = await db
+      .insert(stripeCustomers)
+      .values({ userId, customerId })
+      .onConflictDoUpdate({ target: stripeCustomers.userId, set: { userId } })
+      .returning();
+    return onlyRow(rows).customerId;
+  }
+}

@@ -1,0 +1,68 @@
+import { createStripeGateway } from '../../gateways/stripe';
+import type { Platform } from '../../platform';
+import { Bills } from './bills/bills';
+import { addCardRoutes } from './cards/routes';
+import { cardData, sweepRemovals } from './cards/saved-cards';
+import { CardSetups } from './cards/setups';
+import { Fares } from './fares';
+import { passData } from './passes';
+import { CardRefunds } from './payments/card-refunds';
+import { Collector } from './payments/collector';
+import { paymentData } from './payments/payments';
+import { briefly } from './payments/stripe-calls';
+import { addStripeWebhook } from './payments/webhook';
+import { Purchases } from './purchases';
+import { addProfileRoutes } from './wallet/profile-routes';
+import { walletData } from './wallet/rider-data';
+import { addWalletRoutes } from './wallet/routes';
+import { addStaffWalletRoutes } from './wallet/staff-routes';
+
+export { fareSettled } from './bills/bills';
+export { Purse } from './bills/purse';
+export { checkBooks, reconcile } from './books/check-books';
+export { checkLedger } from './books/ledger-checks';
+export type { FareDescription } from './fares';
+export type { Owner } from './ledger';
+export { addPass, passesEndingAfter } from './passes';
+export { purchaseFailed, purchasePaid, type ClosedPurchase } from './purchases';
+export { bills, walletTransactions } from './tables';
+export { requireNoDebt } from './wallet/debt';
+
+export interface Billing {
+  bills: Bills;
+  fares: Fares;
+  purchases: Purchases;
+  cardSetups: CardSetups;
+}
+
+/** The ledger, bills, wallets and the passes in them, cards and payments. */
+export function startBilling(platform: Platform): Billing {
+  const stripe = createStripeGateway(platform.config.stripe);
+  const sendToStripe = (): Promise<void> =>
+    briefly(platform.log, async () => {
+      await collector.sweep();
+      await cardRefunds.sweep();
+    });
+  const bills = new Bills(platform, sendToStripe);
+  const collector: Collector = new Collector(platform, stripe.charges, bills);
+  const cardRefunds: CardRefunds = new CardRefunds(platform, stripe.refunds, bills);
+  const cardSetups = new CardSetups(platform, stripe.vault);
+
+  addCardRoutes(platform, cardSetups);
+  addWalletRoutes(platform, bills, collector);
+  addStaffWalletRoutes(platform, bills);
+  addProfileRoutes(platform);
+  addStripeWebhook(platform, { stripe, collector, cardRefunds, cardSetups });
+  platform.riderData
+    .add(cardData(platform, sweepRemovals(platform, stripe.vault)))
+    .add(paymentData)
+    .add(walletData(bills))
+    .add(passData);
+
+  return {
+    bills,
+    cardSetups,
+    fares: new Fares(platform, bills, collector),
+    purchases: new Purchases(platform, bills, collector),
+  };
+}

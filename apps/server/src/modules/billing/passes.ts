@@ -1,0 +1,49 @@
+import type { Currency } from '@scooter/core';
+import { and, eq, gt, sql } from 'drizzle-orm';
+import { addMs, HOUR_MS, prepared, type Db, type RiderDataHolder } from '../../platform';
+import type { LockedRider } from '../identity';
+import { passes } from './tables';
+
+export type HeldPass = typeof passes.$inferSelect;
+
+const selectEndingAfter = prepared('passes_ending_after', (db) =>
+  db
+    .select()
+    .from(passes)
+    .where(
+      and(
+        eq(passes.userId, sql.placeholder('userId')),
+        eq(passes.currency, sql.placeholder('currency')),
+        gt(passes.endAt, sql.placeholder('from')),
+      ),
+    )
+    .orderBy(passes.endAt),
+);
+
+/** Queued ones too, earliest first. */
+export function passesEndingAfter(
+  db: Db,
+  userId: string,
+  currency: Currency,
+  from: Date,
+): Promise<HeldPass[]> {
+  return selectEndingAfter(db).execute({ userId, currency, from });
+}
+
+/** It starts now, or when the rider's last pass ends. */
+export async function addPass(
+  { tx, id: userId }: LockedRider,
+  pass: Pick<HeldPass, 'id' | 'currency' | 'priceCents' | 'durationHours'>,
+  now: Date,
+): Promise<void> {
+  const startAt = (await passesEndingAfter(tx, userId, pass.currency, now)).at(-1)?.endAt ?? now;
+  await tx
+    .insert(passes)
+    .values({ ...pass, userId, startAt, endAt: addMs(startAt, pass.durationHours * HOUR_MS) });
+}
+
+/** Passes are accounting rows and hold nothing personal, so they are not erased. */
+export const passData: RiderDataHolder = {
+  name: 'passes',
+  export: (tx, userId) => tx.select().from(passes).where(eq(passes.userId, userId)),
+};

@@ -1,0 +1,173 @@
+import type { PaymentOutcome } from '@scooter/core/api';
+import { and, eq, isNotNull, sql } from 'drizzle-orm';
+import type { PgUpdateSetSource } from 'drizzle-orm/pg-core';
+import {
+  isStripeFailure,
+  mayHaveForgottenKey,
+  type ChargeState,
+  type StripeGateway,
+} from '../../../gateways/stripe';
+import {
+  addMs,
+  DAY_MS,
+  found,
+  MINUTE_MS,
+  SECOND_MS,
+  within,
+  type Platform,
+  type Tx,
+} from '../../../platform';
+import { lockRider } from '../../identity';
+import type { Bills } from '../bills/bills';
+import { applyPayment } from '../bills/settling';
+import { settlePurchase } from '../purchases';
+import { payments } from '../tables';
+import { findPayment, hasExpired, isForRide, isOpen, outcomeOf, type Payment } from './payments';
+import { retryDueRows } from './stripe-calls';
+
+type Charges = StripeGateway['charges'];
+
+const RIDER_WAIT_MS = 8 * SECOND_MS;
+
+/** Brings payments into line with Stripe, for requests, webhooks and the sweep alike. */
+export class Collector {
+  readonly sweep: () => Promise<unknown>;
+
+  private readonly underWay = new Map<string, Promise<unknown>>();
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly charges: Charges,
+    private readonly bills: Bills,
+  ) {
+    this.sweep = retryDueRows(platform, 'collect payments', payments, (id) => this.advance(id));
+    platform.onClose(() => Promise.all(this.underWay.values()));
+  }
+
+  /** Tries the payment now. If Stripe is down or slow, it comes back still open. */
+  async attempt(paymentId: string): Promise<Payment> {
+    const advanced = this.advance(paymentId).catch((err: unknown) => {
+      if (!isStripeFailure(err)) throw err;
+      this.platform.log.warn({ err, paymentId }, 'payment left pending');
+      return undefined;
+    });
+    const payment = await within(RIDER_WAIT_MS, advanced);
+    return payment ?? found(await findPayment(this.platform.db, paymentId));
+  }
+
+  /** As `attempt`, for a rider who is waiting: a failure is thrown as its refusal. */
+  async outcome(paymentId: string): Promise<PaymentOutcome> {
+    const payment = await this.attempt(paymentId);
+    if (payment.status === 'succeeded') await this.bills.sendToStripe();
+    return outcomeOf(payment, this.platform.clock.now());
+  }
+
+  /** A webhook names the intent, which we do not know yet if Stripe's own answer was lost. */
+  async heardOf(paymentId: string, intentId: string): Promise<void> {
+    await this.underWay.get(paymentId);
+    const open = await this.platform.db
+      .update(payments)
+      .set({ intentId })
+      .where(and(eq(payments.id, paymentId), isNotNull(payments.dueAt)))
+      .returning({ id: payments.id });
+    if (open.length > 0) await this.advance(paymentId);
+  }
+
+  /** Calls for one payment take turns, since Stripe refuses a key that is still in use. */
+  private advance(paymentId: string): Promise<Payment> {
+    const previous = this.underWay.get(paymentId) ?? Promise.resolve();
+    const turn = previous.then(() => this.lookAndRecord(paymentId));
+    const done = Promise.allSettled([turn]).then(() => {
+      if (this.underWay.get(paymentId) === done) this.underWay.delete(paymentId);
+    });
+    this.underWay.set(paymentId, done);
+    return turn;
+  }
+
+  private async lookAndRecord(paymentId: string): Promise<Payment> {
+    const { db, clock } = this.platform;
+    const payment = found(await findPayment(db, paymentId));
+    if (!isOpen(payment)) return payment;
+    const state = await askStripe(this.charges, payment, clock.now());
+    if (isNews(payment, state))
+      return db.transaction((tx) => this.record(tx, payment, state), {
+        leavesFollowUpsToJobs: true,
+      });
+    // A replay under the key would say "processing" for ever, so the next look goes by the intent.
+    if (!payment.intentId) {
+      await db.update(payments).set({ intentId: state.intentId }).where(eq(payments.id, paymentId));
+    }
+    return payment;
+  }
+
+  private async record(tx: Tx, seen: Payment, news: News): Promise<Payment> {
+    const rider = await lockRider(tx, seen.userId);
+    const moved = await transition(tx, seen, news, this.platform.clock.now());
+    if (!moved) return found(await findPayment(tx, seen.id));
+    await this.bills.withPurse(rider, moved.currency, async (purse) => {
+      applyPayment(purse, moved);
+      if (!isForRide(moved) && !isOpen(moved))
+        await settlePurchase(
+          tx,
+          purse,
+          moved.refId,
+          moved.status === 'succeeded' ? 'paid' : 'failed',
+        );
+    });
+    return moved;
+  }
+}
+
+/** A purchase holds credit or stock while it waits for 3-D Secure. A fare holds nothing. */
+const CONFIRM_PURCHASE_MS = 15 * MINUTE_MS;
+const CONFIRM_FARE_MS = 7 * DAY_MS;
+
+type News = ChargeState & { status: Payment['status'] };
+
+function isNews(payment: Payment, state: ChargeState): state is News {
+  return state.status !== 'processing' && state.status !== payment.status;
+}
+
+/** Undefined when another process moved the payment first, and so knows better than `seen` does. */
+async function transition(
+  tx: Tx,
+  seen: Payment,
+  news: News,
+  now: Date,
+): Promise<Payment | undefined> {
+  const stillApplies =
+    news.status === 'succeeded' ? isNotNull(payments.dueAt) : eq(payments.status, seen.status);
+  const [moved] = await tx
+    .update(payments)
+    .set({ status: news.status, intentId: news.intentId, ...whatFollows(seen, news, now) })
+    .where(and(eq(payments.id, seen.id), stillApplies))
+    .returning();
+  return moved;
+}
+
+function whatFollows(payment: Payment, news: News, now: Date): PgUpdateSetSource<typeof payments> {
+  if (news.status !== 'requires_action') return { dueAt: null, clientSecret: null };
+  const deadline = addMs(now, isForRide(payment) ? CONFIRM_FARE_MS : CONFIRM_PURCHASE_MS);
+  const expiresAt = sql`coalesce(${payments.expiresAt}, ${deadline.toISOString()})`;
+  return { clientSecret: news.clientSecret, expiresAt, dueAt: expiresAt };
+}
+
+/** Makes or looks up a payment's charge, and cancels it once the rider may no longer confirm it. */
+async function askStripe(charges: Charges, payment: Payment, now: Date): Promise<ChargeState> {
+  const state = await currentState(charges, payment, now);
+  if (state.status === 'requires_action' && hasExpired(payment, now)) {
+    return charges.cancel(state.intentId);
+  }
+  if (state.status === 'declined' && state.intentId && payment.clientSecret) {
+    // The rider holds the secret and could confirm it yet, after we had written it off.
+    const cancelled = await charges.cancel(state.intentId);
+    return cancelled.status === 'cancelled' ? state : cancelled;
+  }
+  return state;
+}
+
+async function currentState(charges: Charges, payment: Payment, now: Date): Promise<ChargeState> {
+  if (payment.intentId) return charges.retrieve(payment.intentId);
+  const earlier = mayHaveForgottenKey(payment.createdAt, now) ? await charges.find(payment) : null;
+  return earlier ?? charges.create(payment);
+}

@@ -1,0 +1,126 @@
+import type { Currency } from '@scooter/core';
+import type { PaymentOutcome } from '@scooter/core/api';
+import { and, eq, sql } from 'drizzle-orm';
+import {
+  inEveryLanguage,
+  prepared,
+  refuse,
+  type Db,
+  type Platform,
+  type Tx,
+} from '../../../platform';
+import { lockLiveRider } from '../../identity';
+import type { Bills } from '../bills/bills';
+import type { Purse } from '../bills/purse';
+import { openPaymentFor } from '../bills/settling';
+import { requireDefaultCard } from '../cards/saved-cards';
+import { balancesOf, type Owner } from '../ledger';
+import type { Collector } from '../payments/collector';
+import {
+  callOffPayments,
+  findPaymentFor,
+  isOpen,
+  NOTHING_TO_PAY,
+  openPaymentsOf,
+  outcomeOf,
+} from '../payments/payments';
+import { wallets } from '../tables';
+
+const selectDebt = prepared('debt_of', (db) =>
+  db
+    .select({ currency: wallets.currency, debtCents: wallets.debtCents })
+    .from(wallets)
+    .where(and(eq(wallets.userId, sql.placeholder('userId')), sql`${wallets.debtCents} > 0`))
+    .orderBy(wallets.currency),
+);
+
+/** Debt in any currency counts, so the refusal names the amount. */
+export async function requireNoDebt(db: Db, userId: string): Promise<void> {
+  const [owing] = await selectDebt(db).execute({ userId });
+  if (!owing) return;
+  const style = { style: 'currency', currency: owing.currency } as const;
+  throw refuse.debt({
+    amount: inEveryLanguage((language) => (owing.debtCents / 100).toLocaleString(language, style)),
+  });
+}
+
+export interface DebtRequest {
+  userId: string;
+  /** Without one, the first currency that has debt. */
+  currency?: Currency;
+  requestKey: string;
+}
+
+/** A debt has at most one payment under way, so however many requests arrive it is paid once. */
+export class DebtPayer {
+  constructor(
+    private readonly platform: Platform,
+    private readonly bills: Bills,
+    private readonly collector: Collector,
+  ) {}
+
+  async pay({ userId, currency, requestKey }: DebtRequest): Promise<PaymentOutcome> {
+    const { db, clock } = this.platform;
+    const { collector } = this;
+    const repeated = await findPaymentFor(db, requestKey);
+    if (repeated) return collector.outcome(repeated.id);
+
+    const owner = (await balancesOf(db, userId)).find(
+      (wallet) => wallet.debtCents > 0 && wallet.currency === (currency ?? wallet.currency),
+    );
+    if (!owner) return NOTHING_TO_PAY;
+
+    const earlierIds = await this.inPurse(owner, (tx, purse) => this.reviewEarlier(tx, purse));
+    for (const id of earlierIds) {
+      const earlier = await collector.attempt(id);
+      if (isOpen(earlier)) return outcomeOf(earlier, clock.now());
+    }
+    const paymentId = await this.inPurse(owner, (tx, purse) => this.charge(tx, purse, requestKey));
+    return paymentId ? collector.outcome(paymentId) : NOTHING_TO_PAY;
+  }
+
+  /**
+   * Gives the payments that are already collecting this debt. One that covers all of it on the
+   * rider's current card is kept, as Stripe asks for 3-D Secure. Any others are called off.
+   */
+  private async reviewEarlier(tx: Tx, purse: Purse): Promise<string[]> {
+    const debts = purse.owing('debt');
+    const earlier = (await openPaymentsOf(tx, purse.owner.userId)).filter(({ id }) =>
+      debts.some((bill) => bill.paymentId === id),
+    );
+    if (earlier.length === 0) return [];
+
+    const { token } = await requireDefaultCard(tx, purse.owner.userId);
+    const outdatedIds = earlier
+      .filter(
+        ({ id, cardToken }) => cardToken !== token || debts.some((bill) => bill.paymentId !== id),
+      )
+      .map(({ id }) => id);
+    await callOffPayments(tx, outdatedIds, this.platform.clock.now());
+    return earlier.map(({ id }) => id);
+  }
+
+  /** The payment to wait for, which a simultaneous request may have opened. Null if nothing is owed. */
+  private async charge(tx: Tx, purse: Purse, requestKey: string): Promise<string | null> {
+    const debts = purse.owing('debt');
+    if (debts.length === 0) return null;
+    const underWayId =
+      debts.find((bill) => bill.paymentId)?.paymentId ?? (await findPaymentFor(tx, requestKey))?.id;
+    if (underWayId) return underWayId;
+
+    const card = await requireDefaultCard(tx, purse.owner.userId);
+    const bills = [...debts, ...purse.awaitingNextCharge()];
+    const charge = { purpose: 'debt', refId: requestKey, bills, card } as const;
+    return (await openPaymentFor(tx, purse, charge, this.platform.clock.now())).id;
+  }
+
+  private inPurse<Result>(
+    owner: Owner,
+    act: (tx: Tx, purse: Purse) => Promise<Result>,
+  ): Promise<Result> {
+    return this.platform.db.transaction(async (tx) => {
+      const rider = await lockLiveRider(tx, owner.userId);
+      return this.bills.withPurse(rider, owner.currency, (purse) => act(tx, purse));
+    });
+  }
+}

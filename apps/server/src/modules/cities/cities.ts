@@ -1,0 +1,124 @@
+import type { ParkingIndex } from '@scooter/core';
+import type { CitySettings, CityWithSettings, RequestOf, Zones } from '@scooter/core/api';
+import { and, eq, sql } from 'drizzle-orm';
+import { found, newId, staffRefusal, type Platform, type Tx } from '../../platform';
+import { NO_ZONES, type CityCache } from './city-cache';
+import { cities, cityZones } from './tables';
+import { timeZoneNamed } from './time-zone';
+
+export const CITY_TOPIC = 'cities';
+const DEFAULT_MIN_AGE = 18;
+const DEFAULT_SETTINGS: CitySettings = {
+  idlePauseMinutes: 30,
+  maxPauseMinutes: 6 * 60,
+  silentMinutes: 30,
+  minBatteryPct: 10,
+  unusedReservationsPerHour: 3,
+};
+
+type CityForm = RequestOf<'POST /ops/cities'>['body'];
+type CityChanges = Partial<Omit<CityForm, 'currency'>>;
+
+export interface NewCity extends CityForm {
+  zones?: Zones;
+  /** Names the data that the city is loaded from. A second city with the same source is refused. */
+  source?: string;
+}
+
+/** Reads come from memory, and follow every process's writes. An unknown id is a 404, except to `get`. */
+export class Cities {
+  constructor(
+    private readonly platform: Platform,
+    private readonly cache: CityCache,
+  ) {}
+
+  get(id: string): CityWithSettings | undefined {
+    return this.cache.get(id)?.city;
+  }
+
+  require(id: string): CityWithSettings {
+    return found(this.get(id));
+  }
+
+  all(): CityWithSettings[] {
+    return this.cache.all().map(({ city }) => city);
+  }
+
+  findBySource(source: string): CityWithSettings | undefined {
+    return this.cache.all().find((cached) => cached.source === source)?.city;
+  }
+
+  parking(id: string): ParkingIndex {
+    return found(this.cache.get(id)).zoneSet.parking;
+  }
+
+  zones(id: string): Zones {
+    return found(this.cache.get(id)).zoneSet.zones;
+  }
+
+  zonesJson(id: string): string {
+    return found(this.cache.get(id)).zoneSet.json;
+  }
+
+  async create({ centre, zones = NO_ZONES, ...form }: NewCity): Promise<CityWithSettings> {
+    const row = {
+      ...form,
+      id: newId(),
+      timeZone: requireTimeZone(form.timeZone),
+      centreLat: centre.lat,
+      centreLng: centre.lng,
+      minAge: form.minAge ?? DEFAULT_MIN_AGE,
+      settings: { ...DEFAULT_SETTINGS, ...form.settings },
+      createdAt: this.platform.clock.now(),
+    };
+    await this.write(row.id, async (tx) => {
+      await tx.insert(cities).values(row);
+      await tx.insert(cityZones).values({ cityId: row.id, json: JSON.stringify(zones) });
+    });
+    return this.require(row.id);
+  }
+
+  async update(id: string, changes: CityChanges): Promise<CityWithSettings> {
+    const { centre, timeZone, settings = {}, ...columns } = changes;
+    const values = {
+      ...columns,
+      timeZone: timeZone && requireTimeZone(timeZone),
+      centreLat: centre?.lat,
+      centreLng: centre?.lng,
+      // Merged in SQL, so that two people changing different settings both succeed.
+      settings: sql`${cities.settings} || ${JSON.stringify(settings)}::text::jsonb`,
+    };
+    await this.write(id, (tx) => tx.update(cities).set(values).where(eq(cities.id, id)));
+    return this.require(id);
+  }
+
+  /** False, with nothing saved, when the zones are no longer at `fromVersion`. */
+  replaceZones(id: string, fromVersion: number, json: string): Promise<boolean> {
+    return this.write(id, async (tx) => {
+      const bumped = await tx
+        .update(cities)
+        .set({ zonesVersion: fromVersion + 1 })
+        .where(and(eq(cities.id, id), eq(cities.zonesVersion, fromVersion)))
+        .returning({ id: cities.id });
+      if (bumped.length === 0) return false;
+      await tx.update(cityZones).set({ json }).where(eq(cityZones.cityId, id));
+      return true;
+    });
+  }
+
+  /** Commits a change, tells every process of it, and waits until this one's cache has it. */
+  private write<Result>(id: string, change: (tx: Tx) => Promise<Result>): Promise<Result> {
+    const { db, changes } = this.platform;
+    return db.transaction(async (tx) => {
+      await changes.publish(tx, CITY_TOPIC, [id]);
+      return change(tx);
+    });
+  }
+}
+
+function requireTimeZone(name: string): string {
+  const timeZone = timeZoneNamed(name);
+  if (timeZone) return timeZone;
+  const message = 'Use the name of a time zone, such as Europe/Madrid';
+  throw staffRefusal(400, 'invalid_input', `timeZone: ${message}`, { timeZone: message });
+}

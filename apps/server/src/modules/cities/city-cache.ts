@@ -1,0 +1,84 @@
+import { createParkingIndex, type ParkingIndex } from '@scooter/core';
+import type { CityWithSettings, Zones } from '@scooter/core/api';
+import { eq, inArray } from 'drizzle-orm';
+import { onlyRow, type Db } from '../../platform';
+import { cities, cityZones } from './tables';
+
+export interface CachedCity {
+  city: CityWithSettings;
+  source: string | null;
+  zoneSet: ZoneSet;
+}
+
+/** Every city, in memory. There are few, and nearly every request reads one. */
+export class CityCache {
+  private readonly byId = new Map<string, CachedCity>();
+
+  constructor(private readonly db: Db) {}
+
+  get(id: string): CachedCity | undefined {
+    return this.byId.get(id);
+  }
+
+  /** Ids rise with time, so this is the order in which they opened. */
+  all(): CachedCity[] {
+    return [...this.byId.values()].sort((a, b) => a.city.id.localeCompare(b.city.id));
+  }
+
+  async reload(ids: string[] | null): Promise<void> {
+    const rows = await this.db
+      .select()
+      .from(cities)
+      .where(ids ? inArray(cities.id, ids) : undefined);
+    for (const row of rows) {
+      const zoneSet = await this.zoneSetOf(row);
+      this.byId.set(row.id, { city: toCity(row), source: row.source, zoneSet });
+    }
+  }
+
+  /** Zones read after the row may be newer than its version; the change that made them follows. */
+  private async zoneSetOf({ id, zonesVersion }: typeof cities.$inferSelect): Promise<ZoneSet> {
+    const cached = this.byId.get(id);
+    if (cached?.city.zonesVersion === zonesVersion) return cached.zoneSet;
+    const rows = await this.db.select().from(cityZones).where(eq(cityZones.cityId, id));
+    return new ZoneSet(onlyRow(rows).json);
+  }
+}
+
+function toCity(row: typeof cities.$inferSelect): CityWithSettings {
+  const { id, name, currency, timeZone, minAge, tariffs, settings, zonesVersion } = row;
+  return {
+    id,
+    name,
+    currency,
+    timeZone,
+    centre: { lat: row.centreLat, lng: row.centreLng },
+    minAge,
+    hasBikes: tariffs.bike !== undefined,
+    ...tariffs.scooter,
+    tariffs,
+    zonesVersion,
+    settings,
+  };
+}
+
+export const NO_ZONES: Zones = {
+  zonePolygon: { type: 'MultiPolygon', coordinates: [] },
+  noParkingPolygons: [],
+};
+
+/** One version of a city's zones. Each costly form of them is made once, when first needed. */
+class ZoneSet {
+  private parsed?: Zones;
+  private index?: ParkingIndex;
+
+  constructor(readonly json: string) {}
+
+  get zones(): Zones {
+    return (this.parsed ??= JSON.parse(this.json) as Zones);
+  }
+
+  get parking(): ParkingIndex {
+    return (this.index ??= createParkingIndex(this.zones));
+  }
+}

@@ -1,0 +1,45 @@
+import type { CityWithSettings } from '@scooter/core/api';
+import { RawJson, REPEATABLE, uploadedFile, type Platform } from '../../platform';
+import type { Cities } from './cities';
+import { preparePerZonesVersion } from './prepared-json';
+import type { importZones } from './zone-files/import-zones';
+
+export function addCityRoutes({ http, changes, files }: Platform, cities: Cities): void {
+  const zonesAnswer = preparePerZonesVersion((id) => cities.zonesJson(id));
+
+  async function listCities(): Promise<{ items: CityWithSettings[] }> {
+    await changes.recent();
+    return { items: cities.all() };
+  }
+
+  http.route('GET /cities', listCities);
+  http.route('GET /cities/:id/zones', async ({ params, request, reply }) => {
+    await changes.recent();
+    return new RawJson(await zonesAnswer(cities.require(params.id)).bodyFor(request, reply));
+  });
+  http.route('GET /cities/:id/parking', async ({ params, query }) => {
+    await changes.recent();
+    return { allowed: cities.parking(params.id).allows(query) };
+  });
+
+  http.route('GET /ops/cities', listCities);
+  http.route('POST /ops/cities', ({ body }) => cities.create(body));
+  http.route('PATCH /ops/cities/:id', ({ params, body }) => cities.update(params.id, body));
+
+  http.route(
+    'POST /ops/cities/:id/zones',
+    async ({ params: { id }, query: { role, dryRun }, body, request }) => {
+      const bytes = await uploadedFile(request, body);
+      await changes.catchUp();
+      // If another import is saved meanwhile, this file is applied again on top of that one.
+      for (;;) {
+        const { centre, zonesVersion } = cities.require(id);
+        const input = { bytes, role, centre, currentJson: cities.zonesJson(id) };
+        const { zonesJson, answerJson } = await files.run<typeof importZones>('importZones', input);
+        if (dryRun || (await cities.replaceZones(id, zonesVersion, zonesJson)))
+          return new RawJson(answerJson);
+      }
+    },
+    REPEATABLE,
+  );
+}

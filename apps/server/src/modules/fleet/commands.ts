@@ -1,0 +1,122 @@
+import { randomUUID } from 'node:crypto';
+import { Counter } from 'prom-client';
+import type { Action, CommandMessage, ReportMessage, VehicleLink } from '../../gateways/vehicles';
+import type { FleetNeeds } from '.';
+import { commandFailed, commandSent, whereabouts, type Cause } from './history';
+import type { CommandOutcome, LiveVehicle, Report } from './types';
+
+interface Wait {
+  command: CommandMessage;
+  end(outcome: CommandOutcome): void;
+}
+
+/** A lock that changed is as good as an acknowledgement, which may be lost or belong to an earlier try. */
+export const showsLockTurned = (
+  locked: boolean,
+  message: ReportMessage,
+  previous: Report | null,
+): boolean => message.locked === locked && previous?.locked === !locked;
+
+function answerTo(
+  { id, action }: CommandMessage,
+  message: ReportMessage,
+  previous: Report | null,
+): CommandOutcome | null {
+  if (message.ack?.id === id) return message.ack.result === 'done' ? 'confirmed' : 'moving';
+  const turnsLock = action === 'lock' || action === 'unlock';
+  return turnsLock && showsLockTurned(action === 'lock', message, previous) ? 'confirmed' : null;
+}
+
+/** Sends commands, and matches reports to the requests that wait on this process. */
+export class Commands {
+  private readonly waits = new Map<string, Wait[]>();
+  private readonly outcomes: Counter<'action' | 'outcome'>;
+
+  constructor(
+    private readonly platform: FleetNeeds,
+    private readonly link: VehicleLink,
+  ) {
+    this.outcomes = new Counter({
+      name: 'vehicle_commands_total',
+      help: 'Commands that were waited for, by how they ended',
+      labelNames: ['action', 'outcome'],
+      registers: [platform.metrics],
+    });
+  }
+
+  async ask(vehicle: LiveVehicle, action: Action, cause: Cause): Promise<CommandOutcome> {
+    const { events } = this.platform;
+    await events.note(commandSent, { ...whereabouts(vehicle), ...cause, action });
+    const outcome =
+      this.link.listeningSinceMs === null
+        ? 'broker_down'
+        : await this.sendAndWait(vehicle.id, action);
+    this.outcomes.inc({ action, outcome });
+    // It names no rider and no place, since the rider may have deleted their account meanwhile.
+    if (outcome !== 'confirmed')
+      await events.note(commandFailed, {
+        vehicleId: vehicle.id,
+        cityId: vehicle.cityId,
+        action,
+        outcome,
+      });
+    return outcome;
+  }
+
+  /** Sends at once, so that no later command can overtake this one while it is being logged. */
+  tell(vehicle: LiveVehicle, action: Action, cause: Cause): void {
+    const { events, jobs } = this.platform;
+    this.link.send(vehicle.id, this.newCommand(vehicle.id, action));
+    jobs.spawn('logging a command', () =>
+      events.note(commandSent, { ...whereabouts(vehicle), ...cause, action }),
+    );
+  }
+
+  takeReport(vehicleId: string, message: ReportMessage, previous: Report | null): void {
+    for (const wait of this.waits.get(vehicleId) ?? []) {
+      const outcome = answerTo(wait.command, message, previous);
+      if (outcome) wait.end(outcome);
+    }
+  }
+
+  /** For a process that is stopping. */
+  abandon(): void {
+    for (const wait of [...this.waits.values()].flat()) wait.end('broker_down');
+  }
+
+  private newCommand(vehicleId: string, action: Action): CommandMessage {
+    const { clock, vehicleTimeoutMs } = this.platform;
+    return {
+      id: randomUUID(),
+      action,
+      expiresAt: clock.now().getTime() + vehicleTimeoutMs(vehicleId),
+    };
+  }
+
+  private sendAndWait(vehicleId: string, action: Action): Promise<CommandOutcome> {
+    const { link } = this;
+    const { outages } = link;
+    return new Promise((resolve) => {
+      const timer = setTimeout(
+        () => wait.end(link.outages === outages ? 'no_answer' : 'broker_down'),
+        this.platform.vehicleTimeoutMs(vehicleId),
+      );
+      const wait: Wait = {
+        command: this.newCommand(vehicleId, action),
+        end: (outcome) => {
+          clearTimeout(timer);
+          this.forget(vehicleId, wait);
+          resolve(outcome);
+        },
+      };
+      this.waits.set(vehicleId, [...(this.waits.get(vehicleId) ?? []), wait]);
+      link.send(vehicleId, wait.command);
+    });
+  }
+
+  private forget(vehicleId: string, wait: Wait): void {
+    const others = this.waits.get(vehicleId)?.filter((other) => other !== wait) ?? [];
+    if (others.length > 0) this.waits.set(vehicleId, others);
+    else this.waits.delete(vehicleId);
+  }
+}

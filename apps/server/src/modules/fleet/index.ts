@@ -1,0 +1,58 @@
+import { Gauge } from 'prom-client';
+import { VehicleLink } from '../../gateways/vehicles';
+import { HOUR_MS, type Platform } from '../../platform';
+import type { Cities } from '../cities';
+import { addAlertRoutes } from './alerts/alerts';
+import { ConditionWatch } from './alerts/conditions';
+import { Fleet } from './fleet';
+import { pruneEvents } from './history';
+import { addImportRoute } from './imports/routes';
+import { addMapRoutes } from './map/routes';
+import { followDatabase } from './registry/loader';
+import { Registry } from './registry/registry';
+import { addStaffVehicleRoutes } from './staff-routes';
+
+export { closeAlert, raiseAlert, type TripAlert } from './alerts/alerts';
+export { Fleet } from './fleet';
+export { BY_SERVER, whereabouts, type Cause } from './history';
+export { DEFAULT_FULL_RANGE_KM } from './imports/import-batch';
+export { AWAITING_LOCK } from './states';
+export type { LiveVehicle, Placement, Report, VehicleRow } from './types';
+export { describeVehicle } from './vehicle';
+
+export interface FleetNeeds extends Platform {
+  cities: Cities;
+  vehicleTimeoutMs: (vehicleId: string) => number;
+}
+
+/** Vehicles, their reports, commands and history, the map, alerts and fleet files. */
+export async function startFleet(needs: FleetNeeds): Promise<Fleet> {
+  const link = createLink(needs);
+  const registry = new Registry(needs.cities, needs.clock);
+  const fleet = new Fleet(needs, registry, link);
+  addMapRoutes(needs, registry);
+  addStaffVehicleRoutes(needs, fleet, link);
+  addImportRoute(needs, fleet);
+  addAlertRoutes(needs);
+  new ConditionWatch(needs, registry, link).start();
+  needs.jobs.sweep('prune events', HOUR_MS, () => pruneEvents(needs));
+  await followDatabase(needs, registry);
+  registry.refreshAll();
+  await fleet.listen();
+  return fleet;
+}
+
+function createLink({ config, clock, log, readiness, metrics }: Platform): VehicleLink {
+  const link = new VehicleLink({ url: config.mqttUrl, nowMs: () => clock.now().getTime(), log });
+  // A later outage leaves the process ready: every process shares it, and most requests need no vehicle.
+  readiness.add(() => link.listeningSinceMs !== null || link.outages > 0);
+  new Gauge({
+    name: 'vehicle_broker_connected',
+    help: '1 while this process hears the vehicles',
+    registers: [metrics],
+    collect() {
+      this.set(link.listeningSinceMs === null ? 0 : 1);
+    },
+  });
+  return link;
+}

@@ -1,0 +1,73 @@
+import type { Clock } from '../../../platform';
+import type { CityDirectory, LiveVehicle, MapRules } from '../types';
+import type { StampedReport, StoredVehicle, TrackedVehicle } from '../vehicle';
+import { Roster } from './roster';
+
+/** Hears of a vehicle whenever its record, its report, its city's rules or silence may have changed it. */
+export type ChangeListener = (vehicle: LiveVehicle, rules: MapRules, nowMs: number) => void;
+
+/** Every vehicle and its last report, in this process's memory. */
+export class Registry {
+  private readonly vehicles = new Map<string, TrackedVehicle>();
+  private readonly rosters = new Map<string, Roster>();
+  private readonly listeners: ChangeListener[] = [];
+
+  constructor(
+    private readonly cities: CityDirectory,
+    private readonly clock: Clock,
+  ) {}
+
+  get(id: string): TrackedVehicle | undefined {
+    return this.vehicles.get(id);
+  }
+
+  all(): Iterable<TrackedVehicle> {
+    return this.vehicles.values();
+  }
+
+  roster(cityId: string): Roster {
+    let roster = this.rosters.get(cityId);
+    if (!roster) this.rosters.set(cityId, (roster = new Roster(cityId)));
+    return roster;
+  }
+
+  onChange(listener: ChangeListener): void {
+    this.listeners.push(listener);
+  }
+
+  /** The saved report counts only for a vehicle that is new here, since live ones are fresher. */
+  takeStored(stored: StoredVehicle, savedReport: StampedReport | null): void {
+    let vehicle = this.vehicles.get(stored.id);
+    if (vehicle) {
+      vehicle.stored = stored;
+    } else {
+      vehicle = this.roster(stored.cityId).add(stored, savedReport);
+      this.vehicles.set(stored.id, vehicle);
+    }
+    this.announce(vehicle, this.clock.now().getTime());
+  }
+
+  takeReport(vehicle: TrackedVehicle, report: StampedReport): void {
+    vehicle.report = report;
+    this.roster(vehicle.cityId).heard(vehicle);
+    this.announce(vehicle, report.reportedAtMs);
+  }
+
+  /** Tells the listeners what time and the city's settings have changed. Cheap when that is nothing. */
+  refresh(cityId: string): void {
+    const rules = this.cities.get(cityId);
+    if (!rules) return;
+    const nowMs = this.clock.now().getTime();
+    for (const vehicle of this.roster(cityId).takeAffected(rules, nowMs))
+      this.announce(vehicle, nowMs);
+  }
+
+  refreshAll(): void {
+    for (const cityId of this.rosters.keys()) this.refresh(cityId);
+  }
+
+  private announce(vehicle: TrackedVehicle, nowMs: number): void {
+    const rules = this.cities.get(vehicle.cityId);
+    if (rules) for (const listener of this.listeners) listener(vehicle, rules, nowMs);
+  }
+}

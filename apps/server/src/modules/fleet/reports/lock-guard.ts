@@ -1,0 +1,50 @@
+import type { VehicleState } from '@scooter/core';
+import type { ReportMessage } from '../../../gateways/vehicles';
+import type { Platform } from '../../../platform';
+import { showsLockTurned, type Commands } from '../commands';
+import { BY_SERVER } from '../history';
+import { AWAITING_LOCK, changeState, readState } from '../states';
+import type { LiveVehicle, Report } from '../types';
+
+const needsLock = (state: VehicleState | undefined, locked: boolean): boolean =>
+  state === AWAITING_LOCK || (!locked && (state === 'available' || state === 'reserved'));
+
+/**
+ * Locks vehicles that nobody is riding, and returns a held one to service once it confirms. Each
+ * report is the prompt to try again, so nothing is lost with a process or a message.
+ */
+export class LockGuard {
+  constructor(
+    private readonly platform: Platform,
+    private readonly commands: Commands,
+  ) {}
+
+  takeReport(
+    vehicle: LiveVehicle,
+    message: ReportMessage,
+    previous: Report | null,
+  ): Promise<void> | undefined {
+    if (!needsLock(vehicle.state, message.locked)) return undefined;
+    const answersLock = message.ack?.action === 'lock';
+    if (message.locked && (answersLock || showsLockTurned(true, message, previous)))
+      return this.release(vehicle);
+    // Answering a refusal with another lock would never end.
+    if (answersLock || message.speedKmh > 0) return undefined;
+    return this.lock(vehicle);
+  }
+
+  private async lock(vehicle: LiveVehicle): Promise<void> {
+    // Memory may lag a trip that another process has just begun, and that rider must not be locked out.
+    const state = await readState(this.platform.db, vehicle.id);
+    if (needsLock(state, vehicle.report?.locked ?? false))
+      this.commands.tell(vehicle, 'lock', BY_SERVER);
+  }
+
+  private async release(vehicle: LiveVehicle): Promise<void> {
+    const { db, changes } = this.platform;
+    await db.transaction((tx) =>
+      changeState(tx, vehicle, { from: AWAITING_LOCK, to: 'available' }, BY_SERVER),
+    );
+    await changes.catchUp();
+  }
+}

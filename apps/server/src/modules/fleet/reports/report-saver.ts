@@ -1,0 +1,83 @@
+import { setImmediate } from 'node:timers/promises';
+import { sql } from 'drizzle-orm';
+import { MINUTE_MS, SECOND_MS, type Db, type Platform } from '../../../platform';
+import { vehicleReports } from '../tables';
+import type { Report } from '../types';
+import type { TrackedVehicle } from '../vehicle';
+
+const SAVE_EVERY_MS = 15 * SECOND_MS;
+/** A heartbeat that says nothing new is saved only this often. */
+const RESAVE_AFTER_MS = 5 * MINUTE_MS;
+/** Small, because requests wait while a batch is serialised. */
+const BATCH_SIZE = 250;
+
+const saysTheSame = (a: Report, b: Report): boolean =>
+  a.lat === b.lat &&
+  a.lng === b.lng &&
+  a.batteryPct === b.batteryPct &&
+  a.locked === b.locked &&
+  a.speedKmh === b.speedKmh;
+
+function toRow({ id, lat, lng, batteryPct, report }: TrackedVehicle): object {
+  const { locked, speedKmh, ordinal, reportedAtMs } = report ?? {};
+  return { id, lat, lng, batteryPct, locked, speedKmh, ordinal, reportedAtMs };
+}
+
+/** Writes last reports behind, so that a process that starts has a map before any vehicle speaks. */
+export class ReportSaver {
+  private readonly db: Db;
+  private readonly unsaved: TrackedVehicle[] = [];
+
+  constructor(platform: Platform) {
+    this.db = platform.db;
+    platform.jobs.chore('save vehicle reports', SAVE_EVERY_MS, () => this.save());
+    platform.onClose(() =>
+      this.save().catch((err: unknown) =>
+        platform.log.warn({ err }, 'last vehicle reports not saved'),
+      ),
+    );
+  }
+
+  note(vehicle: TrackedVehicle, report: Report, previous: Report | null): void {
+    const isRecentlySaved = report.reportedAtMs - vehicle.savedAtMs < RESAVE_AFTER_MS;
+    if (previous && isRecentlySaved && saysTheSame(report, previous)) return;
+    vehicle.savedAtMs = report.reportedAtMs;
+    this.enqueue(vehicle);
+  }
+
+  private enqueue(vehicle: TrackedVehicle): void {
+    if (!vehicle.isUnsaved) this.unsaved.push(vehicle);
+    vehicle.isUnsaved = true;
+  }
+
+  /** Saves what is waiting now. What arrives meanwhile waits for the next time. */
+  private async save(): Promise<void> {
+    for (let left = this.unsaved.length; left > 0; left -= BATCH_SIZE) {
+      const batch = this.unsaved.splice(0, Math.min(left, BATCH_SIZE));
+      for (const vehicle of batch) vehicle.isUnsaved = false;
+      await this.write(batch).catch((error: unknown) => {
+        for (const vehicle of batch) this.enqueue(vehicle);
+        throw error;
+      });
+      await setImmediate();
+    }
+  }
+
+  /** Every process saves what it hears: the id order avoids deadlocks, and the guard repeated work. */
+  private async write(batch: TrackedVehicle[]): Promise<void> {
+    const rows = JSON.stringify(batch.map(toRow));
+    await this.db.execute(sql`
+      insert into ${vehicleReports} as saved
+        (vehicle_id, lat, lng, battery_pct, locked, speed_kmh, ordinal, reported_at)
+      select id, lat, lng, "batteryPct", locked, "speedKmh", ordinal, to_timestamp("reportedAtMs" / 1000)
+      from json_to_recordset(${rows}::text::json) as heard (
+        id uuid, lat float8, lng float8, "batteryPct" int, locked boolean, "speedKmh" float8,
+        ordinal bigint, "reportedAtMs" float8)
+      order by id
+      on conflict (vehicle_id) do update set
+        lat = excluded.lat, lng = excluded.lng, battery_pct = excluded.battery_pct,
+        locked = excluded.locked, speed_kmh = excluded.speed_kmh, ordinal = excluded.ordinal,
+        reported_at = excluded.reported_at
+      where excluded.ordinal > saved.ordinal`);
+  }
+}

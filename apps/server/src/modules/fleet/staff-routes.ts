@@ -1,0 +1,91 @@
+import type { Action, VehicleLink } from '../../gateways/vehicles';
+import { CONFIDENTIAL, refuse, staffRefusal, withJsonArray, type Refusal } from '../../platform';
+import type { FleetNeeds } from '.';
+import type { Fleet } from './fleet';
+import { describeForStaff, searchVehicles, staffStateOf } from './staff-view';
+import { AWAITING_LOCK, type StateChange } from './states';
+
+const vehicleHeld = (): Refusal =>
+  staffRefusal(409, 'vehicle_held', 'A rider holds this vehicle. Wait, or end their trip first');
+const brokerDown = (): Refusal =>
+  staffRefusal(
+    503,
+    'broker_unavailable',
+    'The MQTT broker did not do this. Check it and the server’s log, then try again',
+  );
+
+/** One that the crew left unlocked is locked at its next report, and shown to riders only then. */
+const INTO_SERVICE: StateChange = { from: 'maintenance', to: 'available' };
+const OUT_OF_SERVICE: StateChange = {
+  from: ['available', AWAITING_LOCK, 'maintenance'],
+  to: 'maintenance',
+};
+
+export function addStaffVehicleRoutes(
+  { http, db, changes, cities, events, log }: FleetNeeds,
+  fleet: Fleet,
+  link: VehicleLink,
+): void {
+  async function command(id: string, action: Action, staffId: string): Promise<void> {
+    const outcome = await fleet.command(id, action, { by: 'staff', staffId });
+    if (outcome === 'moving')
+      throw staffRefusal(409, 'vehicle_moving', 'The vehicle is moving, so it will not lock');
+    if (outcome === 'broker_down') throw brokerDown();
+    if (outcome === 'no_answer') throw refuse.vehicle_no_response();
+  }
+
+  http.route('GET /ops/vehicles', async ({ query }) => {
+    await changes.fresh();
+    return searchVehicles(fleet, { ...query, cityId: cities.require(query.cityId).id });
+  });
+
+  http.route('GET /ops/vehicles/:id', async ({ params }) => {
+    await changes.fresh();
+    return describeForStaff(fleet, fleet.require(params.id));
+  });
+
+  http.route('GET /ops/vehicles/:id/history', ({ params, query }) =>
+    events.ofVehicle(fleet.require(params.id).id, query),
+  );
+
+  http.route('GET /ops/cities/:id/fleet', async ({ params }) => {
+    await changes.fresh();
+    return withJsonArray({}, 'items', fleet.inCity(cities.require(params.id).id), (vehicle) => {
+      const { id, type, lat, lng } = vehicle;
+      return JSON.stringify({ id, type, lat, lng, state: staffStateOf(fleet, vehicle) });
+    });
+  });
+
+  http.route('POST /ops/vehicles/:id/maintenance', async ({ params: { id }, body, staffId }) => {
+    const change = body.on ? OUT_OF_SERVICE : INTO_SERVICE;
+    const isDone = await db.transaction((tx) =>
+      fleet.changeState(tx, id, change, { by: 'staff', staffId }),
+    );
+    if (body.on && !isDone) throw vehicleHeld();
+    await changes.catchUp();
+    return describeForStaff(fleet, fleet.require(id));
+  });
+
+  http.route('POST /ops/vehicles/:id/lock', async ({ params: { id }, staffId }) => {
+    await changes.catchUp();
+    // The meter would go on running for a rider who could no longer ride.
+    if (fleet.require(id).state === 'in_trip') throw vehicleHeld();
+    await command(id, 'lock', staffId);
+    await fleet.idle();
+    return describeForStaff(fleet, fleet.require(id));
+  });
+
+  http.route('POST /ops/vehicles/:id/horn', ({ params, staffId }) =>
+    command(params.id, 'horn', staffId),
+  );
+
+  http.route(
+    'POST /ops/vehicles/:id/credentials',
+    ({ params }) =>
+      link.issueCredentials(fleet.require(params.id).id).catch((err: unknown) => {
+        log.error({ err }, 'issuing vehicle credentials failed');
+        throw brokerDown();
+      }),
+    CONFIDENTIAL,
+  );
+}

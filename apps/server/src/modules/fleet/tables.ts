@@ -1,0 +1,97 @@
+import type { VehicleState, VehicleType } from '@scooter/core';
+import type { AlertKind } from '@scooter/core/api';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  json,
+  pgTable,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { idColumn, instantColumn } from '../../platform/database/columns';
+import { cities } from '../cities/tables';
+import type { VehicleRow } from './types';
+
+/** A trigger announces each change of `state` to every process, and renews `publicId` after a trip. */
+export const vehicles = pgTable(
+  'vehicles',
+  {
+    id: idColumn(),
+    publicId: uuid().notNull().defaultRandom(),
+    cityId: uuid()
+      .notNull()
+      .references(() => cities.id),
+    plate: text().notNull(),
+    plateKey: text().notNull(),
+    type: text().$type<VehicleType>().notNull(),
+
+    state: text().$type<VehicleState>().notNull(),
+    fullRangeKm: doublePrecision().notNull(),
+    placedLat: doublePrecision().notNull(),
+    placedLng: doublePrecision().notNull(),
+    placedBatteryPct: integer().notNull(),
+  },
+  (table) => [unique('vehicles_city_plate').on(table.cityId, table.plateKey)],
+);
+
+/**
+ * Each vehicle's last report, written a little after it arrives. It is kept apart from `vehicles`,
+ * with no foreign key, so that these large batches never lock a row that a rider is reserving.
+ */
+export const vehicleReports = pgTable('vehicle_reports', {
+  vehicleId: uuid().primaryKey(),
+  lat: doublePrecision().notNull(),
+  lng: doublePrecision().notNull(),
+  batteryPct: integer().notNull(),
+  locked: boolean().notNull(),
+  speedKmh: doublePrecision().notNull(),
+  ordinal: bigint({ mode: 'number' }).notNull(),
+  reportedAt: instantColumn().notNull(),
+});
+
+/** Imported rows that are accepted and not yet written. */
+export const vehicleImportBatches = pgTable('vehicle_import_batches', {
+  id: idColumn(),
+  cityId: uuid()
+    .notNull()
+    .references(() => cities.id),
+  rows: json().$type<VehicleRow[]>().notNull(),
+});
+
+export const alerts = pgTable(
+  'alerts',
+  {
+    id: idColumn(),
+    kind: text().$type<AlertKind>().notNull(),
+    vehicleId: uuid()
+      .notNull()
+      .references(() => vehicles.id),
+    /** Null for an alert about the vehicle's own condition. */
+    tripId: uuid(),
+    createdAt: instantColumn().notNull(),
+    /** When it left the queue, closed by staff or by its cause ending. */
+    closedAt: instantColumn(),
+    /** When the condition ended. Until then it is not raised again, even if staff closed it. */
+    curedAt: instantColumn(),
+  },
+  (table) => [
+    uniqueIndex('alerts_once_per_trip')
+      .on(table.tripId, table.kind)
+      .where(sql`${table.tripId} is not null`),
+    uniqueIndex('alerts_once_per_condition')
+      .on(table.kind, table.vehicleId)
+      .where(sql`${table.tripId} is null and ${table.curedAt} is null`),
+    index('alerts_open')
+      .on(table.id)
+      .where(sql`${table.closedAt} is null`),
+    index('alerts_open_by_kind')
+      .on(table.kind, table.id)
+      .where(sql`${table.closedAt} is null`),
+  ],
+);

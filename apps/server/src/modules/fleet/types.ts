@@ -1,0 +1,77 @@
+import type { VehicleState, VehicleType } from '@scooter/core';
+import type { CityWithSettings } from '@scooter/core/api';
+
+export type MapRules = Pick<CityWithSettings, 'settings' | 'tariffs'>;
+
+/** All that the fleet needs to know of cities. It is asked on every report. */
+export interface CityDirectory {
+  get(id: string): MapRules | undefined;
+}
+
+/** What a vehicle last said about itself. */
+export interface Report {
+  readonly lat: number;
+  readonly lng: number;
+  readonly batteryPct: number;
+  readonly locked: boolean;
+  readonly speedKmh: number;
+  /** When it arrived, on the server's clock. */
+  readonly reportedAtMs: number;
+  /** Grows with each of a vehicle's reports and is the same on every process. Needs a bigint column. */
+  readonly ordinal: number;
+}
+
+/** A live view: its fields follow the vehicle, so copy what must not change across an `await`. */
+export interface LiveVehicle {
+  readonly id: string;
+  readonly cityId: string;
+  /** Its place in `inCity` on this process, so that others can keep an array beside that. */
+  readonly indexInCity: number;
+  /** For open data feeds. It is replaced whenever the vehicle leaves a trip. */
+  readonly publicId: string;
+  readonly type: VehicleType;
+  readonly plate: string;
+  /** As stored, which may lag another process by a moment. Guarded updates decide races. */
+  readonly state: VehicleState;
+  readonly fullRangeKm: number;
+  /** From the last report, or from the import until there is one. */
+  readonly lat: number;
+  readonly lng: number;
+  readonly batteryPct: number;
+  readonly report: Report | null;
+}
+
+/**
+ * `moving`: the vehicle refused to lock. `no_answer`: it said nothing in time. `broker_down`: our
+ * own connection failed at some point of the wait, which is no fault of vehicle or rider. After
+ * either of the last two the vehicle may still obey, and a report then says so.
+ */
+export type CommandOutcome = 'confirmed' | 'moving' | 'no_answer' | 'broker_down';
+
+export interface VehicleRow {
+  plate: string;
+  type: VehicleType;
+  lat: number;
+  lng: number;
+  batteryPct?: number;
+  fullRangeKm?: number;
+  /** The state that a new vehicle starts in. A known one keeps its own. */
+  state?: 'available' | 'maintenance';
+}
+
+export interface ImportCounts {
+  added: number;
+  updated: number;
+  /** Known, but held by a rider or waiting to lock. */
+  skipped: number;
+}
+
+/** Where an import put a vehicle. */
+export interface Placement {
+  id: string;
+  lat: number;
+  lng: number;
+  batteryPct?: number;
+}
+
+export type ImportListener = (placements: Placement[]) => Promise<void>;

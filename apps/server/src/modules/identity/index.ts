@@ -1,0 +1,52 @@
+import { createMessenger } from '../../gateways/messenger';
+import { MINUTE_MS, type Platform } from '../../platform';
+import { Licences } from './licences/licences';
+import { addLicenceRoutes } from './licences/routes';
+import { riderRecords } from './privacy/deletion';
+import { addPrivacyRoutes } from './privacy/routes';
+import { addRiderDeskRoutes } from './riders/staff-routes';
+import { OneTimeCodes } from './sign-in/one-time-codes';
+import { addSignInRoutes } from './sign-in/routes';
+import { SignIns } from './sign-in/sign-ins';
+import { TokenCache } from './sign-in/token-cache';
+import { addAuditLog } from './staff/audit-log';
+import { addStaffRoutes, Staff } from './staff/staff';
+import { addTerms } from './terms';
+
+export { licenceApproved, licenceFingerprintOf } from './licences/licences';
+export { licenceReviewed } from './licences/routes';
+export { contactOf, readContact } from './riders/contact';
+export { requireEligible, type Requirements } from './riders/eligibility';
+export { lockLiveRider, lockRider, requireRider, type LockedRider } from './riders/lock';
+export { describeRider, updateRider } from './riders/profile';
+export { riderReferred } from './riders/referrer';
+export { users, type Rider } from './tables';
+
+export interface Identity {
+  signIns: SignIns;
+  staff: Staff;
+  licences: Licences;
+}
+
+/** Sign-in, riders, licences, eligibility, terms, privacy, staff and their audit log. */
+export async function startIdentity(platform: Platform): Promise<Identity> {
+  const { http, jobs, riderData } = platform;
+  const tokens = new TokenCache(platform);
+  const codes = new OneTimeCodes(platform, createMessenger(platform.config));
+  const signIns = new SignIns(platform, tokens);
+  const staff = new Staff(platform, signIns);
+  const licences = new Licences(platform);
+
+  http.authenticateWith((token) => tokens.principalOf(token));
+  jobs.chore('prune one-time codes', MINUTE_MS, () => codes.prune());
+  riderData.add(riderRecords(platform.clock)).add(signIns.riderData).add(licences.riderData);
+
+  await addTerms(platform);
+  addAuditLog(platform);
+  addStaffRoutes(platform, staff);
+  addSignInRoutes(platform, { codes, signIns, staff });
+  addLicenceRoutes(platform, licences);
+  addRiderDeskRoutes(platform);
+  addPrivacyRoutes(platform, codes);
+  return { signIns, staff, licences };
+}

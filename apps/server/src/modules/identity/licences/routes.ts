@@ -1,0 +1,81 @@
+import { utcDateOf } from '@scooter/core';
+import { and, eq, gt } from 'drizzle-orm';
+import {
+  CONFIDENTIAL,
+  defineEvent,
+  found,
+  HOUR_MS,
+  toPage,
+  type Platform,
+  type Tx,
+} from '../../../platform';
+import { licences, users, type LicenceRow } from '../tables';
+import { readLicenceForm } from './form';
+import type { Licences } from './licences';
+import { toView, type LicenceView } from './view';
+
+const UPLOADS_PER_RIDER = { max: 30, windowMs: HOUR_MS };
+
+export const licenceReviewed = defineEvent<{ userId: string; rejectReason: string | null }>(
+  'licence.reviewed',
+);
+
+export function addLicenceRoutes(
+  { db, http, clock, limits, photos }: Platform,
+  desk: Licences,
+): void {
+  http.route('POST /me/licence', async ({ userId, request }) => {
+    await limits.spend(`licence uploads by ${userId}`, UPLOADS_PER_RIDER);
+    const form = await readLicenceForm(request, utcDateOf(clock.now()));
+    return toView(await desk.submit(userId, form), clock.now(), 'rider');
+  });
+
+  http.route('GET /me/licence/:id/:side', async ({ userId, params: { id, side } }) => {
+    const [licence] = await db
+      .select()
+      .from(licences)
+      .where(and(eq(licences.id, id), eq(licences.userId, userId)));
+    return photos.read(found(licence)[`${side}Key`]);
+  });
+  const decideAndTell = (decide: (tx: Tx) => Promise<LicenceRow>): Promise<LicenceView> =>
+    db.transaction(async (tx) => {
+      const licence = await decide(tx);
+      tx.record(licenceReviewed, { userId: licence.userId, rejectReason: licence.rejectReason });
+      return toView(licence, clock.now(), 'staff');
+    });
+
+  http.route(
+    'POST /ops/licences/:id/approve',
+    ({ params }) => decideAndTell((tx) => desk.approve(tx, params.id)),
+    CONFIDENTIAL,
+  );
+  http.route(
+    'POST /ops/licences/:id/reject',
+    ({ params, body }) => decideAndTell((tx) => desk.reject(tx, params.id, body.reason)),
+    CONFIDENTIAL,
+  );
+
+  http.route('GET /ops/licences', async ({ query }) => {
+    const rows = await db
+      .select({ licence: licences, name: users.name, birthDate: users.birthDate })
+      .from(licences)
+      .innerJoin(users, eq(users.id, licences.userId))
+      .where(
+        and(
+          eq(licences.status, 'pending'),
+          query.cursor ? gt(licences.id, query.cursor) : undefined,
+        ),
+      )
+      .orderBy(licences.id)
+      .limit(query.limit + 1);
+    return toPage(
+      rows.map(({ licence, ...rider }) => ({ ...toView(licence, clock.now(), 'staff'), ...rider })),
+      query,
+    );
+  });
+
+  http.route('GET /ops/licences/:id/photos/:side', async ({ params: { id, side } }) => {
+    const [licence] = await db.select().from(licences).where(eq(licences.id, id));
+    return photos.read(found(licence)[`${side}Key`]);
+  });
+}

@@ -1,0 +1,77 @@
+import { randomBytes } from 'node:crypto';
+import type { Language } from '@scooter/core';
+import { eq, type SQL } from 'drizzle-orm';
+import type { Db, Platform, RiderDataHolder, Tx } from '../../../platform';
+import type { Contact } from '../riders/contact';
+import { findOrCreateRider } from '../riders/enrol';
+import { signIns, type StaffMember } from '../tables';
+import { hashToken, type TokenCache } from './token-cache';
+
+export interface RiderSignIn {
+  token: string;
+  userId: string;
+  isNewUser: boolean;
+}
+
+/** Hands out tokens to callers whose contact is already proved, and takes them back. */
+export class SignIns {
+  readonly riderData: RiderDataHolder = {
+    name: 'signIns',
+    export: (tx, userId) =>
+      tx.select({ createdAt: signIns.createdAt }).from(signIns).where(eq(signIns.userId, userId)),
+    erase: (tx, userId) => this.endAll(tx, eq(signIns.userId, userId)),
+  };
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly tokens: TokenCache,
+  ) {}
+
+  /** A contact that has no account gets one. */
+  beginForRider(contact: Contact, language: Language): Promise<RiderSignIn> {
+    const { db, clock } = this.platform;
+    return db.transaction(async (tx) => {
+      const { rider, isNew } = await findOrCreateRider(tx, contact, {
+        language,
+        createdAt: clock.now(),
+      });
+      return {
+        token: await this.begin(tx, { userId: rider.id }),
+        userId: rider.id,
+        isNewUser: isNew,
+      };
+    });
+  }
+
+  beginForStaff(staffId: string, expiresAt: Date | null): Promise<string> {
+    return this.begin(this.platform.db, { staffId, expiresAt });
+  }
+
+  /** This process refuses the token from the moment that this resolves. */
+  async end(signInId: string): Promise<void> {
+    await this.platform.db.transaction((tx) => this.endAll(tx, eq(signIns.id, signInId)));
+  }
+
+  /** Makes a member's tokens carry their new role, or end with their access. */
+  async followAccess(tx: Tx, member: StaffMember): Promise<void> {
+    const areTheirs = eq(signIns.staffId, member.id);
+    if (member.active)
+      await this.tokens.evict(tx, await tx.select().from(signIns).where(areTheirs));
+    else await this.endAll(tx, areTheirs);
+  }
+
+  private async begin(
+    db: Db,
+    owner: { userId: string } | { staffId: string; expiresAt: Date | null },
+  ): Promise<string> {
+    const token = randomBytes(32).toString('base64url');
+    await db
+      .insert(signIns)
+      .values({ ...owner, tokenHash: hashToken(token), createdAt: this.platform.clock.now() });
+    return token;
+  }
+
+  private async endAll(tx: Tx, which: SQL): Promise<void> {
+    await this.tokens.evict(tx, await tx.delete(signIns).where(which).returning());
+  }
+}

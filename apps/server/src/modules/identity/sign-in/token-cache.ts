@@ -1,0 +1,80 @@
+import { hash } from 'node:crypto';
+import { eq, sql } from 'drizzle-orm';
+import { LRUCache } from 'lru-cache';
+import { prepared, type Db, type Platform, type Principal, type Tx } from '../../../platform';
+import { signIns, staffMembers } from '../tables';
+
+const TOPIC = 'sign-ins';
+const MAX_CACHED_TOKENS = 100_000;
+
+interface Entry {
+  principal: Principal;
+  expiresAt: Date | null;
+}
+
+/** Tokens are 256 random bits, so a plain hash keeps a copy of the database from signing anyone in. */
+export function hashToken(token: string): string {
+  return hash('sha256', token, 'base64url');
+}
+
+/** Says whose a token is, without a query for one seen before. */
+export class TokenCache {
+  private readonly entries = new LRUCache<string, Entry>({ max: MAX_CACHED_TOKENS });
+  private evictions = 0;
+
+  constructor(private readonly platform: Platform) {
+    platform.changes.subscribe(TOPIC, (tokenHashes) => {
+      this.evictions += 1;
+      if (tokenHashes) tokenHashes.forEach((tokenHash) => this.entries.delete(tokenHash));
+      else this.entries.clear();
+    });
+  }
+
+  async principalOf(token: string): Promise<Principal | undefined> {
+    await this.platform.changes.recent();
+    const tokenHash = hashToken(token);
+    const entry = this.entries.get(tokenHash) ?? (await this.load(tokenHash));
+    if (entry?.expiresAt && entry.expiresAt <= this.platform.clock.now()) return undefined;
+    return entry?.principal;
+  }
+
+  /** Every process forgets these once `tx` commits. */
+  async evict(tx: Tx, tokens: { tokenHash: string }[]): Promise<void> {
+    await this.platform.changes.publish(
+      tx,
+      TOPIC,
+      tokens.map(({ tokenHash }) => tokenHash),
+    );
+  }
+
+  private async load(tokenHash: string): Promise<Entry | undefined> {
+    const evictionsBefore = this.evictions;
+    const entry = await readEntry(this.platform.db, tokenHash);
+    // A sign-out heard during the read may be this token's, and would not be heard again.
+    if (entry && this.evictions === evictionsBefore) this.entries.set(tokenHash, entry);
+    return entry;
+  }
+}
+
+const selectSignIn = prepared('sign_in', (db) =>
+  db
+    .select({
+      sessionId: signIns.id,
+      userId: signIns.userId,
+      expiresAt: signIns.expiresAt,
+      member: staffMembers,
+    })
+    .from(signIns)
+    .leftJoin(staffMembers, eq(staffMembers.id, signIns.staffId))
+    .where(eq(signIns.tokenHash, sql.placeholder('tokenHash'))),
+);
+
+async function readEntry(db: Db, tokenHash: string): Promise<Entry | undefined> {
+  const [row] = await selectSignIn(db).execute({ tokenHash });
+  if (!row) return undefined;
+  const { sessionId, userId, expiresAt, member } = row;
+  if (userId) return { expiresAt, principal: { role: 'rider', id: userId, sessionId } };
+  return member?.active
+    ? { expiresAt, principal: { role: member.role, id: member.id, sessionId } }
+    : undefined;
+}

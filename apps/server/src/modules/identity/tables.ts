@@ -1,0 +1,173 @@
+import type { Language, LicenceCategory, StaffRole } from '@scooter/core';
+import { sql } from 'drizzle-orm';
+import {
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  text,
+  uniqueIndex,
+  uuid,
+  type AnyPgColumn,
+} from 'drizzle-orm/pg-core';
+import { idColumn, instantColumn } from '../../platform/database/columns';
+
+/** A deleted rider keeps a row with no personal field, for the accounting rows that point at it. */
+export const users = pgTable(
+  'users',
+  {
+    id: idColumn(),
+    email: text().unique(),
+    phone: text().unique(),
+    name: text(),
+    birthDate: date(),
+    language: text().$type<Language>().notNull(),
+    referralCode: text().notNull().unique(),
+    referredBy: uuid().references((): AnyPgColumn => users.id),
+    notificationsOn: boolean().notNull().default(false),
+    acceptedTermsVersion: integer(),
+    blockedReason: text(),
+    searchTerms: text().array().notNull().default([]),
+    createdAt: instantColumn().notNull(),
+    deletedAt: instantColumn(),
+  },
+  (table) => [
+    index('users_search_index').using('gin', sql`array_to_tsvector(${table.searchTerms})`),
+  ],
+);
+
+export type Rider = typeof users.$inferSelect;
+
+/** What a rider agreed to or withdrew, and when. */
+export const consents = pgTable(
+  'consents',
+  {
+    id: idColumn(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    subject: text().$type<'terms' | 'notifications'>().notNull(),
+    termsVersion: integer(),
+    given: boolean().notNull(),
+    createdAt: instantColumn().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+/** Nobody is deleted from here, so that the audit log can always say who acted. */
+export const staffMembers = pgTable('staff_members', {
+  id: idColumn(),
+  email: text().notNull().unique(),
+  name: text().notNull(),
+  role: text().$type<StaffRole>().notNull(),
+  active: boolean().notNull().default(true),
+  createdAt: instantColumn().notNull(),
+});
+
+export type StaffMember = typeof staffMembers.$inferSelect;
+
+/** The latest code for each address. Both are keyed hashes, since either is quick to guess. */
+export const oneTimeCodes = pgTable(
+  'one_time_codes',
+  {
+    contactHash: text().primaryKey(),
+    codeHash: text().notNull(),
+    /** Of the request that asked for the code. */
+    requestKey: uuid().notNull(),
+    triesLeft: integer().notNull(),
+    expiresAt: instantColumn().notNull(),
+  },
+  (table) => [index().on(table.expiresAt)],
+);
+
+export const signIns = pgTable(
+  'sign_ins',
+  {
+    id: idColumn(),
+    tokenHash: text().notNull().unique(),
+    userId: uuid().references(() => users.id),
+    staffId: uuid().references(() => staffMembers.id),
+    createdAt: instantColumn().notNull(),
+    /** Null for a rider, who must never find the app signed out at the end of a trip. */
+    expiresAt: instantColumn(),
+  },
+  (table) => [
+    index().on(table.userId),
+    index().on(table.staffId),
+    check('sign_ins_one_owner', sql`num_nonnulls(${table.userId}, ${table.staffId}) = 1`),
+  ],
+);
+
+/** A rider has at most one of each status: the approved one stays in force while its successor is judged. */
+export const licences = pgTable(
+  'licences',
+  {
+    id: idColumn(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    number: text().notNull(),
+    /** A keyed hash of the number. */
+    fingerprint: text().notNull(),
+    expiry: date().notNull(),
+    categories: text().array().$type<LicenceCategory[]>().notNull(),
+    frontKey: text().notNull(),
+    backKey: text().notNull(),
+    status: text().$type<'pending' | 'approved' | 'rejected'>().notNull(),
+    rejectReason: text(),
+    /** The birth date that staff saw beside the photos, which a later edit cannot improve on. */
+    reviewedBirthDate: date(),
+    reviewedAt: instantColumn(),
+    createdAt: instantColumn().notNull(),
+  },
+  (table) => [
+    uniqueIndex().on(table.userId, table.status),
+    index('licences_queue_index')
+      .on(table.id)
+      .where(sql`${table.status} = 'pending'`),
+  ],
+);
+
+export type LicenceRow = typeof licences.$inferSelect;
+
+/** Which live account holds each number, by a pending or approved licence. */
+export const licenceHolders = pgTable(
+  'licence_holders',
+  {
+    fingerprint: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const auditEntries = pgTable(
+  'audit_entries',
+  {
+    id: idColumn(),
+    staffId: uuid()
+      .notNull()
+      .references(() => staffMembers.id),
+    action: text().notNull(),
+    targetId: text(),
+    /** The rider whom `details` may describe. */
+    userId: uuid(),
+    details: jsonb().$type<object>(),
+    /** False until the action is known to have been done. */
+    confirmed: boolean().notNull().default(false),
+    createdAt: instantColumn().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const terms = pgTable('terms', {
+  version: integer().primaryKey(),
+  texts: jsonb().$type<Record<Language, string>>().notNull(),
+  publishedAt: instantColumn().notNull(),
+});
+
+export type Terms = typeof terms.$inferSelect;

@@ -1,0 +1,52 @@
+import { createMessenger } from '../../gateways/messenger';
+import { createPush } from '../../gateways/push';
+import {
+  MINUTE_MS,
+  noticeText,
+  SECOND_MS,
+  type NoticeText,
+  type Platform,
+  type Tx,
+} from '../../platform';
+import { licenceReviewed } from '../identity';
+import { sendBroadcastPage } from './broadcasts';
+import { sendMessages, sendPushes, stageNotice, type Notice } from './notices';
+import { addPushTokenRoute, messagingData } from './push-tokens';
+import { checkReceipts } from './pushes';
+import { broadcasts } from './tables';
+
+/** Both stage their work in `tx`, so nothing goes out unless it commits. */
+export interface Messaging {
+  send(tx: Tx, userId: string, notice: Notice): Promise<void>;
+  /** A push to every rider who has notifications on. */
+  broadcast(tx: Tx, text: NoticeText): Promise<void>;
+}
+
+/** Email, SMS and push. */
+export function startMessaging(platform: Platform): Messaging {
+  const { config, clock, jobs, events, riderData } = platform;
+  const messenger = createMessenger(config);
+  const push = createPush(config.push);
+  const send: Messaging['send'] = (tx, userId, notice) =>
+    stageNotice(tx, userId, notice, clock.now());
+
+  platform.onClose(() => push.close());
+  jobs.sweep('send messages', SECOND_MS, () => sendMessages(platform, messenger));
+  jobs.sweep('send pushes', SECOND_MS, () => sendPushes(platform, push));
+  jobs.sweep('send broadcasts', SECOND_MS, () => sendBroadcastPage(platform, push));
+  jobs.sweep('check push receipts', MINUTE_MS, () => checkReceipts(platform, push));
+  addPushTokenRoute(platform);
+  riderData.add(messagingData);
+  events.on(licenceReviewed, (tx, { userId, rejectReason: reason }) => {
+    const text =
+      reason === null ? noticeText('licence_approved') : noticeText('licence_rejected', { reason });
+    return send(tx, userId, { push: true, message: true, text });
+  });
+
+  return {
+    send,
+    async broadcast(tx, text) {
+      await tx.insert(broadcasts).values({ text, dueAt: clock.now() });
+    },
+  };
+}

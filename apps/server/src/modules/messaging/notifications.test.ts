@@ -1,0 +1,155 @@
+import { useSandbox, type Rider } from '@scooter/sandbox/testing';
+import { newEmail, signIn } from '@scooter/sandbox/testing/accounts';
+import { eq } from 'drizzle-orm';
+import { afterEach, describe, expect, it } from 'vitest';
+import { inEveryLanguage } from '../../platform';
+import { signIns } from '../identity/tables';
+import { notices, pushTokens } from './tables';
+
+const sandbox = await useSandbox({ demo: false, settings: { LOG_LEVEL: 'silent' } });
+const { messaging: notifications } = sandbox.server;
+const { db } = sandbox.server.platform;
+const { inbox, expo } = sandbox.standIns.messages;
+
+const titled = (title: string) =>
+  inEveryLanguage((language) => ({ title: `${title} ${language}`, body: 'Body' }));
+const titlesPushedTo = (token: string) =>
+  expo.delivered.filter(({ to }) => to === token).map(({ title }) => title);
+const titlesSentTo = (address: string) =>
+  inbox
+    .read(address)
+    .messages.map(({ title }) => title)
+    .slice(0, -1);
+const isRegistered = async (token: string) =>
+  (await db.$count(pushTokens, eq(pushTokens.token, token))) > 0;
+
+async function riderWithPhone(notificationsOn = true): Promise<{ rider: Rider; token: string }> {
+  const rider = await signIn(sandbox);
+  const token = `ExponentPushToken[${rider.userId}]`;
+  await rider.call('PATCH /me', { body: { notificationsOn, language: 'es' } });
+  await rider.call('PUT /me/push-token', { body: { token } });
+  return { rider, token };
+}
+
+async function push({ userId }: Rider, title: string): Promise<void> {
+  await notifications.send(db, userId, { push: true, text: titled(title) });
+  await sandbox.advance(0);
+}
+
+afterEach(() => {
+  inbox.isDown = false;
+  expo.isDown = false;
+});
+
+describe('a message', () => {
+  it('goes by email or SMS, though notifications are off', async () => {
+    const [email, phone] = [newEmail(), '+393331234567'];
+    for (const contact of [{ email }, { phone }]) {
+      await notifications.send(db, (await signIn(sandbox, contact)).userId, {
+        message: true,
+        text: titled('Paused'),
+      });
+    }
+    await sandbox.advance(0);
+
+    expect([titlesSentTo(email), titlesSentTo(phone)]).toEqual([['Paused en'], ['Paused en']]);
+  });
+
+  it('waits out an outage, and arrives once', async () => {
+    const email = newEmail();
+    const { userId } = await signIn(sandbox, { email });
+    inbox.isDown = true;
+    await notifications.send(db, userId, { message: true, text: titled('Late') });
+    await sandbox.advance(0);
+    await sandbox.advance(60);
+
+    inbox.isDown = false;
+    await sandbox.advance(119);
+    expect(titlesSentTo(email)).toEqual([]);
+    await sandbox.advance(1);
+    await sandbox.advance(3600);
+    expect(titlesSentTo(email)).toEqual(['Late en']);
+  });
+});
+
+describe('a push', () => {
+  it('reaches only a rider with notifications on, in their language', async () => {
+    const [on, off] = [await riderWithPhone(true), await riderWithPhone(false)];
+    await push(on.rider, 'Soon');
+    await push(off.rider, 'Soon');
+
+    expect([titlesPushedTo(on.token), titlesPushedTo(off.token)]).toEqual([['Soon es'], []]);
+  });
+
+  it('is dropped after three failures', async () => {
+    const { rider } = await riderWithPhone();
+    expo.isDown = true;
+    await push(rider, 'Stale');
+    await sandbox.advance(60);
+    expect(await db.$count(notices)).toBe(1);
+
+    await sandbox.advance(120);
+    expect(await db.$count(notices)).toBe(0);
+  });
+
+  it('stops at sign-out', async () => {
+    const { rider, token } = await riderWithPhone();
+    await rider.call('POST /auth/sign-out');
+    await push(rider, 'Gone');
+
+    expect(titlesPushedTo(token)).toEqual([]);
+  });
+
+  it('follows whoever registered the phone last', async () => {
+    const [before, after] = [await riderWithPhone(), await riderWithPhone()];
+    await after.rider.call('PUT /me/push-token', { body: { token: before.token } });
+    await push(before.rider, 'Old');
+    await push(after.rider, 'New');
+
+    expect([titlesPushedTo(before.token), titlesPushedTo(after.token)]).toEqual([['New es'], []]);
+  });
+});
+
+describe('a token', () => {
+  it('must be one of Expo’s', async () => {
+    const rider = await signIn(sandbox);
+    expect((await rider.send('PUT /me/push-token', { body: { token: 'hello' } })).status).toBe(400);
+  });
+
+  it('is dropped when its ticket or, later, its receipt says that it is dead', async () => {
+    const phones = [
+      await riderWithPhone(),
+      await riderWithPhone(),
+      await riderWithPhone(),
+    ] as const;
+    const registered = () => Promise.all(phones.map(({ token }) => isRegistered(token)));
+    expo.deadTokens.set(phones[0].token, 'ticket').set(phones[1].token, 'receipt');
+    for (const { rider } of phones) await push(rider, 'Hello');
+    expect(await registered()).toEqual([false, true, true]);
+
+    await sandbox.advance(15 * 60);
+    expect(await registered()).toEqual([false, false, true]);
+  });
+});
+
+describe('a broadcast', () => {
+  it('reaches each consenting phone once, in requests that Expo takes, across an outage', async () => {
+    const [on, off] = [await riderWithPhone(true), await riderWithPhone(false)];
+    const { userId } = on.rider;
+    const [{ id: signInId } = { id: '' }] = await db
+      .select()
+      .from(signIns)
+      .where(eq(signIns.userId, userId));
+    const tokens = Array.from({ length: 250 }, (_, n) => `ExponentPushToken[crowd-${n}]`);
+    await db.insert(pushTokens).values(tokens.map((token) => ({ token, userId, signInId })));
+
+    expo.isDown = true;
+    await notifications.broadcast(db, titled('Offer'));
+    await sandbox.advance(0);
+    expo.isDown = false;
+    await sandbox.advance(60);
+
+    expect(tokens.map(titlesPushedTo)).toEqual(tokens.map(() => ['Offer es']));
+    expect(titlesPushedTo(off.token)).toEqual([]);
+  });
+});

@@ -1,0 +1,90 @@
+import type { Language } from '@scooter/core';
+import { and, eq, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
+import {
+  MAX_PUSHES_PER_SEND,
+  MAX_RECEIPTS_PER_CHECK,
+  type Push,
+  type PushOutcome,
+} from '../../gateways/push';
+import { addMs, MINUTE_MS, type Db, type NoticeText, type Platform } from '../../platform';
+import { users } from '../identity';
+import { pushTokens } from './tables';
+
+export interface Phone {
+  token: string;
+  userId: string;
+  language: Language;
+  notificationsOn: boolean;
+}
+
+// How long Expo asks senders to wait before reading a receipt.
+const RECEIPT_DELAY_MS = 15 * MINUTE_MS;
+const MAX_PHONES = 1000;
+
+/** In token order. */
+export function selectPhones(db: Db, which: SQL, limit = MAX_PHONES): Promise<Phone[]> {
+  const { token, userId } = pushTokens;
+  return db
+    .select({ token, userId, language: users.language, notificationsOn: users.notificationsOn })
+    .from(pushTokens)
+    .innerJoin(users, eq(users.id, userId))
+    .where(which)
+    .orderBy(token)
+    .limit(limit);
+}
+
+/** The one way out for pushes, so consent is checked here, as it stands at the time of sending. */
+export async function pushTo(
+  platform: Platform,
+  push: Push,
+  deliveries: { phone: Phone; text: NoticeText }[],
+): Promise<void> {
+  const messages = deliveries
+    .filter(({ phone }) => phone.notificationsOn)
+    .map(({ phone, text }) => ({ to: phone.token, ...text[phone.language] }));
+  while (messages.length > 0) {
+    await recordOutcomes(platform, await push.send(messages.splice(0, MAX_PUSHES_PER_SEND)));
+  }
+}
+
+async function recordOutcomes({ db, clock }: Platform, outcomes: PushOutcome[]): Promise<void> {
+  await dropTokens(
+    db,
+    outcomes.filter(({ isTokenDead }) => isTokenDead),
+  );
+  const tickets = JSON.stringify(outcomes.filter(({ receiptId }) => receiptId));
+  await db
+    .update(pushTokens)
+    .set({ receiptId: sql`ticket."receiptId"`, receiptDueAt: addMs(clock.now(), RECEIPT_DELAY_MS) })
+    .from(sql`json_to_recordset(${tickets}::text::json) as ticket(token text, "receiptId" text)`)
+    .where(and(eq(pushTokens.token, sql`ticket.token`), isNull(pushTokens.receiptId)));
+}
+
+/** Reading a receipt twice does no harm, so processes need not claim them. */
+export async function checkReceipts({ db, clock }: Platform, push: Push): Promise<boolean> {
+  const due = await db
+    .select({ token: pushTokens.token, receiptId: sql<string>`${pushTokens.receiptId}` })
+    .from(pushTokens)
+    .where(lte(pushTokens.receiptDueAt, clock.now()))
+    .orderBy(pushTokens.receiptDueAt)
+    .limit(MAX_RECEIPTS_PER_CHECK);
+  if (due.length === 0) return false;
+  const dead = await push.findDeadReceipts(due.map(({ receiptId }) => receiptId));
+  await dropTokens(
+    db,
+    due.filter(({ receiptId }) => dead.includes(receiptId)),
+  );
+  await db.update(pushTokens).set({ receiptId: null, receiptDueAt: null }).where(isAmong(due));
+  return true;
+}
+
+async function dropTokens(db: Db, phones: { token: string }[]): Promise<void> {
+  if (phones.length > 0) await db.delete(pushTokens).where(isAmong(phones));
+}
+
+function isAmong(phones: { token: string }[]): SQL {
+  return inArray(
+    pushTokens.token,
+    phones.map(({ token }) => token),
+  );
+}

@@ -1,0 +1,48 @@
+import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { NoticeText } from '../../platform';
+import { idColumn, instantColumn } from '../../platform/database/columns';
+import { signIns, users } from '../identity/tables';
+
+/** A token lives as long as the sign-in on its phone. */
+export const pushTokens = pgTable(
+  'push_tokens',
+  {
+    token: text().primaryKey(),
+    signInId: uuid()
+      .notNull()
+      .references(() => signIns.id, { onDelete: 'cascade' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    /** One receipt at a time is enough to learn that the token is dead. */
+    receiptId: text(),
+    receiptDueAt: instantColumn(),
+  },
+  (table) => [index().on(table.signInId), index().on(table.userId), index().on(table.receiptDueAt)],
+);
+
+const outboxColumns = () => ({
+  id: idColumn(),
+  text: jsonb().$type<NoticeText>().notNull(),
+  attempts: integer().notNull().default(0),
+  dueAt: instantColumn().notNull(),
+});
+
+/** What is still to be sent to one rider. */
+export const notices = pgTable(
+  'notices',
+  {
+    ...outboxColumns(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    channel: text().$type<'push' | 'message'>().notNull(),
+  },
+  (table) => [index().on(table.channel, table.dueAt), index().on(table.userId)],
+);
+
+/** What is still to be pushed to everyone whose token sorts after `lastToken`. */
+export const broadcasts = pgTable('broadcasts', {
+  ...outboxColumns(),
+  lastToken: text().notNull().default(''),
+});

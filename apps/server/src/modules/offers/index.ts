@@ -1,0 +1,27 @@
+import type { Platform } from '../../platform';
+import type { Billing } from '../billing';
+import type { Messaging } from '../messaging';
+import { addPacks } from './packs';
+import { addPassOffers } from './passes';
+import { addPromotions } from './promotions';
+import { addRedemptions } from './redemptions';
+import { addReferrals } from './referrals';
+
+export { allPacks, createPack } from './packs';
+export { setPassOffer } from './passes';
+export { createPromotion } from './promotions';
+export { setReferralReward } from './referrals';
+
+export interface OfferNeeds extends Platform {
+  messaging: Messaging;
+  billing: Billing;
+}
+
+/** Packs, passes for sale, promotions and referrals. */
+export function startOffers(needs: OfferNeeds): void {
+  addPacks(needs);
+  addPassOffers(needs);
+  addPromotions(needs);
+  addRedemptions(needs);
+  addReferrals(needs);
+}

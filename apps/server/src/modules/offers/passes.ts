@@ -1,0 +1,70 @@
+import type { Currency } from '@scooter/core';
+import { refuse, REPEATABLE, type Db } from '../../platform';
+import { addPass, purchasePaid, requireNoDebt } from '../billing';
+import { lockRider } from '../identity';
+import type { OfferNeeds } from '.';
+import { requireCodesCounted } from './redemptions';
+import { passOffers } from './tables';
+
+export function addPassOffers({ http, db, config, clock, events, billing }: OfferNeeds): void {
+  events.on(purchasePaid, async (tx, { kind, item, id, userId, currency, priceCents }) => {
+    if (kind !== 'pass') return;
+    const durationHours = Number(item) as PassOffer['durationHours'];
+    await addPass(
+      await lockRider(tx, userId),
+      { id, currency, priceCents, durationHours },
+      clock.now(),
+    );
+  });
+
+  http.route('GET /passes', async ({ query }) => ({
+    items: await onSale(db, query.currency ?? config.defaultCurrency),
+  }));
+
+  http.route(
+    'POST /passes',
+    ({ userId, requestKey, body: { currency = config.defaultCurrency, ...wanted } }) =>
+      billing.purchases.sell(
+        userId,
+        { kind: 'pass', currency, item: String(wanted.durationHours), requestKey },
+        async (tx) => {
+          await requireNoDebt(tx, userId);
+          await requireCodesCounted(tx, userId);
+          return priceOf(await onSale(tx, currency), wanted);
+        },
+      ),
+    REPEATABLE,
+  );
+
+  http.route('GET /ops/passes', async () => ({ items: await allPassOffers(db) }));
+  http.route('PUT /ops/passes', ({ body }) => setPassOffer(db, body));
+}
+
+export type PassOffer = typeof passOffers.$inferSelect;
+
+function allPassOffers(db: Db): Promise<PassOffer[]> {
+  return db.select().from(passOffers).orderBy(passOffers.currency, passOffers.durationHours);
+}
+
+export async function setPassOffer(db: Db, offer: PassOffer): Promise<PassOffer> {
+  await db
+    .insert(passOffers)
+    .values(offer)
+    .onConflictDoUpdate({ target: [passOffers.currency, passOffers.durationHours], set: offer });
+  return offer;
+}
+
+async function onSale(db: Db, currency: Currency): Promise<PassOffer[]> {
+  return (await allPassOffers(db)).filter((offer) => offer.active && offer.currency === currency);
+}
+
+function priceOf(
+  offers: PassOffer[],
+  { durationHours, quotedCents }: { durationHours: number; quotedCents?: number },
+): number {
+  const offer = offers.find((candidate) => candidate.durationHours === durationHours);
+  if (!offer) throw refuse.pass_not_on_sale();
+  if (quotedCents !== undefined && quotedCents !== offer.priceCents)
+    throw refuse.pass_price_changed();
+  return offer.priceCents;
+}

@@ -1,0 +1,111 @@
+import { normaliseCode } from '@scooter/core';
+import { and, desc, eq, getTableColumns, gt, isNotNull, lt, lte, type SQL } from 'drizzle-orm';
+import {
+  found,
+  noticeText,
+  staffRefusal,
+  toPage,
+  wrongField,
+  type Db,
+  type Page,
+  type PageQuery,
+  type Tx,
+} from '../../platform';
+import type { Messaging } from '../messaging';
+import type { OfferNeeds } from '.';
+import { promotions, redemptions } from './tables';
+
+export type Promotion = typeof promotions.$inferSelect;
+export type NewPromotion = Omit<typeof promotions.$inferInsert, 'id'>;
+export type CountedPromotion = Promotion & { uses: number };
+
+export function addPromotions({ http, db, clock, messaging }: OfferNeeds): void {
+  http.route('GET /promotions', async () => ({ items: await currentOffers(db, clock.now()) }));
+  http.route('GET /ops/promotions', ({ query }) => promotionPage(db, query));
+  http.route('POST /ops/promotions', ({ body }) => createPromotion(db, body));
+  http.route('PATCH /ops/promotions/:id', ({ params, body }) =>
+    db.transaction((tx) => revisePromotion(tx, params.id, () => body)),
+  );
+  http.route('POST /ops/promotions/:id/publish', ({ params, body }) =>
+    db.transaction((tx) =>
+      publishPromotion(tx, params.id, clock.now(), body.notify ? messaging : undefined),
+    ),
+  );
+}
+
+function currentOffers(db: Db, now: Date): Promise<Promotion[]> {
+  const { publishedAt, validFrom, validTo } = promotions;
+  return db
+    .select()
+    .from(promotions)
+    .where(and(isNotNull(publishedAt), lte(validFrom, now), gt(validTo, now)))
+    .orderBy(desc(publishedAt));
+}
+
+async function promotionPage(db: Db, query: PageQuery): Promise<Page<CountedPromotion>> {
+  const older = query.cursor ? lt(promotions.id, query.cursor) : undefined;
+  return toPage(await selectCounted(db, older, query.limit + 1), query);
+}
+
+export async function createPromotion(db: Db, form: NewPromotion): Promise<CountedPromotion> {
+  const code = normaliseCode(form.code);
+  if (!code) throw wrongField(400, 'code_empty', 'code', 'Enter a code');
+  if (form.validTo <= form.validFrom)
+    throw wrongField(400, 'ends_before_start', 'validTo', 'The end must come after the start');
+  const [created] = await db
+    .insert(promotions)
+    .values({ ...form, code })
+    .onConflictDoNothing()
+    .returning();
+  if (!created) throw wrongField(409, 'code_taken', 'code', 'Another promotion has this code');
+  return { ...created, uses: 0 };
+}
+
+/**
+ * `revise` sees the promotion as it is, which stays so until the transaction ends. An end before the
+ * start calls it off.
+ */
+async function revisePromotion(
+  tx: Tx,
+  id: string,
+  revise: (current: Promotion) => Promise<Partial<Promotion>> | Partial<Promotion>,
+): Promise<CountedPromotion> {
+  const isThis = eq(promotions.id, id);
+  const [current] = await tx.select().from(promotions).where(isThis).for('no key update');
+  const revised = { ...found(current), ...(await revise(found(current))) };
+  await tx.update(promotions).set(revised).where(isThis);
+  return found((await selectCounted(tx, isThis, 1))[0]);
+}
+
+function selectCounted(db: Db, which: SQL | undefined, limit: number): Promise<CountedPromotion[]> {
+  const uses = db.$count(redemptions, eq(redemptions.promotionId, promotions.id));
+  return db
+    .select({ ...getTableColumns(promotions), uses })
+    .from(promotions)
+    .where(which)
+    .orderBy(desc(promotions.id))
+    .limit(limit);
+}
+
+/** With `messaging`, riders who agreed get a push, once however often it is published. */
+function publishPromotion(
+  tx: Tx,
+  id: string,
+  now: Date,
+  messaging?: Messaging,
+): Promise<CountedPromotion> {
+  return revisePromotion(tx, id, async (promotion) => {
+    const publishedAt = promotion.publishedAt ?? now;
+    if (!messaging || promotion.notifiedAt) return { publishedAt };
+    requireLive(promotion, now);
+    const { title, code } = promotion;
+    await messaging.broadcast(tx, noticeText('promotion', { title, code }));
+    return { publishedAt, notifiedAt: now };
+  });
+}
+
+function requireLive({ validFrom, validTo }: Promotion, now: Date): void {
+  if (validFrom <= now && now < validTo) return;
+  const message = 'Riders can be notified only while the code works';
+  throw staffRefusal(409, 'promo_not_live', message);
+}

@@ -1,0 +1,100 @@
+import { MIN_AGE } from '@scooter/core';
+import type { PaymentOutcome } from '@scooter/core/api';
+import { newId, refuse, type Tx } from '../../platform';
+import { requireNoDebt } from '../billing';
+import { lockLiveRider, lockRider, requireEligible, type LockedRider } from '../identity';
+import type { RentalDesk } from '.';
+import { quoteStay } from './quote';
+import { lockBooking, refundIfCancelledCents, updateBooking } from './records';
+import { lockPoint, releaseStock, takeStock, todayAt, type Stay } from './stock';
+import { longRentals, type Booking } from './tables';
+
+export interface BookingRequest extends Stay {
+  userId: string;
+  requestKey: string;
+  quotedCents?: number;
+}
+
+/** The stock is held before the card is charged, so nobody pays for a motorcycle that another rider got. */
+export async function book(
+  desk: RentalDesk,
+  request: BookingRequest,
+): Promise<{ id: string; payment: PaymentOutcome }> {
+  const { purchases } = desk.billing;
+  const id = await desk.db.transaction(async (tx) => {
+    const rider = await lockLiveRider(tx, request.userId);
+    const earlier = await purchases.begunBy(tx, {
+      kind: 'booking',
+      requestKey: request.requestKey,
+    });
+    return earlier?.id ?? hold(desk, rider, request);
+  });
+  return { id, payment: await purchases.complete(id) };
+}
+
+async function hold(
+  { clock, billing }: RentalDesk,
+  rider: LockedRider,
+  request: BookingRequest,
+): Promise<string> {
+  const { tx } = rider;
+  const { userId, requestKey, quotedCents } = request;
+  const now = clock.now();
+  const point = await lockPoint(tx, request.pointId);
+  const { stay, offer, priceCents, startsAt, available } = await quoteStay(tx, point, request, now);
+  const termsVersion = await requireEligible(rider, {
+    onDate: todayAt(point, now),
+    validThrough: stay.endDate,
+    minAge: MIN_AGE,
+    categories: offer.categories,
+    needsCurrentTerms: true,
+  });
+  await requireNoDebt(tx, userId);
+  if (!available) throw refuse.sold_out();
+  if (quotedCents !== undefined && quotedCents !== priceCents) throw refuse.price_changed();
+
+  const order = { id: newId(), userId, currency: point.currency, priceCents };
+  await takeStock(tx, stay, offer);
+  await tx.insert(longRentals).values({
+    ...order,
+    ...stay,
+    categories: offer.categories,
+    startsAt,
+    lateCancelFeeCents: Math.min(priceCents, point.lateCancelFeeDays * offer.dayCents),
+    termsVersion,
+    status: 'requested',
+    createdAt: now,
+  });
+  await billing.purchases.begin(rider, { ...order, kind: 'booking', item: stay.model, requestKey });
+  return order.id;
+}
+
+export async function callOff(tx: Tx, booking: Booking, refundCents: number): Promise<void> {
+  await releaseStock(tx, booking);
+  await updateBooking(tx, booking.id, { status: 'cancelled', refundCents });
+}
+
+export async function cancel(
+  { db, clock, billing }: RentalDesk,
+  userId: string,
+  id: string,
+  expectedRefundCents = 0,
+): Promise<void> {
+  await db.transaction(async (tx) => {
+    const rider = await lockRider(tx, userId);
+    const booking = await lockBooking(tx, id);
+    if (booking.userId !== userId) throw refuse.not_found();
+    if (booking.status === 'cancelled') return;
+    const refundCents = refundIfCancelledCents(booking, clock.now());
+    if (refundCents === null) throw refuse.already_picked_up();
+    if (refundCents < expectedRefundCents) throw refuse.refund_changed();
+    await callOff(tx, booking, refundCents);
+    if (booking.status === 'requested') await billing.purchases.abandon(rider, id);
+    else
+      await billing.bills.refund(rider, {
+        billId: id,
+        amountCents: refundCents,
+        key: `cancel:${id}`,
+      });
+  });
+}

@@ -1,0 +1,127 @@
+import { addDays } from '@scooter/core';
+import type { RentalPoint, RequestOf } from '@scooter/core/api';
+import { and, between, eq, gte, max } from 'drizzle-orm';
+import {
+  found,
+  newId,
+  staffRefusal,
+  wrongField,
+  type Db,
+  type Platform,
+  type Refusal,
+  type Tx,
+} from '../../platform';
+import { timeZoneNamed } from '../cities';
+import { lockPoint, todayAt } from './stock';
+import { rentalDays, rentalOffers, rentalPoints } from './tables';
+
+export function addRentalPointRoutes({ http, db, clock }: Platform): void {
+  const list = async (): Promise<{ items: RentalPoint[] }> => ({
+    items: await listPoints(db, clock.now()),
+  });
+  const one = async (id: string): Promise<RentalPoint> =>
+    found((await list()).items.find((point) => point.id === id));
+
+  http.route('GET /rental-points', list);
+  http.route('GET /ops/rental-points', list);
+  http.route('POST /ops/rental-points', async ({ body }) =>
+    one(await db.transaction((tx) => createPoint(tx, body))),
+  );
+  http.route('PUT /ops/rental-points/:id', async ({ params, body }) => {
+    await db.transaction((tx) => updatePoint(tx, params.id, body, clock.now()));
+    return one(params.id);
+  });
+}
+
+export async function listPoints(db: Db, now: Date): Promise<RentalPoint[]> {
+  // A point's own date is within a day of UTC's.
+  const utcDate = now.toISOString().slice(0, 10);
+  const [points, offers, days] = await Promise.all([
+    db.select().from(rentalPoints).orderBy(rentalPoints.name),
+    db.select().from(rentalOffers).orderBy(rentalOffers.dayCents, rentalOffers.model),
+    db
+      .select()
+      .from(rentalDays)
+      .where(between(rentalDays.day, addDays(utcDate, -1), addDays(utcDate, 1))),
+  ]);
+  const booked = new Map(days.map((row) => [`${row.pointId} ${row.day} ${row.model}`, row.booked]));
+  const listed = new Map<string, RentalPoint>(
+    points.map((point) => [
+      point.id,
+      {
+        ...point,
+        openingHours: `${point.opensAt}–${point.closesAt}`,
+        today: todayAt(point, now),
+        models: [],
+        offers: [],
+      },
+    ]),
+  );
+  for (const offer of offers) {
+    const point = listed.get(offer.pointId);
+    const out = booked.get(`${offer.pointId} ${point?.today} ${offer.model}`) ?? 0;
+    point?.models.push(offer.model);
+    point?.offers.push({ ...offer, availableToday: Math.max(0, offer.stock - out) });
+  }
+  return [...listed.values()];
+}
+
+export type PointForm = RequestOf<'POST /ops/rental-points'>['body'];
+
+const invalid = (field: string, message: string): Refusal =>
+  wrongField(400, 'invalid_input', field, message);
+
+function checked(form: PointForm): PointForm {
+  const timeZone = timeZoneNamed(form.timeZone);
+  if (!timeZone) throw invalid('timeZone', 'Name a time zone such as Europe/Madrid');
+  if (form.closesAt <= form.opensAt)
+    throw invalid('closesAt', 'Closing time must be after opening time');
+  const models = form.offers.map(({ model }) => model.toLowerCase());
+  const repeated = models.findIndex((model, index) => models.indexOf(model) < index);
+  if (repeated >= 0) throw invalid(`offers.${repeated}.model`, 'This model is listed twice');
+  return { ...form, timeZone };
+}
+
+export async function createPoint(tx: Tx, form: PointForm): Promise<string> {
+  const { offers, ...point } = checked(form);
+  const id = newId();
+  await tx.insert(rentalPoints).values({ id, ...point });
+  await replaceOffers(tx, id, offers);
+  return id;
+}
+
+async function updatePoint(tx: Tx, id: string, form: PointForm, now: Date): Promise<void> {
+  const { offers, ...point } = checked(form);
+  await requireStockForBookings(tx, id, offers, todayAt(await lockPoint(tx, id), now));
+  await tx.update(rentalPoints).set(point).where(eq(rentalPoints.id, id));
+  await replaceOffers(tx, id, offers);
+}
+
+async function replaceOffers(tx: Tx, pointId: string, offers: PointForm['offers']): Promise<void> {
+  await tx.delete(rentalOffers).where(eq(rentalOffers.pointId, pointId));
+  if (offers.length > 0)
+    await tx.insert(rentalOffers).values(offers.map((offer) => ({ ...offer, pointId })));
+}
+
+async function requireStockForBookings(
+  tx: Tx,
+  pointId: string,
+  offers: PointForm['offers'],
+  today: string,
+): Promise<void> {
+  const peaks = await tx
+    .select({ model: rentalDays.model, booked: max(rentalDays.booked) })
+    .from(rentalDays)
+    .where(and(eq(rentalDays.pointId, pointId), gte(rentalDays.day, today)))
+    .groupBy(rentalDays.model);
+  for (const { model, booked } of peaks) {
+    const stock = offers.find((offer) => offer.model === model)?.stock ?? 0;
+    if (stock < (booked ?? 0)) {
+      throw staffRefusal(
+        409,
+        'stock_below_bookings',
+        `Riders have booked ${booked} of “${model}” for one day, so keep that model and at least that stock`,
+      );
+    }
+  }
+}

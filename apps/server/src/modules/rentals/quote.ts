@@ -1,0 +1,29 @@
+import { checkStay, priceStay, type StayPrice } from '@scooter/core';
+import { refuse, type Db } from '../../platform';
+import { findOffer, instantAt, isInStock, todayAt, type Stay } from './stock';
+import type { Offer, Point } from './tables';
+
+export interface Quote extends StayPrice {
+  offer: Offer;
+  /** The stay as asked for, with the model spelled as the point spells it. */
+  stay: Stay;
+  startsAt: Date;
+  available: boolean;
+}
+
+export async function quoteStay(db: Db, point: Point, asked: Stay, now: Date): Promise<Quote> {
+  const { startDate, endDate } = asked;
+  const problem = checkStay(startDate, endDate, todayAt(point, now));
+  if (problem) throw refuse[problem]();
+  if (now >= instantAt(point, startDate, point.closesAt)) throw refuse.closed_for_today();
+  const offer = await findOffer(db, asked);
+  if (!offer) throw refuse.unknown_model();
+  const stay = { pointId: point.id, model: offer.model, startDate, endDate };
+  return {
+    ...priceStay(startDate, endDate, offer),
+    offer,
+    stay,
+    startsAt: instantAt(point, startDate, point.opensAt),
+    available: await isInStock(db, stay, offer),
+  };
+}

@@ -1,0 +1,107 @@
+import { sql } from 'drizzle-orm';
+import { CONFIDENTIAL, refuse, staffRefusal, type Call, type Refusal } from '../../platform';
+import { lockLiveRider } from '../identity';
+import type { RideContext } from './context';
+import { note } from './lifecycle/steps';
+import { trips, type TripRow } from './tables';
+import { viewTripForStaff } from './trips/staff-routes';
+import { amendTrip, lockTrip, lockTripOf } from './trips/store';
+import { listTrips, viewTrip } from './trips/views';
+
+export function addDisputeRoutes(context: RideContext): void {
+  const { http } = context;
+  http.route('POST /trips/:id/dispute', async (call) =>
+    viewTrip(context, await dispute(context, call)),
+  );
+  http.route('GET /ops/disputes', ({ query }) =>
+    listTrips(context, sql`${trips.state} = 'disputed'`, query, 'oldest first'),
+  );
+  http.route(
+    'POST /ops/trips/:id/refund',
+    async (call) => viewTripForStaff(context, await refund(context, call)),
+    CONFIDENTIAL,
+  );
+  http.route(
+    'POST /ops/trips/:id/uphold',
+    async (call) => viewTripForStaff(context, await uphold(context, call)),
+    CONFIDENTIAL,
+  );
+}
+
+const wasBilled = ({ startAt, closedAt }: TripRow): boolean =>
+  startAt !== null && closedAt !== null;
+
+function dispute(
+  { db, clock }: RideContext,
+  { userId, params, body }: Call<'POST /trips/:id/dispute'>,
+): Promise<TripRow> {
+  return db.transaction(async (tx) => {
+    const { rider, trip } = await lockTripOf(await lockLiveRider(tx, userId), params.id);
+    if (trip.state === 'disputed') return trip;
+    if (!wasBilled(trip)) throw refuse.nothing_to_dispute();
+    if (trip.dispute) throw refuse.dispute_settled();
+    return amendTrip(
+      { rider, trip },
+      {
+        ...note(trip, 'disputed', clock.now().getTime()),
+        state: 'disputed',
+        dispute: { reason: body.reason, status: 'open', note: null },
+      },
+    );
+  });
+}
+
+function refund(
+  { db, clock, billing }: RideContext,
+  { params, body, requestKey }: Call<'POST /ops/trips/:id/refund'>,
+): Promise<TripRow> {
+  return db.transaction(async (tx) => {
+    const { rider, trip } = await lockTrip(tx, params.id);
+    if (!wasBilled(trip)) throw staffRefusal(409, 'not_billed', 'This trip has no fare to refund');
+    const { amountCents, seen } = body;
+    const order = { billId: trip.id, amountCents, key: requestKey };
+    if (await billing.bills.wasRefunded(tx, order)) return trip;
+    const refundableCents = await billing.fares.refundableCents(tx, trip.id);
+    if (
+      seen &&
+      (seen.refundableCents !== refundableCents || seen.isDisputed !== (trip.state === 'disputed'))
+    )
+      throw decidedByColleague();
+    await billing.bills.refund(rider, order);
+    return amendTrip({ rider, trip }, settle(trip, 'refunded', body.note, clock.now()));
+  });
+}
+
+function uphold(
+  { db, clock }: RideContext,
+  { params, body }: Call<'POST /ops/trips/:id/uphold'>,
+): Promise<TripRow> {
+  return db.transaction(async (tx) => {
+    const { rider, trip } = await lockTrip(tx, params.id);
+    const { dispute } = trip;
+    if (!dispute) throw staffRefusal(409, 'no_open_dispute', 'This trip has no open dispute');
+    if (dispute.status === 'upheld' && dispute.note === body.note) return trip;
+    if (dispute.status !== 'open') throw decidedByColleague();
+    return amendTrip({ rider, trip }, settle(trip, 'upheld', body.note, clock.now()));
+  });
+}
+
+function decidedByColleague(): Refusal {
+  const message = 'A colleague has already decided on this trip. Reload it to see how';
+  return staffRefusal(409, 'already_decided', message);
+}
+
+function settle(
+  trip: TripRow,
+  status: 'refunded' | 'upheld',
+  answer: string | undefined,
+  now: Date,
+): TripRow {
+  const { dispute } = trip;
+  const earlierNote = dispute?.status === status ? dispute.note : null;
+  return {
+    ...note(trip, status, now.getTime()),
+    state: 'ended',
+    dispute: dispute && { ...dispute, status, note: answer ?? earlierNote },
+  };
+}

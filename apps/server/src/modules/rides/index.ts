@@ -1,0 +1,43 @@
+import { MINUTE_MS, SECOND_MS } from '../../platform';
+import type { RideContext, RideNeeds } from './context';
+import { addDamageRoutes } from './damage';
+import { addDisputeRoutes } from './disputes';
+import { addParkingPhotoRoutes, flagMissingPhotos } from './parking-photos';
+import { expireReservations, remindRiders } from './reservations/deadlines';
+import { addReservationRoutes } from './reservations/routes';
+import { damageData, reservationData, tripData } from './rider-data';
+import { refreshTripOn } from './trips/change';
+import { addTripRoutes } from './trips/routes';
+import { addStaffTripRoutes } from './trips/staff-routes';
+import { sweepTrips } from './trips/sweep';
+import { VehicleQueue } from './trips/vehicle-queue';
+
+export { trips } from './tables';
+
+/** Reservations, trips, parking photos, disputes and damage. */
+export function startRides(needs: RideNeeds): void {
+  const tracking: RideContext['tracking'] = new VehicleQueue((vehicleId) =>
+    refreshTripOn(context, vehicleId),
+  );
+  const context: RideContext = { ...needs, tracking };
+  const { jobs, riderData } = context;
+
+  addReservationRoutes(context);
+  addTripRoutes(context);
+  addStaffTripRoutes(context);
+  addParkingPhotoRoutes(context);
+  addDisputeRoutes(context);
+  addDamageRoutes(context);
+  riderData.add(reservationData(context)).add(tripData(context)).add(damageData);
+
+  jobs.sweep('expire reservations', SECOND_MS, () => expireReservations(context));
+  jobs.sweep('remind of reservations', 5 * SECOND_MS, () => remindRiders(context));
+  jobs.sweep('trip deadlines', SECOND_MS, () => sweepTrips(context));
+  jobs.sweep('missing parking photos', MINUTE_MS, () => flagMissingPhotos(context));
+  void followReports(context);
+}
+
+async function followReports({ fleet, jobs, tracking }: RideContext): Promise<void> {
+  for await (const [vehicleId] of fleet.reportsInUse())
+    jobs.spawn('following a trip', () => tracking.run(vehicleId));
+}

@@ -1,0 +1,72 @@
+import { createRoutes } from '../../../gateways/routes';
+import { MINUTE_MS, refuse, REPEATABLE } from '../../../platform';
+import type { RideContext } from '../context';
+import type { ReservationRow } from '../tables';
+import { giveUp, ownReservation, statusAt, viewReservation } from './holds';
+import { reserve } from './reserving';
+
+const HORN_LIMIT = { max: 10, windowMs: MINUTE_MS };
+/** Google bills for each route. */
+const ROUTE_LIMIT = { max: 20, windowMs: MINUTE_MS };
+
+export function addReservationRoutes(context: RideContext): void {
+  const { http, db, fleet, limits, log } = context;
+  const routes = createRoutes(context.config.routes);
+
+  http.route(
+    'POST /reservations',
+    async ({ userId, requestKey, body: { vehicleId } }) =>
+      viewReservation(context, await reserve(context, { userId, requestKey, vehicleId })),
+    REPEATABLE,
+  );
+
+  http.route('GET /reservations/:id', async ({ userId, params }) =>
+    viewReservation(context, await ownReservation(db, userId, params.id)),
+  );
+
+  http.route('DELETE /reservations/:id', async ({ userId, params }) =>
+    viewReservation(context, await cancel(context, userId, params.id)),
+  );
+
+  http.route('POST /reservations/:id/horn', async ({ userId, params }) => {
+    const { vehicleId } = await activeReservation(context, userId, params.id);
+    await limits.spend(`horn ${userId}`, HORN_LIMIT);
+    const outcome = await fleet.command(vehicleId, 'horn', { by: 'rider', userId });
+    if (outcome !== 'confirmed') throw refuse.vehicle_no_response();
+  });
+
+  http.route('GET /reservations/:id/route', async ({ userId, params, query }) => {
+    const { vehicleId } = await activeReservation(context, userId, params.id);
+    await limits.spend(`walking route ${userId}`, ROUTE_LIMIT);
+    // The app draws a straight line when there is no route, so a failure here fails nothing.
+    const route = await routes
+      .walk(query, fleet.require(vehicleId))
+      .catch((err: unknown) => log.warn({ err }, 'no walking route'));
+    return { route: route ?? null };
+  });
+}
+
+async function activeReservation(
+  { db, clock }: RideContext,
+  userId: string,
+  id: string,
+): Promise<ReservationRow> {
+  const reservation = await ownReservation(db, userId, id);
+  const status = statusAt(reservation, clock.now());
+  if (status === 'converted') throw refuse.reservation_converted();
+  if (status !== 'active') throw refuse.reservation_over();
+  return reservation;
+}
+
+/** A reservation that is already cancelled or expired counts as done. */
+async function cancel(
+  { db, clock, fleet }: RideContext,
+  userId: string,
+  id: string,
+): Promise<ReservationRow> {
+  const isOverdue = statusAt(await ownReservation(db, userId, id), clock.now()) === 'expired';
+  await db.transaction((tx) => giveUp(tx, fleet, id, isOverdue ? 'expired' : 'cancelled'));
+  const reservation = await ownReservation(db, userId, id);
+  if (reservation.status === 'converted') throw refuse.reservation_converted();
+  return reservation;
+}

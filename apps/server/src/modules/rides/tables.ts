@@ -1,0 +1,227 @@
+import type { Currency, Fare, Interval, Pause, TripState, VehicleType } from '@scooter/core';
+import type { DamageReport, LatLng, Reservation, Tariff, Trip } from '@scooter/core/api';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  doublePrecision,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { idColumn, instantColumn } from '../../platform/database/columns';
+import { cities } from '../cities/tables';
+import { vehicles } from '../fleet/tables';
+import { users } from '../identity/tables';
+
+export const reservations = pgTable(
+  'reservations',
+  {
+    id: idColumn(),
+    requestKey: uuid().notNull(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    vehicleId: uuid()
+      .notNull()
+      .references(() => vehicles.id),
+    status: text().$type<Reservation['status']>().notNull(),
+    /**
+     * True until the reservation, or the trip that it became, is over. Every trip comes from a
+     * reservation, so two unique indexes on this one table decide who holds what.
+     */
+    holding: boolean().notNull(),
+    /** The rider let it go without ever asking the vehicle to unlock. */
+    unused: boolean().notNull().default(false),
+    /** Where the vehicle stood. Once the hold is over, the rider is shown no later position. */
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    createdAt: instantColumn().notNull(),
+    expiresAt: instantColumn().notNull(),
+    reminded: boolean().notNull().default(false),
+  },
+  (table) => [
+    uniqueIndex('reservations_request').on(table.requestKey),
+    uniqueIndex('reservations_one_per_rider')
+      .on(table.userId)
+      .where(sql`${table.holding}`),
+    uniqueIndex('reservations_one_per_vehicle')
+      .on(table.vehicleId)
+      .where(sql`${table.holding}`),
+    index('reservations_by_rider').on(table.userId, table.createdAt),
+    index('reservations_active')
+      .on(table.expiresAt)
+      .where(sql`${table.status} = 'active'`),
+  ],
+);
+
+export type ReservationRow = typeof reservations.$inferSelect;
+
+// Times inside JSON columns are epoch milliseconds, as the fare function takes them.
+
+export type EndReason = NonNullable<Trip['endReason']>;
+
+export interface TripEvent {
+  kind: Trip['timeline'][number]['kind'];
+  at: number;
+}
+
+/** What the rider asked for and the vehicle has yet to confirm. It is stored before the command goes. */
+export interface VehicleRequest {
+  kind: 'start' | 'pause' | 'resume' | 'finish';
+  at: number;
+  unanswered: number;
+}
+
+/** The latest slide to finish, and the photo taken after it. */
+export interface Parking {
+  slidAt: number;
+  photoAt: number | null;
+}
+
+export interface Spot extends LatLng {
+  /** The rider stopped somewhere after this, and the vehicle has yet to say where. */
+  isOutdated?: true;
+}
+
+export type Receipt = Pick<Fare, 'costLines' | 'passCoveredSeconds'> & { passes: Interval[] };
+
+export const trips = pgTable(
+  'trips',
+  {
+    id: idColumn(),
+    /** Counts writes, so that one computed from an outdated row is refused. */
+    version: integer().notNull().default(0),
+    /** Null once the rider is deleted. */
+    reservationId: uuid().references(() => reservations.id, { onDelete: 'set null' }),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+    vehicleId: uuid()
+      .notNull()
+      .references(() => vehicles.id),
+    cityId: uuid()
+      .notNull()
+      .references(() => cities.id),
+    plate: text().notNull(),
+    vehicleType: text().$type<VehicleType>().notNull(),
+    currency: text().$type<Currency>().notNull(),
+    tariff: jsonb().$type<Tariff>().notNull(),
+    termsVersion: integer().notNull(),
+
+    state: text().$type<TripState>().notNull(),
+    createdAt: instantColumn().notNull(),
+    /** The confirmed unlock. A trip without one cost nothing and was never billed. */
+    startAt: instantColumn(),
+    /** Where the meter stopped, which can be earlier than `closedAt`. */
+    endAt: instantColumn(),
+    closedAt: instantColumn(),
+    endReason: text().$type<EndReason>(),
+    pauses: jsonb().$type<Pause[]>().notNull().default([]),
+    timeline: jsonb().$type<TripEvent[]>().notNull().default([]),
+    request: jsonb().$type<VehicleRequest>(),
+    parking: jsonb().$type<Parking>(),
+    /** When to send an unconfirmed lock again. */
+    relockAt: instantColumn(),
+    /** When the sweep must next look at a live trip. */
+    dueAt: instantColumn(),
+
+    /** These follow the vehicle's reports, up to and including `reportOrdinal`. */
+    reportOrdinal: bigint({ mode: 'number' }).notNull(),
+    locked: boolean().notNull().default(true),
+    /** Where the vehicle stands, and in the end where it was left. */
+    spot: jsonb().$type<Spot>(),
+    movedAt: instantColumn().notNull(),
+    /** The last movement, or the rider's last start, resume or slide if that came later. */
+    idleSince: instantColumn().notNull(),
+    distanceM: doublePrecision().notNull().default(0),
+    startLat: doublePrecision(),
+    startLng: doublePrecision(),
+
+    costCents: integer().notNull().default(0),
+    pausedSeconds: integer().notNull().default(0),
+    passId: uuid(),
+    receipt: jsonb().$type<Receipt>(),
+
+    photoKey: text(),
+    /** Which slide to finish the stored photo followed. */
+    photoSlidAt: instantColumn(),
+    /** When a photo that is still missing gets flagged. */
+    photoDueAt: instantColumn(),
+    photoReview: jsonb().$type<{ verdict: 'good' | 'bad'; note: string | null }>(),
+    dispute: jsonb().$type<NonNullable<Trip['dispute']>>(),
+  },
+  (table) => [
+    uniqueIndex('trips_one_per_reservation').on(table.reservationId),
+    uniqueIndex('trips_live_by_vehicle')
+      .on(table.vehicleId)
+      .where(sql`${table.closedAt} is null`),
+    index('trips_by_rider').on(table.userId, table.id),
+    index('trips_by_vehicle').on(table.vehicleId, table.id),
+    index('trips_by_city').on(table.cityId, table.id),
+    index('trips_live')
+      .on(table.id)
+      .where(sql`${table.closedAt} is null`),
+    index('trips_closed')
+      .on(table.closedAt, table.id)
+      .where(sql`${table.closedAt} is not null`),
+    index('trips_takings')
+      .on(table.cityId, table.closedAt, table.costCents)
+      .where(sql`${table.closedAt} is not null and ${table.startAt} is not null`),
+    index('trips_due')
+      .on(table.dueAt)
+      .where(sql`${table.dueAt} is not null`),
+    index('trips_photo_due')
+      .on(table.photoDueAt)
+      .where(sql`${table.photoDueAt} is not null`),
+    index('trips_photo_unreviewed')
+      .on(table.id)
+      .where(sql`${table.photoKey} is not null and ${table.photoReview} is null`),
+    index('trips_disputed')
+      .on(table.id)
+      .where(sql`${table.state} = 'disputed'`),
+  ],
+);
+
+export const tripPoints = pgTable(
+  'trip_points',
+  {
+    tripId: uuid()
+      .notNull()
+      .references(() => trips.id),
+    /** The trip's version when the point was added, which puts the points in order. */
+    version: integer().notNull(),
+    /** Null for a point that version 1.0 stored. */
+    at: instantColumn(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.tripId, table.version] })],
+);
+
+export type TripRow = typeof trips.$inferSelect;
+
+export const damageReports = pgTable(
+  'damage_reports',
+  {
+    id: idColumn(),
+    tripId: uuid()
+      .notNull()
+      .references(() => trips.id),
+    part: text().$type<DamageReport['part']>().notNull(),
+    description: text().notNull(),
+    createdAt: instantColumn().notNull(),
+    resolvedAt: instantColumn(),
+  },
+  (table) => [
+    index('damage_reports_by_trip').on(table.tripId),
+    index('damage_reports_open')
+      .on(table.id)
+      .where(sql`${table.resolvedAt} is null`),
+  ],
+);

@@ -1,0 +1,38 @@
+import { isLiveTrip } from '@scooter/core';
+import { refuse } from '../../../platform';
+import { causeOf, type RideContext } from '../context';
+import { ask, askForLock, doubtSpot, leaveFinishing, openPause, rideOn } from '../lifecycle/steps';
+import type { TripRow } from '../tables';
+import { changeTrip } from './change';
+import { awaitVehicle, isSeenAtRest, lastOrdinal } from './commands';
+
+export function requireUnderWay({ state }: TripRow): void {
+  if (state === 'starting') throw refuse.trip_not_started();
+  if (!isLiveTrip(state)) throw refuse.trip_over();
+}
+
+/** The paused rate runs from the request. The state follows once the vehicle has locked. */
+export async function pauseTrip(context: RideContext, stored: TripRow): Promise<TripRow> {
+  const asked = await changeTrip(context, stored, (trip, now) => {
+    requireUnderWay(trip);
+    if (trip.state === 'finishing') throw refuse.trip_finishing();
+    if (trip.locked) return trip;
+    const paused = askForLock(openPause(trip, now), 'pause', now);
+    const vehicle = context.fleet.get(trip.vehicleId);
+    if (isSeenAtRest(vehicle, now)) return paused;
+    return { ...doubtSpot(paused), reportOrdinal: lastOrdinal(trip, vehicle) };
+  });
+  return awaitVehicle(context, asked, 'pause');
+}
+
+export async function resumeTrip(context: RideContext, stored: TripRow): Promise<TripRow> {
+  const asked = await changeTrip(context, stored, (trip, now) => {
+    requireUnderWay(trip);
+    if (!trip.locked) return rideOn(trip, now);
+    return ask(trip.state === 'finishing' ? leaveFinishing(trip, now) : trip, 'resume', now);
+  });
+  // A lock that is still on its way would strand a rider who has just been told to ride on.
+  if (stored.relockAt && asked.state === 'riding')
+    context.fleet.tell(asked.vehicleId, 'unlock', causeOf(asked, 'rider'));
+  return awaitVehicle(context, asked, 'resume');
+}

@@ -1,0 +1,64 @@
+import { isLiveTrip } from '@scooter/core';
+import type { LatLng } from '@scooter/core/api';
+import { and, asc, eq, isNotNull, isNull } from 'drizzle-orm';
+import { CONFIDENTIAL } from '../../../platform';
+import { requireRider } from '../../identity';
+import type { RideContext } from '../context';
+import { end } from '../lifecycle/steps';
+import { tripPoints, trips, type TripRow } from '../tables';
+import { changeTrip } from './change';
+import { loadTrip } from './store';
+import { listTrips, viewTrip, type TripView } from './views';
+
+export type StaffTripView = TripView & { riderName: string | null; route: LatLng[] };
+
+export function addStaffTripRoutes(context: RideContext): void {
+  const { http, db } = context;
+
+  http.route('GET /ops/trips', ({ query }) => {
+    const { cityId, userId, vehicleId, live } = query;
+    const filter = and(
+      cityId ? eq(trips.cityId, cityId) : undefined,
+      userId ? eq(trips.userId, userId) : undefined,
+      vehicleId ? eq(trips.vehicleId, vehicleId) : undefined,
+      live === undefined ? undefined : (live ? isNull : isNotNull)(trips.closedAt),
+    );
+    return listTrips(context, filter, query, 'newest first');
+  });
+
+  http.route('GET /ops/trips/:id', async ({ params }) =>
+    viewTripForStaff(context, await changeTrip(context, await loadTrip(db, params.id))),
+  );
+
+  http.route(
+    'POST /ops/trips/:id/end',
+    async ({ params }) => {
+      const ended = await changeTrip(context, await loadTrip(db, params.id), (trip, now) =>
+        isLiveTrip(trip.state) ? end(trip, 'staff', now) : trip,
+      );
+      return viewTripForStaff(context, ended);
+    },
+    CONFIDENTIAL,
+  );
+}
+
+export async function viewTripForStaff(
+  context: RideContext,
+  trip: TripRow,
+): Promise<StaffTripView> {
+  const { db } = context;
+  const rider = await requireRider(db, trip.userId);
+  const points = await db
+    .select({ lat: tripPoints.lat, lng: tripPoints.lng })
+    .from(tripPoints)
+    .where(eq(tripPoints.tripId, trip.id))
+    .orderBy(asc(tripPoints.version));
+  const { startLat: lat, startLng: lng } = trip;
+  const route = lat === null || lng === null ? points : [{ lat, lng }, ...points];
+  return {
+    ...(await viewTrip(context, trip)),
+    photoUploadToken: null,
+    riderName: rider.name,
+    route,
+  };
+}
