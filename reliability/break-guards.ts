@@ -1,7 +1,7 @@
 import { inThrowawayFolder, run } from '@scooter/sandbox/services';
 import { Command } from 'commander';
 import { SABOTAGES, type Sabotage } from './guards/sabotage';
-import { makeWorkingCopy, withEdits } from './guards/working-copy';
+import { makeWorkingCopy, staleEdits, withEdits } from './guards/working-copy';
 import { runToEnd } from './shared/command';
 import { Tally } from './shared/tally';
 
@@ -9,11 +9,11 @@ const RIDERS = 40;
 /** Most guards are missed within a few rounds. A rare fault needs the longer run. */
 const RUN_LENGTHS = [150, 1500];
 
-const { only } = new Command('npm run simulate:guards --')
+const command = new Command('npm run simulate:guards --')
   .description('Takes each guard out of a copy of the server, and expects the simulation to fail.')
   .option('--only <words>', 'just the guards whose name holds these words', '')
-  .parse()
-  .opts<{ only: string }>();
+  .parse();
+const { only } = command.opts<{ only: string }>();
 
 /** Gives what the simulation printed if it failed, and null if it passed. */
 async function failureOfSimulation(cwd: string): Promise<string | null> {
@@ -35,11 +35,18 @@ async function isCaught(root: string, { guard, edits, breaks }: Sabotage): Promi
   return broken !== undefined;
 }
 
+const chosen = SABOTAGES.filter(({ guard }) => guard.includes(only));
+const stale = staleEdits(chosen);
+if (stale.length > 0) {
+  const advice = 'These sabotages no longer apply. Correct them in reliability/guards/sabotage.ts:';
+  command.error([advice, ...stale].join('\n  '));
+}
+
 await runToEnd('npm run simulate:guards', async () => {
   const copy = await inThrowawayFolder(async (folder) => ({ root: await makeWorkingCopy(folder) }));
   const tally = new Tally();
   try {
-    for (const sabotage of SABOTAGES.filter(({ guard }) => guard.includes(only)))
+    for (const sabotage of chosen)
       tally.add((await isCaught(copy.root, sabotage)) ? 'caught' : 'missed');
   } finally {
     await copy.close();

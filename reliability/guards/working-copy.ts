@@ -1,7 +1,8 @@
+import { existsSync, readFileSync } from 'node:fs';
 import { cp, mkdir, readFile, symlink, writeFile } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { paths } from '@scooter/server';
-import type { Edit } from './sabotage';
+import type { Edit, Sabotage } from './sabotage';
 
 const WORKSPACES = ['apps/server', 'packages/core', 'packages/sandbox'];
 const OTHER_SOURCES = ['reliability', 'scripts', 'package.json', 'tsconfig.base.json'];
@@ -20,14 +21,21 @@ export async function makeWorkingCopy(folder: string): Promise<string> {
   return root;
 }
 
-/** Throws if the code that the edit was written for has changed. */
-export function applyEdit(text: string, { file, find, replace }: Edit): string {
-  const parts = text.split(find);
-  if (parts.length !== 2) throw new Error(`${file} should hold this exactly once: ${find}`);
-  return parts.join(replace);
-}
+const pathOf = (root: string, { file }: Edit): string => join(root, 'apps/server', file);
 
-export const pathOf = (root: string, { file }: Edit): string => join(root, 'apps/server', file);
+/** Describes each edit whose code has moved or changed since the edit was written. */
+export function staleEdits(sabotages: Sabotage[]): string[] {
+  return sabotages.flatMap(({ guard, edits }) =>
+    edits.flatMap((edit) => {
+      const path = pathOf(paths.packageRoot, edit);
+      if (!existsSync(path)) return `${guard}: there is no ${edit.file}`;
+      const count = readFileSync(path, 'utf8').split(edit.find).length - 1;
+      return count === 1
+        ? []
+        : `${guard}: ${edit.file} has \`${edit.find}\` ${count} times, not once`;
+    }),
+  );
+}
 
 /** Runs `work` with the edits in place, and then undoes them. */
 export async function withEdits<Result>(
@@ -38,6 +46,6 @@ export async function withEdits<Result>(
   if (!edit) return work();
   const path = pathOf(root, edit);
   const original = await readFile(path, 'utf8');
-  await writeFile(path, applyEdit(original, edit));
+  await writeFile(path, original.split(edit.find).join(edit.replace));
   return withEdits(root, others, work).finally(() => writeFile(path, original));
 }
