@@ -28,12 +28,19 @@ export interface ClusterOptions {
 
 /** All that a server talks to, its database aside. */
 export interface World {
+  clock: SandboxClock;
   mosquitto: Mosquitto;
   stripe: StripeSimulator;
   messages: Messages;
   simulator: Simulator;
   /** What every process is started with, its ports aside. */
   settings: Settings;
+}
+
+export interface WorldOptions {
+  frozenAt?: Date;
+  /** Where Stripe's records outlive the run. */
+  stripeJournal?: string;
 }
 
 export interface Cluster extends World {
@@ -83,12 +90,14 @@ export async function startWorld(
   folder: string,
   given: Settings,
   onClose: OnClose,
+  { frozenAt, stripeJournal }: WorldOptions = {},
 ): Promise<World> {
+  const clock = new SandboxClock(folder, frozenAt);
   const mosquitto = await startMosquitto(folder);
   onClose(() => mosquitto.daemon.kill());
-  const stripe = await startStripeSimulator();
+  const stripe = await startStripeSimulator({ journalPath: stripeJournal, now: () => clock.now() });
   onClose(() => stripe.close());
-  const messages = await startMessages({ clock: new SandboxClock(folder) });
+  const messages = await startMessages({ clock });
   onClose(() => messages.close?.());
   const walking = await startWalking();
   onClose(() => walking.close?.());
@@ -109,11 +118,11 @@ export async function startWorld(
   };
   const simulator = await Simulator.start({
     brokerUrl: mosquitto.fleetUrl,
-    nowMs: Date.now,
+    nowMs: () => clock.now().getTime(),
     lateMs: Number(settings.VEHICLE_TIMEOUT_MS) * LATENESS,
   });
   onClose(() => simulator.stop());
-  return { mosquitto, stripe, messages, simulator, settings };
+  return { clock, mosquitto, stripe, messages, simulator, settings };
 }
 
 async function administratorToken({ identity: { staff, signIns } }: Server): Promise<string> {
