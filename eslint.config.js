@@ -37,7 +37,10 @@ export default defineConfig(
     },
   },
   {
-    files: ['{apps,packages}/*/src/**/*.{ts,tsx}', '{cli,scripts,bench,reliability}/**/*.ts'],
+    files: [
+      '{apps,packages}/*/src/**/*.{ts,tsx}',
+      '{cli,scripts,bench,reliability,upgrades}/**/*.ts',
+    ],
     ignores: tests,
     languageOptions: { parserOptions: { projectService: true } },
     rules: {

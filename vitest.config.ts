@@ -1,6 +1,6 @@
 import { defineConfig } from 'vitest/config';
 
-const roots = '{apps/server,apps/backoffice,packages,cli,scripts,reliability}';
+const roots = '{apps/server,apps/backoffice,packages,cli,scripts,reliability,upgrades}';
 const dataTests = `${roots}/**/*.data.test.ts`;
 const servicesTests = `${roots}/**/*.services.test.ts`;
 const timeouts = {
