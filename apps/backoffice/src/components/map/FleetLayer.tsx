@@ -2,6 +2,7 @@ import { VEHICLE_STATES, type Palette } from '@scooter/core';
 import type { GeoJSONSource, LayerSpecification } from 'maplibre-gl';
 import { useEffect, useMemo, useRef } from 'react';
 import { useMap } from '../../hooks/useContexts';
+import { useFeatureClicks } from '../../hooks/useFeatureClicks';
 import { useGeoJsonLayers } from '../../hooks/useGeoJsonLayers';
 import { usePalette } from '../../hooks/usePalette';
 import type { MapVehicle } from '../../types/fleet';
@@ -44,20 +45,6 @@ function fleetLayers(palette: Palette): LayerSpecification[] {
   ];
 }
 
-function useVehicleClicks(onOpen: ((vehicleId: string) => void) | undefined): void {
-  const map = useMap();
-  useEffect(() => {
-    if (!onOpen) return;
-    const setCursor = (cursor: string) => () => (map.getCanvas().style.cursor = cursor);
-    const listeners = [
-      map.on('click', LAYER_IDS, ({ features }) => onOpen(String(features?.[0]?.id))),
-      map.on('mouseenter', LAYER_IDS, setCursor('pointer')),
-      map.on('mouseleave', LAYER_IDS, setCursor('')),
-    ];
-    return () => listeners.forEach((listener) => listener.unsubscribe());
-  }, [map, onOpen]);
-}
-
 interface Props {
   vehicles: MapVehicle[];
   onOpen?: (vehicleId: string) => void;
@@ -69,7 +56,7 @@ export function FleetLayer({ vehicles, onOpen }: Props): null {
   const layers = useMemo(() => fleetLayers(palette), [palette]);
   const drawn = useRef<{ on?: GeoJSONSource; vehicles: MapVehicle[] }>({ vehicles: [] });
   useGeoJsonLayers(source, layers);
-  useVehicleClicks(onOpen);
+  useFeatureClicks(LAYER_IDS, onOpen);
 
   useEffect(() => {
     const on = map.getSource<GeoJSONSource>(source);

@@ -7,12 +7,12 @@ import { formatMoney } from '../../components/format/numbers';
 import { DialogButton } from '../../components/forms/buttons';
 import { AdminOnly } from '../../components/layout/AdminOnly';
 import { ListPage } from '../../components/layout/ListPage';
+import { RowLink } from '../../components/navigation/links';
+import { paths } from '../../components/navigation/paths';
 import { useApiAction } from '../../hooks/api/useApiAction';
 import { useApiList } from '../../hooks/api/useApiList';
 import { useWorkspace } from '../../hooks/useContexts';
 import type { BodyOf } from '../../types/data';
-import { paths } from '../paths';
-import { RowLink } from '../shared/links';
 
 function price(tariff: Tariff | undefined, currency: string): string {
   if (!tariff) return '–';

@@ -1,20 +1,20 @@
 import type { CityWithSettings } from '@scooter/core/api';
 import type { ReactNode } from 'react';
+import { CityRules } from '../../components/cities/CityRules';
 import { Loaded } from '../../components/data/Loaded';
 import { Page } from '../../components/layout/Page';
 import { Split } from '../../components/layout/Split';
+import { LeaveGuard } from '../../components/navigation/LeaveGuard';
+import { ParentLink } from '../../components/navigation/links';
+import { paths } from '../../components/navigation/paths';
+import { ImportVehicles } from '../../components/vehicles/ImportVehicles';
 import { ZoneMap } from '../../components/zones/ZoneMap';
+import { ZoneSteps } from '../../components/zones/ZoneSteps';
 import { useZones } from '../../hooks/api/useCityMap';
 import { useZoneEditor } from '../../hooks/api/useZoneEditor';
 import { useWorkspace } from '../../hooks/useContexts';
-import { NotFoundScreen } from '../frame/ProblemScreens';
-import { paths } from '../paths';
-import { useRecordId } from '../shared/address';
-import { LeaveGuard } from '../shared/LeaveGuard';
-import { ParentLink } from '../shared/links';
-import { ImportVehicles } from '../vehicles/ImportVehicles';
-import { CityRules } from './CityRules';
-import { ZoneSteps } from './ZoneSteps';
+import { useRecordId } from '../../hooks/useRecordId';
+import { NotFoundScreen } from '../problems/NotFoundScreen';
 
 function CityPage({ city }: { city: CityWithSettings }): ReactNode {
   const zones = useZones(city.id);

@@ -4,10 +4,10 @@ import type { ReactNode } from 'react';
 import { DataTable, type Column } from '../../components/data/DataTable';
 import { formatInstant } from '../../components/format/dates';
 import { ListPage } from '../../components/layout/ListPage';
+import { TextLink } from '../../components/navigation/links';
+import { paths } from '../../components/navigation/paths';
 import { describeAction, describeDetails } from '../../components/staff/auditText';
 import { useApiList } from '../../hooks/api/useApiList';
-import { paths } from '../paths';
-import { TextLink } from '../shared/links';
 
 /** Ids begin with their time, so it is the end that tells them apart. */
 const SHOWN_ID_LENGTH = 8;

@@ -11,7 +11,7 @@ import { TermsDialog } from '../../components/terms/TermsDialog';
 import { TermsText } from '../../components/terms/TermsText';
 import { useApiAction } from '../../hooks/api/useApiAction';
 import { useApiList } from '../../hooks/api/useApiList';
-import { useFilter } from '../shared/address';
+import { useFilter } from '../../hooks/useFilter';
 
 export default function TermsScreen(): ReactNode {
   const terms = useApiList('GET /ops/terms');

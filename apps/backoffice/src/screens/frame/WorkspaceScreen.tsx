@@ -5,11 +5,11 @@ import { Outlet, ScrollRestoration } from 'react-router';
 import { Loaded } from '../../components/data/Loaded';
 import { ROLE_LABELS } from '../../components/format/labels';
 import { Shell } from '../../components/layout/Shell';
+import { Menu } from '../../components/navigation/Menu';
 import { WorkspaceContext } from '../../contexts/WorkspaceContext';
 import { useWorkspaceQuery } from '../../hooks/api/useWorkspaceQuery';
 import { useSession, useWorkspace } from '../../hooks/useContexts';
 import { useTask } from '../../hooks/useTask';
-import { Menu } from './Menu';
 
 function Account(): ReactNode {
   const { me } = useWorkspace();

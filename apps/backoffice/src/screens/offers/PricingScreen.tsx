@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import { FilterSelect } from '../../components/forms/filters';
 import { Page } from '../../components/layout/Page';
 import { Split } from '../../components/layout/Split';
+import { Packs } from '../../components/offers/Packs';
+import { Passes } from '../../components/offers/Passes';
+import { ReferralReward } from '../../components/offers/ReferralReward';
 import { useHomeCurrency } from '../../hooks/useContexts';
-import { useFilter } from '../shared/address';
-import { Packs } from './Packs';
-import { Passes } from './Passes';
-import { ReferralReward } from './ReferralReward';
+import { useFilter } from '../../hooks/useFilter';
 
 const CHOICES = Object.fromEntries(CURRENCIES.map((currency) => [currency, currency]));
 

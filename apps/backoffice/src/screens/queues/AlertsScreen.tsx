@@ -5,10 +5,10 @@ import { Notice } from '../../components/data/Notice';
 import { formatInstant } from '../../components/format/dates';
 import { FilterSelect } from '../../components/forms/filters';
 import { Queue } from '../../components/queue/Queue';
+import { VehicleCase } from '../../components/queue/VehicleCase';
 import { useApiAction } from '../../hooks/api/useApiAction';
 import { useApiList } from '../../hooks/api/useApiList';
-import { useChoiceFilter } from '../shared/address';
-import { VehicleCase } from './VehicleCase';
+import { useChoiceFilter } from '../../hooks/useFilter';
 
 const KINDS: Record<AlertKind, { label: string; advice: string }> = {
   no_lock: {

@@ -4,9 +4,9 @@ import { Notice } from '../../components/data/Notice';
 import { formatInstant } from '../../components/format/dates';
 import { sentence } from '../../components/format/labels';
 import { Queue } from '../../components/queue/Queue';
+import { VehicleCase } from '../../components/queue/VehicleCase';
 import { useApiAction } from '../../hooks/api/useApiAction';
 import { useApiList } from '../../hooks/api/useApiList';
-import { VehicleCase } from './VehicleCase';
 
 export default function DamageScreen(): ReactNode {
   const resolve = useApiAction('POST /ops/damage-reports/:id/resolve', 'Report closed');

@@ -3,10 +3,10 @@ import { Loaded } from '../../components/data/Loaded';
 import { formatInstant } from '../../components/format/dates';
 import { formatMoney } from '../../components/format/numbers';
 import { Decisions, Queue } from '../../components/queue/Queue';
+import { TripActions } from '../../components/trips/TripActions';
+import { TripEvidence } from '../../components/trips/TripEvidence';
 import { useApiList } from '../../hooks/api/useApiList';
 import { useApiQuery } from '../../hooks/api/useApiQuery';
-import { TripActions } from '../trips/TripActions';
-import { TripEvidence } from '../trips/TripEvidence';
 
 function Review({ tripId }: { tripId: string }): ReactNode {
   return (

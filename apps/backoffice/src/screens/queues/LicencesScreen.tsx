@@ -6,14 +6,14 @@ import { ActionButton, DialogButton } from '../../components/forms/buttons';
 import { ReasonDialog } from '../../components/forms/ReasonDialog';
 import { Plate } from '../../components/layout/Plate';
 import { Split } from '../../components/layout/Split';
+import { TextLink } from '../../components/navigation/links';
+import { paths } from '../../components/navigation/paths';
 import { Decisions, Queue } from '../../components/queue/Queue';
 import { LicenceFacts } from '../../components/riders/LicenceFacts';
 import { useApiAction } from '../../hooks/api/useApiAction';
 import { useApiList } from '../../hooks/api/useApiList';
 import { usePhoto } from '../../hooks/api/usePhoto';
 import type { ItemOf } from '../../types/data';
-import { paths } from '../paths';
-import { TextLink } from '../shared/links';
 
 const COMMON_REASONS = [
   'The photos are too blurred to read.',

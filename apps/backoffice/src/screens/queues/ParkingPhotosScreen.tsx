@@ -8,11 +8,11 @@ import { ReasonDialog } from '../../components/forms/ReasonDialog';
 import { Plate } from '../../components/layout/Plate';
 import { Split } from '../../components/layout/Split';
 import { Decisions, Queue } from '../../components/queue/Queue';
+import { TripFacts, TripMap } from '../../components/trips/TripEvidence';
 import { useApiAction } from '../../hooks/api/useApiAction';
 import { useApiList } from '../../hooks/api/useApiList';
 import { useApiQuery } from '../../hooks/api/useApiQuery';
 import { usePhoto } from '../../hooks/api/usePhoto';
-import { TripFacts, TripMap } from '../trips/TripEvidence';
 
 const COMMON_REASONS = [
   'It blocks the pavement.',

@@ -9,11 +9,11 @@ import { DialogButton } from '../../components/forms/buttons';
 import { ConfirmDialog } from '../../components/forms/ConfirmDialog';
 import { FilterSelect, namesById } from '../../components/forms/filters';
 import { ListPage } from '../../components/layout/ListPage';
+import { TextLink } from '../../components/navigation/links';
+import { paths } from '../../components/navigation/paths';
 import { useApiAction } from '../../hooks/api/useApiAction';
 import { useApiList } from '../../hooks/api/useApiList';
-import { paths } from '../paths';
-import { useChoiceFilter } from '../shared/address';
-import { TextLink } from '../shared/links';
+import { useChoiceFilter } from '../../hooks/useFilter';
 
 function Handover({ booking }: { booking: StaffRental }): ReactNode {
   const params = { id: booking.id };

@@ -10,14 +10,14 @@ import { riderName, riderStatus } from '../../components/format/labels';
 import { Page } from '../../components/layout/Page';
 import { Plate } from '../../components/layout/Plate';
 import { Split } from '../../components/layout/Split';
+import { ParentLink } from '../../components/navigation/links';
+import { paths } from '../../components/navigation/paths';
 import { LicenceFacts } from '../../components/riders/LicenceFacts';
+import { RiderActions } from '../../components/riders/RiderActions';
+import { Ledger, Wallets } from '../../components/riders/RiderMoney';
+import { TripTable } from '../../components/trips/TripTable';
 import { useApiQuery } from '../../hooks/api/useApiQuery';
-import { paths } from '../paths';
-import { useRecordId } from '../shared/address';
-import { ParentLink } from '../shared/links';
-import { TripTable } from '../trips/TripTable';
-import { RiderActions } from './RiderActions';
-import { Ledger, Wallets } from './RiderMoney';
+import { useRecordId } from '../../hooks/useRecordId';
 
 type Rider = ResponseOf<'GET /ops/riders/:id'>;
 

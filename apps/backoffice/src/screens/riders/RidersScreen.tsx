@@ -6,10 +6,10 @@ import { formatInstant } from '../../components/format/dates';
 import { riderName, riderStatus } from '../../components/format/labels';
 import { SearchInput } from '../../components/forms/SearchInput';
 import { ListPage } from '../../components/layout/ListPage';
+import { RowLink } from '../../components/navigation/links';
+import { paths } from '../../components/navigation/paths';
 import { useApiList } from '../../hooks/api/useApiList';
-import { paths } from '../paths';
-import { useFilter } from '../shared/address';
-import { RowLink } from '../shared/links';
+import { useFilter } from '../../hooks/useFilter';
 
 const columns: Column<RiderSummary>[] = [
   {

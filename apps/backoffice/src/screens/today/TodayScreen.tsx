@@ -9,14 +9,14 @@ import { formatMoney, formatNumber } from '../../components/format/numbers';
 import { CitySelect } from '../../components/forms/filters';
 import { Page } from '../../components/layout/Page';
 import { Split } from '../../components/layout/Split';
+import { paths } from '../../components/navigation/paths';
+import { Trends } from '../../components/today/Trends';
+import { Waiting } from '../../components/today/Waiting';
 import { useApiQuery } from '../../hooks/api/useApiQuery';
 import { useFleet, useZones } from '../../hooks/api/useCityMap';
 import { useWorkspace } from '../../hooks/useContexts';
 import type { MapVehicle } from '../../types/fleet';
-import { NoCityScreen } from '../frame/ProblemScreens';
-import { paths } from '../paths';
-import { Trends } from './Trends';
-import { Waiting } from './Waiting';
+import { NoCityScreen } from '../problems/NoCityScreen';
 
 // The figures show first, while the map's library is still on its way.
 const FleetMap = lazy(() => import('../../components/today/FleetMap'));

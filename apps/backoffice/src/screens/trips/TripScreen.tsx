@@ -4,12 +4,12 @@ import { Loaded } from '../../components/data/Loaded';
 import { StatusTag } from '../../components/data/StatusTag';
 import { TRIP_STATUSES } from '../../components/format/labels';
 import { Page } from '../../components/layout/Page';
+import { ParentLink } from '../../components/navigation/links';
+import { paths } from '../../components/navigation/paths';
+import { TripActions } from '../../components/trips/TripActions';
+import { TripEvidence } from '../../components/trips/TripEvidence';
 import { useApiQuery } from '../../hooks/api/useApiQuery';
-import { paths } from '../paths';
-import { useRecordId } from '../shared/address';
-import { ParentLink } from '../shared/links';
-import { TripActions } from './TripActions';
-import { TripEvidence } from './TripEvidence';
+import { useRecordId } from '../../hooks/useRecordId';
 
 const LIVE_POLL_MS = 5000;
 

@@ -4,10 +4,10 @@ import { FilterSelect, namesById } from '../../components/forms/filters';
 import { AdminOnly } from '../../components/layout/AdminOnly';
 import { ListPage } from '../../components/layout/ListPage';
 import { ExportDialog } from '../../components/trips/ExportDialog';
+import { TripTable } from '../../components/trips/TripTable';
 import { useExport } from '../../hooks/api/useExport';
 import { useSession, useWorkspace } from '../../hooks/useContexts';
-import { useChoiceFilter } from '../shared/address';
-import { TripTable } from './TripTable';
+import { useChoiceFilter } from '../../hooks/useFilter';
 
 const LIVE = { true: 'Under way' };
 

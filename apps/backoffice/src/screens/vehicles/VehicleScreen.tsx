@@ -5,15 +5,15 @@ import { DialogButton } from '../../components/forms/buttons';
 import { AdminOnly } from '../../components/layout/AdminOnly';
 import { Page } from '../../components/layout/Page';
 import { Plate } from '../../components/layout/Plate';
+import { ParentLink } from '../../components/navigation/links';
+import { paths } from '../../components/navigation/paths';
+import { TripTable } from '../../components/trips/TripTable';
 import { CredentialsDialog } from '../../components/vehicles/CredentialsDialog';
+import { VehicleActions } from '../../components/vehicles/VehicleActions';
+import { VehicleOverview } from '../../components/vehicles/VehicleOverview';
 import { useApiCall } from '../../hooks/api/useApiAction';
 import { useVehicle } from '../../hooks/api/useVehicle';
-import { paths } from '../paths';
-import { useRecordId } from '../shared/address';
-import { ParentLink } from '../shared/links';
-import { TripTable } from '../trips/TripTable';
-import { VehicleActions } from './VehicleActions';
-import { VehicleOverview } from './VehicleOverview';
+import { useRecordId } from '../../hooks/useRecordId';
 
 function Actions({ vehicle }: { vehicle: FleetVehicle }): ReactNode {
   const issue = useApiCall('POST /ops/vehicles/:id/credentials');

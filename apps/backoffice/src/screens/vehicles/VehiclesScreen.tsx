@@ -9,13 +9,13 @@ import { formatNumber } from '../../components/format/numbers';
 import { CitySelect, FilterSelect } from '../../components/forms/filters';
 import { SearchInput } from '../../components/forms/SearchInput';
 import { ListPage } from '../../components/layout/ListPage';
+import { RowLink } from '../../components/navigation/links';
+import { paths } from '../../components/navigation/paths';
+import { ImportVehicles } from '../../components/vehicles/ImportVehicles';
 import { useApiList } from '../../hooks/api/useApiList';
 import { useWorkspace } from '../../hooks/useContexts';
-import { NoCityScreen } from '../frame/ProblemScreens';
-import { paths } from '../paths';
-import { useChoiceFilter, useFilter } from '../shared/address';
-import { RowLink } from '../shared/links';
-import { ImportVehicles } from './ImportVehicles';
+import { useChoiceFilter, useFilter } from '../../hooks/useFilter';
+import { NoCityScreen } from '../problems/NoCityScreen';
 
 const columns: Column<FleetVehicle>[] = [
   { header: 'Plate', cell: ({ id, plate }) => <RowLink to={paths.vehicle(id)}>{plate}</RowLink> },

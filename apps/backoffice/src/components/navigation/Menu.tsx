@@ -15,10 +15,10 @@ import {
 } from 'lucide-react';
 import type { ReactNode } from 'react';
 import { NavLink } from 'react-router';
-import { AdminOnly } from '../../components/layout/AdminOnly';
-import { MenuCount, MenuGroup } from '../../components/layout/Shell';
 import { useQueueCounts } from '../../hooks/api/useQueueCounts';
-import { paths } from '../paths';
+import { AdminOnly } from '../layout/AdminOnly';
+import { MenuCount, MenuGroup } from '../layout/Shell';
+import { paths } from './paths';
 import { QUEUES } from './queues';
 
 interface ItemProps {

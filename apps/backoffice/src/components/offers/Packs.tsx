@@ -1,17 +1,17 @@
 import type { Currency } from '@scooter/core';
 import type { Pack } from '@scooter/core/api';
 import type { ReactNode } from 'react';
-import { DataTable, type Column } from '../../components/data/DataTable';
-import { StatusTag } from '../../components/data/StatusTag';
-import { saleStatus } from '../../components/format/labels';
-import { formatMoney } from '../../components/format/numbers';
-import { ActionButton, DialogButton } from '../../components/forms/buttons';
-import { ConfirmDialog } from '../../components/forms/ConfirmDialog';
-import { AdminOnly } from '../../components/layout/AdminOnly';
-import { Plate } from '../../components/layout/Plate';
-import { PackDialog } from '../../components/offers/PackDialog';
 import { useApiAction } from '../../hooks/api/useApiAction';
 import { useApiList } from '../../hooks/api/useApiList';
+import { DataTable, type Column } from '../data/DataTable';
+import { StatusTag } from '../data/StatusTag';
+import { saleStatus } from '../format/labels';
+import { formatMoney } from '../format/numbers';
+import { ActionButton, DialogButton } from '../forms/buttons';
+import { ConfirmDialog } from '../forms/ConfirmDialog';
+import { AdminOnly } from '../layout/AdminOnly';
+import { Plate } from '../layout/Plate';
+import { PackDialog } from './PackDialog';
 
 function PackAction({ pack }: { pack: Pack }): ReactNode {
   const change = useApiAction(

@@ -1,8 +1,8 @@
 import type { FleetVehicle } from '@scooter/core/api';
 import type { ReactNode } from 'react';
-import { ActionButton, DialogButton } from '../../components/forms/buttons';
-import { ConfirmDialog } from '../../components/forms/ConfirmDialog';
 import { useApiAction } from '../../hooks/api/useApiAction';
+import { ActionButton, DialogButton } from '../forms/buttons';
+import { ConfirmDialog } from '../forms/ConfirmDialog';
 
 const KEEPS_QUEUE = { keepsQueue: true };
 

@@ -1,11 +1,11 @@
 import type { ResponseOf } from '@scooter/core/api';
 import { lazy, Suspense, type ReactNode } from 'react';
-import { Loaded, Loading } from '../../components/data/Loaded';
-import { formatMoney, formatNumber } from '../../components/format/numbers';
-import { Plate } from '../../components/layout/Plate';
 import type { Loadable } from '../../types/data';
+import { Loaded, Loading } from '../data/Loaded';
+import { formatMoney, formatNumber } from '../format/numbers';
+import { Plate } from '../layout/Plate';
 
-const DayChart = lazy(() => import('../../components/today/DayChart'));
+const DayChart = lazy(() => import('./DayChart'));
 
 export function Trends({
   figures,

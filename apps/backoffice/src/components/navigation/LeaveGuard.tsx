@@ -1,8 +1,8 @@
 import { useWindowEvent } from '@mantine/hooks';
 import type { ReactNode } from 'react';
 import { useBlocker } from 'react-router';
-import { ConfirmDialog } from '../../components/forms/ConfirmDialog';
 import { CloseDialogContext } from '../../contexts/DialogContext';
+import { ConfirmDialog } from '../forms/ConfirmDialog';
 
 /** While this is mounted, leaving the screen needs a confirmation. */
 export function LeaveGuard({ effect }: { effect: string }): ReactNode {

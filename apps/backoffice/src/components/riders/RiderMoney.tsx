@@ -1,16 +1,16 @@
 import { Group, Text } from '@mantine/core';
 import type { Wallet, WalletTx } from '@scooter/core/api';
 import type { ReactNode } from 'react';
-import { DataTable, type Column } from '../../components/data/DataTable';
-import { Readouts } from '../../components/data/Facts';
-import { Loaded } from '../../components/data/Loaded';
-import { Notice } from '../../components/data/Notice';
-import { formatInstant } from '../../components/format/dates';
-import { formatMoney } from '../../components/format/numbers';
-import { DialogButton } from '../../components/forms/buttons';
-import { ReasonDialog } from '../../components/forms/ReasonDialog';
 import { useApiAction } from '../../hooks/api/useApiAction';
 import { useApiList } from '../../hooks/api/useApiList';
+import { DataTable, type Column } from '../data/DataTable';
+import { Readouts } from '../data/Facts';
+import { Loaded } from '../data/Loaded';
+import { Notice } from '../data/Notice';
+import { formatInstant } from '../format/dates';
+import { formatMoney } from '../format/numbers';
+import { DialogButton } from '../forms/buttons';
+import { ReasonDialog } from '../forms/ReasonDialog';
 
 function Debt({
   riderId,

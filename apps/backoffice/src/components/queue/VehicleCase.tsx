@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
-import { Facts } from '../../components/data/Facts';
-import { Loaded } from '../../components/data/Loaded';
-import { ActionButton } from '../../components/forms/buttons';
-import { Plate } from '../../components/layout/Plate';
-import { Decisions } from '../../components/queue/Queue';
 import { useVehicle } from '../../hooks/api/useVehicle';
-import { paths } from '../paths';
-import { TextLink } from '../shared/links';
+import { Facts } from '../data/Facts';
+import { Loaded } from '../data/Loaded';
+import { ActionButton } from '../forms/buttons';
+import { Plate } from '../layout/Plate';
+import { TextLink } from '../navigation/links';
+import { paths } from '../navigation/paths';
 import { VehicleActions } from '../vehicles/VehicleActions';
 import { VehicleOverview } from '../vehicles/VehicleOverview';
+import { Decisions } from './Queue';
 
 interface Props {
   subject: { vehicleId: string; plate: string; tripId: string | null };

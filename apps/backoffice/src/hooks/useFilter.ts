@@ -1,9 +1,4 @@
 import { useState } from 'react';
-import { useParams } from 'react-router';
-
-export function useRecordId(): string {
-  return useParams().id ?? '';
-}
 
 /** A filter copied to the address, so that Back and a shared link both keep it. Empty means none. */
 export function useFilter(name: string): [string, (value: string) => void] {

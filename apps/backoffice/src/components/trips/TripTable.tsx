@@ -1,14 +1,14 @@
 import { isLiveTrip } from '@scooter/core';
 import type { RequestOf, TripSummary } from '@scooter/core/api';
 import type { ReactNode } from 'react';
-import { DataTable, type Column } from '../../components/data/DataTable';
-import { StatusTag } from '../../components/data/StatusTag';
-import { formatInstant, formatTimeBetween } from '../../components/format/dates';
-import { TRIP_STATUSES } from '../../components/format/labels';
-import { formatMoney, formatNumber } from '../../components/format/numbers';
 import { useApiList } from '../../hooks/api/useApiList';
-import { paths } from '../paths';
-import { RowLink } from '../shared/links';
+import { DataTable, type Column } from '../data/DataTable';
+import { StatusTag } from '../data/StatusTag';
+import { formatInstant, formatTimeBetween } from '../format/dates';
+import { TRIP_STATUSES } from '../format/labels';
+import { formatMoney, formatNumber } from '../format/numbers';
+import { RowLink } from '../navigation/links';
+import { paths } from '../navigation/paths';
 
 const columns: Column<TripSummary>[] = [
   {

@@ -1,13 +1,13 @@
 import type { CityWithSettings } from '@scooter/core/api';
 import type { ReactNode } from 'react';
-import { SettingFacts, TariffFacts } from '../../components/cities/CityFacts';
-import { SettingsDialog } from '../../components/cities/SettingsDialog';
-import { TariffsDialog } from '../../components/cities/TariffsDialog';
-import { DialogButton } from '../../components/forms/buttons';
-import { AdminOnly } from '../../components/layout/AdminOnly';
-import { Plate } from '../../components/layout/Plate';
 import { useApiAction } from '../../hooks/api/useApiAction';
 import type { BodyOf, Submit } from '../../types/data';
+import { DialogButton } from '../forms/buttons';
+import { AdminOnly } from '../layout/AdminOnly';
+import { Plate } from '../layout/Plate';
+import { SettingFacts, TariffFacts } from './CityFacts';
+import { SettingsDialog } from './SettingsDialog';
+import { TariffsDialog } from './TariffsDialog';
 
 export function CityRules({ city }: { city: CityWithSettings }): ReactNode {
   const change = useApiAction('PATCH /ops/cities/:id', 'City saved');

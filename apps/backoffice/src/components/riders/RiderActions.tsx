@@ -1,10 +1,10 @@
 import type { RiderSummary } from '@scooter/core/api';
 import type { ReactNode } from 'react';
-import { ActionButton, DialogButton } from '../../components/forms/buttons';
-import { ReasonDialog } from '../../components/forms/ReasonDialog';
-import { GoodwillDialog } from '../../components/riders/GoodwillDialog';
 import { useApiAction } from '../../hooks/api/useApiAction';
 import { useHomeCurrency } from '../../hooks/useContexts';
+import { ActionButton, DialogButton } from '../forms/buttons';
+import { ReasonDialog } from '../forms/ReasonDialog';
+import { GoodwillDialog } from './GoodwillDialog';
 
 export function RiderActions({ rider }: { rider: RiderSummary }): ReactNode {
   const params = { id: rider.id };

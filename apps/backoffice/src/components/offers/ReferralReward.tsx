@@ -1,15 +1,15 @@
 import { Text } from '@mantine/core';
 import type { Currency } from '@scooter/core';
 import type { ReactNode } from 'react';
-import { Readouts } from '../../components/data/Facts';
-import { Loaded } from '../../components/data/Loaded';
-import { formatMoney } from '../../components/format/numbers';
-import { DialogButton } from '../../components/forms/buttons';
-import { AdminOnly } from '../../components/layout/AdminOnly';
-import { Plate } from '../../components/layout/Plate';
-import { ReferralDialog } from '../../components/offers/ReferralDialog';
 import { useApiAction } from '../../hooks/api/useApiAction';
 import { useApiList } from '../../hooks/api/useApiList';
+import { Readouts } from '../data/Facts';
+import { Loaded } from '../data/Loaded';
+import { formatMoney } from '../format/numbers';
+import { DialogButton } from '../forms/buttons';
+import { AdminOnly } from '../layout/AdminOnly';
+import { Plate } from '../layout/Plate';
+import { ReferralDialog } from './ReferralDialog';
 
 export function ReferralReward({ currency }: { currency: Currency }): ReactNode {
   const rewards = useApiList('GET /ops/referral-rewards');

@@ -1,16 +1,16 @@
 import { Group } from '@mantine/core';
 import type { Zones } from '@scooter/core/api';
 import type { ReactNode } from 'react';
-import { Notice } from '../../components/data/Notice';
-import { DialogButton, KeyButton } from '../../components/forms/buttons';
-import { ConfirmDialog } from '../../components/forms/ConfirmDialog';
-import { AdminOnly } from '../../components/layout/AdminOnly';
-import { Plate } from '../../components/layout/Plate';
-import { shapesOf, toGeoJsonFile } from '../../components/map/geometry';
-import { ZoneImportDialog } from '../../components/zones/ZoneImportDialog';
-import { DrawingPanel, PreviewPanel, ZoneCounts } from '../../components/zones/ZonePanels';
 import type { ZoneEditor } from '../../hooks/api/useZoneEditor';
 import type { ZoneRole } from '../../types/zones';
+import { Notice } from '../data/Notice';
+import { DialogButton, KeyButton } from '../forms/buttons';
+import { ConfirmDialog } from '../forms/ConfirmDialog';
+import { AdminOnly } from '../layout/AdminOnly';
+import { Plate } from '../layout/Plate';
+import { shapesOf, toGeoJsonFile } from '../map/geometry';
+import { ZoneImportDialog } from './ZoneImportDialog';
+import { DrawingPanel, PreviewPanel, ZoneCounts } from './ZonePanels';
 
 interface Props {
   zones: Zones;

@@ -1,9 +1,9 @@
 import type { City } from '@scooter/core/api';
 import type { ReactNode } from 'react';
-import { DialogButton } from '../../components/forms/buttons';
-import { AdminOnly } from '../../components/layout/AdminOnly';
-import { FleetImportDialog } from '../../components/vehicles/FleetImportDialog';
 import { useApiAction, useApiCall } from '../../hooks/api/useApiAction';
+import { DialogButton } from '../forms/buttons';
+import { AdminOnly } from '../layout/AdminOnly';
+import { FleetImportDialog } from './FleetImportDialog';
 
 export function ImportVehicles({ city, primary }: { city: City; primary?: boolean }): ReactNode {
   const params = { id: city.id };

@@ -1,21 +1,21 @@
 import { SimpleGrid } from '@mantine/core';
 import type { StaffTrip } from '@scooter/core/api';
 import type { ReactNode } from 'react';
-import { Facts } from '../../components/data/Facts';
-import { Photo } from '../../components/data/Photo';
-import { formatInstant } from '../../components/format/dates';
-import { riderName } from '../../components/format/labels';
-import { Plate } from '../../components/layout/Plate';
-import { Split } from '../../components/layout/Split';
-import { DisputeNotice } from '../../components/trips/DisputeNotice';
-import { TripFare, TripReadouts } from '../../components/trips/TripFare';
-import { TripRoute } from '../../components/trips/TripRoute';
-import { TripTimeline } from '../../components/trips/TripTimeline';
 import { useZones } from '../../hooks/api/useCityMap';
 import { usePhoto } from '../../hooks/api/usePhoto';
 import { useWorkspace } from '../../hooks/useContexts';
-import { paths } from '../paths';
-import { TextLink } from '../shared/links';
+import { Facts } from '../data/Facts';
+import { Photo } from '../data/Photo';
+import { formatInstant } from '../format/dates';
+import { riderName } from '../format/labels';
+import { Plate } from '../layout/Plate';
+import { Split } from '../layout/Split';
+import { TextLink } from '../navigation/links';
+import { paths } from '../navigation/paths';
+import { DisputeNotice } from './DisputeNotice';
+import { TripFare, TripReadouts } from './TripFare';
+import { TripRoute } from './TripRoute';
+import { TripTimeline } from './TripTimeline';
 
 interface Props {
   trip: StaffTrip;

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { Link } from 'react-router';
-import { Plate } from '../../components/layout/Plate';
-import { Tally, TallyRow } from '../../components/today/Tally';
 import { useQueueCounts } from '../../hooks/api/useQueueCounts';
-import { QUEUES } from '../frame/queues';
-import { paths } from '../paths';
+import { Plate } from '../layout/Plate';
+import { paths } from '../navigation/paths';
+import { QUEUES } from '../navigation/queues';
+import { Tally, TallyRow } from './Tally';
 
 export function Waiting(): ReactNode {
   const counts = useQueueCounts();

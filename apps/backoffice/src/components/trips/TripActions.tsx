@@ -1,10 +1,10 @@
 import { isLiveTrip } from '@scooter/core';
 import type { StaffTrip } from '@scooter/core/api';
 import type { ReactNode } from 'react';
-import { DialogButton } from '../../components/forms/buttons';
-import { ReasonDialog } from '../../components/forms/ReasonDialog';
-import { RefundDialog } from '../../components/trips/RefundDialog';
 import { useApiAction } from '../../hooks/api/useApiAction';
+import { DialogButton } from '../forms/buttons';
+import { ReasonDialog } from '../forms/ReasonDialog';
+import { RefundDialog } from './RefundDialog';
 
 export function TripActions({ trip }: { trip: StaffTrip }): ReactNode {
   const params = { id: trip.id };

@@ -1,13 +1,9 @@
 import type { FleetVehicle } from '@scooter/core/api';
 import type { ReactNode } from 'react';
-import { Plate } from '../../components/layout/Plate';
-import { Split } from '../../components/layout/Split';
-import {
-  VehicleFacts,
-  VehicleMap,
-  VehicleReadouts,
-} from '../../components/vehicles/VehicleSummary';
 import { useZones } from '../../hooks/api/useCityMap';
+import { Plate } from '../layout/Plate';
+import { Split } from '../layout/Split';
+import { VehicleFacts, VehicleMap, VehicleReadouts } from './VehicleSummary';
 
 export function VehicleOverview({
   vehicle,

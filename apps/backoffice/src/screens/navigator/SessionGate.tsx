@@ -1,8 +1,8 @@
 import { useEffect, type ReactNode } from 'react';
 import { useLocation, useNavigate } from 'react-router';
 import { useSession } from '../../hooks/useContexts';
-import { SignInScreen } from './SignInScreen';
-import { WorkspaceScreen } from './WorkspaceScreen';
+import { SignInScreen } from '../frame/SignInScreen';
+import { WorkspaceScreen } from '../frame/WorkspaceScreen';
 
 /** A link that ends in `#token=…` signs in, and leaves the token out of the address and history. */
 export function SessionGate(): ReactNode {

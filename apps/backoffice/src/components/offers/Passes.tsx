@@ -1,17 +1,17 @@
 import type { Currency } from '@scooter/core';
 import type { PassOffer } from '@scooter/core/api';
 import type { ReactNode } from 'react';
-import { RowTable, type Column } from '../../components/data/DataTable';
-import { Loaded } from '../../components/data/Loaded';
-import { StatusTag } from '../../components/data/StatusTag';
-import { saleStatus } from '../../components/format/labels';
-import { formatMoney } from '../../components/format/numbers';
-import { DialogButton } from '../../components/forms/buttons';
-import { AdminOnly } from '../../components/layout/AdminOnly';
-import { Plate } from '../../components/layout/Plate';
-import { PassDialog } from '../../components/offers/PassDialog';
 import { useApiAction } from '../../hooks/api/useApiAction';
 import { useApiList } from '../../hooks/api/useApiList';
+import { RowTable, type Column } from '../data/DataTable';
+import { Loaded } from '../data/Loaded';
+import { StatusTag } from '../data/StatusTag';
+import { saleStatus } from '../format/labels';
+import { formatMoney } from '../format/numbers';
+import { DialogButton } from '../forms/buttons';
+import { AdminOnly } from '../layout/AdminOnly';
+import { Plate } from '../layout/Plate';
+import { PassDialog } from './PassDialog';
 
 const DURATIONS_HOURS = [24, 48] as const;
 

@@ -1,0 +1,5 @@
+import { useParams } from 'react-router';
+
+export function useRecordId(): string {
+  return useParams().id ?? '';
+}

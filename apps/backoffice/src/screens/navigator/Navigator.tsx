@@ -1,0 +1,63 @@
+import type { ComponentType, ReactNode } from 'react';
+import { createBrowserRouter, type RouteObject } from 'react-router';
+import { RouterProvider } from 'react-router/dom';
+import { Loading } from '../../components/data/Loaded';
+import { paths } from '../../components/navigation/paths';
+import { CrashScreen } from '../problems/CrashScreen';
+import { NotFoundScreen } from '../problems/NotFoundScreen';
+import { AdminGate } from './AdminGate';
+import { SessionGate } from './SessionGate';
+
+/** Each screen is its own chunk, fetched when it is first opened. */
+function screen(path: string, load: () => Promise<{ default: ComponentType }>): RouteObject {
+  return {
+    path,
+    hydrateFallbackElement: <Loading />,
+    lazy: async () => ({ Component: (await load()).default }),
+  };
+}
+
+const screens: RouteObject[] = [
+  screen(paths.today, () => import('../today/TodayScreen')),
+  screen(paths.queue('licences'), () => import('../queues/LicencesScreen')),
+  screen(paths.queue('photos'), () => import('../queues/ParkingPhotosScreen')),
+  screen(paths.queue('damage'), () => import('../queues/DamageScreen')),
+  screen(paths.queue('disputes'), () => import('../queues/DisputesScreen')),
+  screen(paths.queue('alerts'), () => import('../queues/AlertsScreen')),
+  screen(paths.vehicles, () => import('../vehicles/VehiclesScreen')),
+  screen(paths.vehicle(':id'), () => import('../vehicles/VehicleScreen')),
+  screen(paths.riders, () => import('../riders/RidersScreen')),
+  screen(paths.rider(':id'), () => import('../riders/RiderScreen')),
+  screen(paths.trips, () => import('../trips/TripsScreen')),
+  screen(paths.trip(':id'), () => import('../trips/TripScreen')),
+  screen(paths.bookings, () => import('../rentals/BookingsScreen')),
+  screen(paths.rentalPoints, () => import('../rentals/RentalPointsScreen')),
+  screen(paths.cities, () => import('../cities/CitiesScreen')),
+  screen(paths.city(':id'), () => import('../cities/CityScreen')),
+  screen(paths.pricing, () => import('../offers/PricingScreen')),
+  screen(paths.promotions, () => import('../offers/PromotionsScreen')),
+  screen(paths.terms, () => import('../company/TermsScreen')),
+  {
+    Component: AdminGate,
+    children: [
+      screen(paths.staff, () => import('../company/StaffScreen')),
+      screen(paths.audit, () => import('../company/AuditScreen')),
+    ],
+  },
+  { path: '*', Component: NotFoundScreen },
+];
+
+const router = createBrowserRouter(
+  [
+    {
+      Component: SessionGate,
+      ErrorBoundary: CrashScreen,
+      children: [{ ErrorBoundary: CrashScreen, children: screens }],
+    },
+  ],
+  { basename: import.meta.env.BASE_URL },
+);
+
+export function Navigator(): ReactNode {
+  return <RouterProvider router={router} />;
+}
