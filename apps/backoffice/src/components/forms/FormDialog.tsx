@@ -3,9 +3,9 @@ import { useState, type ReactNode } from 'react';
 import { useCloseDialog } from '../../hooks/useContexts';
 import type { Submission } from '../../hooks/useSubmitForm';
 import { Failure, Notice } from '../data/Notice';
+import { LeaveGuard } from '../navigation/LeaveGuard';
 import { Dialog, Footer } from './Dialog';
 import { Form, SubmitButton } from './Form';
-import { StayOnPage } from './StayOnPage';
 
 export interface DialogText {
   title: string;
@@ -36,7 +36,7 @@ export function FormDialog(props: Props): ReactNode {
 
   return (
     <Dialog title={title} wide={wide} onClose={requestClose}>
-      {form.isDirty() && <StayOnPage onBack={requestClose} />}
+      {form.isDirty() && <LeaveGuard onBack={requestClose} />}
       <Form form={form} onSaved={staysOpen ? undefined : close}>
         {effect && <Text size="sm">{effect}</Text>}
         {children}

@@ -4,6 +4,7 @@ import { CityRules } from '../../components/cities/CityRules';
 import { Loaded } from '../../components/data/Loaded';
 import { Page } from '../../components/layout/Page';
 import { Split } from '../../components/layout/Split';
+import { LeaveDialog } from '../../components/navigation/LeaveDialog';
 import { LeaveGuard } from '../../components/navigation/LeaveGuard';
 import { ParentLink } from '../../components/navigation/links';
 import { paths } from '../../components/navigation/paths';
@@ -46,7 +47,13 @@ function CityPage({ city }: { city: CityWithSettings }): ReactNode {
           </Split>
         )}
       </Loaded>
-      {editor.hasUnsavedWork && <LeaveGuard effect="Your changes to the zones will be lost." />}
+      {editor.hasUnsavedWork && (
+        <LeaveGuard
+          ask={(choice) => (
+            <LeaveDialog effect="Your changes to the zones will be lost." {...choice} />
+          )}
+        />
+      )}
     </Page>
   );
 }
