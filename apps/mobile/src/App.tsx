@@ -4,6 +4,7 @@ import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { CrashBoundary } from './components/ui/CrashBoundary';
 import { ToastHost } from './components/ui/ToastHost';
 import { TestBank } from './components/wallet/TestBank';
 import { ApiProvider } from './contexts/api/ApiContext';
@@ -17,8 +18,7 @@ import { QueryProvider } from './contexts/query/QueryProvider';
 import { SessionProvider } from './contexts/session/SessionContext';
 import { ThemeProvider } from './contexts/theme/ThemeContext';
 import { fontFiles } from './contexts/theme/tokens';
-import { CrashBoundary } from './screens/CrashBoundary';
-import { Navigator } from './screens/Navigator';
+import { Navigator } from './screens/navigator/Navigator';
 
 /** Outermost first. What stands after QueryProvider starts afresh with each sign-in. */
 const PROVIDERS = [

@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import MapView, { Polyline, PROVIDER_GOOGLE } from 'react-native-maps';
@@ -11,10 +11,11 @@ import { initialCamera, moveCamera, toCoordinate, toViewport } from './native/go
 import { PinMarker } from './native/PinMarker';
 import { streetStyle } from './native/streetStyle';
 import { ZonePolygons } from './native/ZonePolygons';
-import { usePins, type Pin } from './usePins';
+import { layOutPins, type Pin } from './pins';
 
 export const FleetMap = memo(function FleetMap(props: FleetMapProps): ReactElement {
   const { focus, zones, route, position, inset = NO_INSET, onSelect, onPressGround } = props;
+  const { vehicles, places, selectedId, isStale } = props;
   const { t } = useTranslation();
   const { colors, scheme } = useTheme();
   const isAnimated = !useReducedMotion();
@@ -22,7 +23,10 @@ export const FleetMap = memo(function FleetMap(props: FleetMapProps): ReactEleme
   const [size, setSize] = useState({ width: 0, height: 0 });
   const [hasLoaded, setLoaded] = useState(false);
   const [viewport, setViewport] = useState<Viewport | null>(null);
-  const pins = usePins(props, viewport);
+  const pins = useMemo(
+    () => layOutPins({ vehicles, places, selectedId, isStale }, viewport, t),
+    [vehicles, places, selectedId, isStale, viewport, t],
+  );
   // Android throws if the map is padded before it has loaded, or fitted before it has a size.
   const isReady = hasLoaded && size.height > 0;
 

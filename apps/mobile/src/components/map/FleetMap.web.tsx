@@ -1,4 +1,4 @@
-import { memo, useEffect, useRef, useState, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -7,7 +7,7 @@ import { useTheme } from '../../hooks/useTheme';
 import type { FleetMapProps, Viewport } from '../../types/map';
 import { Text } from '../ui/Text';
 import { NO_INSET } from './camera';
-import { usePins } from './usePins';
+import { layOutPins } from './pins';
 import type { WebMap } from './web/WebMap';
 
 /** Starting WebGL holds the page up, so the rest of the screen shows first. */
@@ -16,6 +16,7 @@ const afterPaint = (): Promise<void> =>
 
 export const FleetMap = memo(function FleetMap(props: FleetMapProps): ReactElement {
   const { focus, zones, places, route, position, inset = NO_INSET, styleUrl } = props;
+  const { vehicles, selectedId, isStale } = props;
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { distance } = useFormat();
@@ -24,7 +25,10 @@ export const FleetMap = memo(function FleetMap(props: FleetMapProps): ReactEleme
   const [isDrawn, setDrawn] = useState(false);
   const [hasFailed, setFailed] = useState(false);
   const [viewport, setViewport] = useState<Viewport | null>(null);
-  const pins = usePins(props, viewport);
+  const pins = useMemo(
+    () => layOutPins({ vehicles, places, selectedId, isStale }, viewport, t),
+    [vehicles, places, selectedId, isStale, viewport, t],
+  );
 
   // In React 19.2, useEffectEvent keeps its first render's props inside `memo`.
   const onSelect = useLatestCallback((id: string) => props.onSelect?.(id));

@@ -1,8 +1,6 @@
 import type { LatLng } from '@scooter/core/api';
 import type { Bounds, MapFocus, MapInset } from '../../types/map';
 
-export const CITY_ZOOM = 13;
-export const NEARBY_ZOOM = 16;
 export const WALKING_ZOOM = 15.5;
 /** How far a tap on a cluster zooms in. */
 export const CLUSTER_ZOOM_STEP = 2;

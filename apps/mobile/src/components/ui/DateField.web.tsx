@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { fonts, space, typeScale } from '../../contexts/theme/tokens';
 import { useFormat } from '../../hooks/useFormat';
+import { useInputBox } from '../../hooks/useInputBox';
 import { useTheme } from '../../hooks/useTheme';
 import type { DateFieldProps } from '../../types/ui';
-import { FieldFrame, useInputBox } from './FieldFrame';
+import { FieldFrame } from './FieldFrame';
 import { Text } from './Text';
 
 /** With no upper bound, a browser lets the year run to six digits. */

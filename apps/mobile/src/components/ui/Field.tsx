@@ -1,8 +1,9 @@
 import { useId, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { fonts, space, typeScale } from '../../contexts/theme/tokens';
+import { useInputBox } from '../../hooks/useInputBox';
 import { useTheme } from '../../hooks/useTheme';
-import { FieldFrame, useInputBox } from './FieldFrame';
+import { FieldFrame } from './FieldFrame';
 
 export interface FieldProps extends TextInputProps {
   label: string;

@@ -1,7 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FIELD_RADIUS, MAIN_ACTION_HEIGHT, space } from '../../contexts/theme/tokens';
-import { useTheme } from '../../hooks/useTheme';
+import { space } from '../../contexts/theme/tokens';
 import { Text } from './Text';
 
 interface FieldFrameProps {
@@ -37,26 +36,6 @@ export function FieldFrame({
       )}
     </View>
   );
-}
-
-interface InputBox {
-  minHeight: number;
-  borderRadius: number;
-  borderWidth: number;
-  borderColor: string;
-  backgroundColor: string;
-}
-
-/** The outlined box that text and date inputs share. */
-export function useInputBox(hasError: boolean): InputBox {
-  const { colors } = useTheme();
-  return {
-    minHeight: MAIN_ACTION_HEIGHT,
-    borderRadius: FIELD_RADIUS,
-    borderWidth: 1,
-    borderColor: hasError ? colors.danger : colors.muted,
-    backgroundColor: colors.surface,
-  };
 }
 
 const styles = StyleSheet.create({ frame: { gap: space.xs } });

@@ -37,3 +37,7 @@ export const typeScale = {
     textTransform: 'uppercase',
   },
 } satisfies Record<string, TextStyle>;
+
+/** How close the map looks at a whole city, and at the streets around the rider. */
+export const CITY_ZOOM = 13;
+export const NEARBY_ZOOM = 16;

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { StepMeter } from '../../components/account/StepMeter';
 import { FormDateField, FormField } from '../../components/forms/FormField';
+import { LeaveGuard } from '../../components/forms/LeaveGuard';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { CategoryChoice } from '../../components/licence/CategoryChoice';
 import { LicencePhotos } from '../../components/licence/LicencePhotos';
@@ -16,7 +17,6 @@ import { useMe } from '../../hooks/useMe';
 import { useSendLicence } from '../../hooks/useSendLicence';
 import { useToday } from '../../hooks/useToday';
 import type { LicenceValues } from '../../types/accountForms';
-import { LeaveGuard } from '../LeaveGuard';
 
 interface LicenceFormScreenProps {
   isOnboarding: boolean;

@@ -12,7 +12,7 @@ import { useMapCity } from '../../hooks/useMapCity';
 import { usePosition } from '../../hooks/usePosition';
 import { isUnderWay, useRide } from '../../hooks/useRide';
 import type { ScreenProps } from '../../types/navigation';
-import { CityMap } from './CityMap';
+import { CityMapScreen } from './CityMapScreen';
 
 export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function MapScreen({ navigation }: ScreenProps<'Map'>): ReactElement {
     return () => clearTimeout(timer);
   }, [hasRide, isFocused, navigation]);
 
-  if (city) return <CityMap key={city.id} city={city} navigation={navigation} />;
+  if (city) return <CityMapScreen key={city.id} city={city} navigation={navigation} />;
   const menu = (
     <IconButton icon={faBars} label={t('map.menu')} onPress={() => navigation.navigate('Drawer')} />
   );

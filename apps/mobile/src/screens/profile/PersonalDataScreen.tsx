@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PersonalFields } from '../../components/account/PersonalFields';
+import { LeaveGuard } from '../../components/forms/LeaveGuard';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { FieldFrame } from '../../components/ui/FieldFrame';
 import { Screen } from '../../components/ui/Screen';
@@ -12,7 +13,6 @@ import { useToast } from '../../hooks/useToast';
 import { useToday } from '../../hooks/useToday';
 import type { PersonalValues } from '../../types/accountForms';
 import type { ScreenProps } from '../../types/navigation';
-import { LeaveGuard } from '../LeaveGuard';
 
 export function PersonalDataScreen({ navigation }: ScreenProps<'PersonalData'>): ReactElement {
   const { t } = useTranslation();

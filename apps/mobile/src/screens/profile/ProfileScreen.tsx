@@ -6,10 +6,11 @@ import { faRightFromBracket } from '@fortawesome/free-solid-svg-icons/faRightFro
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 import type { User } from '@scooter/core/api';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RiderPanel } from '../../components/account/RiderPanel';
+import { SignOutDialog } from '../../components/account/SignOutDialog';
 import { LicenceRow } from '../../components/licence/LicenceRow';
 import { Button } from '../../components/ui/Button';
 import { ListRow } from '../../components/ui/ListRow';
@@ -25,13 +26,12 @@ import { useLanguage } from '../../hooks/useLanguage';
 import { useMe, useUpdateMe } from '../../hooks/useMe';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../types/navigation';
-import { useSignOutPrompt } from './useSignOutPrompt';
 
 export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElement {
   const { t } = useTranslation();
   const { language } = useLanguage();
   const me = useMe();
-  const signOut = useSignOutPrompt();
+  const [isAskingToSignOut, setAskingToSignOut] = useState(false);
 
   return (
     <Screen title={t('account.profile.title')} onBack={navigation.goBack}>
@@ -72,9 +72,9 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
         variant="secondary"
         icon={faRightFromBracket}
         label={t('account.signOut.action')}
-        onPress={signOut.ask}
+        onPress={() => setAskingToSignOut(true)}
       />
-      {signOut.dialog}
+      <SignOutDialog visible={isAskingToSignOut} onCancel={() => setAskingToSignOut(false)} />
     </Screen>
   );
 }

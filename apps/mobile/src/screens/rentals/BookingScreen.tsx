@@ -3,6 +3,7 @@ import type { RentalPoint } from '@scooter/core/api';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { BlockFix } from '../../components/account/BlockFix';
 import { DateRangeFields } from '../../components/rentals/DateRangeFields';
 import { ModelChoice } from '../../components/rentals/ModelChoice';
 import { PointFacts } from '../../components/rentals/PointFacts';
@@ -21,7 +22,6 @@ import { useBook, useQuote, useRentalPoints } from '../../hooks/useRentals';
 import { useRidingBlock } from '../../hooks/useRidingBlock';
 import { useWallet } from '../../hooks/useWallet';
 import type { ScreenProps } from '../../types/navigation';
-import { BlockFix } from '../map/BlockFix';
 
 type Navigation = ScreenProps<'Booking'>['navigation'];
 

@@ -1,12 +1,12 @@
 import { faBullhorn } from '@fortawesome/free-solid-svg-icons/faBullhorn';
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
-import { checkStartPosition, distanceM, START_RADIUS_M } from '@scooter/core';
-import type { LatLng, Reservation } from '@scooter/core/api';
+import { distanceM } from '@scooter/core';
+import type { Reservation } from '@scooter/core/api';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { MapLayout } from '../../components/map/MapLayout';
 import { Dock } from '../../components/map/Dock';
+import { MapLayout } from '../../components/map/MapLayout';
 import { ReservationPanel } from '../../components/ride/ReservationPanel';
 import { RideFailure } from '../../components/ride/RideFailure';
 import { RideMap } from '../../components/ride/RideMap';
@@ -18,10 +18,10 @@ import { DoubleTapShield } from '../../components/ui/DoubleTapShield';
 import { SettingsOpener } from '../../components/ui/SettingsOpener';
 import { space } from '../../contexts/theme/tokens';
 import { useAppConfig } from '../../hooks/useAppConfig';
-import { useFormat } from '../../hooks/useFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePosition } from '../../hooks/usePosition';
 import { useCancelReservation, useHorn, useWalkingRoute } from '../../hooks/useReservation';
+import { useStartBlock } from '../../hooks/useStartBlock';
 import { useBeginTrip } from '../../hooks/useTripActions';
 import { useZones } from '../../hooks/useZones';
 
@@ -29,22 +29,6 @@ interface ReservationScreenProps {
   reservation: Reservation;
   onMenu: () => void;
   onCancelled: () => void;
-}
-
-/** Why the rider cannot slide to start yet. */
-function useStartBlock(vehicle: LatLng): string | undefined {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { status, position } = usePosition();
-  if (!useIsOnline()) return t('ride.offline.start');
-  if (!position) return t(`ride.reservation.${status}`);
-  const check = checkStartPosition(position, vehicle);
-  if (check === 'ok') return undefined;
-  if (check === 'imprecise') return t('ride.reservation.imprecise');
-  return t('ride.reservation.tooFar', {
-    distance: format.distance(distanceM(position, vehicle)),
-    limit: format.distance(START_RADIUS_M),
-  });
 }
 
 export function ReservationScreen({

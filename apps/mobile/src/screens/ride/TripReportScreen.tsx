@@ -4,6 +4,7 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { mixed, object, string } from 'yup';
 import { FormField } from '../../components/forms/FormField';
+import { LeaveGuard } from '../../components/forms/LeaveGuard';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { DamagePartPicker } from '../../components/receipt/DamagePartPicker';
 import { Button } from '../../components/ui/Button';
@@ -12,7 +13,6 @@ import { Screen } from '../../components/ui/Screen';
 import { useApiForm } from '../../hooks/forms/useApiForm';
 import { useDispute, useReportDamage, type Damage } from '../../hooks/useTrips';
 import type { ScreenProps } from '../../types/navigation';
-import { LeaveGuard } from '../LeaveGuard';
 
 const MAX_LENGTH = 1000;
 

@@ -1,9 +1,10 @@
 import { faFileLines } from '@fortawesome/free-solid-svg-icons/faFileLines';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PersonalFields } from '../../components/account/PersonalFields';
+import { SignOutDialog } from '../../components/account/SignOutDialog';
 import { StepMeter } from '../../components/account/StepMeter';
 import { FormField } from '../../components/forms/FormField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
@@ -16,13 +17,12 @@ import { useUpdateMe } from '../../hooks/useMe';
 import { useToday } from '../../hooks/useToday';
 import type { DetailsValues } from '../../types/accountForms';
 import type { ScreenProps } from '../../types/navigation';
-import { useSignOutPrompt } from '../profile/useSignOutPrompt';
 
 export function DetailsScreen({ navigation }: ScreenProps<'SignUpDetails'>): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const updateMe = useUpdateMe();
-  const signOut = useSignOutPrompt();
+  const [isAskingToSignOut, setAskingToSignOut] = useState(false);
 
   const form = useApiForm<DetailsValues>({
     schema: detailsSchema(t, today),
@@ -40,7 +40,7 @@ export function DetailsScreen({ navigation }: ScreenProps<'SignUpDetails'>): Rea
   return (
     <Screen
       title={t('signUp.details.title')}
-      onBack={signOut.ask}
+      onBack={() => setAskingToSignOut(true)}
       footer={<SubmitButton form={form} label={t('common.continue')} />}
     >
       <StepMeter at="details" />
@@ -67,7 +67,7 @@ export function DetailsScreen({ navigation }: ScreenProps<'SignUpDetails'>): Rea
           onPress={() => navigation.navigate('Terms')}
         />
       </View>
-      {signOut.dialog}
+      <SignOutDialog visible={isAskingToSignOut} onCancel={() => setAskingToSignOut(false)} />
     </Screen>
   );
 }

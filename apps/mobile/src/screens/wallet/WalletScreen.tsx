@@ -10,13 +10,13 @@ import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
 import { Text } from '../../components/ui/Text';
 import { TransactionRow } from '../../components/wallet/TransactionRow';
+import { WalletBalance } from '../../components/wallet/WalletBalance';
+import { WalletCards } from '../../components/wallet/WalletCards';
 import { space } from '../../contexts/theme/tokens';
 import { useCities } from '../../hooks/useCities';
 import { useCity } from '../../hooks/useCity';
 import { useRefreshWhenSettled, useTransactions, useWallet } from '../../hooks/useWallet';
 import type { ScreenProps } from '../../types/navigation';
-import { WalletBalance } from './WalletBalance';
-import { WalletCards } from './WalletCards';
 
 export function WalletScreen({ navigation, route }: ScreenProps<'Wallet'>): ReactElement {
   const { t } = useTranslation();

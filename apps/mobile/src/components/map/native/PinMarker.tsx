@@ -2,8 +2,8 @@ import { memo, type ReactElement } from 'react';
 import { Marker } from 'react-native-maps';
 import { pinImages } from '../../../../assets/pins';
 import { PIN_ANCHOR } from '../pinArt';
+import { isSamePin, type Pin } from '../pins';
 import { pinName, selectionLook } from '../pinSteps';
-import { isSamePin, type Pin } from '../usePins';
 import { toCoordinate } from './googleCamera';
 
 interface Props {

@@ -1,9 +1,10 @@
 import type { Zones } from '@scooter/core/api';
 import { memo, useMemo, type ReactElement } from 'react';
 import { Polygon, type LatLng as Coordinate, type MapPolygonProps } from 'react-native-maps';
+import { CITY_ZOOM } from '../../../contexts/theme/tokens';
 import { useTheme } from '../../../hooks/useTheme';
 import type { Bounds, Viewport } from '../../../types/map';
-import { boundsOf, CITY_ZOOM } from '../camera';
+import { boundsOf } from '../camera';
 import { withMargin } from '../clustering';
 import {
   NO_PARKING_OPACITY,

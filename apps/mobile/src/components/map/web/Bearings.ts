@@ -1,7 +1,7 @@
 import { offsetByM } from '@scooter/core';
 import type { LatLng, Zones } from '@scooter/core/api';
 import type { FeatureCollection, Geometry, Position } from 'geojson';
-import type { Pin } from '../usePins';
+import type { Pin } from '../pins';
 import { noParkingPolygons } from '../zoneShapes';
 import type { Shapes } from './Shapes';
 

@@ -1,8 +1,8 @@
 import type { LatLng } from '@scooter/core/api';
 import { Marker, type Map as MapLibre } from 'maplibre-gl';
 import { PIN_ANCHOR, PIN_SIZE, pinSvg } from '../pinArt';
+import { isSamePin, type Pin } from '../pins';
 import { selectionLook } from '../pinSteps';
-import { isSamePin, type Pin } from '../usePins';
 
 interface Mounted {
   pin: Pin;

@@ -15,7 +15,7 @@ import {
   fitPaddingPt,
   startingCamera,
 } from '../camera';
-import type { Pin } from '../usePins';
+import type { Pin } from '../pins';
 import { NO_PARKING_OPACITY } from '../zoneShapes';
 import { Bearings } from './Bearings';
 import './map.css';

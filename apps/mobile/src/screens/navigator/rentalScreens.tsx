@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Stack } from '../Stack';
-import { BookingScreen } from './BookingScreen';
-import { BookingsScreen } from './BookingsScreen';
-import { RentalPointsScreen } from './RentalPointsScreen';
+import { BookingScreen } from '../rentals/BookingScreen';
+import { BookingsScreen } from '../rentals/BookingsScreen';
+import { RentalPointsScreen } from '../rentals/RentalPointsScreen';
+import { Stack } from './Stack';
 
 export function rentalScreens(): ReactElement {
   return (

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { TripHistoryScreen } from '../history/TripHistoryScreen';
 import { MapScreen } from '../map/MapScreen';
-import { Stack } from '../Stack';
-import { ReceiptScreen } from './ReceiptScreen';
-import { RideScreen } from './RideScreen';
-import { TripReportScreen } from './TripReportScreen';
+import { ReceiptScreen } from '../ride/ReceiptScreen';
+import { RideScreen } from '../ride/RideScreen';
+import { TripReportScreen } from '../ride/TripReportScreen';
+import { Stack } from './Stack';
 
 export function rideScreens(): ReactElement {
   return (

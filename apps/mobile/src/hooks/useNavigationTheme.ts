@@ -1,7 +1,7 @@
 import { DefaultTheme, type Theme } from '@react-navigation/native';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo } from 'react';
-import { useTheme } from '../hooks/useTheme';
+import { useTheme } from './useTheme';
 
 /** Paints what lies behind the screens, which shows during a transition. */
 export function useNavigationTheme(): Theme {

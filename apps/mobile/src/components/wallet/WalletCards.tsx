@@ -1,13 +1,13 @@
 import type { PaymentMethod } from '@scooter/core/api';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
-import { Notice } from '../../components/ui/Notice';
-import { QueryView } from '../../components/ui/QueryView';
-import { CardList } from '../../components/wallet/CardList';
-import { cardName } from '../../components/wallet/cardName';
 import { useCards, useChangeCard } from '../../hooks/useCards';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { Notice } from '../ui/Notice';
+import { QueryView } from '../ui/QueryView';
+import { CardList } from './CardList';
+import { cardName } from './cardName';
 
 export function WalletCards({ onAdd }: { onAdd: () => void }): ReactElement {
   const { t } = useTranslation();

@@ -1,6 +1,4 @@
 import type { TFunction } from 'i18next';
-import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { FleetMapProps, MapPlace, MapVehicle, Viewport } from '../../types/map';
 import { groupPlaces, groupVehicles, type Group } from './clustering';
 import type { PinLook } from './pinArt';
@@ -48,23 +46,24 @@ function placePin({ leader, count, at }: Group<MapPlace>, t: TFunction): Pin {
 }
 
 /** What each platform's map draws. */
-export function usePins(
-  { vehicles, places, selectedId, isStale = false }: FleetMapProps,
+export function layOutPins(
+  {
+    vehicles,
+    places,
+    selectedId,
+    isStale = false,
+  }: Pick<FleetMapProps, 'vehicles' | 'places' | 'selectedId' | 'isStale'>,
   viewport: Viewport | null,
+  t: TFunction,
 ): Pin[] {
-  const { t } = useTranslation();
-  return useMemo(() => {
-    const others = vehicles?.filter(({ id }) => id !== selectedId) ?? [];
-    const groups = viewport ? groupVehicles(others, viewport) : [];
-    const selected = vehicles?.find(({ id }) => id === selectedId);
-    if (selected) groups.push({ leader: selected, count: 1, at: selected });
-    return [
-      ...groups.map((group) => vehiclePin(group, isStale, t)),
-      ...(viewport && places ? groupPlaces(places, viewport) : []).map((group) =>
-        placePin(group, t),
-      ),
-    ].map((pin) =>
-      pin.id === selectedId && pin.look.kind !== 'cluster' ? { ...pin, isSelected: true } : pin,
-    );
-  }, [vehicles, places, selectedId, isStale, viewport, t]);
+  const others = vehicles?.filter(({ id }) => id !== selectedId) ?? [];
+  const groups = viewport ? groupVehicles(others, viewport) : [];
+  const selected = vehicles?.find(({ id }) => id === selectedId);
+  if (selected) groups.push({ leader: selected, count: 1, at: selected });
+  return [
+    ...groups.map((group) => vehiclePin(group, isStale, t)),
+    ...(viewport && places ? groupPlaces(places, viewport) : []).map((group) => placePin(group, t)),
+  ].map((pin) =>
+    pin.id === selectedId && pin.look.kind !== 'cluster' ? { ...pin, isSelected: true } : pin,
+  );
 }

@@ -1,18 +1,18 @@
 import type { Wallet } from '@scooter/core/api';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/ui/Button';
-import { Notice } from '../../components/ui/Notice';
-import { QueryView } from '../../components/ui/QueryView';
-import { BalancePanel } from '../../components/wallet/BalancePanel';
-import { OpenPayments } from '../../components/wallet/OpenPayments';
-import { PurchaseDialog } from '../../components/wallet/PurchaseDialog';
-import { Shop } from '../../components/wallet/Shop';
 import { useCards } from '../../hooks/useCards';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { usePay, useShop, type Payable, type Product } from '../../hooks/usePayments';
 import { useToast } from '../../hooks/useToast';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { QueryView } from '../ui/QueryView';
+import { BalancePanel } from './BalancePanel';
+import { OpenPayments } from './OpenPayments';
+import { PurchaseDialog } from './PurchaseDialog';
+import { Shop } from './Shop';
 
 /** The balance, and every way of paying into it. */
 export function WalletBalance({

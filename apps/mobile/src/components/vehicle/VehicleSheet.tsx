@@ -1,14 +1,14 @@
 import type { City, LatLng, Vehicle } from '@scooter/core/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MapSheet } from '../../components/map/MapSheet';
-import { QueryView } from '../../components/ui/QueryView';
-import { VehicleList } from '../../components/vehicle/VehicleList';
-import { wholePlate } from '../../components/vehicle/wholePlate';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import type { RidingBlock } from '../../hooks/useRidingBlock';
 import { nearestVehicles, type Vehicles } from '../../hooks/useVehicles';
+import { MapSheet } from '../map/MapSheet';
+import { QueryView } from '../ui/QueryView';
+import { VehicleList } from './VehicleList';
 import { VehicleOffer } from './VehicleOffer';
+import { wholePlate } from './wholePlate';
 
 const LISTED_VEHICLES = 8;
 

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { LicenceScreen } from './licence/LicenceScreen';
-import { CityPickerScreen } from './menu/CityPickerScreen';
-import { DrawerScreen } from './menu/DrawerScreen';
-import { AcceptTermsScreen } from './profile/AcceptTermsScreen';
-import { DeleteAccountScreen } from './profile/DeleteAccountScreen';
-import { LanguageScreen } from './profile/LanguageScreen';
-import { PersonalDataScreen } from './profile/PersonalDataScreen';
-import { ProfileScreen } from './profile/ProfileScreen';
-import { TermsScreen } from './profile/TermsScreen';
-import { DetailsScreen } from './signUp/DetailsScreen';
+import { LicenceScreen } from '../licence/LicenceScreen';
+import { CityPickerScreen } from '../menu/CityPickerScreen';
+import { DrawerScreen } from '../menu/DrawerScreen';
+import { AcceptTermsScreen } from '../profile/AcceptTermsScreen';
+import { DeleteAccountScreen } from '../profile/DeleteAccountScreen';
+import { LanguageScreen } from '../profile/LanguageScreen';
+import { PersonalDataScreen } from '../profile/PersonalDataScreen';
+import { ProfileScreen } from '../profile/ProfileScreen';
+import { TermsScreen } from '../profile/TermsScreen';
+import { DetailsScreen } from '../signUp/DetailsScreen';
 import { Stack } from './Stack';
 
 export function accountScreens(): ReactElement {

@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Button } from '../components/ui/Button';
-import { QueryView } from '../components/ui/QueryView';
-import { space } from '../contexts/theme/tokens';
-import { useAuth } from '../hooks/useAuth';
+import { Button } from '../../components/ui/Button';
+import { QueryView } from '../../components/ui/QueryView';
+import { space } from '../../contexts/theme/tokens';
+import { useAuth } from '../../hooks/useAuth';
 
 /** Stands in for the whole app while the rider's account is neither saved here nor loaded. */
 export function AwaitingAccountScreen({ query }: { query: UseQueryResult }): ReactElement {

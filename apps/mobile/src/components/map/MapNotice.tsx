@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Notice } from '../../components/ui/Notice';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import type { RidingBlock } from '../../hooks/useRidingBlock';
-import { BlockFix } from './BlockFix';
+import { BlockFix } from '../account/BlockFix';
+import { Notice } from '../ui/Notice';
 
 interface MapNoticeProps {
   block: RidingBlock | undefined;

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { SettingsOpener } from '../../components/ui/SettingsOpener';
 import { usePosition } from '../../hooks/usePosition';
 import type { BlockKind, RidingBlock } from '../../hooks/useRidingBlock';
 import type { ScreenProps } from '../../types/navigation';
+import { SettingsOpener } from '../ui/SettingsOpener';
 
 const MENDED_ON = {
   noLicence: 'Licence',

@@ -1,9 +1,9 @@
 import type { City, LatLng } from '@scooter/core/api';
 import { useState } from 'react';
-import { CITY_ZOOM, NEARBY_ZOOM } from '../../components/map/camera';
-import { isInCity } from '../../hooks/useMapCity';
-import { isUnderWay, useRide } from '../../hooks/useRide';
-import type { MapFocus } from '../../types/map';
+import { CITY_ZOOM, NEARBY_ZOOM } from '../contexts/theme/tokens';
+import type { MapFocus } from '../types/map';
+import { isInCity } from './useMapCity';
+import { isUnderWay, useRide } from './useRide';
 
 /** Looks at the rider if they are in the city, and else at its centre, until told to look elsewhere. */
 export function useMapFocus(

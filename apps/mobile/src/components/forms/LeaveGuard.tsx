@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useEffect, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
-import { ConfirmDialog } from '../components/ui/ConfirmDialog';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
 
 /** Asks before a back button or gesture throws away what was typed. */
 export function LeaveGuard({ when }: { when: boolean }): ReactElement {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Stack } from '../Stack';
-import { CodeScreen } from './CodeScreen';
-import { ContactScreen } from './ContactScreen';
-import { WelcomeScreen } from './WelcomeScreen';
+import { CodeScreen } from '../signUp/CodeScreen';
+import { ContactScreen } from '../signUp/ContactScreen';
+import { WelcomeScreen } from '../signUp/WelcomeScreen';
+import { Stack } from './Stack';
 
 /** All that can be seen while signed out. */
 export function signUpScreens(): ReactElement {

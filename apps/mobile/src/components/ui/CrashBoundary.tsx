@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState } from '../components/ui/EmptyState';
-import { eraseAccountCache } from '../contexts/query/accountCache';
-import { useTheme } from '../hooks/useTheme';
-import type { ProviderProps } from '../types/ui';
+import { eraseAccountCache } from '../../contexts/query/accountCache';
+import { useTheme } from '../../hooks/useTheme';
+import type { ProviderProps } from '../../types/ui';
+import { EmptyState } from './EmptyState';
 
 /** A fault in one screen must not strand a rider, whose meter may be running, on a blank one. */
 export function CrashBoundary({ children }: ProviderProps): ReactElement {

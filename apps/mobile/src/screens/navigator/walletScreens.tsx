@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Stack } from '../Stack';
-import { AddCardScreen } from './AddCardScreen';
-import { PromotionsScreen } from './PromotionsScreen';
-import { WalletScreen } from './WalletScreen';
+import { AddCardScreen } from '../wallet/AddCardScreen';
+import { PromotionsScreen } from '../wallet/PromotionsScreen';
+import { WalletScreen } from '../wallet/WalletScreen';
+import { Stack } from './Stack';
 
 export function walletScreens(): ReactElement {
   return (

@@ -1,34 +1,34 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { City } from '@scooter/core/api';
 import { useMemo, useState, type ReactElement } from 'react';
-import { NEARBY_ZOOM } from '../../components/map/camera';
 import { FleetMap } from '../../components/map/FleetMap';
 import { MapBottomBar } from '../../components/map/MapBottomBar';
 import { MapLayout } from '../../components/map/MapLayout';
+import { MapNotice } from '../../components/map/MapNotice';
 import { MapTopBar } from '../../components/map/MapTopBar';
 import { TypeFilter, type TypeChoice } from '../../components/vehicle/TypeFilter';
+import { VehicleSheet, type SheetContent } from '../../components/vehicle/VehicleSheet';
+import { NEARBY_ZOOM } from '../../contexts/theme/tokens';
 import { useAppConfig } from '../../hooks/useAppConfig';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { isInCity } from '../../hooks/useMapCity';
+import { useMapFocus } from '../../hooks/useMapFocus';
 import { usePosition } from '../../hooks/usePosition';
 import { isUnderWay, useRide } from '../../hooks/useRide';
 import { useRidingBlock } from '../../hooks/useRidingBlock';
 import { useVehicles } from '../../hooks/useVehicles';
 import { useZones } from '../../hooks/useZones';
 import type { ScreenProps } from '../../types/navigation';
-import { MapNotice } from './MapNotice';
-import { useMapFocus } from './useMapFocus';
-import { VehicleSheet, type SheetContent } from './VehicleSheet';
 
 /** About a vehicle's sheet: the map keeps the chosen pin above it. */
 const SHEET_HEIGHT = 410;
 
-interface CityMapProps {
+interface CityMapScreenProps {
   city: City;
   navigation: ScreenProps<'Map'>['navigation'];
 }
 
-export function CityMap({ city, navigation }: CityMapProps): ReactElement {
+export function CityMapScreen({ city, navigation }: CityMapScreenProps): ReactElement {
   const isOnline = useIsOnline();
   const { status, position } = usePosition();
   const around = position && isInCity(position, city) ? position : city.centre;

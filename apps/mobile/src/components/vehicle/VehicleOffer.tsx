@@ -2,16 +2,16 @@ import { RESERVATION_MINUTES } from '@scooter/core';
 import type { City, LatLng, Vehicle } from '@scooter/core/api';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/ui/Button';
-import { Notice } from '../../components/ui/Notice';
-import { Text } from '../../components/ui/Text';
-import { VehicleDetails } from '../../components/vehicle/VehicleDetails';
 import { GreyedThemeProvider } from '../../contexts/theme/ThemeContext';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useReserve } from '../../hooks/useReservation';
 import type { RidingBlock } from '../../hooks/useRidingBlock';
 import { useWallet } from '../../hooks/useWallet';
-import { BlockFix } from './BlockFix';
+import { BlockFix } from '../account/BlockFix';
+import { Button } from '../ui/Button';
+import { Notice } from '../ui/Notice';
+import { Text } from '../ui/Text';
+import { VehicleDetails } from './VehicleDetails';
 
 interface VehicleOfferProps {
   vehicle: Vehicle;
