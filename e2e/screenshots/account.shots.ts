@@ -109,7 +109,7 @@ tour('lists', async ({ app, page, sandbox }) => {
   await app.press('common.back');
 
   await cutServer(page);
-  await app.shot('map-offline', 'map.offlineHint');
+  await app.shot('map-offline', 'map.noConnectionHint');
   await app.goTo('account.menu.bookings');
   await app.shot('list-offline', 'common.noConnection');
   await app.press('common.back');

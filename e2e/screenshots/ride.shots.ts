@@ -79,7 +79,7 @@ tour('ride faults', async ({ app, page, sandbox }) => {
   await page.reload();
   await app.text('ride.trip.mayPark').waitFor();
   await page.context().setOffline(true);
-  await app.shot('ride-offline', 'ride.offline.trip');
+  await app.shot('ride-offline', 'ride.noConnection.trip');
   await page.context().setOffline(false);
   await app.slide('ride.trip.slide');
   await app.shot('ride-camera-denied', 'ride.camera.deniedTitle');

@@ -18,7 +18,7 @@ function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {
       queries: {
-        // Offline, a request fails and says so. By default it would wait in silence.
+        // With no connection, a request fails and says so. By default it would wait in silence.
         networkMode: 'always',
         refetchOnReconnect: true,
         retry: (failures, error) => !isRefusal(error) && failures < MAX_RETRIES,

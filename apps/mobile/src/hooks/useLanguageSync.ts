@@ -1,5 +1,5 @@
 import { useEffect } from 'react';
-import { useIsOnline } from './useIsOnline';
+import { useHasConnection } from './useHasConnection';
 import { useLanguage } from './useLanguage';
 import { useMe, useUpdateMe } from './useMe';
 
@@ -7,10 +7,10 @@ import { useMe, useUpdateMe } from './useMe';
 export function useLanguageSync(): void {
   const { language } = useLanguage();
   const accountLanguage = useMe().data?.language;
-  const isOnline = useIsOnline();
+  const hasConnection = useHasConnection();
   const { mutate } = useUpdateMe();
 
   useEffect(() => {
-    if (isOnline && accountLanguage && accountLanguage !== language) mutate({ language });
-  }, [isOnline, accountLanguage, language, mutate]);
+    if (hasConnection && accountLanguage && accountLanguage !== language) mutate({ language });
+  }, [hasConnection, accountLanguage, language, mutate]);
 }

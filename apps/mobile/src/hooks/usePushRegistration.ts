@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { getPushToken } from '../contexts/push/getPushToken';
 import { useApi } from './useApi';
 import { useAppConfig } from './useAppConfig';
-import { useIsOnline } from './useIsOnline';
+import { useHasConnection } from './useHasConnection';
 import { useToast } from './useToast';
 
 /** Tells the server where to push, while the rider has notifications on. It never holds up the app. */
@@ -12,7 +12,7 @@ export function usePushRegistration(rider: User | undefined): void {
   const { t } = useTranslation();
   const api = useApi();
   const toast = useToast();
-  const isOnline = useIsOnline();
+  const hasConnection = useHasConnection();
   const simulated = useAppConfig().data?.simulated;
   const isOn = rider?.notificationsOn;
   const wasSwitchedOff = useRef(false);
@@ -29,6 +29,6 @@ export function usePushRegistration(rider: User | undefined): void {
   useEffect(() => {
     if (isOn === false) wasSwitchedOff.current = true;
     // A failure is tried again at the next start or reconnection.
-    if (isOn && isOnline && simulated !== undefined) register().catch(() => undefined);
-  }, [isOn, isOnline, simulated]);
+    if (isOn && hasConnection && simulated !== undefined) register().catch(() => undefined);
+  }, [isOn, hasConnection, simulated]);
 }

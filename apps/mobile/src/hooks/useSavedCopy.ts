@@ -30,7 +30,7 @@ export function useSavedCopy<Data>(
 
   const save = useEffectEvent((unless?: Data) => {
     if (fresh === undefined || fresh === unless) return fresh;
-    // A full disk only means a staler map offline.
+    // A full disk only means a staler map with no connection.
     AsyncStorage.setItem(storageKey, JSON.stringify({ cityId, data: trim(fresh) })).catch(
       () => undefined,
     );

@@ -2,7 +2,7 @@ import { checkStartPosition, distanceM, START_RADIUS_M } from '@scooter/core';
 import type { LatLng } from '@scooter/core/api';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from './useFormat';
-import { useIsOnline } from './useIsOnline';
+import { useHasConnection } from './useHasConnection';
 import { usePosition } from './usePosition';
 
 /** Why the rider cannot slide to start yet. */
@@ -10,7 +10,7 @@ export function useStartBlock(vehicle: LatLng): string | undefined {
   const { t } = useTranslation();
   const format = useFormat();
   const { status, position } = usePosition();
-  if (!useIsOnline()) return t('ride.offline.start');
+  if (!useHasConnection()) return t('ride.noConnection.start');
   if (!position) return t(`ride.reservation.${status}`);
   const check = checkStartPosition(position, vehicle);
   if (check === 'ok') return undefined;

@@ -3,7 +3,7 @@ import type { City, LatLng, Vehicle, VehicleChanges } from '@scooter/core/api';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import type { ApiError } from '../contexts/api/ApiError';
 import { useApi } from './useApi';
-import { useIsOnline } from './useIsOnline';
+import { useHasConnection } from './useHasConnection';
 import { useSavedCopy } from './useSavedCopy';
 
 /** A pin that someone reserves must leave the map within 2 s, and each poll costs a kilobyte of headers. */
@@ -47,13 +47,13 @@ export interface Vehicles {
   refetch: () => unknown;
 }
 
-/** A city's free vehicles, kept live while `isWatched`. Offline, they are the last ones known. */
+/** A city's free vehicles, kept live while `isWatched`. Cut off, they are the last ones known. */
 export function useVehicles(
   city: City | undefined,
   { around, isWatched }: { around: LatLng | undefined; isWatched: boolean },
 ): Vehicles {
   const api = useApi();
-  const isOnline = useIsOnline();
+  const hasConnection = useHasConnection();
   const { data, error, refetch } = useQuery({
     queryKey: ['fleet', city?.id],
     queryFn: city
@@ -71,5 +71,5 @@ export function useVehicles(
   const lastKnown = useSavedCopy('lampo.vehicles', city?.id, data, (vehicles) =>
     around ? nearestVehicles(vehicles, around, SAVED_VEHICLES) : [],
   );
-  return { data: isOnline ? data : lastKnown, error, refetch };
+  return { data: hasConnection ? data : lastKnown, error, refetch };
 }

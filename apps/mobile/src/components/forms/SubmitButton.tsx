@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useHasConnection } from '../../hooks/useHasConnection';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
@@ -18,7 +18,7 @@ interface SubmitButtonProps {
 /** A form's main action, with any refusal right above it. */
 export function SubmitButton({ label, form }: SubmitButtonProps): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const hasConnection = useHasConnection();
   return (
     <>
       {form.refusal !== undefined && <Notice message={form.refusal} />}
@@ -32,7 +32,7 @@ export function SubmitButton({ label, form }: SubmitButtonProps): ReactElement {
         label={label}
         onPress={form.submit}
         busy={form.isSubmitting}
-        disabledReason={isOnline ? undefined : t('common.needsConnection')}
+        disabledReason={hasConnection ? undefined : t('common.needsConnection')}
       />
     </>
   );

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useHasConnection } from '../../hooks/useHasConnection';
 import type { RidingBlock } from '../../hooks/useRidingBlock';
 import { BlockFix } from '../account/BlockFix';
 import { Notice } from '../ui/Notice';
@@ -14,8 +14,14 @@ interface MapNoticeProps {
 /** The one thing that most stands between the rider and a ride. */
 export function MapNotice({ block, failure }: MapNoticeProps): ReactNode {
   const { t } = useTranslation();
-  if (!useIsOnline()) {
-    return <Notice tone="warning" title={t('common.offline')} message={t('map.offlineHint')} />;
+  if (!useHasConnection()) {
+    return (
+      <Notice
+        tone="warning"
+        title={t('common.noConnectionLabel')}
+        message={t('map.noConnectionHint')}
+      />
+    );
   }
   if (failure) return <Notice message={failure} />;
   if (!block) return null;

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../contexts/theme/tokens';
 import { useFormat } from '../../hooks/useFormat';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useHasConnection } from '../../hooks/useHasConnection';
 import { Button } from '../ui/Button';
 import { Plate } from '../ui/Plate';
 import { Readout } from '../ui/Readout';
@@ -29,7 +29,7 @@ interface BookingCardProps {
 export function BookingCard({ booking, onCancel, onPay }: BookingCardProps): ReactElement {
   const { t } = useTranslation();
   const { money, calendarDate } = useFormat();
-  const isOnline = useIsOnline();
+  const hasConnection = useHasConnection();
   const { model, pointName, startDate, endDate, status, priceCents, refundCents, currency } =
     booking;
   return (
@@ -60,7 +60,7 @@ export function BookingCard({ booking, onCancel, onPay }: BookingCardProps): Rea
         <Button
           variant="secondary"
           label={t('rentals.cancel.action')}
-          disabledReason={isOnline ? undefined : t('common.needsConnection')}
+          disabledReason={hasConnection ? undefined : t('common.needsConnection')}
           onPress={onCancel}
         />
       )}

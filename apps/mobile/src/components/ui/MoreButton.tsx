@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useHasConnection } from '../../hooks/useHasConnection';
 import type { PagedList } from '../../hooks/usePagedList';
 import { Button } from './Button';
 
@@ -11,14 +11,14 @@ export function MoreButton({
   list: PagedList<unknown>;
   label: string;
 }): ReactNode {
-  const isOnline = useIsOnline();
+  const hasConnection = useHasConnection();
   if (!list.hasNextPage) return null;
   return (
     <Button
       variant="quiet"
       label={label}
-      busy={isOnline && list.isFetchingNextPage}
-      disabled={!isOnline}
+      busy={hasConnection && list.isFetchingNextPage}
+      disabled={!hasConnection}
       onPress={list.loadMore}
     />
   );

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { GreyedThemeProvider } from '../../contexts/theme/ThemeContext';
 import { space } from '../../contexts/theme/tokens';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useHasConnection } from '../../hooks/useHasConnection';
 import { useTheme } from '../../hooks/useTheme';
 import { EmptyState } from './EmptyState';
 import { Section } from './Section';
@@ -24,18 +24,20 @@ interface QueryViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Shows a read's data, greyed while offline, or else why there is none. */
+/** Shows a read's data, greyed with no connection, or else why there is none. */
 export function QueryView<Data>({ query, part, children }: QueryViewProps<Data>): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const hasConnection = useHasConnection();
 
   if (query.data !== undefined) {
-    return <GreyedThemeProvider isGreyed={!isOnline}>{children(query.data)}</GreyedThemeProvider>;
+    return (
+      <GreyedThemeProvider isGreyed={!hasConnection}>{children(query.data)}</GreyedThemeProvider>
+    );
   }
   if (part === undefined) return <NoData query={query} />;
   return (
     <Section title={part}>
-      {isOnline ? (
+      {hasConnection ? (
         <NoData query={query} />
       ) : (
         <Text color="muted">{t('common.loadsWhenOnline')}</Text>
@@ -47,9 +49,9 @@ export function QueryView<Data>({ query, part, children }: QueryViewProps<Data>)
 function NoData({ query }: { query: Query<unknown> }): ReactElement {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const isOnline = useIsOnline();
+  const hasConnection = useHasConnection();
 
-  if (!isOnline) {
+  if (!hasConnection) {
     return (
       <EmptyState
         icon={faPlugCircleXmark}

@@ -4,7 +4,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../../contexts/theme/tokens';
 import { useTheme } from '../../hooks/useTheme';
-import { OfflineStrip } from './OfflineStrip';
+import { NoConnectionStrip } from './NoConnectionStrip';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 
 interface ScreenProps extends ScreenHeaderProps {
@@ -25,7 +25,7 @@ export function Screen({ footer, scroll = true, children, ...header }: ScreenPro
   return (
     <View style={[styles.fill, { backgroundColor: colors.ground, paddingTop: insets.top }]}>
       <ScreenHeader {...header} />
-      <OfflineStrip />
+      <NoConnectionStrip />
       {scroll ? (
         <KeyboardAwareScrollView
           tabIndex={0}

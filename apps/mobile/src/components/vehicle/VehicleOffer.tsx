@@ -3,7 +3,7 @@ import type { City, LatLng, Vehicle } from '@scooter/core/api';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GreyedThemeProvider } from '../../contexts/theme/ThemeContext';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useHasConnection } from '../../hooks/useHasConnection';
 import { useReserve } from '../../hooks/useReservation';
 import type { RidingBlock } from '../../hooks/useRidingBlock';
 import { useWallet } from '../../hooks/useWallet';
@@ -28,13 +28,13 @@ interface VehicleOfferProps {
 export function VehicleOffer(props: VehicleOfferProps): ReactElement {
   const { vehicle, city, position, block } = props;
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const hasConnection = useHasConnection();
   const { data: wallet } = useWallet(city.currency);
   const reserve = useReserve();
   // The rider's own reservation takes the pin away too.
   const isTaken = props.isTaken && !reserve.isPending && !reserve.isSuccess;
   const takenReason = isTaken ? t('map.block.taken') : undefined;
-  const reason = isOnline ? (block?.reason ?? takenReason) : t('map.block.offline');
+  const reason = hasConnection ? (block?.reason ?? takenReason) : t('map.block.noConnection');
 
   // A block says the same as the refusal, and unlike it goes away once it is mended.
   const { isError, reset } = reserve;
@@ -44,7 +44,7 @@ export function VehicleOffer(props: VehicleOfferProps): ReactElement {
 
   return (
     <>
-      <GreyedThemeProvider isGreyed={!isOnline}>
+      <GreyedThemeProvider isGreyed={!hasConnection}>
         <VehicleDetails {...{ vehicle, city, position, wallet }} />
       </GreyedThemeProvider>
       {reserve.error && !reason && <Notice message={reserve.error.message} />}

@@ -6,7 +6,7 @@ import { Notice } from '../ui/Notice';
 
 interface OpenPaymentsProps {
   payments: OpenPayment[];
-  /** Left out while a try is under way, or offline. */
+  /** Left out while a try is under way, or with no connection. */
   onRetry?: (paymentId: string) => void;
 }
 

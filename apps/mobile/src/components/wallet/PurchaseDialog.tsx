@@ -3,7 +3,7 @@ import type { PaymentMethod, Wallet } from '@scooter/core/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useHasConnection } from '../../hooks/useHasConnection';
 import type { Product } from '../../hooks/usePayments';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { PaymentSplit } from './PaymentSplit';
@@ -27,7 +27,7 @@ export function PurchaseDialog({
 }: PurchaseDialogProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const isOnline = useIsOnline();
+  const hasConnection = useHasConnection();
   const money = (cents: number): string => format.money(cents, product.currency);
   const split = splitPrice(product, wallet);
   const needsCard = split.cardCents > 0 && !card;
@@ -51,7 +51,7 @@ export function PurchaseDialog({
       confirmLabel={
         needsCard ? t('wallet.cards.add') : t('wallet.pay', { amount: money(product.priceCents) })
       }
-      disabledReason={isOnline ? undefined : t('common.needsConnection')}
+      disabledReason={hasConnection ? undefined : t('common.needsConnection')}
       onConfirm={needsCard ? onAddCard : onBuy}
       onCancel={onCancel}
     >

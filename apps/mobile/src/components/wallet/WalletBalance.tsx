@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCards } from '../../hooks/useCards';
 import { useFormat } from '../../hooks/useFormat';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useHasConnection } from '../../hooks/useHasConnection';
 import { usePay, useShop, type Payable, type Product } from '../../hooks/usePayments';
 import { useToast } from '../../hooks/useToast';
 import { Button } from '../ui/Button';
@@ -25,7 +25,7 @@ export function WalletBalance({
   const { t } = useTranslation();
   const { money } = useFormat();
   const toast = useToast();
-  const isOnline = useIsOnline();
+  const hasConnection = useHasConnection();
   const shop = useShop(wallet.currency);
   const card = useCards().data?.find(({ isDefault }) => isDefault);
   const payment = usePay();
@@ -54,7 +54,9 @@ export function WalletBalance({
       {payment.error && <Notice message={payment.error.message} />}
       <OpenPayments
         payments={wallet.openPayments}
-        onRetry={isOnline && !payment.isPending ? (id) => pay({ kind: 'open', id }) : undefined}
+        onRetry={
+          hasConnection && !payment.isPending ? (id) => pay({ kind: 'open', id }) : undefined
+        }
       />
       {debtCents > 0 && (
         <Button
@@ -64,7 +66,7 @@ export function WalletBalance({
               : t('wallet.addCardToPay')
           }
           disabled={payment.isPending}
-          disabledReason={isOnline ? undefined : t('common.needsConnection')}
+          disabledReason={hasConnection ? undefined : t('common.needsConnection')}
           onPress={card ? () => pay({ kind: 'debt', currency }) : addCard}
         />
       )}

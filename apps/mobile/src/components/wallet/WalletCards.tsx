@@ -2,7 +2,7 @@ import type { PaymentMethod } from '@scooter/core/api';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useCards, useChangeCard } from '../../hooks/useCards';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useHasConnection } from '../../hooks/useHasConnection';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Notice } from '../ui/Notice';
 import { QueryView } from '../ui/QueryView';
@@ -11,7 +11,7 @@ import { cardName } from './cardName';
 
 export function WalletCards({ onAdd }: { onAdd: () => void }): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const hasConnection = useHasConnection();
   const cards = useCards();
   const { mutate, isPending, error } = useChangeCard();
   const [removing, setRemoving] = useState<PaymentMethod>();
@@ -22,7 +22,7 @@ export function WalletCards({ onAdd }: { onAdd: () => void }): ReactElement {
         {(items) => (
           <CardList
             cards={items}
-            disabled={!isOnline || isPending}
+            disabled={!hasConnection || isPending}
             onAdd={onAdd}
             onMakeDefault={({ id }) => mutate({ id, change: 'default' })}
             onRemove={setRemoving}

@@ -89,7 +89,7 @@ it.each([200, 401, 502])(
   },
 );
 
-it('does not go offline over a failed photo upload', async () => {
+it('does not give up the connection over a failed photo upload', async () => {
   const { api, onReachability } = clientAnswered(cut);
   const upload = api.call('PUT /trips/:id/photo', { params: { id: 'a' }, body: 'jpeg' });
   await expect(upload).rejects.toMatchObject({ isUnanswered: true });

@@ -15,7 +15,7 @@ export const ClockContext = createContext<ServerClock | undefined>(undefined);
 export function ApiProvider({ children }: ProviderProps): ReactElement {
   const { token, expire } = useRequired(SessionContext);
   const [clock] = useState(() => new ServerClock());
-  const [isOnline, setIsOnline] = useState(true);
+  const [hasConnection, setHasConnection] = useState(true);
 
   const api = useMemo(
     () =>
@@ -23,23 +23,23 @@ export function ApiProvider({ children }: ProviderProps): ReactElement {
         ...serverSettings,
         token,
         clock,
-        onReachability: setIsOnline,
+        onReachability: setHasConnection,
         onTokenRefused: expire,
       }),
     [token, clock, expire],
   );
 
   useEffect(() => void clock.restore(), [clock]);
-  useReconnection(api, isOnline, setIsOnline);
+  useReconnection(api, hasConnection, setHasConnection);
   // A sign-out brings a new client, so this also runs straight after one.
   useEffect(() => {
-    if (isOnline) revokeEndedToken(api).catch(() => undefined);
-  }, [api, isOnline]);
+    if (hasConnection) revokeEndedToken(api).catch(() => undefined);
+  }, [api, hasConnection]);
 
   return (
     <ApiContext value={api}>
       <ClockContext value={clock}>
-        <ConnectionContext value={isOnline}>{children}</ConnectionContext>
+        <ConnectionContext value={hasConnection}>{children}</ConnectionContext>
       </ClockContext>
     </ApiContext>
   );

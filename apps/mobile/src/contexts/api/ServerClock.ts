@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 const STORAGE_KEY = 'lampo.clockOffsetMs';
 const LATENCY_ALLOWANCE_MS = 2_000;
 
-/** The server's time, whatever the phone's clock says. It keeps running offline. */
+/** The server's time, whatever the phone's clock says. It keeps running with no connection. */
 export class ServerClock {
   private offsetMs?: number;
 

@@ -11,29 +11,29 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 /** The phone can say that the network is gone. Only an answer from the server brings it back. */
 export function useReconnection(
   api: ApiClient,
-  isOnline: boolean,
-  setIsOnline: (isOnline: boolean) => void,
+  hasConnection: boolean,
+  setHasConnection: (hasConnection: boolean) => void,
 ): void {
   useEffect(
     () =>
       NetInfo.addEventListener(({ isConnected }) => {
-        if (isConnected === false) setIsOnline(false);
+        if (isConnected === false) setHasConnection(false);
       }),
-    [setIsOnline],
+    [setHasConnection],
   );
 
   useEffect(() => {
-    onlineManager.setOnline(isOnline);
-    if (isOnline) return;
+    onlineManager.setOnline(hasConnection);
+    if (hasConnection) return;
 
     const probes = new AbortController();
     const timer = setInterval(() => {
-      // The client reports the outcome, and a failure only means that we are still offline.
+      // The client reports the outcome, and a failure only means that there is still no connection.
       api.call('GET /health', {}, { signal: probes.signal }).catch(() => undefined);
     }, PROBE_EVERY_MS);
     return () => {
       clearInterval(timer);
       probes.abort();
     };
-  }, [api, isOnline]);
+  }, [api, hasConnection]);
 }

@@ -55,7 +55,7 @@ async function finishTrip(api: ApiClient, { tripId, ...rest }: KeptFinish): Prom
  */
 export function FinishProvider({ children }: ProviderProps): ReactElement {
   const api = useRequired(ApiContext);
-  const isOnline = useRequired(ConnectionContext);
+  const hasConnection = useRequired(ConnectionContext);
   const { token } = useRequired(SessionContext);
   const queryClient = useQueryClient();
   const [queue] = useState(() => new DurableQueue<KeptFinish>('lampo.finishes'));
@@ -63,7 +63,7 @@ export function FinishProvider({ children }: ProviderProps): ReactElement {
   const [refusal, setRefusal] = useState<string>();
 
   useEffect(() => {
-    if (!isOnline || !token) return;
+    if (!hasConnection || !token) return;
     return queue.run(async (finish) => {
       try {
         await storeTrip(queryClient, await finishTrip(api, finish));
@@ -74,7 +74,7 @@ export function FinishProvider({ children }: ProviderProps): ReactElement {
         await queryClient.invalidateQueries({ queryKey: RIDE_KEY });
       }
     });
-  }, [queue, api, queryClient, isOnline, token]);
+  }, [queue, api, queryClient, hasConnection, token]);
 
   const finishes = useMemo<Finishes>(
     () => ({

@@ -49,13 +49,13 @@ async function discard(photos: readonly QueuedPhoto[]): Promise<void> {
 /** Parking photos on their way to the server. They outlive a restart and a sign-out. */
 export function PhotoQueueProvider({ children }: ProviderProps): ReactElement {
   const api = useRequired(ApiContext);
-  const isOnline = useRequired(ConnectionContext);
+  const hasConnection = useRequired(ConnectionContext);
   const [queue] = useState(() => new DurableQueue<QueuedPhoto>('lampo.photoQueue'));
   const photos = useSyncExternalStore(queue.subscribe, queue.getJobs);
 
   useEffect(() => {
-    if (isOnline) return queue.run((photo) => upload(api, photo));
-  }, [queue, api, isOnline]);
+    if (hasConnection) return queue.run((photo) => upload(api, photo));
+  }, [queue, api, hasConnection]);
 
   const photoQueue = useMemo<PhotoQueue>(
     () => ({

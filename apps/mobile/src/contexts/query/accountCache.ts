@@ -26,7 +26,7 @@ export function createQueryClient(): QueryClient {
     defaultOptions: {
       queries: {
         gcTime: KEEP_MS,
-        // An unanswered read takes the app offline, where its retry waits for the server's return.
+        // An unanswered read counts as a lost connection, and its retry waits for the server's return.
         retry: (failures, error) => error.isUnanswered && failures < 2,
         refetchOnReconnect: 'always',
       },

@@ -1,4 +1,4 @@
-/** The reads that stay on the phone for use offline, by the first item of their query key. */
+/** The reads that stay on the phone for use with no connection, by the first item of their query key. */
 export const PERSISTED_KEYS: readonly unknown[] = [
   'app-config',
   'cities',

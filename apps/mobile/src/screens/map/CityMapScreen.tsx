@@ -10,7 +10,7 @@ import { TypeFilter, type TypeChoice } from '../../components/vehicle/TypeFilter
 import { VehicleSheet, type SheetContent } from '../../components/vehicle/VehicleSheet';
 import { NEARBY_ZOOM } from '../../contexts/theme/tokens';
 import { useAppConfig } from '../../hooks/useAppConfig';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useHasConnection } from '../../hooks/useHasConnection';
 import { isInCity } from '../../hooks/useMapCity';
 import { useMapFocus } from '../../hooks/useMapFocus';
 import { usePosition } from '../../hooks/usePosition';
@@ -29,7 +29,7 @@ interface CityMapScreenProps {
 }
 
 export function CityMapScreen({ city, navigation }: CityMapScreenProps): ReactElement {
-  const isOnline = useIsOnline();
+  const hasConnection = useHasConnection();
   const { status, position } = usePosition();
   const around = position && isInCity(position, city) ? position : city.centre;
   const fleet = useVehicles(city, { around, isWatched: useIsFocused() });
@@ -64,7 +64,7 @@ export function CityMapScreen({ city, navigation }: CityMapScreenProps): ReactEl
             position={hasRide ? null : position}
             inset={selectedId ? { ...inset, bottom: SHEET_HEIGHT } : inset}
             selectedId={selectedId}
-            isStale={!isOnline}
+            isStale={!hasConnection}
             onSelect={(id) => show(vehicles?.find((vehicle) => vehicle.id === id))}
             onPressGround={closeSheet}
           />
@@ -83,7 +83,7 @@ export function CityMapScreen({ city, navigation }: CityMapScreenProps): ReactEl
           !sheet && (
             <MapBottomBar
               filter={city.hasBikes && <TypeFilter value={type} onChange={setChoice} />}
-              isLoading={!vehicles && isOnline && !fleet.error}
+              isLoading={!vehicles && hasConnection && !fleet.error}
               onLocate={
                 position ? () => setFocus({ centre: position, zoom: NEARBY_ZOOM }) : undefined
               }

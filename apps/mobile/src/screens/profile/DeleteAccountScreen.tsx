@@ -12,7 +12,7 @@ import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useAllWallets, useDeleteAccount } from '../../hooks/useAccountDeletion';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useHasConnection } from '../../hooks/useHasConnection';
 import type { ScreenProps } from '../../types/navigation';
 
 const FACTS = [
@@ -26,7 +26,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
   const wallets = useAllWallets();
   const deletion = useDeleteAccount();
   const [isConfirming, setIsConfirming] = useState(false);
-  const offlineReason = useIsOnline() ? undefined : t('common.needsConnection');
+  const noConnectionReason = useHasConnection() ? undefined : t('common.needsConnection');
   const closeDialog = (): void => setIsConfirming(false);
 
   const footer = (
@@ -37,7 +37,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         label={t('account.deletion.action')}
         // Nobody deletes before seeing what they would lose.
         busy={wallets.isFetching}
-        disabledReason={offlineReason}
+        disabledReason={noConnectionReason}
         onPress={() => setIsConfirming(true)}
       />
     </>
@@ -65,7 +65,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         cancelLabel={t('account.deletion.keep')}
         destructive
         busy={deletion.isPending}
-        disabledReason={offlineReason}
+        disabledReason={noConnectionReason}
         onConfirm={() => deletion.mutate(undefined, { onError: closeDialog })}
         onCancel={closeDialog}
       />

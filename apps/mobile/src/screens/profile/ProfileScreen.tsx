@@ -21,7 +21,7 @@ import { SwitchRow } from '../../components/ui/SwitchRow';
 import { ApiError } from '../../contexts/api/ApiError';
 import { LANGUAGE_NAMES } from '../../contexts/language/languageNames';
 import { useDataDownload } from '../../hooks/useDataDownload';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useHasConnection } from '../../hooks/useHasConnection';
 import { useLanguage } from '../../hooks/useLanguage';
 import { useMe, useUpdateMe } from '../../hooks/useMe';
 import { useToast } from '../../hooks/useToast';
@@ -82,7 +82,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
 function NotificationsRow({ rider }: { rider: User }): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
-  const isOnline = useIsOnline();
+  const hasConnection = useHasConnection();
   const update = useUpdateMe();
   const wanted = update.isPending ? update.variables.notificationsOn : undefined;
 
@@ -90,9 +90,9 @@ function NotificationsRow({ rider }: { rider: User }): ReactElement {
     <SwitchRow
       icon={faBell}
       title={t('account.profile.notifications')}
-      detail={t(isOnline ? 'account.profile.notificationsDetail' : 'common.needsConnection')}
+      detail={t(hasConnection ? 'account.profile.notificationsDetail' : 'common.needsConnection')}
       value={wanted ?? rider.notificationsOn}
-      disabled={!isOnline}
+      disabled={!hasConnection}
       onChange={(notificationsOn) =>
         update.mutate({ notificationsOn }, { onError: ({ message }) => toast.fail(message) })
       }
@@ -122,7 +122,7 @@ function TermsRow({ rider, open }: TermsRowProps): ReactElement {
 function DownloadRow(): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
-  const isOnline = useIsOnline();
+  const hasConnection = useHasConnection();
   const download = useDataDownload();
   const progress = download.isPending ? t('account.profile.downloading') : undefined;
 
@@ -133,8 +133,8 @@ function DownloadRow(): ReactElement {
     <ListRow
       icon={faDownload}
       title={t('account.profile.download')}
-      detail={isOnline ? progress : t('common.needsConnection')}
-      disabled={!isOnline || download.isPending}
+      detail={hasConnection ? progress : t('common.needsConnection')}
+      disabled={!hasConnection || download.isPending}
       onPress={() => download.mutate(undefined, { onError })}
     />
   );

@@ -17,7 +17,7 @@ import { bookingSchema, type BookingValues } from '../../hooks/forms/bookingSche
 import { useApiForm } from '../../hooks/forms/useApiForm';
 import { useCards } from '../../hooks/useCards';
 import { useFormat } from '../../hooks/useFormat';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useHasConnection } from '../../hooks/useHasConnection';
 import { useBook, useQuote, useRentalPoints } from '../../hooks/useRentals';
 import { useRidingBlock } from '../../hooks/useRidingBlock';
 import { useWallet } from '../../hooks/useWallet';
@@ -45,7 +45,7 @@ function BookingForm({
 }): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const isOnline = useIsOnline();
+  const hasConnection = useHasConnection();
   const block = useRidingBlock(point, false);
   const { data: wallet } = useWallet(point.currency);
   const card = useCards().data?.find(({ isDefault }) => isDefault);
@@ -84,7 +84,7 @@ function BookingForm({
   const refusal = form.refusal ?? quoteQuery.error?.message;
 
   function whyNot(): string | undefined {
-    if (!isOnline) return t('common.needsConnection');
+    if (!hasConnection) return t('common.needsConnection');
     if (problem !== null) return t('rentals.checkDates');
     return quote?.available === false ? t('rentals.soldOut') : undefined;
   }

@@ -2,8 +2,8 @@ import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
 import type { Trip } from '@scooter/core/api';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MapLayout } from '../../components/map/MapLayout';
 import { Dock } from '../../components/map/Dock';
+import { MapLayout } from '../../components/map/MapLayout';
 import { RideFailure } from '../../components/ride/RideFailure';
 import { RideMap } from '../../components/ride/RideMap';
 import { Slider } from '../../components/ride/Slider';
@@ -15,7 +15,7 @@ import { SwitchRow } from '../../components/ui/SwitchRow';
 import { useAppConfig } from '../../hooks/useAppConfig';
 import { useFinishes } from '../../hooks/useFinishes';
 import { useFormat } from '../../hooks/useFormat';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useHasConnection } from '../../hooks/useHasConnection';
 import { useMayPark } from '../../hooks/useMayPark';
 import { usePosition } from '../../hooks/usePosition';
 import { useVehicleFollowingRider } from '../../hooks/useSimulatedVehicle';
@@ -31,7 +31,7 @@ interface ActiveTripScreenProps {
 export function ActiveTripScreen({ trip, onMenu }: ActiveTripScreenProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
-  const isOnline = useIsOnline();
+  const hasConnection = useHasConnection();
   const { position } = usePosition();
   const zones = useZones(trip.cityId);
   const styleUrl = useAppConfig().data?.mapStyleUrl;
@@ -47,7 +47,7 @@ export function ActiveTripScreen({ trip, onMenu }: ActiveTripScreenProps): React
     ({ kind }) => kind === 'paused' || kind === 'auto_paused',
   );
   const wasAutoPaused = isPaused && lastPause?.kind === 'auto_paused';
-  // While it is ridden the vehicle is where the phone is, which is known sooner, and offline too.
+  // While it is ridden the vehicle is where the phone is, which is known sooner, and with no connection.
   const rider = isPaused ? null : position;
   const vehicle = useMemo(
     () =>
@@ -61,7 +61,7 @@ export function ActiveTripScreen({ trip, onMenu }: ActiveTripScreenProps): React
       label={t('ride.trip.slide')}
       busy={park.isPending}
       disabled={command.isPending}
-      disabledReason={isOnline ? undefined : t('ride.offline.trip')}
+      disabledReason={hasConnection ? undefined : t('ride.noConnection.trip')}
       onComplete={() => {
         forgetRefusal();
         park.mutate(position);
@@ -92,7 +92,7 @@ export function ActiveTripScreen({ trip, onMenu }: ActiveTripScreenProps): React
                 : t('ride.trip.pauseRate', { price: pausedRate })
             }
             value={isPaused}
-            disabled={!isOnline}
+            disabled={!hasConnection}
             onChange={(pause) => {
               if (!command.isPending && !park.isPending) command.mutate(pause ? 'pause' : 'resume');
             }}

@@ -13,15 +13,15 @@ import { Screen } from '../../components/ui/Screen';
 import { space } from '../../contexts/theme/tokens';
 import { useFinishes } from '../../hooks/useFinishes';
 import { useFinishTrip } from '../../hooks/useFinishTrip';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useHasConnection } from '../../hooks/useHasConnection';
 import { usePosition } from '../../hooks/usePosition';
 import { useVehicleFollowingRider } from '../../hooks/useSimulatedVehicle';
 import { useVehicleCommand } from '../../hooks/useTripActions';
 
-/** The shutter works offline too: the spot has been checked, and the photo stops the meter. */
+/** The shutter needs no connection: the spot has been checked, and the photo stops the meter. */
 export function FinishScreen({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const hasConnection = useHasConnection();
   const { position } = usePosition();
   const { refusal } = useFinishes();
   const finish = useFinishTrip(trip);
@@ -58,7 +58,7 @@ export function FinishScreen({ trip }: { trip: Trip }): ReactElement {
         variant="quiet"
         label={t('ride.finish.back')}
         busy={command.isPending}
-        disabled={!isOnline || finish.isPending}
+        disabled={!hasConnection || finish.isPending}
         onPress={() => command.mutate('resume')}
         style={styles.back}
       />

@@ -9,7 +9,7 @@ import { EmptyState } from '../../components/ui/EmptyState';
 import { Panel } from '../../components/ui/Panel';
 import { Screen } from '../../components/ui/Screen';
 import { useFormat } from '../../hooks/useFormat';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useHasConnection } from '../../hooks/useHasConnection';
 import { useSupport } from '../../hooks/useSupport';
 
 interface LockingScreenProps {
@@ -17,13 +17,13 @@ interface LockingScreenProps {
   photoTakenAt: string;
 }
 
-/** Between the photo and the receipt: a moment as a rule, and as long as it takes offline. */
+/** Between the photo and the receipt: a moment as a rule, or until the connection is back. */
 export function LockingScreen({ trip, photoTakenAt }: LockingScreenProps): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const hasConnection = useHasConnection();
   const support = useSupport();
   const time = useFormat().time(photoTakenAt);
-  const stage = isOnline ? 'locking' : 'kept';
+  const stage = hasConnection ? 'locking' : 'kept';
 
   return (
     <Screen
@@ -34,7 +34,7 @@ export function LockingScreen({ trip, photoTakenAt }: LockingScreenProps): React
         <Meter trip={trip} stoppedAt={photoTakenAt} />
       </Panel>
       <EmptyState
-        icon={isOnline ? faLock : faCircleCheck}
+        icon={hasConnection ? faLock : faCircleCheck}
         title={t(`ride.finish.${stage}Title`, { time })}
         message={t(`ride.finish.${stage}`, { time })}
       />

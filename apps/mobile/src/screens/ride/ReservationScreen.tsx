@@ -18,7 +18,7 @@ import { DoubleTapShield } from '../../components/ui/DoubleTapShield';
 import { SettingsOpener } from '../../components/ui/SettingsOpener';
 import { space } from '../../contexts/theme/tokens';
 import { useAppConfig } from '../../hooks/useAppConfig';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useHasConnection } from '../../hooks/useHasConnection';
 import { usePosition } from '../../hooks/usePosition';
 import { useCancelReservation, useHorn, useWalkingRoute } from '../../hooks/useReservation';
 import { useStartBlock } from '../../hooks/useStartBlock';
@@ -38,7 +38,7 @@ export function ReservationScreen({
 }: ReservationScreenProps): ReactElement {
   const { id, vehicle } = reservation;
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const hasConnection = useHasConnection();
   const { status, position, retry } = usePosition();
   const zones = useZones(vehicle.cityId);
   const styleUrl = useAppConfig().data?.mapStyleUrl;
@@ -88,7 +88,7 @@ export function ReservationScreen({
               icon={horn.isSuccess ? faCheck : faBullhorn}
               label={t('ride.reservation.horn')}
               busy={horn.isPending}
-              disabled={!isOnline}
+              disabled={!hasConnection}
               onPress={() => horn.mutate()}
               style={styles.action}
             />
@@ -97,7 +97,7 @@ export function ReservationScreen({
               label={t('common.cancel')}
               aria-label={t('ride.reservation.cancel')}
               busy={cancel.isPending}
-              disabled={!isOnline || begin.isPending}
+              disabled={!hasConnection || begin.isPending}
               onPress={() => cancel.mutate()}
               style={styles.action}
             />

@@ -14,7 +14,7 @@ import { VehicleDrawing } from '../../components/ui/VehicleDrawing';
 import { Battery } from '../../components/vehicle/Battery';
 import { space } from '../../contexts/theme/tokens';
 import { useFormat } from '../../hooks/useFormat';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useHasConnection } from '../../hooks/useHasConnection';
 import { useSecondsUntil } from '../../hooks/useSecondsUntil';
 import { useCancelTrip, useVehicleCommand } from '../../hooks/useTripActions';
 
@@ -30,27 +30,27 @@ function StartNote({ lapsesAt }: { lapsesAt: string }): ReactElement {
 
 export function TripStartScreen({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
+  const hasConnection = useHasConnection();
   const command = useVehicleCommand(trip.id);
   const cancel = useCancelTrip(trip.id);
 
   const footer = (
     <>
       <RideFailure actions={[command, cancel]} />
-      {isOnline && trip.lapsesAt && <StartNote lapsesAt={trip.lapsesAt} />}
+      {hasConnection && trip.lapsesAt && <StartNote lapsesAt={trip.lapsesAt} />}
       <Button
         label={command.isPending ? t('ride.waitingForVehicle') : t('ride.start.action')}
         icon={faPowerOff}
         busy={command.isPending}
         disabled={cancel.isPending}
-        disabledReason={isOnline ? undefined : t('ride.offline.start')}
+        disabledReason={hasConnection ? undefined : t('ride.noConnection.start')}
         onPress={() => command.mutate('start')}
       />
       <Button
         variant="quiet"
         label={t('ride.start.cancel')}
         busy={cancel.isPending}
-        disabled={!isOnline || command.isPending}
+        disabled={!hasConnection || command.isPending}
         onPress={() => cancel.mutate()}
       />
     </>

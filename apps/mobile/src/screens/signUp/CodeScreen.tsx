@@ -14,7 +14,7 @@ import { fonts, space, typeScale } from '../../contexts/theme/tokens';
 import { codeSchema } from '../../hooks/forms/accountSchemas';
 import { useApiForm } from '../../hooks/forms/useApiForm';
 import { useAuth } from '../../hooks/useAuth';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useHasConnection } from '../../hooks/useHasConnection';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -22,7 +22,7 @@ export function CodeScreen({ navigation, route }: ScreenProps<'SignUpCode'>): Re
   const { t } = useTranslation();
   const { sendCode, signIn } = useAuth();
   const toast = useToast();
-  const isOnline = useIsOnline();
+  const hasConnection = useHasConnection();
   const { contact, isReturning } = route.params;
 
   const form = useApiForm({
@@ -63,7 +63,7 @@ export function CodeScreen({ navigation, route }: ScreenProps<'SignUpCode'>): Re
         variant="quiet"
         label={t('signUp.code.resend')}
         busy={resend.isPending}
-        disabled={!isOnline}
+        disabled={!hasConnection}
         onPress={resend.mutate}
       />
     </Screen>

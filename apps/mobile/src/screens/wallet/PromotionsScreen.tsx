@@ -17,7 +17,7 @@ import { shareText } from '../../contexts/files/shareText';
 import { space } from '../../contexts/theme/tokens';
 import { useCity } from '../../hooks/useCity';
 import { useFormat } from '../../hooks/useFormat';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useHasConnection } from '../../hooks/useHasConnection';
 import { usePromotions, useRedeem } from '../../hooks/usePromotions';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../types/navigation';
@@ -26,7 +26,7 @@ export function PromotionsScreen({ navigation }: ScreenProps<'Promotions'>): Rea
   const { t } = useTranslation();
   const { money, date } = useFormat();
   const toast = useToast();
-  const isOnline = useIsOnline();
+  const hasConnection = useHasConnection();
   const promotions = usePromotions(useCity().city?.currency);
   const redemption = useRedeem();
   const [code, setCode] = useState('');
@@ -85,7 +85,7 @@ export function PromotionsScreen({ navigation }: ScreenProps<'Promotions'>): Rea
                 label={t('wallet.offers.redeem')}
                 busy={redemption.isPending}
                 disabled={!normaliseCode(code)}
-                disabledReason={isOnline ? undefined : t('common.needsConnection')}
+                disabledReason={hasConnection ? undefined : t('common.needsConnection')}
                 onPress={redeem}
               />
               {redemption.data && (

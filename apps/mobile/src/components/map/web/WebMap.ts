@@ -27,7 +27,7 @@ import { Shapes } from './Shapes';
 
 // metro.config.js copies the worker into `public`, so that it comes from our own origin.
 setWorkerUrl(`${process.env.EXPO_BASE_URL ?? ''}/maplibre-gl-worker.mjs`);
-// Workers otherwise end with the last map, and the next one could not fetch them while offline.
+// Workers otherwise end with the last map, and the next one could not fetch them with no connection.
 prewarm();
 
 interface Options {

@@ -13,7 +13,7 @@ export const common = {
   chooseDate: 'Choose a date',
   scooter: 'Scooter',
   bike: 'Bike',
-  offline: 'Offline',
+  noConnectionLabel: 'Offline',
   needsConnection: 'Reconnect to continue.',
   noConnection: 'No connection',
   loadsWhenOnline: 'This will load as soon as you are connected.',

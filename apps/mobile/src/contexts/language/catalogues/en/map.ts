@@ -18,7 +18,7 @@ export const map = {
   nearest: 'Nearest vehicles',
   nearestEmpty: 'No vehicle is free right now. Try another type, or look again in a few minutes.',
   loading: 'Finding vehicles…',
-  offlineHint: 'These are the last vehicles we saw.',
+  noConnectionHint: 'These are the last vehicles we saw.',
   battery: 'Battery',
   range: 'Range',
   distance: 'Distance',
@@ -31,7 +31,7 @@ export const map = {
   reserve: 'Reserve',
   reserveNote: 'Held for {{minutes}} minutes, free of charge',
   block: {
-    offline: 'You need a connection to reserve.',
+    noConnection: 'You need a connection to reserve.',
     taken: 'This vehicle is no longer available.',
     location: 'Allow location access to reserve a vehicle.',
     noLicence: 'Add your driving licence to ride.',

@@ -45,7 +45,7 @@ export const ride = {
     lapsedTitle: 'The trip didn’t start',
     lapsed: 'The vehicle was never unlocked, so you paid nothing.',
   },
-  offline: {
+  noConnection: {
     start: 'Offline. You need a connection to start.',
     trip: 'Offline. The timer keeps running, and you need a connection to pause or finish.',
   },

@@ -15,7 +15,7 @@ export const common: typeof english = {
   chooseDate: 'Elige una fecha',
   scooter: 'Moto',
   bike: 'Bici',
-  offline: 'Sin conexión',
+  noConnectionLabel: 'Sin conexión',
   needsConnection: 'Conéctate para continuar.',
   noConnection: 'No hay conexión',
   loadsWhenOnline: 'Se cargará en cuanto tengas conexión.',

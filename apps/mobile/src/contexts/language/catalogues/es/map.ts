@@ -20,7 +20,7 @@ export const map: typeof english = {
   nearest: 'Vehículos cercanos',
   nearestEmpty: 'No hay vehículos libres ahora. Prueba otro tipo o vuelve a mirar en unos minutos.',
   loading: 'Buscando vehículos…',
-  offlineHint: 'Estos son los últimos vehículos que vimos.',
+  noConnectionHint: 'Estos son los últimos vehículos que vimos.',
   battery: 'Batería',
   range: 'Autonomía',
   distance: 'Distancia',
@@ -33,7 +33,7 @@ export const map: typeof english = {
   reserve: 'Reservar',
   reserveNote: 'Te lo guardamos {{minutes}} minutos, gratis',
   block: {
-    offline: 'Necesitas conexión para reservar.',
+    noConnection: 'Necesitas conexión para reservar.',
     taken: 'Este vehículo ya no está disponible.',
     location: 'Permite el acceso a la ubicación para reservar.',
     noLicence: 'Añade tu carné de conducir para circular.',

@@ -47,7 +47,7 @@ export const ride: typeof english = {
     lapsedTitle: 'El viaje no ha empezado',
     lapsed: 'El vehículo no llegó a desbloquearse, así que no has pagado nada.',
   },
-  offline: {
+  noConnection: {
     start: 'Sin conexión. La necesitas para empezar.',
     trip: 'Sin conexión. El tiempo sigue contando y necesitas conexión para pausar o terminar.',
   },

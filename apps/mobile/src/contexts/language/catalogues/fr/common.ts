@@ -15,7 +15,7 @@ export const common: typeof english = {
   chooseDate: 'Choisir une date',
   scooter: 'Scooter',
   bike: 'Vélo',
-  offline: 'Hors ligne',
+  noConnectionLabel: 'Hors ligne',
   needsConnection: 'Il faut une connexion pour continuer.',
   noConnection: 'Pas de connexion',
   loadsWhenOnline: 'Tout s’affichera dès le retour du réseau.',

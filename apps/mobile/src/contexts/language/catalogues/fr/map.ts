@@ -21,7 +21,7 @@ export const map: typeof english = {
   nearestEmpty:
     'Aucun véhicule libre pour le moment. Essayez un autre type ou revenez dans quelques minutes.',
   loading: 'Recherche de véhicules…',
-  offlineHint: 'Voici les derniers véhicules connus.',
+  noConnectionHint: 'Voici les derniers véhicules connus.',
   battery: 'Batterie',
   range: 'Autonomie',
   distance: 'Distance',
@@ -34,7 +34,7 @@ export const map: typeof english = {
   reserve: 'Réserver',
   reserveNote: 'Réservé {{minutes}} minutes, sans frais',
   block: {
-    offline: 'Il faut une connexion pour réserver.',
+    noConnection: 'Il faut une connexion pour réserver.',
     taken: 'Ce véhicule n’est plus disponible.',
     location: 'Autorisez la localisation pour réserver.',
     noLicence: 'Ajoutez votre permis pour rouler.',

@@ -48,7 +48,7 @@ export const ride: typeof english = {
     lapsedTitle: 'Le trajet n’a pas commencé',
     lapsed: 'Le véhicule n’a pas été déverrouillé : vous n’avez rien payé.',
   },
-  offline: {
+  noConnection: {
     start: 'Hors ligne. Il faut une connexion pour démarrer.',
     trip: 'Hors ligne. Le compteur tourne ; il faut une connexion pour faire une pause ou terminer.',
   },

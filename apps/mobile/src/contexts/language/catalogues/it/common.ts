@@ -15,7 +15,7 @@ export const common: typeof english = {
   chooseDate: 'Scegli una data',
   scooter: 'Scooter',
   bike: 'Bici',
-  offline: 'Offline',
+  noConnectionLabel: 'Offline',
   needsConnection: 'Riconnettiti per continuare.',
   noConnection: 'Nessuna connessione',
   loadsWhenOnline: 'Si caricherà appena torna la connessione.',

@@ -21,7 +21,7 @@ export const map: typeof english = {
   nearestEmpty:
     'Nessun veicolo libero al momento. Prova un altro tipo o ricontrolla tra qualche minuto.',
   loading: 'Ricerca dei veicoli…',
-  offlineHint: 'Questi sono gli ultimi veicoli visti.',
+  noConnectionHint: 'Questi sono gli ultimi veicoli visti.',
   battery: 'Batteria',
   range: 'Autonomia',
   distance: 'Distanza',
@@ -34,7 +34,7 @@ export const map: typeof english = {
   reserve: 'Prenota',
   reserveNote: 'Lo teniamo per {{minutes}} minuti, gratis',
   block: {
-    offline: 'Serve una connessione per prenotare.',
+    noConnection: 'Serve una connessione per prenotare.',
     taken: 'Questo veicolo non è più disponibile.',
     location: 'Consenti l’accesso alla posizione per prenotare.',
     noLicence: 'Aggiungi la patente per guidare.',

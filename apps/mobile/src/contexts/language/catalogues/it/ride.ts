@@ -47,7 +47,7 @@ export const ride: typeof english = {
     lapsedTitle: 'La corsa non è iniziata',
     lapsed: 'Il veicolo non è stato sbloccato, quindi non hai pagato nulla.',
   },
-  offline: {
+  noConnection: {
     start: 'Offline. Serve una connessione per iniziare.',
     trip: 'Offline. Il tempo continua a scorrere e serve una connessione per la pausa o per terminare.',
   },
@@ -75,7 +75,7 @@ export const ride: typeof english = {
     lockingTitle: 'Blocco del veicolo…',
     locking: 'Paghi solo fino alla foto delle {{time}}, per quanto ci voglia.',
     keptTitle: 'La corsa è terminata alle {{time}}',
-    kept: 'Sei offline: foto e ora di fine sono salvate su questo telefono. Al ritorno della rete bloccheremo il veicolo e mostreremo la ricevuta. Lascialo dov’è e non pagherai altro.',
+    kept: 'Sei noConnection: foto e ora di fine sono salvate su questo telefono. Al ritorno della rete bloccheremo il veicolo e mostreremo la ricevuta. Lascialo dov’è e non pagherai altro.',
   },
   browserSettings: {
     title: 'Le impostazioni del browser',

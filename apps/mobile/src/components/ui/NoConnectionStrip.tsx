@@ -3,15 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../contexts/theme/tokens';
-import { useIsOnline } from '../../hooks/useIsOnline';
+import { useHasConnection } from '../../hooks/useHasConnection';
 import { useTheme } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { Text } from './Text';
 
-export function OfflineStrip(): ReactNode {
+export function NoConnectionStrip(): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  if (useIsOnline()) return null;
+  if (useHasConnection()) return null;
   return (
     <View
       role="status"
@@ -20,7 +20,7 @@ export function OfflineStrip(): ReactNode {
     >
       <Icon icon={faPlugCircleXmark} color="ground" size={16} />
       <Text variant="label" color="ground">
-        {t('common.offline')}
+        {t('common.noConnectionLabel')}
       </Text>
     </View>
   );

@@ -1,6 +1,6 @@
 import { ConnectionContext } from '../contexts/connection/ConnectionContext';
 import { useRequired } from '../contexts/useRequired';
 
-export function useIsOnline(): boolean {
+export function useHasConnection(): boolean {
   return useRequired(ConnectionContext);
 }
