@@ -1,4 +1,5 @@
 export * from './fair-meter';
 export * from './fare';
+export * from './limits';
+export * from './live-trip';
 export * from './start-check';
-export * from './trip-states';
