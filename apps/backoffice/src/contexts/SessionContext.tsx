@@ -1,12 +1,12 @@
 import { useLocalStorage } from '@mantine/hooks';
+import { isRefusal } from '@scooter/core/client';
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { createContext, useMemo, type ReactNode } from 'react';
-import { createApiClient, isRefusal, type ApiClient } from './apiClient';
+import { connect, type Connection } from './connect';
 
 const MAX_RETRIES = 2;
 
-export interface Session {
-  api: ApiClient;
+export interface Session extends Connection {
   isSignedIn: boolean;
   signIn: (token: string) => void;
   forgetToken: () => void;
@@ -41,8 +41,8 @@ export function SessionProvider({ children }: { children: ReactNode }): ReactNod
   });
   const session = useMemo<Session>(() => {
     const forgetToken = (): void => setToken(null);
-    const api = createApiClient(token, forgetToken);
-    return { api, isSignedIn: Boolean(token), signIn: setToken, forgetToken };
+    const connection = connect(token, forgetToken);
+    return { ...connection, isSignedIn: Boolean(token), signIn: setToken, forgetToken };
   }, [token, setToken]);
 
   return (

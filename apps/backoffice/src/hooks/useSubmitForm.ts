@@ -1,6 +1,6 @@
 import { useForm, type FormErrors, type UseFormInput, type UseFormReturnType } from '@mantine/form';
+import { ApiError, isRefusal } from '@scooter/core/client';
 import type { SyntheticEvent } from 'react';
-import { ApiError, isRefusal } from '../contexts/apiClient';
 import type { Submit } from '../types/data';
 import { useTask } from './useTask';
 

@@ -1,11 +1,11 @@
 import type { Wallet } from '@scooter/core/api';
+import type { ApiError } from '@scooter/core/client';
 import {
   useMutation,
   useQuery,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { ApiError } from '../contexts/api/ApiError';
 import { useApi } from './useApi';
 import { useCities } from './useCities';
 import { usePhotoQueue } from './usePhotoQueue';

@@ -1,4 +1,4 @@
-import type { ApiClient } from '../contexts/api/ApiClient';
+import type { ApiClient } from '@scooter/core/client';
 import { ApiContext } from '../contexts/api/ApiContext';
 import { useRequired } from '../contexts/useRequired';
 

@@ -1,5 +1,5 @@
+import { Intent } from '@scooter/core/client';
 import { useState } from 'react';
-import { Intent } from '../contexts/api/intent';
 
 /** Pass it to `api.call`, so that trying again after a lost answer cannot act twice. */
 export function useIntent(): Intent {

@@ -1,4 +1,5 @@
 import type { RequestOf, User } from '@scooter/core/api';
+import type { ApiError } from '@scooter/core/client';
 import {
   useMutation,
   useQuery,
@@ -6,7 +7,6 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { ApiError } from '../contexts/api/ApiError';
 import { useApi } from './useApi';
 
 export const ME_KEY = ['me'];

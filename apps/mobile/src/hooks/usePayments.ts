@@ -6,7 +6,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { warnIfUnanswered } from '../contexts/api/ApiError';
+import { warnIfUnanswered } from '../contexts/api/failures';
 import { PaymentsContext } from '../contexts/payments/PaymentsContext';
 import { useRequired } from '../contexts/useRequired';
 import { useApi } from './useApi';

@@ -12,7 +12,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { warnIfUnanswered } from '../contexts/api/ApiError';
+import { warnIfUnanswered } from '../contexts/api/failures';
 import { WALLET_KEY } from '../contexts/query/rideCache';
 import { useApi } from './useApi';
 import { useIntent } from './useIntent';

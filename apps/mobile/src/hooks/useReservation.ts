@@ -1,5 +1,6 @@
 import { distanceM, START_RADIUS_M } from '@scooter/core';
 import type { LatLng, Reservation, ResponseOf } from '@scooter/core/api';
+import type { ApiError } from '@scooter/core/client';
 import {
   keepPreviousData,
   skipToken,
@@ -9,7 +10,6 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 import { Platform } from 'react-native';
-import type { ApiError } from '../contexts/api/ApiError';
 import { NO_RIDE, RIDE_KEY, storeRide, WALLET_KEY } from '../contexts/query/rideCache';
 import { useApi } from './useApi';
 import { useAppConfig } from './useAppConfig';

@@ -1,6 +1,6 @@
 import type { Position, Trip } from '@scooter/core/api';
+import type { ApiError } from '@scooter/core/client';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
-import type { ApiError } from '../contexts/api/ApiError';
 import { askVehicle } from '../contexts/api/askVehicle';
 import { RIDE_KEY, storeTrip } from '../contexts/query/rideCache';
 import { useApi } from './useApi';

@@ -1,12 +1,12 @@
 import { isLiveTrip } from '@scooter/core';
 import type { DamageReport, RequestOf, Trip, TripSummary } from '@scooter/core/api';
+import type { ApiError } from '@scooter/core/client';
 import {
   useMutation,
   useQuery,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import type { ApiError } from '../contexts/api/ApiError';
 import { tripKey, TRIPS_KEY } from '../contexts/query/rideCache';
 import { useApi } from './useApi';
 import { useIntent } from './useIntent';

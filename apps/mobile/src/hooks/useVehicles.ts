@@ -1,7 +1,7 @@
 import { distanceM } from '@scooter/core';
 import type { City, LatLng, Vehicle, VehicleChanges } from '@scooter/core/api';
+import type { ApiError } from '@scooter/core/client';
 import { skipToken, useQuery } from '@tanstack/react-query';
-import type { ApiError } from '../contexts/api/ApiError';
 import { useApi } from './useApi';
 import { useHasConnection } from './useHasConnection';
 import { useSavedCopy } from './useSavedCopy';

@@ -1,5 +1,4 @@
 export interface ServerSettings {
   /** With no trailing slash. */
   apiUrl: string;
-  sandboxSecret?: string;
 }

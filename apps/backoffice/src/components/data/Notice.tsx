@@ -1,6 +1,6 @@
 import { Box, Text } from '@mantine/core';
+import { ApiError } from '@scooter/core/client';
 import type { ReactNode } from 'react';
-import { ApiError } from '../../contexts/apiClient';
 import type { Tone } from '../../types/look';
 import { sentence } from '../format/labels';
 import classes from './data.module.css';

@@ -1,19 +1,12 @@
 import { notifications } from '@mantine/notifications';
 import type { EndpointKey, RequestOf, ResponseOf } from '@scooter/core/api';
+import { Intent } from '@scooter/core/client';
 import { useQueryClient } from '@tanstack/react-query';
-import { useRef } from 'react';
-import { v4 as uuid } from 'uuid';
-import { isRefusal } from '../../contexts/apiClient';
+import { useState } from 'react';
 import { useSession } from '../useContexts';
 import { RECORDS } from './useApiQuery';
 
 export type Action<K extends EndpointKey> = (request: RequestOf<K>) => Promise<ResponseOf<K>>;
-
-function fingerprint(request: object): string {
-  return JSON.stringify(request, (_, value: unknown) =>
-    value instanceof File ? [value.name, value.size, value.lastModified] : value,
-  );
-}
 
 /**
  * Sends a request. While its outcome is unknown, sending it again reuses its idempotency key, so
@@ -21,21 +14,8 @@ function fingerprint(request: object): string {
  */
 export function useApiCall<K extends EndpointKey>(key: K): Action<K> {
   const { api } = useSession();
-  const unsettledKeys = useRef(new Map<string, string>());
-
-  return async (request) => {
-    const attempt = fingerprint(request);
-    const idempotencyKey = unsettledKeys.current.get(attempt) ?? uuid();
-    unsettledKeys.current.set(attempt, idempotencyKey);
-    try {
-      const response = await api.call(key, request, { idempotencyKey });
-      unsettledKeys.current.delete(attempt);
-      return response;
-    } catch (error) {
-      if (isRefusal(error)) unsettledKeys.current.delete(attempt);
-      throw error;
-    }
-  };
+  const [intent] = useState(() => new Intent({ outlastsOtherRequests: true }));
+  return (request) => api.call(key, request, { intent });
 }
 
 interface Options {

@@ -79,7 +79,7 @@ const columnsAt = (now: Date): Column<StaffPromotion>[] => [
 ];
 
 export default function PromotionsScreen(): ReactNode {
-  const now = useSession().api.now();
+  const now = useSession().serverNow();
   const currency = useHomeCurrency();
   const promotions = useApiList('GET /ops/promotions');
   const create = useApiAction('POST /ops/promotions', 'Promotion created');

@@ -12,7 +12,7 @@ import { useChoiceFilter } from '../../hooks/useFilter';
 const LIVE = { true: 'Under way' };
 
 export default function TripsScreen(): ReactNode {
-  const { api } = useSession();
+  const { serverNow } = useSession();
   const cities = namesById(useWorkspace().cities);
   const [cityId, setCityId] = useChoiceFilter('city', cities);
   const [live, setLive] = useChoiceFilter('live', LIVE);
@@ -21,7 +21,7 @@ export default function TripsScreen(): ReactNode {
   const actions = (
     <AdminOnly>
       <DialogButton label="Export CSV">
-        <ExportDialog now={api.now()} onSubmit={download} />
+        <ExportDialog now={serverNow()} onSubmit={download} />
       </DialogButton>
     </AdminOnly>
   );

@@ -1,5 +1,5 @@
+import type { ApiError } from '@scooter/core/client';
 import type { ReactNode } from 'react';
-import type { ApiError } from '../../contexts/api/ApiError';
 import { isVehicleSilent } from '../../contexts/api/askVehicle';
 import { useSupport } from '../../hooks/useSupport';
 import { Notice } from '../ui/Notice';

@@ -1,3 +1,4 @@
+import type { ApiClient } from '@scooter/core/client';
 import { createContext, useEffect, useMemo, useState, type ReactElement } from 'react';
 import type { ProviderProps } from '../../types/ui';
 import { ConnectionContext } from '../connection/ConnectionContext';
@@ -5,7 +6,7 @@ import { useReconnection } from '../connection/useReconnection';
 import { revokeEndedToken } from '../session/revocation';
 import { SessionContext } from '../session/SessionContext';
 import { useRequired } from '../useRequired';
-import { ApiClient } from './ApiClient';
+import { createApiClient } from './createApiClient';
 import { ServerClock } from './ServerClock';
 import { serverSettings } from './serverSettings';
 
@@ -19,7 +20,7 @@ export function ApiProvider({ children }: ProviderProps): ReactElement {
 
   const api = useMemo(
     () =>
-      new ApiClient({
+      createApiClient({
         ...serverSettings,
         token,
         clock,

@@ -1,5 +1,5 @@
 import { MAX_VEHICLE_ATTEMPTS } from '@scooter/core';
-import { ApiError } from './ApiError';
+import { ApiError } from '@scooter/core/client';
 
 export function isVehicleSilent(error: unknown): boolean {
   return error instanceof ApiError && error.code === 'vehicle_no_response';

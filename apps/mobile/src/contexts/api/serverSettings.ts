@@ -5,5 +5,4 @@ const extra = Constants.expoConfig?.extra as Partial<ServerSettings> | undefined
 
 export const serverSettings: ServerSettings = {
   apiUrl: extra?.apiUrl ?? '',
-  sandboxSecret: extra?.sandboxSecret,
 };

@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
+import type { ApiClient } from '@scooter/core/client';
 import { onlineManager } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import type { ApiClient } from '../api/ApiClient';
 
 const PROBE_EVERY_MS = 1_500;
 

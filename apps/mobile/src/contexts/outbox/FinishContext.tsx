@@ -1,4 +1,5 @@
 import type { Position, Trip } from '@scooter/core/api';
+import type { ApiClient } from '@scooter/core/client';
 import { useQueryClient } from '@tanstack/react-query';
 import {
   createContext,
@@ -9,7 +10,6 @@ import {
   type ReactElement,
 } from 'react';
 import type { ProviderProps } from '../../types/ui';
-import type { ApiClient } from '../api/ApiClient';
 import { ApiContext } from '../api/ApiContext';
 import { askVehicle, isVehicleSilent } from '../api/askVehicle';
 import { ConnectionContext } from '../connection/ConnectionContext';

@@ -1,3 +1,4 @@
+import type { ApiClient } from '@scooter/core/client';
 import {
   createContext,
   useEffect,
@@ -7,7 +8,6 @@ import {
   type ReactElement,
 } from 'react';
 import type { ProviderProps } from '../../types/ui';
-import type { ApiClient } from '../api/ApiClient';
 import { ApiContext } from '../api/ApiContext';
 import { ConnectionContext } from '../connection/ConnectionContext';
 import { useRequired } from '../useRequired';

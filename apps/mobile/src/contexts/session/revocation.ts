@@ -1,5 +1,4 @@
-import type { ApiClient } from '../api/ApiClient';
-import { ApiError } from '../api/ApiError';
+import { type ApiClient, ApiError } from '@scooter/core/client';
 import { endedTokenStore } from './tokenStore';
 
 /** Tells the server of a sign-out that it has not heard of. If it fails, the token waits for another try. */

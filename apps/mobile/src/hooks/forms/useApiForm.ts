@@ -1,4 +1,5 @@
 import { yupResolver } from '@hookform/resolvers/yup';
+import type { ApiError } from '@scooter/core/client';
 import { useEffect } from 'react';
 import {
   useForm,
@@ -9,7 +10,7 @@ import {
   type Resolver,
 } from 'react-hook-form';
 import type { ObjectSchema } from 'yup';
-import { toApiError, type ApiError } from '../../contexts/api/ApiError';
+import { toApiError } from '../../contexts/api/failures';
 
 interface Options<Values extends FieldValues> {
   schema: ObjectSchema<Values>;

@@ -6,6 +6,7 @@ import { faRightFromBracket } from '@fortawesome/free-solid-svg-icons/faRightFro
 import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
 import { faUser } from '@fortawesome/free-solid-svg-icons/faUser';
 import type { User } from '@scooter/core/api';
+import { ApiError } from '@scooter/core/client';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -18,7 +19,6 @@ import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
 import { SwitchRow } from '../../components/ui/SwitchRow';
-import { ApiError } from '../../contexts/api/ApiError';
 import { LANGUAGE_NAMES } from '../../contexts/language/languageNames';
 import { useDataDownload } from '../../hooks/useDataDownload';
 import { useHasConnection } from '../../hooks/useHasConnection';

@@ -1,8 +1,8 @@
+import { Intent, type ApiClient } from '@scooter/core/client';
 import { once } from 'node:events';
 import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
 import type { AddressInfo } from 'node:net';
-import { ApiClient } from './ApiClient';
-import { Intent } from './intent';
+import { createApiClient } from './createApiClient';
 import { ServerClock } from './ServerClock';
 
 type Answer = (response: ServerResponse) => void;
@@ -34,7 +34,7 @@ function clientAnswered(...script: Answer[]) {
   requests = [];
   const parts = { clock: new ServerClock(), onReachability: jest.fn(), onTokenRefused: jest.fn() };
   const apiUrl = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
-  return { api: new ApiClient({ ...parts, apiUrl, token: 'mine' }), ...parts };
+  return { api: createApiClient({ ...parts, apiUrl, token: 'mine' }), ...parts };
 }
 
 const keysSent = () => requests.map(({ headers }) => headers['idempotency-key']);

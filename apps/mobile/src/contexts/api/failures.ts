@@ -1,0 +1,17 @@
+import { ApiError } from '@scooter/core/client';
+import { i18n } from '../language/i18n';
+
+export function toApiError(cause: unknown): ApiError {
+  return cause instanceof ApiError ? cause : ApiError.unanswered(i18n.t('common.noAnswer'));
+}
+
+/** For a purchase that failed. A plain "try again" could lead the rider to pay twice. */
+export function warnIfUnanswered(error: ApiError): never {
+  throw error.isUnanswered ? ApiError.unanswered(i18n.t('wallet.mayHavePaid')) : error;
+}
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: ApiError;
+  }
+}
