@@ -101,4 +101,9 @@ if (env.EAS_BUILD) {
   if (missing.length > 0) throw new Error(`Set ${missing.join(', ')}. See docs/phone-builds.md.`);
 }
 
+// The secret would go into the app, and bring the sandbox's code with it.
+if (env.EAS_BUILD_PROFILE === 'production' && env.EXPO_PUBLIC_SANDBOX_SECRET) {
+  throw new Error('Unset EXPO_PUBLIC_SANDBOX_SECRET for a store build. See docs/phone-builds.md.');
+}
+
 export default config;

@@ -1,6 +1,7 @@
 const { cpSync } = require('node:fs');
 const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+const { resolveRequest } = require('./scripts/store-resolver.cjs');
 
 // Metro cannot bundle a module worker, so the web map's is served as a static file.
 cpSync(
@@ -8,4 +9,7 @@ cpSync(
   join(__dirname, 'public/maplibre-gl-worker.mjs'),
 );
 
-module.exports = getDefaultConfig(__dirname);
+const config = getDefaultConfig(__dirname);
+config.resolver.resolveRequest = resolveRequest;
+
+module.exports = config;

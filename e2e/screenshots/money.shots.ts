@@ -29,7 +29,7 @@ tour('wallet', async ({ app, page, sandbox }) => {
   await app.shot('wallet-transactions', 'wallet.types.pack');
   await app.press('wallet.cards.add');
   await app.press('wallet.addCard.action');
-  await app.shot('wallet-test-cards', 'wallet.testBank.cardsTitle');
+  await app.shot('wallet-test-cards', 'testBank.cardsTitle');
 });
 
 tour('3-D Secure', async ({ app, page, sandbox }) => {
@@ -37,7 +37,7 @@ tour('3-D Secure', async ({ app, page, sandbox }) => {
   await app.goTo('account.menu.wallet');
   await press(page, /^€?10[.,]00/);
   await app.confirm('wallet.pay');
-  await app.shot('wallet-bank-check', 'wallet.testBank.secureTitle');
+  await app.shot('wallet-bank-check', 'testBank.secureTitle');
   await app.press('common.cancel');
   await app.shot('wallet-unconfirmed', 'wallet.open.confirm');
 });

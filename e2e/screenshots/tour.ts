@@ -8,9 +8,9 @@ import { expect, test } from '../support/sandbox';
 import { capture, isWanted, SCHEMES, type Look } from './capture';
 
 // Node takes the app's files for CommonJS, and finds no named exports in them.
-const { i18n }: { i18n: I18n } = createRequire(import.meta.url)(
-  '../../apps/mobile/src/contexts/language/i18n.ts',
-);
+const load = createRequire(import.meta.url);
+const { i18n }: { i18n: I18n } = load('../../apps/mobile/src/contexts/language/i18n.ts');
+load('../../apps/mobile/src/contexts/sandbox/texts.ts').addSandboxTexts();
 
 const LOCALES = { en: 'en-GB', fr: 'fr-FR' };
 const VIEWPORTS = [PHONE.viewport, { width: 320, height: 568 }];

@@ -9,6 +9,7 @@ const PLATFORMS = ['ios', 'android'];
 
 const env = {
   EXPO_NO_DOTENV: '1',
+  EXPO_PUBLIC_SANDBOX_SECRET: undefined,
   EXPO_PUBLIC_API_URL: 'https://api.example.com',
   GOOGLE_MAPS_IOS_KEY: 'ios-map-key',
   GOOGLE_MAPS_ANDROID_KEY: 'android-map-key',
@@ -20,6 +21,16 @@ const ANDROID_PERMISSIONS = [
   'CAMERA',
   'INTERNET',
   'VIBRATE',
+];
+
+/** A text from each part of the sandbox's code. Hermes keeps ASCII strings as they are. */
+const SANDBOX_MARKS = [
+  'X-Sandbox-Secret',
+  '/sandbox/stripe/',
+  '/sandbox/vehicles/',
+  'ExponentPushToken[',
+  'testBank.secureTitle',
+  'Choose a test card',
 ];
 
 const readJson = (...path) => JSON.parse(readFileSync(join(...path), 'utf8'));
@@ -62,20 +73,47 @@ function checkConfig() {
   console.log('Native config: permissions, their texts and the map keys are as expected');
 }
 
-function checkBundles() {
-  const folder = join(APP_DIR, '.expo', 'native-export');
+/** Gives the path of each platform's bundle. */
+function exportBundles(name, moreEnv) {
+  const folder = join(APP_DIR, '.expo', name);
   const platforms = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  expo(['export', ...platforms, '--output-dir', folder], { env, stdout: 'ignore' });
-
+  expo(['export', ...platforms, '--output-dir', folder], {
+    env: { ...env, ...moreEnv },
+    stdout: 'ignore',
+  });
   const { fileMetadata } = readJson(folder, 'metadata.json');
-  for (const platform of PLATFORMS) {
-    const { bundle } = fileMetadata[platform];
-    const sizeMb = statSync(join(folder, bundle)).size / 1e6;
+  return PLATFORMS.map((platform) => [platform, join(folder, fileMetadata[platform].bundle)]);
+}
+
+function sandboxMarksIn(bundle) {
+  const bytes = readFileSync(bundle);
+  return SANDBOX_MARKS.filter((mark) => bytes.includes(mark));
+}
+
+function checkStoreBundles() {
+  for (const [platform, bundle] of exportBundles('native-export')) {
+    const sizeMb = statSync(bundle).size / 1e6;
     console.log(`${platform}: ${sizeMb.toFixed(2)} MB of Hermes bytecode (budget ${BUDGET_MB} MB)`);
     assert.match(bundle, /\.hbc$/);
     assert.ok(sizeMb <= BUDGET_MB, `The ${platform} bundle is over its budget`);
+    assert.deepEqual(sandboxMarksIn(bundle), [], `The ${platform} store bundle has sandbox code`);
   }
+  console.log('Store bundles: no sandbox code');
+}
+
+/** This also shows that the marks can be found, without which their absence would prove nothing. */
+function checkSandboxBundles() {
+  const secret = { EXPO_PUBLIC_SANDBOX_SECRET: 'secret' };
+  for (const [platform, bundle] of exportBundles('sandbox-export', secret)) {
+    assert.deepEqual(
+      sandboxMarksIn(bundle),
+      SANDBOX_MARKS,
+      `The ${platform} bundle for the sandbox lacks its code`,
+    );
+  }
+  console.log('Bundles for the sandbox: all of its code');
 }
 
 checkConfig();
-checkBundles();
+checkStoreBundles();
+checkSandboxBundles();

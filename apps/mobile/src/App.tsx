@@ -4,15 +4,14 @@ import { useEffect, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SandboxHost } from './components/sandbox/SandboxHost';
 import { CrashBoundary } from './components/ui/CrashBoundary';
 import { ToastHost } from './components/ui/ToastHost';
-import { TestBank } from './components/wallet/TestBank';
 import { ApiProvider } from './contexts/api/ApiContext';
 import { CityProvider } from './contexts/city/CityContext';
 import { LanguageProvider } from './contexts/language/LanguageContext';
 import { FinishProvider } from './contexts/outbox/FinishContext';
 import { PhotoQueueProvider } from './contexts/outbox/PhotoQueueContext';
-import { PaymentsProvider } from './contexts/payments/PaymentsContext';
 import { PositionProvider } from './contexts/position/PositionContext';
 import { QueryProvider } from './contexts/query/QueryProvider';
 import { SessionProvider } from './contexts/session/SessionContext';
@@ -36,7 +35,7 @@ const PROVIDERS = [
   CrashBoundary,
   QueryProvider,
   FinishProvider,
-  PaymentsProvider,
+  SandboxHost,
 ];
 
 export function App(): ReactNode {
@@ -50,9 +49,6 @@ export function App(): ReactNode {
   if (!isReady) return null;
   return PROVIDERS.reduceRight<ReactNode>(
     (inner, Provider) => <Provider>{inner}</Provider>,
-    <>
-      <Navigator />
-      <TestBank />
-    </>,
+    <Navigator />,
   );
 }

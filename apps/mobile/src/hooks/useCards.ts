@@ -5,10 +5,9 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { PaymentsContext } from '../contexts/payments/PaymentsContext';
 import { WALLET_KEY } from '../contexts/query/rideCache';
-import { useRequired } from '../contexts/useRequired';
 import { useApi } from './useApi';
+import { useCardGateway } from './useCardGateway';
 import { useRefreshWallet } from './useWallet';
 
 export function useCards(): UseQueryResult<PaymentMethod[]> {
@@ -22,7 +21,7 @@ export function useCards(): UseQueryResult<PaymentMethod[]> {
 /** Gives null if the rider closes the card sheet. */
 export function useAddCard(): UseMutationResult<PaymentMethod | null, Error, void> {
   const api = useApi();
-  const { openGateway } = useRequired(PaymentsContext);
+  const openGateway = useCardGateway();
   return useMutation({
     async mutationFn() {
       const [gateway, { setupIntentId, clientSecret }] = await Promise.all([

@@ -1,8 +1,8 @@
 import type { Position, Trip } from '@scooter/core/api';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useSimulatedVehicle } from './sandbox/useSimulatedVehicle';
 import { useFinishes } from './useFinishes';
 import { usePhotoQueue } from './usePhotoQueue';
-import { useSimulatedVehicle } from './useSimulatedVehicle';
 
 interface ParkingPhoto {
   uri: string;

@@ -7,9 +7,8 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { warnIfUnanswered } from '../contexts/api/failures';
-import { PaymentsContext } from '../contexts/payments/PaymentsContext';
-import { useRequired } from '../contexts/useRequired';
 import { useApi } from './useApi';
+import { useCardGateway } from './useCardGateway';
 import { useIntent } from './useIntent';
 import { useRefreshWallet } from './useWallet';
 
@@ -36,7 +35,7 @@ export function useShop(
 /** Takes the rider through 3-D Secure if the bank asks. Backing out leaves the payment open. */
 export function useBankConfirmation(): (outcome: PaymentOutcome) => Promise<PaymentOutcome> {
   const api = useApi();
-  const { openGateway } = useRequired(PaymentsContext);
+  const openGateway = useCardGateway();
   return async (outcome) => {
     const { action, paymentId } = outcome;
     if (!action || !paymentId || !(await (await openGateway()).confirmPayment(action)))

@@ -1,7 +1,8 @@
 import type { User } from '@scooter/core/api';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { use, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getPushToken } from '../contexts/push/getPushToken';
+import { StandInsContext } from '../contexts/standIns/StandInsContext';
 import { useApi } from './useApi';
 import { useAppConfig } from './useAppConfig';
 import { useHasConnection } from './useHasConnection';
@@ -14,14 +15,17 @@ export function usePushRegistration(rider: User | undefined): void {
   const toast = useToast();
   const hasConnection = useHasConnection();
   const simulated = useAppConfig().data?.simulated;
+  const standIns = use(StandInsContext);
   const isOn = rider?.notificationsOn;
   const wasSwitchedOff = useRef(false);
 
   const register = useEffectEvent(async () => {
     const justSwitchedOn = wasSwitchedOff.current;
     wasSwitchedOff.current = false;
-    // The sandbox's stand-in takes any token, and its page shows what was sent.
-    const phone = simulated ? { token: `ExponentPushToken[${rider?.id}]` } : await getPushToken();
+    const phone =
+      simulated && standIns && rider
+        ? { token: standIns.pushTokenOf(rider.id) }
+        : await getPushToken();
     if (phone === 'denied' && justSwitchedOn) toast.fail(t('wallet.offers.pushDenied'));
     if (phone && phone !== 'denied') await api.call('PUT /me/push-token', { body: phone });
   });

@@ -3,9 +3,9 @@ import type { ApiError } from '@scooter/core/client';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { askVehicle } from '../contexts/api/askVehicle';
 import { RIDE_KEY, storeTrip } from '../contexts/query/rideCache';
+import { useSimulatedVehicle } from './sandbox/useSimulatedVehicle';
 import { useApi } from './useApi';
 import { useIntent } from './useIntent';
-import { useSimulatedVehicle } from './useSimulatedVehicle';
 
 export type TripAction<Input = void> = UseMutationResult<Trip, ApiError, Input>;
 

@@ -1,4 +1,4 @@
-import type { PaymentOutcome, TestCard } from '@scooter/core/api';
+import type { PaymentOutcome } from '@scooter/core/api';
 
 export type PaymentAction = NonNullable<PaymentOutcome['action']>;
 
@@ -11,8 +11,3 @@ export interface CardGateway {
   /** Takes the rider through 3-D Secure. */
   confirmPayment(action: PaymentAction): Promise<boolean>;
 }
-
-/** What the sandbox's stand-in for Stripe's own screens is asking. Undefined means cancelled. */
-export type TestBankQuestion =
-  | { kind: 'card'; cards: TestCard[]; answer: (cardId?: string) => void }
-  | { kind: 'authenticate'; answer: (approve?: boolean) => void };

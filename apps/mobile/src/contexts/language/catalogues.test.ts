@@ -1,3 +1,4 @@
+import { sandboxCatalogues } from '../sandbox/texts';
 import * as en from './catalogues/en';
 import * as es from './catalogues/es';
 import * as fr from './catalogues/fr';
@@ -15,5 +16,12 @@ it.each(Object.entries({ es, fr, it: italian }))(
   'every %s text fills in the same values as the English',
   (_, catalogue) => {
     expect(placeholdersOf(catalogue)).toEqual(placeholdersOf(en));
+  },
+);
+
+it.each(Object.entries(sandboxCatalogues))(
+  'so does every %s text of the sandbox',
+  (_, catalogue) => {
+    expect(placeholdersOf(catalogue)).toEqual(placeholdersOf(sandboxCatalogues.en));
   },
 );

@@ -1,5 +1,6 @@
 import type { Language } from '@scooter/core';
 import { createInstance } from 'i18next';
+import type * as sandbox from '../sandbox/catalogues/en';
 import * as en from './catalogues/en';
 import * as es from './catalogues/es';
 import * as fr from './catalogues/fr';
@@ -28,6 +29,6 @@ void i18n.init({
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: Catalogue };
+    resources: { translation: Catalogue & typeof sandbox };
   }
 }

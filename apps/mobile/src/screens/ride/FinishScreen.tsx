@@ -11,11 +11,11 @@ import { Notice } from '../../components/ui/Notice';
 import { Panel } from '../../components/ui/Panel';
 import { Screen } from '../../components/ui/Screen';
 import { space } from '../../contexts/theme/tokens';
+import { useVehicleFollowingRider } from '../../hooks/sandbox/useSimulatedVehicle';
 import { useFinishes } from '../../hooks/useFinishes';
 import { useFinishTrip } from '../../hooks/useFinishTrip';
 import { useHasConnection } from '../../hooks/useHasConnection';
 import { usePosition } from '../../hooks/usePosition';
-import { useVehicleFollowingRider } from '../../hooks/useSimulatedVehicle';
 import { useVehicleCommand } from '../../hooks/useTripActions';
 
 /** The shutter needs no connection: the spot has been checked, and the photo stops the meter. */
