@@ -1,3 +1,4 @@
+import type { Currency } from '@scooter/core';
 import type { City } from '@scooter/core/api';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { useApi } from './useApi';
@@ -12,4 +13,8 @@ export function useCities(): UseQueryResult<City[]> {
     queryFn: async () => (await api.call('GET /cities')).items,
     refetchInterval: REFRESH_MS,
   });
+}
+
+export function useCurrencies(): Currency[] {
+  return [...new Set(useCities().data?.map(({ currency }) => currency))];
 }

@@ -1,8 +1,8 @@
-import type { City, User, Wallet } from '@scooter/core/api';
+import { findVisibleObstacle, type Currency, type VisibleObstacle } from '@scooter/core';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from './useFormat';
 import { useMe } from './useMe';
-import { useWallet } from './useWallet';
+import { useAllWallets } from './useWallet';
 
 export type BlockKind =
   'noLicence' | 'pending' | 'rejected' | 'expired' | 'terms' | 'debt' | 'location';
@@ -12,29 +12,37 @@ export interface RidingBlock {
   reason: string;
   /** Names the way forward. */
   fixLabel: string;
+  /** The wallet that holds the debt, which need not be this city's. */
+  debtCurrency?: Currency;
 }
 
-function accountBlock(user: User | undefined, wallet: Wallet | undefined): BlockKind | undefined {
-  if (!user) return undefined;
-  if (!user.hasValidLicence) {
-    const status = user.licence?.status ?? 'noLicence';
-    return status === 'approved' ? 'expired' : status;
-  }
-  if (user.acceptedTermsVersion !== user.currentTermsVersion) return 'terms';
-  return wallet && wallet.debtCents > 0 ? 'debt' : undefined;
-}
+const KINDS: Record<VisibleObstacle['code'], BlockKind | undefined> = {
+  // The navigator keeps such a rider in sign-up.
+  profile_incomplete: undefined,
+  terms_not_accepted: 'terms',
+  licence_missing: 'noLicence',
+  licence_pending: 'pending',
+  licence_rejected: 'rejected',
+  licence_expired: 'expired',
+  debt: 'debt',
+};
 
 /** The first thing that the rider must mend before reserving. The server checks them all again. */
-export function useRidingBlock(
-  city: Pick<City, 'currency'> | undefined,
-  isLocationDenied: boolean,
-): RidingBlock | undefined {
+export function useRidingBlock({ isLocationDenied = false } = {}): RidingBlock | undefined {
   const { t } = useTranslation();
   const format = useFormat();
   const { data: user } = useMe();
-  const { data: wallet } = useWallet(city?.currency);
-  const kind = accountBlock(user, wallet) ?? (isLocationDenied ? 'location' : undefined);
+  const wallets = useAllWallets();
+  const obstacle = user && findVisibleObstacle(user, wallets);
+  const kind = (obstacle && KINDS[obstacle.code]) ?? (isLocationDenied ? 'location' : undefined);
   if (!kind) return undefined;
-  const amount = wallet ? format.money(wallet.debtCents, wallet.currency) : '';
-  return { kind, reason: t(`map.block.${kind}`, { amount }), fixLabel: t(`map.fix.${kind}`) };
+
+  const debt = obstacle?.code === 'debt' ? obstacle : undefined;
+  const amount = debt ? format.money(debt.debtCents, debt.currency) : '';
+  return {
+    kind,
+    reason: t(`map.block.${kind}`, { amount }),
+    fixLabel: t(`map.fix.${kind}`),
+    debtCurrency: debt?.currency,
+  };
 }

@@ -1,23 +1,41 @@
 import type { Currency } from '@scooter/core';
 import type { Wallet, WalletTx } from '@scooter/core/api';
-import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import type { ApiClient } from '@scooter/core/client';
+import {
+  useQueries,
+  useQuery,
+  useQueryClient,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import { useCallback, useEffect, useRef } from 'react';
 import { WALLET_KEY } from '../contexts/query/rideCache';
 import { useApi } from './useApi';
+import { useCurrencies } from './useCities';
 import { usePagedList, type PagedList } from './usePagedList';
 
 const PENDING_POLL_MS = 3000;
 
-export function useWallet(currency: Currency | undefined): UseQueryResult<Wallet> {
-  const api = useApi();
-  return useQuery({
+function walletQuery(api: ApiClient, currency: Currency | undefined): UseQueryOptions<Wallet> {
+  return {
     queryKey: [...WALLET_KEY, currency],
     queryFn: () => api.call('GET /wallet', { query: { currency } }),
     enabled: currency !== undefined,
     refetchInterval: ({ state }) =>
       state.data?.openPayments.some(({ status }) => status === 'pending') === true &&
       PENDING_POLL_MS,
-  });
+  };
+}
+
+export function useWallet(currency: Currency | undefined): UseQueryResult<Wallet> {
+  return useQuery(walletQuery(useApi(), currency));
+}
+
+/** Those that have loaded, in every currency that a city charges in, and so that a fare can be owed in. */
+export function useAllWallets(): Wallet[] {
+  const api = useApi();
+  const queries = useCurrencies().map((currency) => walletQuery(api, currency));
+  return useQueries({ queries }).flatMap(({ data }) => data ?? []);
 }
 
 export function useTransactions(): PagedList<WalletTx> {

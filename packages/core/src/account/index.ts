@@ -1,4 +1,5 @@
 export * from './age';
 export * from './contact';
+export * from './eligibility';
 export * from './licence';
 export * from './name';

@@ -20,17 +20,22 @@ interface BlockFixProps {
 }
 
 /** Gives its child the action that leads to where a block is mended. */
-export function BlockFix({ block: { kind, fixLabel }, children }: BlockFixProps): ReactElement {
+export function BlockFix({
+  block: { kind, fixLabel, debtCurrency },
+  children,
+}: BlockFixProps): ReactElement {
   const navigation = useNavigation<ScreenProps<'Map'>['navigation']>();
   const { retry } = usePosition();
+
+  function mend(openSettings: () => void): void {
+    if (kind === 'location') openSettings();
+    else if (debtCurrency) navigation.navigate('Wallet', { currency: debtCurrency });
+    else navigation.navigate(MENDED_ON[kind]);
+  }
+
   return (
     <SettingsOpener permission="location" onRetry={retry}>
-      {(openSettings) =>
-        children({
-          label: fixLabel,
-          onPress: kind === 'location' ? openSettings : () => navigation.navigate(MENDED_ON[kind]),
-        })
-      }
+      {(openSettings) => children({ label: fixLabel, onPress: () => mend(openSettings) })}
     </SettingsOpener>
   );
 }

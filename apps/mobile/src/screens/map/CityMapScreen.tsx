@@ -36,7 +36,7 @@ export function CityMapScreen({ city, navigation }: CityMapScreenProps): ReactEl
   const hasRide = isUnderWay(useRide().data);
   const zones = useZones(city.id);
   const styleUrl = useAppConfig().data?.mapStyleUrl;
-  const block = useRidingBlock(city, status === 'denied');
+  const block = useRidingBlock({ isLocationDenied: status === 'denied' });
   const [focus, setFocus] = useMapFocus(city, position);
   const [choice, setChoice] = useState<TypeChoice>('all');
   const [sheet, setSheet] = useState<SheetContent>();

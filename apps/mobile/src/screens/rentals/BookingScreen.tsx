@@ -46,7 +46,7 @@ function BookingForm({
   const { t } = useTranslation();
   const { money } = useFormat();
   const hasConnection = useHasConnection();
-  const block = useRidingBlock(point, false);
+  const block = useRidingBlock();
   const { data: wallet } = useWallet(point.currency);
   const card = useCards().data?.find(({ isDefault }) => isDefault);
   const book = useBook();

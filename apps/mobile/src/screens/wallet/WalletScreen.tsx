@@ -13,7 +13,7 @@ import { TransactionRow } from '../../components/wallet/TransactionRow';
 import { WalletBalance } from '../../components/wallet/WalletBalance';
 import { WalletCards } from '../../components/wallet/WalletCards';
 import { space } from '../../contexts/theme/tokens';
-import { useCities } from '../../hooks/useCities';
+import { useCurrencies } from '../../hooks/useCities';
 import { useCity } from '../../hooks/useCity';
 import { useRefreshWhenSettled, useTransactions, useWallet } from '../../hooks/useWallet';
 import type { ScreenProps } from '../../types/navigation';
@@ -21,7 +21,7 @@ import type { ScreenProps } from '../../types/navigation';
 export function WalletScreen({ navigation, route }: ScreenProps<'Wallet'>): ReactElement {
   const { t } = useTranslation();
   const { city } = useCity();
-  const currencies = [...new Set(useCities().data?.map(({ currency }) => currency))];
+  const currencies = useCurrencies();
   const walletQuery = useWallet(route.params?.currency ?? city?.currency);
   const transactions = useTransactions();
   const addCard = (): void => navigation.navigate('AddCard');
