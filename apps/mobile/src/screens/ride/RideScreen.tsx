@@ -10,9 +10,9 @@ import type { ScreenProps } from '../../types/navigation';
 import { ActiveTripScreen } from './ActiveTripScreen';
 import { FinishScreen } from './FinishScreen';
 import { LockingScreen } from './LockingScreen';
-import { Receipt } from './ReceiptScreen';
 import { ReservationOverScreen } from './ReservationOverScreen';
 import { ReservationScreen } from './ReservationScreen';
+import { TripEndedScreen } from './TripEndedScreen';
 import { TripStartScreen } from './TripStartScreen';
 
 /**
@@ -39,7 +39,7 @@ export function RideScreen({ navigation }: ScreenProps<'Ride'>): ReactElement {
   function tripScreen(trip: Trip): ReactNode {
     const finish = kept.find(({ tripId }) => tripId === trip.id);
     if (finish) return <LockingScreen trip={trip} photoTakenAt={finish.photoTakenAt} />;
-    if (!isLive) return <Receipt tripId={trip.id} onDone={close} />;
+    if (!isLive) return <TripEndedScreen tripId={trip.id} onDone={close} />;
     if (trip.state === 'starting') return <TripStartScreen trip={trip} />;
     if (trip.state === 'finishing') return <FinishScreen trip={trip} />;
     return <ActiveTripScreen trip={trip} onMenu={openMenu} />;
