@@ -5,7 +5,6 @@ import { beginRide, parkingPhoto, reserve } from '@scooter/sandbox/testing/ride'
 import { sql } from 'drizzle-orm';
 import mqtt from 'mqtt';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
-import { vehicles } from './modules/fleet/tables';
 
 const RACES = 1000;
 const RACES_AT_ONCE = 5;

@@ -127,7 +127,7 @@ function coverObstacle(standing: Standing, requirements: Requirements): Obstacle
 }
 
 /** Goes by the currency's code, so that the app and the server name the same debt. */
-function debtObstacle(debts: readonly Debt[]): DebtObstacle | undefined {
+export function debtObstacle(debts: readonly Debt[]): DebtObstacle | undefined {
   const [first] = debts
     .filter(({ debtCents }) => debtCents > 0)
     .sort((a, b) => (a.currency < b.currency ? -1 : 1));

@@ -1,4 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
+import type { VehicleState } from '@scooter/core';
 import type { LatLng } from '@scooter/core/api';
 import type { VehicleRow } from '@scooter/server';
 import { connectToBroker, reportTopic, roundTrip } from '@scooter/server/vehicles';
@@ -47,6 +48,18 @@ export async function openFleetOfOne(
     ids: [id = ''],
   } = await openFleet(sandbox, [row]);
   return { cityId, id };
+}
+
+/** Changes a vehicle's state with no rider behind it. False if it was not in `from`. */
+export function forceState(
+  { server }: TestSandbox,
+  id: string,
+  from: VehicleState,
+  to: VehicleState,
+): Promise<boolean> {
+  return server.platform.db.transaction((tx) =>
+    server.fleet.changeState(tx, id, { from, to }, { by: 'server' }),
+  );
 }
 
 /** Publishes on a vehicle's report topic, past the simulator. */

@@ -22,7 +22,7 @@ export { Purse } from './bills/purse';
 export { checkBooks, reconcile } from './books/check-books';
 export { checkLedger } from './books/ledger-checks';
 export type { FareDescription } from './fares';
-export type { Owner } from './ledger';
+export { balancesOf, type Owner } from './ledger';
 export { addPass, passesEndingAfter } from './passes';
 export { purchaseFailed, purchasePaid, type ClosedPurchase } from './purchases';
 export { bills, walletTransactions } from './tables';

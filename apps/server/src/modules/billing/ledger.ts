@@ -51,8 +51,16 @@ export async function lockWallet(tx: Tx, { userId, currency }: Owner): Promise<B
   return onlyRow(await upsertWallet(tx).execute({ userId, currency }));
 }
 
+const selectWallets = prepared('wallets_of', (db) =>
+  db
+    .select()
+    .from(wallets)
+    .where(eq(wallets.userId, sql.placeholder('userId')))
+    .orderBy(wallets.currency),
+);
+
 export function balancesOf(db: Db, userId: string): Promise<Balances[]> {
-  return db.select().from(wallets).where(eq(wallets.userId, userId)).orderBy(wallets.currency);
+  return selectWallets(db).execute({ userId });
 }
 
 export async function balancesIn(

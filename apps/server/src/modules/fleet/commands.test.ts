@@ -1,6 +1,7 @@
 import { useSandbox } from '@scooter/sandbox/testing';
-import { openFleetOfOne, setBrokerDown } from '@scooter/sandbox/testing/fleet';
+import { forceState, openFleetOfOne, setBrokerDown } from '@scooter/sandbox/testing/fleet';
 import { describe, expect, it, onTestFinished } from 'vitest';
+import { BY_SERVER } from './history';
 
 // A late answer and a broker's outage must each land within a wait, even on a machine that stalls.
 const sandbox = await useSandbox({ demo: false, settings: { VEHICLE_TIMEOUT_MS: '4000' } });
@@ -10,14 +11,14 @@ async function move(
   id: string,
   ...[from, to]: ['available', 'in_trip'] | ['in_trip', 'available' | 'offline']
 ): Promise<void> {
-  expect(await fleet.changeState(platform.db, id, from, to)).toBe(true);
+  expect(await forceState(sandbox, id, from, to)).toBe(true);
   await platform.changes.catchUp();
 }
 
 async function ridden(): Promise<string> {
   const { id } = await openFleetOfOne(sandbox);
   await move(id, 'available', 'in_trip');
-  expect(await fleet.command(id, 'unlock')).toBe('confirmed');
+  expect(await fleet.command(id, 'unlock', BY_SERVER)).toBe('confirmed');
   return id;
 }
 
@@ -31,14 +32,14 @@ describe('a command', () => {
   it('to lock is refused while the vehicle moves', async () => {
     const id = await ridden();
     await sandbox.setVehicle(id, { speedKmh: 20 });
-    expect(await fleet.command(id, 'lock')).toBe('moving');
+    expect(await fleet.command(id, 'lock', BY_SERVER)).toBe('moving');
     expect(isLocked(id)).toBe(false);
   });
 
   it('goes unanswered by a deaf vehicle, whatever else it reports', async () => {
     const { id } = await openFleetOfOne(sandbox);
     await sandbox.setVehicle(id, { fault: 'deaf' });
-    const outcome = fleet.command(id, 'lock');
+    const outcome = fleet.command(id, 'lock', BY_SERVER);
     await sandbox.setVehicle(id, { batteryPct: 70 });
     expect(await outcome).toBe('no_answer');
   });
@@ -46,22 +47,22 @@ describe('a command', () => {
   it('is confirmed by a late answer to the try before it', async () => {
     const id = await ridden();
     await sandbox.setVehicle(id, { fault: 'late' });
-    expect(await fleet.command(id, 'lock')).toBe('no_answer');
-    expect(await fleet.command(id, 'lock')).toBe('confirmed');
+    expect(await fleet.command(id, 'lock', BY_SERVER)).toBe('no_answer');
+    expect(await fleet.command(id, 'lock', BY_SERVER)).toBe('confirmed');
   });
 
   it('does not blame the vehicle when the broker fails, and works again after', async () => {
     const id = await ridden();
     await sandbox.setVehicle(id, { fault: 'deaf' });
-    const interrupted = fleet.command(id, 'horn');
+    const interrupted = fleet.command(id, 'horn', BY_SERVER);
     onTestFinished(() => setBrokerDown(sandbox, false));
     await setBrokerDown(sandbox, true);
-    expect(await fleet.command(id, 'horn')).toBe('broker_down');
+    expect(await fleet.command(id, 'horn', BY_SERVER)).toBe('broker_down');
     await setBrokerDown(sandbox, false);
     expect(await interrupted).toBe('broker_down');
 
     await sandbox.setVehicle(id, { fault: 'none' });
-    expect(await fleet.command(id, 'lock')).toBe('confirmed');
+    expect(await fleet.command(id, 'lock', BY_SERVER)).toBe('confirmed');
   });
 });
 
@@ -95,7 +96,7 @@ describe('a change of state', () => {
   it('has one winner', async () => {
     const { id } = await openFleetOfOne(sandbox);
     const tries = Array.from({ length: 20 }, () =>
-      fleet.changeState(platform.db, id, 'available', 'reserved'),
+      forceState(sandbox, id, 'available', 'reserved'),
     );
     expect((await Promise.all(tries)).filter(Boolean)).toHaveLength(1);
   });

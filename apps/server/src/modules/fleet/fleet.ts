@@ -1,4 +1,4 @@
-import { on } from 'node:events';
+import { EventEmitter, on } from 'node:events';
 import type { Action, VehicleLink } from '../../gateways/vehicles';
 import { found, type Tx } from '../../platform';
 import type { FleetNeeds } from '.';
@@ -8,7 +8,7 @@ import { Importer } from './imports/importer';
 import type { Registry } from './registry/registry';
 import { Intake } from './reports/intake';
 import { changeState, type StateChange } from './states';
-import type { CommandOutcome, LiveVehicle, Report } from './types';
+import type { CommandOutcome, LiveVehicle, ReportListener } from './types';
 import { isRentable } from './vehicle';
 
 /** What other modules may know of vehicles, and do to them. Reads come from memory. */
@@ -94,12 +94,16 @@ export class Fleet {
    * process may not have heard yet that it is in a trip.
    */
   reportsInUse(): AsyncIterable<[vehicleId: string]> {
-    return on(this.intake.heard, 'in use') as AsyncIterable<[string]>;
+    const heard = new EventEmitter();
+    this.onReport(
+      ({ id, state }, { locked }) => (state === 'in_trip' || !locked) && heard.emit('report', id),
+    );
+    return on(heard, 'report') as AsyncIterable<[string]>;
   }
 
-  /** For the sandbox, which waits for its twins' reports. */
-  onReport(listener: (vehicle: LiveVehicle, report: Report) => void): void {
-    this.intake.heard.on('report', listener);
+  /** Also for the sandbox, which waits for its twins' reports. */
+  onReport(listener: ReportListener): void {
+    this.intake.listeners.push(listener);
   }
 
   /** Resolves once all that reports have set off so far is done, and the broker has our commands. */

@@ -48,6 +48,9 @@ export interface LiveVehicle {
  */
 export type CommandOutcome = 'confirmed' | 'moving' | 'no_answer' | 'broker_down';
 
+/** Runs for every accepted report, thousands of times a second, so it should return at once. */
+export type ReportListener = (vehicle: LiveVehicle, report: Report) => void;
+
 export interface VehicleRow {
   plate: string;
   type: VehicleType;

@@ -1,11 +1,16 @@
 import type { RequestOf } from '@scooter/core/api';
 import { useSandbox } from '@scooter/sandbox/testing';
-import { openFleet, openFleetOfOne, setBrokerDown } from '@scooter/sandbox/testing/fleet';
+import {
+  forceState,
+  openFleet,
+  openFleetOfOne,
+  setBrokerDown,
+} from '@scooter/sandbox/testing/fleet';
 import mqtt from 'mqtt';
 import { expect, it, onTestFinished } from 'vitest';
 
 const sandbox = await useSandbox({ demo: false });
-const { fleet, platform } = sandbox.server;
+const { fleet } = sandbox.server;
 const admin = await sandbox.admin();
 
 async function plates(query: RequestOf<'GET /ops/vehicles'>['query']): Promise<string[]> {
@@ -64,7 +69,7 @@ it('takes a vehicle out of service and returns it', async () => {
 
 it('neither withdraws, frees nor locks a vehicle in a trip', async () => {
   const params = await openFleetOfOne(sandbox);
-  await fleet.changeState(platform.db, params.id, 'available', 'in_trip');
+  await forceState(sandbox, params.id, 'available', 'in_trip');
   const maintain = (on: boolean) =>
     admin.send('POST /ops/vehicles/:id/maintenance', { params, body: { on } });
   expect((await maintain(true)).body.code).toBe('vehicle_held');

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import { useSandbox, type Rider } from '@scooter/sandbox/testing';
 import { approveLicence, newcomer, useStripe, walletOf } from '@scooter/sandbox/testing/money';
 import { describe, expect, it } from 'vitest';
-import { createPromotion } from './promotions';
 
 const sandbox = await useSandbox();
 useStripe(sandbox);

@@ -1,7 +1,7 @@
 import { MIN_AGE } from '@scooter/core';
 import type { PaymentOutcome } from '@scooter/core/api';
 import { newId, refuse, type Tx } from '../../platform';
-import { requireNoDebt } from '../billing';
+import { balancesOf } from '../billing';
 import { lockLiveRider, lockRider, requireEligible, type LockedRider } from '../identity';
 import type { RentalDesk } from '.';
 import { quoteStay } from './quote';
@@ -42,14 +42,16 @@ async function hold(
   const now = clock.now();
   const point = await lockPoint(tx, request.pointId);
   const { stay, offer, priceCents, startsAt, available } = await quoteStay(tx, point, request, now);
-  const termsVersion = await requireEligible(rider, {
-    onDate: todayAt(point, now),
-    validThrough: stay.endDate,
-    minAge: MIN_AGE,
-    categories: offer.categories,
-    needsCurrentTerms: true,
-  });
-  await requireNoDebt(tx, userId);
+  const termsVersion = await requireEligible(
+    rider,
+    {
+      onDate: todayAt(point, now),
+      validThrough: stay.endDate,
+      minAge: MIN_AGE,
+      categories: offer.categories,
+    },
+    await balancesOf(tx, userId),
+  );
   if (!available) throw refuse.sold_out();
   if (quotedCents !== undefined && quotedCents !== priceCents) throw refuse.price_changed();
 

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@scooter/core';
-import { pointForm } from '@scooter/core/api';
 import { useSandbox } from '@scooter/sandbox/testing';
 import { chargeFare, giveCredit, walletOf } from '@scooter/sandbox/testing/money';
 import { reserve } from '@scooter/sandbox/testing/ride';

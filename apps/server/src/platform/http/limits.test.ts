@@ -2,12 +2,11 @@ import { once } from 'node:events';
 import { connect } from 'node:net';
 import { Readable } from 'node:stream';
 import { text } from 'node:stream/consumers';
-import { MAX_IMPORT_BYTES, MAX_PAGE_SIZE, MAX_PHOTO_BYTES, vehicle } from '@scooter/core/api';
+import { MAX_IMPORT_BYTES, MAX_PAGE_SIZE, MAX_PHOTO_BYTES } from '@scooter/core/api';
 import { useSandbox } from '@scooter/sandbox/testing';
 import { licenceForm, signIn } from '@scooter/sandbox/testing/accounts';
 import { beginRide } from '@scooter/sandbox/testing/ride';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { tooLarge } from '../refusal';
 
 const JSON_LIMIT_BYTES = 64 * 1024;
 const sandbox = await useSandbox();

@@ -13,7 +13,6 @@ import { MoneyModel, type ModelFare } from '@scooter/sandbox/testing/money-model
 import { beginRide, finishRide, freshVehicle } from '@scooter/sandbox/testing/ride';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import type { Step } from '../../identity/privacy/deletion-page';
 
 const sandbox = await useSandbox();
 const stripe = sandbox.standIns.stripe.simulator;

@@ -8,7 +8,6 @@ import {
   walletOf,
 } from '@scooter/sandbox/testing/money';
 import { describe, expect, it } from 'vitest';
-import { cardsOf } from './saved-cards';
 
 const sandbox = await useSandbox();
 const stripe = useStripe(sandbox);

@@ -1,15 +1,7 @@
-import type { Currency } from '@scooter/core';
+import { debtObstacle, type Currency } from '@scooter/core';
 import type { PaymentOutcome } from '@scooter/core/api';
-import { and, eq, sql } from 'drizzle-orm';
-import {
-  inEveryLanguage,
-  prepared,
-  refuse,
-  type Db,
-  type Platform,
-  type Tx,
-} from '../../../platform';
-import { lockLiveRider } from '../../identity';
+import type { Db, Platform, Tx } from '../../../platform';
+import { lockLiveRider, refusalFor } from '../../identity';
 import type { Bills } from '../bills/bills';
 import type { Purse } from '../bills/purse';
 import { openPaymentFor } from '../bills/settling';
@@ -24,24 +16,10 @@ import {
   openPaymentsOf,
   outcomeOf,
 } from '../payments/payments';
-import { wallets } from '../tables';
 
-const selectDebt = prepared('debt_of', (db) =>
-  db
-    .select({ currency: wallets.currency, debtCents: wallets.debtCents })
-    .from(wallets)
-    .where(and(eq(wallets.userId, sql.placeholder('userId')), sql`${wallets.debtCents} > 0`))
-    .orderBy(wallets.currency),
-);
-
-/** Debt in any currency counts, so the refusal names the amount. */
 export async function requireNoDebt(db: Db, userId: string): Promise<void> {
-  const [owing] = await selectDebt(db).execute({ userId });
-  if (!owing) return;
-  const style = { style: 'currency', currency: owing.currency } as const;
-  throw refuse.debt({
-    amount: inEveryLanguage((language) => (owing.debtCents / 100).toLocaleString(language, style)),
-  });
+  const obstacle = debtObstacle(await balancesOf(db, userId));
+  if (obstacle) throw refusalFor(obstacle);
 }
 
 export interface DebtRequest {

@@ -1,11 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import type { Alert } from '@scooter/core/api';
 import { useSandbox } from '@scooter/sandbox/testing';
-import { openFleet, openFleetOfOne, setBrokerDown } from '@scooter/sandbox/testing/fleet';
+import {
+  forceState,
+  openFleet,
+  openFleetOfOne,
+  setBrokerDown,
+} from '@scooter/sandbox/testing/fleet';
 import { expect, it, onTestFinished } from 'vitest';
+import { raiseAlert } from './alerts';
 
 const sandbox = await useSandbox({ demo: false });
-const { fleet, platform } = sandbox.server;
+const { db, clock } = sandbox.server.platform;
+const raise = (alert) => db.transaction((tx) => raiseAlert(tx, alert, clock.now()));
 const admin = await sandbox.admin();
 
 async function alertsOf(vehicleId: string): Promise<Alert[]> {
@@ -67,10 +74,10 @@ it('does not count our own broker’s outage as a vehicle’s silence', async ()
 it('raises a missed lock once for a trip, and closes it when the vehicle locks', async () => {
   const { id } = await openFleetOfOne(sandbox);
   await sandbox.setVehicle(id, { fault: 'deaf', locked: false });
-  await fleet.changeState(platform.db, id, 'available', 'offline');
+  await forceState(sandbox, id, 'available', 'offline');
   const alert = { kind: 'no_lock', vehicleId: id, tripId: randomUUID() } as const;
-  await fleet.alerts.raise(platform.db, alert);
-  await fleet.alerts.raise(platform.db, alert);
+  await raise(alert);
+  await raise(alert);
   expect(await alertsOf(id)).toMatchObject([alert]);
 
   await sandbox.setVehicle(id, { fault: 'none' });
@@ -80,8 +87,7 @@ it('raises a missed lock once for a trip, and closes it when the vehicle locks',
 it('pages one kind, oldest first', async () => {
   const { ids } = await openFleet(sandbox, [{}, {}, {}]);
   const kind = 'missing_photo';
-  for (const vehicleId of ids)
-    await fleet.alerts.raise(platform.db, { kind, vehicleId, tripId: randomUUID() });
+  for (const vehicleId of ids) await raise({ kind, vehicleId, tripId: randomUUID() });
   const first = await admin.call('GET /ops/alerts', { query: { kind, limit: 2 } });
   const second = await admin.call('GET /ops/alerts', { query: { kind, cursor: first.nextCursor } });
   expect([...first.items, ...second.items].map((alert) => alert.vehicleId)).toEqual(ids);

@@ -1,5 +1,5 @@
 import { useSandbox } from '@scooter/sandbox/testing';
-import { openFleet, openFleetOfOne, rowAt } from '@scooter/sandbox/testing/fleet';
+import { forceState, openFleet, openFleetOfOne, rowAt } from '@scooter/sandbox/testing/fleet';
 import { pointAt } from '@scooter/sandbox/testing/zones';
 import { expect, it } from 'vitest';
 import { vehicleImportBatches } from '../tables';
@@ -33,7 +33,7 @@ it('updates a known plate, keeping what the row leaves out', async () => {
 
 it('neither moves nor frees a vehicle that is held', async () => {
   const { cityId, id } = await openFleetOfOne(sandbox, { plate: 'A' });
-  await fleet.changeState(platform.db, id, 'available', 'reserved');
+  await forceState(sandbox, id, 'available', 'reserved');
   const rows = [rowAt('A', elsewhere, { type: 'bike', state: 'available' })];
   expect(await fleet.importer.run(cityId, rows)).toEqual({ added: 0, updated: 0, skipped: 1 });
   expect(fleet.get(id)).toMatchObject({ ...pointAt(0, 0), type: 'scooter', state: 'reserved' });

@@ -1,10 +1,9 @@
-import { EventEmitter } from 'node:events';
 import { Counter } from 'prom-client';
 import { findTimingFault, ordinalOf, type ReportMessage } from '../../../gateways/vehicles';
 import type { Platform } from '../../../platform';
 import type { Commands } from '../commands';
 import type { Registry } from '../registry/registry';
-import type { LiveVehicle, Report } from '../types';
+import type { ReportListener } from '../types';
 import type { StampedReport, TrackedVehicle } from '../vehicle';
 import { LockGuard } from './lock-guard';
 import { ReportSaver } from './report-saver';
@@ -29,10 +28,7 @@ function toReport(message: ReportMessage, reportedAtMs: number): StampedReport {
 
 /** Decides which reports count, and passes those on. */
 export class Intake {
-  readonly heard = new EventEmitter<{
-    report: [LiveVehicle, Report];
-    'in use': [vehicleId: string];
-  }>();
+  readonly listeners: ReportListener[] = [];
   private readonly saver: ReportSaver;
   private readonly lockGuard: LockGuard;
   private readonly accepted: Counter;
@@ -78,10 +74,7 @@ export class Intake {
     this.platform.jobs.spawn('guarding a lock', () =>
       this.lockGuard.takeReport(vehicle, message, previous),
     );
-    if (vehicle.state === 'in_trip' || !report.locked) this.heard.emit('in use', vehicle.id);
-    this.platform.jobs.spawn(
-      'a report listener',
-      () => void this.heard.emit('report', vehicle, report),
-    );
+    for (const listener of this.listeners)
+      this.platform.jobs.spawn('hearing a report', () => void listener(vehicle, report));
   }
 }

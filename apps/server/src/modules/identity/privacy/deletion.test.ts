@@ -13,7 +13,6 @@ import {
 import { sql } from 'drizzle-orm';
 import sharp from 'sharp';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { addCard } from '../../billing/cards/saved-cards';
 
 const sandbox = await useSandbox({ photosInFolder: true });
 const admin = await sandbox.admin();

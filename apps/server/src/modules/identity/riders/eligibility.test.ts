@@ -1,8 +1,9 @@
+import type { Requirements } from '@scooter/core';
 import { useSandbox, type Rider } from '@scooter/sandbox/testing';
 import { licenceForm, signIn } from '@scooter/sandbox/testing/accounts';
 import { expect, it } from 'vitest';
 import { inEveryLanguage, type Refusal } from '../../../platform';
-import { requireEligible, type Requirements } from './eligibility';
+import { requireEligible } from './eligibility';
 import { lockRider } from './lock';
 
 const sandbox = await useSandbox({ demo: false });

@@ -1,7 +1,6 @@
 import { useSandbox } from '@scooter/sandbox/testing';
 import { newEmail } from '@scooter/sandbox/testing/accounts';
 import { beforeEach, expect, it } from 'vitest';
-import { ask } from '../../rides/lifecycle/steps';
 
 const sandbox = await useSandbox({
   demo: false,

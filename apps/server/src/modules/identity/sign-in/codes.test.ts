@@ -1,7 +1,6 @@
 import { Client, useSandbox } from '@scooter/sandbox/testing';
 import { newEmail, requestCode, signIn } from '@scooter/sandbox/testing/accounts';
 import { describe, expect, it, onTestFinished } from 'vitest';
-import { ask } from '../../rides/lifecycle/steps';
 import { oneTimeCodes, signIns } from '../tables';
 
 const sandbox = await useSandbox({ demo: false, settings: { LOG_LEVEL: 'silent' } });

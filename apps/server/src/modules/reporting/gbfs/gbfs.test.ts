@@ -1,4 +1,3 @@
-import { id } from '@scooter/core/api';
 import { useSandbox } from '@scooter/sandbox/testing';
 import {
   beginRide,

@@ -1,4 +1,4 @@
-import { RESERVATION_MINUTES } from '@scooter/core';
+import { RESERVATION_MINUTES, type Requirements } from '@scooter/core';
 import type { City } from '@scooter/core/api';
 import { and, desc, eq, getTableColumns, gt, or, sql } from 'drizzle-orm';
 import {
@@ -15,8 +15,8 @@ import {
   valuesOf,
   type Tx,
 } from '../../../platform';
-import { requireNoDebt } from '../../billing';
-import { lockLiveRider, requireEligible, type Requirements } from '../../identity';
+import { balancesOf } from '../../billing';
+import { lockLiveRider, requireEligible } from '../../identity';
 import type { RideContext } from '../context';
 import { reservations, type ReservationRow } from '../tables';
 import { refreshTripOn } from '../trips/change';
@@ -106,8 +106,8 @@ async function checkAndTake(
   const vehicle = fleet.require(vehicleId);
   const city = cities.require(vehicle.cityId);
   const now = clock.now();
-  await requireEligible(await lockLiveRider(tx, userId), requirementsIn(city, now));
-  await requireNoDebt(tx, userId);
+  const rider = await lockLiveRider(tx, userId);
+  await requireEligible(rider, requirementsIn(city, now), await balancesOf(tx, userId));
   if (!fleet.isRentable(vehicleId)) throw refuse.vehicle_unavailable();
 
   const unused = await selectUnusedSince(tx).execute({ userId, since: addMs(now, -HOUR_MS) });
