@@ -2,4 +2,5 @@ export * from './fair-meter';
 export * from './fare';
 export * from './limits';
 export * from './live-trip';
+export * from './motion';
 export * from './start-check';
