@@ -157,6 +157,14 @@ describe('a vehicle without one', () => {
     expect(track.riddenAt).toBeLessThan(leastRidingMs(3000));
   });
 
+  it.each([
+    ['ridden', 'drifts, and so was frozen', east(8)],
+    ['carried', 'never drifts', HOME],
+  ])('was %s if a receiver that %s repeats itself over a silence', (motion, _case, fix) => {
+    const silence = { afterS: 300, locked: true };
+    expect(follow({}, { fix }, times(3), silence, thrice(east(900))).motion).toBe(motion);
+  });
+
   it('is measured by its fixes when late reports arrive together', () => {
     const burst = times(10, (index) => ({ afterS: 0, fix: east(index * 50) }));
     expect(follow({ speedKmh: 36 }, burst).distanceM).toBeCloseTo(500, 0);

@@ -29,8 +29,9 @@ export function settleBlindSpot(next: Track, spot: BlindSpot, sighting: Sighting
     if (spot.hint !== 'stood') doubt(next);
     else if (memory.locked) memory.blindSpot = null;
   } else if (finding === 'here') {
-    // A fix that only repeats itself may be frozen, so the question stays open until the lock.
-    if (!isRepeat || memory.locked || spot.hint === 'stood') memory.blindSpot = null;
+    // A repeated fix may be frozen. From a steady receiver it is taken as true once locked.
+    const isFresh = !isRepeat || (memory.locked && !memory.position.drifts);
+    if (isFresh || spot.hint === 'stood') memory.blindSpot = null;
   } else {
     memory.blindSpot = null;
     if (spot.hint === 'ridden' || unexplainedM > BEYOND_DRIFT_M) noteMove(next, spot, unexplainedM);

@@ -20,6 +20,8 @@ export interface Position {
   lastFixAgeM: number;
   /** How many fixes in a row, up to `lastFix`, agree on somewhere other than `place`. */
   dissent: number;
+  /** The receiver has been seen to drift, so it is suspect when it repeats itself. */
+  drifts: boolean;
 }
 
 /**
@@ -43,6 +45,7 @@ export const NO_POSITION: Position = {
   lastFix: null,
   lastFixAgeM: 0,
   dissent: 0,
+  drifts: false,
 };
 
 export const isLost = ({ place, slackM }: Position): boolean => !place || slackM > STAYED_PUT_M;
@@ -66,7 +69,7 @@ export function judgeFix(
   const awayM = place ? distanceM(place, fix) : 0;
   const unexplainedM = Math.max(0, awayM - slackM);
   const believe = (finding: Finding): Sighting => ({
-    position: { ...NO_POSITION, place: fix, lastFix: fix },
+    position: { ...NO_POSITION, place: fix, lastFix: fix, drifts: before.drifts },
     finding,
     unexplainedM,
     isRepeat,
@@ -79,14 +82,10 @@ export function judgeFix(
   const isBorneOut = before.dissent > 0 && lastFix !== null && bearsOut(place, lastFix, fix);
   const dissent = awayM === 0 ? 0 : isBorneOut ? before.dissent + 1 : 1;
   if (dissent >= CONFIRMING_FIXES) return believe('displaced');
+  const lastFixAgeM = isRepeat ? rolled.lastFixAgeM : 0;
+  const drifts = before.drifts || (!isRepeat && awayM > 0 && awayM <= DRIFT_M);
   return {
-    position: {
-      place,
-      slackM,
-      lastFix: fix,
-      lastFixAgeM: isRepeat ? rolled.lastFixAgeM : 0,
-      dissent,
-    },
+    position: { place, slackM, lastFix: fix, lastFixAgeM, dissent, drifts },
     finding: awayM > DRIFT_M ? 'elsewhere' : 'here',
     unexplainedM,
     isRepeat,
