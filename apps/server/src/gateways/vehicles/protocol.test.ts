@@ -34,10 +34,23 @@ describe('decoding a report', () => {
     expect(decodeJson({ ...report, firmware: '2.1' })).toEqual(report);
   });
 
-  it.each([{ lat: 91 }, { batteryPct: -1 }, { locked: 'yes' }, { seq: 0.5 }, { ack: {} }])(
-    'refuses one with %o',
-    (change) => expect(decodeJson({ ...report, ...change })).toBeNull(),
-  );
+  it.each([
+    { lat: undefined, lng: undefined },
+    { lat: null, lng: null },
+    { odometerM: 1234.5, accuracyM: 8 },
+  ])('takes one with %o', (change) => {
+    expect(decodeJson({ ...report, ...change })).toEqual({ ...report, ...change });
+  });
+
+  it.each([
+    { lat: 91 },
+    { odometerM: -1 },
+    { accuracyM: '5' },
+    { batteryPct: -1 },
+    { locked: 'yes' },
+    { seq: 0.5 },
+    { ack: {} },
+  ])('refuses one with %o', (change) => expect(decodeJson({ ...report, ...change })).toBeNull());
 
   it('refuses one over a kilobyte', () => {
     expect(decodeJson({ ...report, pad: 'x'.repeat(1024) })).toBeNull();

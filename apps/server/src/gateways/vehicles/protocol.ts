@@ -27,8 +27,12 @@ export const reportMessage = z.compile(
     boot: z.int(),
     /** Counts up within a boot. */
     seq: z.int().min(0),
-    lat,
-    lng,
+    /** Absent, null or 0,0 when the receiver has no fix. */
+    lat: lat.nullish(),
+    lng: lng.nullish(),
+    /** The receiver's own estimate of its error. */
+    accuracyM: z.number().min(0).optional(),
+    odometerM: z.number().min(0).optional(),
     batteryPct: z.number().min(0).max(100),
     locked: z.boolean(),
     speedKmh: z.number().min(0).max(300),
