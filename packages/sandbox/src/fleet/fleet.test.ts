@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm } from 'node:fs/promises';
+import { once } from 'node:events';
+import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { commandTopic, connectToBroker } from '@scooter/server/vehicles';
+import { followVehicle, type Track } from '@scooter/core';
+import { commandTopic, connectToBroker, type ReportMessage } from '@scooter/server/vehicles';
 import { describe, expect, it, onTestFinished } from 'vitest';
 import { startSandbox } from '../sandbox';
 import { TEST_START, TestSandbox, useSandbox } from '../testing';
@@ -11,6 +13,7 @@ import { pointAt } from '../testing/zones';
 
 const sandbox = await useSandbox({ demo: false, settings: { VEHICLE_TIMEOUT_MS: '20000' } });
 const { fleet, platform } = sandbox.server;
+const { simulator } = sandbox.standIns.fleet;
 
 /** In maintenance, the server leaves the lock as it finds it. */
 const inWorkshop = { state: 'maintenance' } as const;
@@ -66,6 +69,38 @@ describe('a simulated vehicle', () => {
     expect(fleet.get(id)?.report?.locked).toBe(true);
   });
 
+  it('stamps reports and judges expiry by its own clock', async () => {
+    const { id } = await openFleetOfOne(sandbox, inWorkshop);
+    const reported = once(simulator, 'reported');
+    await sandbox.setVehicle(id, { clockSkewSeconds: 25 });
+    expect((await reported)[1].sentAt).toBe(platform.clock.now().getTime() + 25_000);
+    await sendUnlock(id, 20_000);
+    expect(simulator.get(id)?.condition.locked).toBe(true);
+    await sendUnlock(id, 26_000);
+    expect(simulator.get(id)?.condition.locked).toBe(false);
+  });
+
+  it.each(['no_fix', 'frozen_fix'] as const)('opens its top case with %s', async (fault) => {
+    const { id } = await openFleetOfOne(sandbox, inWorkshop);
+    await sandbox.setVehicle(id, { fault });
+    expect(await fleet.command(id, 'open_top_case')).toBe('confirmed');
+    expect(await sandbox.sandbox(`vehicles/${id}`, {})).toMatchObject({ topCaseOpenings: 1 });
+  });
+
+  it('reports enough to show that it was carried, however new it is', async () => {
+    let track = null as Track | null;
+    const { id } = await openFleetOfOne(sandbox, inWorkshop);
+    const followOne = (vehicleId: string, report: ReportMessage): void => {
+      const fix = { lat: report.lat!, lng: report.lng! };
+      if (vehicleId === id) track = followVehicle(track, { ...report, at: report.sentAt, fix });
+    };
+    simulator.on('reported', followOne);
+    onTestFinished(() => void simulator.off('reported', followOne));
+    await sandbox.setVehicle(id, {});
+    await sandbox.setVehicle(id, pointAt(0, 900));
+    expect(track).toMatchObject({ motion: 'carried', place: pointAt(0, 900), distanceM: 0 });
+  });
+
   it('refuses a change that makes no sense', async () => {
     const { id } = await openFleetOfOne(sandbox);
     expect((await sandbox.request('POST', `/sandbox/vehicles/${id}`, { lat: 91 })).status).toBe(
@@ -88,7 +123,7 @@ it('has the whole fleet report before a skip of the clock answers', async () => 
 });
 
 it('has the whole fleet report though the broker drops its connections halfway', async () => {
-  const { broker, simulator } = sandbox.standIns.fleet;
+  const { broker } = sandbox.standIns.fleet;
   simulator.once('reported', () => {
     broker.setDown(true);
     broker.setDown(false);
@@ -115,12 +150,18 @@ it('keeps position, battery and lock across a restart, as does the server for a 
   await running.setVehicle(open, { ...pointAt(5, 5), batteryPct: 42, locked: false });
   await running.setVehicle(quiet, { ...pointAt(7, 7), fault: 'silent' });
   await running.close();
+  // The file is cut down to what version 1.0 wrote.
+  const file = join(dataDir, 'vehicles.json');
+  const oldFields = ['lat', 'lng', 'batteryPct', 'locked', 'speedKmh', 'fault', 'seq'];
+  await writeFile(file, JSON.stringify(JSON.parse(await readFile(file, 'utf8')), oldFields));
 
   running = await start();
   expect(running.standIns.fleet.simulator.get(open)?.condition).toMatchObject({
     ...pointAt(5, 5),
     batteryPct: 42,
     locked: false,
+    odometerM: 0,
+    street: false,
   });
   expect(running.server.fleet.get(quiet)?.report).toMatchObject(pointAt(7, 7));
   expect(running.server.fleet.isRentable(quiet)).toBe(true);

@@ -1,16 +1,19 @@
 import { join } from 'node:path';
+import { CONFIRMING_FIXES } from '@scooter/core';
 import { lat, lng } from '@scooter/core/api';
 import { found, type LiveVehicle, type Placement, type Server } from '@scooter/server';
 import { z } from 'zod';
 import type { Host, StandIn, StandInOptions } from '../stand-in';
 import { type Broker, startBroker } from './broker';
+import { type Adjustment, FAULTS } from './condition';
 import { Deliveries } from './deliveries';
 import { FleetMemory } from './memory';
 import { Simulator } from './simulator';
-import { FAULTS, type SimulatedVehicle } from './vehicle';
+import type { SimulatedVehicle } from './vehicle';
 
 /** A late vehicle misses the server's first wait, and answers within the second. */
 export const LATENESS = 1.25;
+const MAX_CLOCK_SKEW_SECONDS = 86_400;
 
 const adjustment = z
   .object({
@@ -20,6 +23,10 @@ const adjustment = z
     speedKmh: z.number().min(0).max(120),
     locked: z.boolean(),
     fault: z.enum(FAULTS),
+    falseFix: z.object({ lat, lng }),
+    clockSkewSeconds: z.number().min(-MAX_CLOCK_SKEW_SECONDS).max(MAX_CLOCK_SKEW_SECONDS),
+    street: z.boolean(),
+    basicReports: z.boolean(),
   })
   .partial();
 
@@ -67,6 +74,7 @@ export class SandboxFleet implements StandIn {
     host.route('POST /sandbox/vehicles/:id', adjustment, async ({ input, params }) => {
       const twin = found(this.simulator.get(params.id ?? ''));
       await deliveries.connected();
+      this.showBerthBeforeCarrying(twin, input);
       this.simulator.adjust(twin, input);
       await deliveries.settle();
       return { id: twin.id, ...twin.condition };
@@ -108,6 +116,15 @@ export class SandboxFleet implements StandIn {
       locked,
       ...this.memory.recall(id),
     });
+  }
+
+  /**
+   * A real vehicle has reported many times before anyone lifts it. Without that, the server would
+   * take the old place for a wrong first fix.
+   */
+  private showBerthBeforeCarrying(twin: SimulatedVehicle, change: Adjustment): void {
+    if (!twin.condition.locked || twin.distanceToM(change) === 0) return;
+    for (let count = 1; count < CONFIRMING_FIXES; count++) this.simulator.report(twin);
   }
 
   /** Here a crew has really put each vehicle where the imported file says. */

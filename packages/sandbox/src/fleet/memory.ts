@@ -1,5 +1,6 @@
+import type { Condition } from './condition';
 import { readKept, writeKept } from './kept-file';
-import type { Condition, SimulatedVehicle } from './vehicle';
+import type { SimulatedVehicle } from './vehicle';
 
 const WRITE_DELAY_MS = 100;
 
@@ -12,7 +13,8 @@ export class FleetMemory {
     this.conditions = new Map(readKept<[string, Condition][]>(file));
   }
 
-  recall(id: string): Condition | undefined {
+  /** A file from an earlier version lacks the newer fields. */
+  recall(id: string): Partial<Condition> | undefined {
     return this.conditions.get(id);
   }
 

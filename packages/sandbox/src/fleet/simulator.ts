@@ -11,7 +11,8 @@ import {
   vehicleIdOf,
 } from '@scooter/server/vehicles';
 import type { MqttClient } from 'mqtt';
-import { type Adjustment, type Condition, SimulatedVehicle } from './vehicle';
+import { type Adjustment, type Condition, NEW_CONDITION, obeysAtOnce } from './condition';
+import { SimulatedVehicle } from './vehicle';
 
 const TICK_MS = 1_000;
 const HEARTBEAT_MS = { locked: 45_000, unlocked: 5_000 };
@@ -82,33 +83,32 @@ export class Simulator extends EventEmitter<Events> {
 
   /** The vehicle first reports at the next heartbeat, or when told to. */
   add({ id, fullRangeKm, ...condition }: VehicleSeed): SimulatedVehicle {
-    const vehicle = new SimulatedVehicle(id, fullRangeKm, {
-      locked: true,
-      speedKmh: 0,
-      fault: 'none',
-      seq: 0,
-      ...condition,
-    });
+    const vehicle = new SimulatedVehicle(
+      id,
+      fullRangeKm,
+      { ...NEW_CONDITION, ...condition },
+      this.options.nowMs,
+    );
     this.vehicles.set(id, vehicle);
     return vehicle;
   }
 
   /** Changes a vehicle, which reports it. One that is told to fall silent reports a last time. */
   adjust(vehicle: SimulatedVehicle, adjustment: Adjustment): void {
-    const wasSilent = vehicle.condition.fault === 'silent';
-    vehicle.adjust(adjustment);
-    if (!wasSilent || vehicle.condition.fault !== 'silent') this.publish(vehicle);
+    this.send(vehicle, vehicle.adjustAndReport(adjustment));
     this.emit('changed', vehicle);
   }
 
   report(vehicle: SimulatedVehicle, ack?: ReportMessage['ack']): void {
-    if (vehicle.condition.fault !== 'silent') this.publish(vehicle, ack);
+    if (vehicle.condition.fault === 'silent') return;
+    // A command that got through shows that the network is back.
+    this.send(vehicle, ack ? vehicle.reportNow({ ack }) : vehicle.heartbeat());
   }
 
   /** In place of reports that were lost, which may include the last one of a vehicle now silent. */
   async reportAgain(ids: string[]): Promise<void> {
     const vehicles = ids.flatMap((id) => this.vehicles.get(id) ?? []);
-    await this.inBursts(vehicles, (vehicle) => this.publish(vehicle));
+    await this.inBursts(vehicles, (vehicle) => this.send(vehicle, vehicle.reportNow()));
   }
 
   /** Catches up with a clock that has jumped: overdue commands are obeyed, and everyone reports. */
@@ -145,10 +145,10 @@ export class Simulator extends EventEmitter<Events> {
   private receive(vehicleId: string, payload: Buffer): void {
     const vehicle = this.vehicles.get(vehicleId);
     const command = decode(commandMessage, payload);
-    if (!vehicle || !command || command.expiresAt < this.options.nowMs()) return;
+    if (!vehicle || !command || command.expiresAt < vehicle.clockMs()) return;
     const { fault } = vehicle.condition;
     if (fault === 'late') this.postpone(vehicle, command);
-    if (fault === 'none' || fault === 'twice') this.obeyNow(vehicle, command);
+    if (obeysAtOnce(fault)) this.obeyNow(vehicle, command);
     if (fault === 'twice') this.obey(vehicle, command);
   }
 
@@ -182,12 +182,14 @@ export class Simulator extends EventEmitter<Events> {
     this.emit('changed', vehicle);
   }
 
-  private publish(vehicle: SimulatedVehicle, ack?: ReportMessage['ack']): void {
-    const report = vehicle.nextReport(this.options.nowMs(), ack);
-    const payload = JSON.stringify(report);
-    this.client.publish(reportTopic(vehicle.id), payload);
-    if (vehicle.condition.fault === 'twice') this.client.publish(reportTopic(vehicle.id), payload);
-    this.emit('reported', vehicle.id, report);
+  private send(vehicle: SimulatedVehicle, reports: ReportMessage[]): void {
+    const topic = reportTopic(vehicle.id);
+    for (const report of reports) {
+      const payload = JSON.stringify(report);
+      this.client.publish(topic, payload);
+      if (vehicle.condition.fault === 'twice') this.client.publish(topic, payload);
+      this.emit('reported', vehicle.id, report);
+    }
   }
 
   private sendHeartbeats(): void {
@@ -197,7 +199,7 @@ export class Simulator extends EventEmitter<Events> {
       const { locked, fault } = vehicle.condition;
       const intervalMs = locked ? HEARTBEAT_MS.locked : HEARTBEAT_MS.unlocked;
       if (fault === 'silent' || nowMs - vehicle.lastReportAtMs < intervalMs) continue;
-      if (!locked || allowance-- > 0) this.publish(vehicle);
+      if (!locked || allowance-- > 0) this.report(vehicle);
     }
   }
 }

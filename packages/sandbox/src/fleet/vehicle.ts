@@ -1,54 +1,95 @@
 import { randomInt } from 'node:crypto';
-import { distanceM } from '@scooter/core';
+import { CONFIRMING_FIXES, distanceM } from '@scooter/core';
+import type { LatLng } from '@scooter/core/api';
 import type { CommandMessage, ReportMessage } from '@scooter/server/vehicles';
-
-/**
- * `deaf` reports but ignores commands, `silent` does neither, `late` obeys after the server has
- * given up, and `twice` obeys and answers every command two times.
- */
-export const FAULTS = ['none', 'deaf', 'silent', 'late', 'twice'] as const;
-export type Fault = (typeof FAULTS)[number];
-
-export interface Condition {
-  lat: number;
-  lng: number;
-  batteryPct: number;
-  locked: boolean;
-  speedKmh: number;
-  fault: Fault;
-  seq: number;
-}
-
-export type Adjustment = Partial<Omit<Condition, 'seq'>>;
+import type { Adjustment, Condition, Fault } from './condition';
+import { BAD_STREET, type StreetLevels, StreetNoise } from './street-noise';
 
 const MAX_LOCKING_SPEED_KMH = 0;
+const CRUISING_KMH = 25;
+/** A shorter move is taken to be wheeled. */
+const MAX_WHEELED_M = 25;
+const BEST_ACCURACY_M = 5;
+const HIDES_MOVES: Fault[] = ['silent', 'no_fix', 'frozen_fix'];
+
+/** What one report says beside, or in place of, the vehicle's condition. */
+interface Extras extends Partial<Pick<ReportMessage, 'ack' | 'speedKmh'>> {
+  falseFix?: LatLng;
+}
 
 /** One vehicle's firmware, with no network and no timers of its own. */
 export class SimulatedVehicle {
   lastReportAtMs = -Infinity;
   private readonly boot = randomInt(2 ** 32);
+  private noise: StreetNoise | undefined;
+  private readonly heldBack: ReportMessage[] = [];
+  private rolledUntilMs: number;
+  /** What its speed has put on the odometer since it last stood or was moved. */
+  private rolledAheadM = 0;
 
   constructor(
     readonly id: string,
     private readonly fullRangeKm: number,
     readonly condition: Condition,
-  ) {}
+    private readonly nowMs: () => number,
+  ) {
+    this.rolledUntilMs = nowMs();
+    if (condition.street) this.enterStreet(id);
+  }
+
+  /** Turns street noise on, as `street: true` does with the vehicle's id as the seed. */
+  enterStreet(seed: number | string, levels: Partial<StreetLevels> = {}): void {
+    this.condition.street = true;
+    this.noise = new StreetNoise(seed, { ...BAD_STREET, ...levels });
+  }
+
+  /** The time as the vehicle believes it. */
+  clockMs(): number {
+    const skewMs = Math.round(this.condition.clockSkewSeconds * 1000);
+    return this.nowMs() + skewMs + (this.noise?.clockErrorMs ?? 0);
+  }
+
+  distanceToM({ lat = this.condition.lat, lng = this.condition.lng }: Adjustment): number {
+    return distanceM(this.condition, { lat, lng });
+  }
 
   /** A moved vehicle stands still unless it is given a speed, and an unlocked one rode there. */
   adjust(adjustment: Adjustment): void {
     const { condition } = this;
-    const { lat = condition.lat, lng = condition.lng } = adjustment;
-    if (adjustment.lat !== undefined || adjustment.lng !== undefined) condition.speedKmh = 0;
-    if (!condition.locked) {
-      const usedPct = (distanceM(condition, { lat, lng }) / 1000 / this.fullRangeKm) * 100;
-      condition.batteryPct = Math.max(0, condition.batteryPct - usedPct);
-    }
-    condition.lat = lat;
-    condition.lng = lng;
+    this.roll();
+    condition.fault = adjustment.fault ?? condition.fault;
+    if (condition.fault !== 'frozen_fix') condition.frozenFix = null;
+    else condition.frozenFix ??= { lat: condition.lat, lng: condition.lng };
+    if (adjustment.lat !== undefined || adjustment.lng !== undefined) this.move(adjustment);
     condition.batteryPct = adjustment.batteryPct ?? condition.batteryPct;
     condition.speedKmh = adjustment.speedKmh ?? condition.speedKmh;
     condition.locked = adjustment.locked ?? condition.locked;
-    condition.fault = adjustment.fault ?? condition.fault;
+    condition.clockSkewSeconds = adjustment.clockSkewSeconds ?? condition.clockSkewSeconds;
+    condition.basicReports = adjustment.basicReports ?? condition.basicReports;
+    condition.street = adjustment.street ?? condition.street;
+    if (!condition.street) this.noise = undefined;
+    else if (!this.noise) this.enterStreet(this.id);
+    if (condition.speedKmh === 0) this.rolledAheadM = 0;
+  }
+
+  /** Gives as many reports as a server needs to believe the change. */
+  adjustAndReport(adjustment: Adjustment): ReportMessage[] {
+    const { fault, locked, street, basicReports } = this.condition;
+    const { falseFix, fault: nextFault = fault } = adjustment;
+    if (fault === 'silent' && nextFault === 'silent') {
+      this.adjust(adjustment);
+      return [];
+    }
+    const movedM = this.distanceToM(adjustment);
+    // With no odometer, only its speed can show that it rode.
+    const showsSpeed = basicReports && !locked && movedM > MAX_WHEELED_M;
+    const reports = showsSpeed ? this.reportNow({ speedKmh: CRUISING_KMH }) : [];
+    this.adjust(adjustment);
+    const hasRecovered =
+      (nextFault !== fault && HIDES_MOVES.includes(fault)) || (street && !this.condition.street);
+    const trueCount = movedM > 0 || hasRecovered ? CONFIRMING_FIXES : Number(!falseFix);
+    for (let count = 0; count < trueCount; count++) reports.push(...this.reportNow());
+    return falseFix ? [...reports, ...this.reportNow({ falseFix })] : reports;
   }
 
   obey({ id, action }: CommandMessage): ReportMessage['ack'] {
@@ -56,13 +97,63 @@ export class SimulatedVehicle {
       return { id, action, result: 'moving' };
     }
     if (action === 'lock' || action === 'unlock') this.condition.locked = action === 'lock';
+    if (action === 'open_top_case') this.condition.topCaseOpenings += 1;
     return { id, action, result: 'done' };
   }
 
-  nextReport(nowMs: number, ack?: ReportMessage['ack']): ReportMessage {
-    this.lastReportAtMs = nowMs;
+  /** Makes a routine report, and gives those that get through: in the street, maybe none or many. */
+  heartbeat(): ReportMessage[] {
+    if (!this.noise?.stalls(this.nowMs())) return this.reportNow();
+    this.heldBack.push(this.nextReport({}));
+    return [];
+  }
+
+  /** Makes a report that gets through, behind any that were held back. */
+  reportNow(extras: Extras = {}): ReportMessage[] {
+    this.noise?.endStall();
+    return [...this.heldBack.splice(0), this.nextReport(extras)];
+  }
+
+  private roll(): void {
+    const nowMs = this.nowMs();
+    const rolledM = (this.condition.speedKmh * Math.max(0, nowMs - this.rolledUntilMs)) / 3600;
+    this.rolledUntilMs = nowMs;
+    this.condition.odometerM += rolledM;
+    this.rolledAheadM += rolledM;
+  }
+
+  private move(to: Adjustment): void {
+    const { condition } = this;
+    if (!condition.locked) {
+      const riddenM = this.distanceToM(to);
+      const usedPct = (riddenM / 1000 / this.fullRangeKm) * 100;
+      condition.batteryPct = Math.max(0, condition.batteryPct - usedPct);
+      condition.odometerM += Math.max(0, riddenM - this.rolledAheadM);
+    }
+    condition.lat = to.lat ?? condition.lat;
+    condition.lng = to.lng ?? condition.lng;
+    condition.speedKmh = 0;
+    this.rolledAheadM = 0;
+  }
+
+  private currentFix(): LatLng | null {
+    const { lat, lng, fault, frozenFix } = this.condition;
+    if (fault === 'no_fix') return null;
+    return frozenFix ?? (this.noise ? this.noise.fixOf({ lat, lng }, this.nowMs()) : { lat, lng });
+  }
+
+  private nextReport({ falseFix, ...extras }: Extras): ReportMessage {
+    this.roll();
+    this.noise?.disturbClock();
+    this.lastReportAtMs = this.nowMs();
     this.condition.seq += 1;
-    const { seq, lat, lng, batteryPct, locked, speedKmh } = this.condition;
-    return { sentAt: nowMs, boot: this.boot, seq, lat, lng, batteryPct, locked, speedKmh, ack };
+    const { seq, batteryPct, locked, speedKmh, odometerM, basicReports } = this.condition;
+    const fix = falseFix ?? this.currentFix();
+    const stamp = { sentAt: this.clockMs(), boot: this.boot, seq };
+    const report = { ...stamp, ...fix, batteryPct, locked, speedKmh, ...extras };
+    if (basicReports) return { lat: 0, lng: 0, ...report };
+    // A receiver knows how bad its street is, but not when it has jumped.
+    const accuracyM = Math.max(BEST_ACCURACY_M, this.noise?.levels.driftSigmaM ?? 0);
+    return fix ? { ...report, odometerM, accuracyM } : { ...report, odometerM };
   }
 }

@@ -1,4 +1,4 @@
-import type { Adjustment } from '../fleet/vehicle';
+import type { Adjustment } from '../fleet/condition';
 import { Client } from './client';
 
 export class Rider extends Client {

@@ -1,9 +1,8 @@
 import { distanceM, offsetByM, type ParkingIndex, type VehicleType } from '@scooter/core';
 import type { LatLng } from '@scooter/core/api';
 import type { VehicleRow } from '@scooter/server';
+import { type Random, seededRandom } from '../../seeded-random';
 import type { DemoCity } from './demo-city';
-
-type Random = () => number;
 
 const PLATE_LETTERS = 'BCDFGHJKLMNPRSTVWXYZ';
 const BIKE_PLATE_PATTERN = 'BK 9999';
@@ -57,14 +56,4 @@ function drawPoint(centre: LatLng, radiusM: number, random: Random): LatLng {
 function drawPlate(pattern: string, random: Random): string {
   const pick = (choices: string): string => choices.charAt(Math.floor(random() * choices.length));
   return pattern.replace(/9/g, () => pick('0123456789')).replace(/\?/g, () => pick(PLATE_LETTERS));
-}
-
-/** Lehmer's generator: ample for scattering pins. */
-function seededRandom(seed: number): Random {
-  const modulus = 2 ** 31 - 1;
-  let state = seed;
-  return () => {
-    state = (state * 48_271) % modulus;
-    return state / modulus;
-  };
 }
