@@ -9,6 +9,8 @@ const VEHICLE_FAULTS = {
   late: 'Answers late',
   deaf: 'Ignores commands',
   silent: 'Silent',
+  no_fix: 'No GPS fix',
+  frozen_fix: 'Frozen GPS',
 };
 type VehicleFault = keyof typeof VEHICLE_FAULTS;
 
@@ -22,7 +24,7 @@ export function Faults({ vehicleId }: { vehicleId: string | undefined }): ReactN
     queryKey: ['vehicle', vehicleId],
     // Changing nothing gives the vehicle as it is.
     queryFn: vehicleId
-      ? () => sandbox<{ fault: VehicleFault }>(`vehicles/${vehicleId}`, {})
+      ? () => sandbox<{ fault: VehicleFault; street: boolean }>(`vehicles/${vehicleId}`, {})
       : skipToken,
     refetchInterval: false,
     gcTime: 0,
@@ -35,6 +37,17 @@ export function Faults({ vehicleId }: { vehicleId: string | undefined }): ReactN
         label="My vehicle"
         options={VEHICLE_FAULTS}
         choose={vehicleId ? (fault) => sandbox(`vehicles/${vehicleId}`, { fault }) : undefined}
+      />
+      <Choice
+        key={`street ${vehicleId} ${vehicle.isPending}`}
+        initial={vehicle.data?.street ? 'street' : 'clean'}
+        label="Its signals"
+        options={{ clean: 'Clean', street: 'As in the street' }}
+        choose={
+          vehicleId
+            ? (signals) => sandbox(`vehicles/${vehicleId}`, { street: signals === 'street' })
+            : undefined
+        }
       />
       <Choice
         key={`card ${isPending}`}
