@@ -44,3 +44,17 @@ export type Currency = (typeof CURRENCIES)[number];
 
 export const STAFF_ROLES = ['agent', 'admin'] as const;
 export type StaffRole = (typeof STAFF_ROLES)[number];
+
+export const DAMAGE_PARTS = [
+  'brakes',
+  'tyres',
+  'lights',
+  'mirrors',
+  'bodywork',
+  'helmet',
+  'other',
+] as const;
+export type DamagePart = (typeof DAMAGE_PARTS)[number];
+
+/** A report of one of these withdraws the vehicle until staff release it. */
+export const SAFETY_PARTS: readonly DamagePart[] = ['brakes', 'tyres', 'lights', 'helmet'];

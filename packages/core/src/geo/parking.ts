@@ -14,6 +14,8 @@ export interface ParkingIndex {
   allows(point: LatLng): boolean;
   /** Zero on legal ground, and Infinity when there is none within `maxM`. */
   distanceToLegalM(point: LatLng, maxM: number): number;
+  /** In the service area or within `marginM` of it. A city that has none yet has no outside. */
+  isNearService(point: LatLng, marginM: number): boolean;
 }
 
 export function createParkingIndex(zones: Zones): ParkingIndex {
@@ -25,6 +27,10 @@ export function createParkingIndex(zones: Zones): ParkingIndex {
 
   return {
     allows,
+    isNearService: (point, marginM) =>
+      zones.zonePolygon.coordinates.length === 0 ||
+      service.contains(point.lng, point.lat) ||
+      edgesAround(service, point, marginM).length > 0,
     distanceToLegalM(point, maxM) {
       if (allows(point)) return 0;
       const edges = [service, banned].flatMap((index) => edgesAround(index, point, maxM));

@@ -1,4 +1,4 @@
-/** A vehicle that stays this close to a spot has not left it. GPS wanders by less. */
+/** Wheeling a vehicle this far, as into a better spot, is no ride. */
 export const STAYED_PUT_M = 25;
 
 /** A phone's clock can be wrong and its owner can lie, so a claim only counts inside this window. */
@@ -11,7 +11,7 @@ export interface FinishEvidence {
   photoAt: number | null;
   /** When the rider first asked for the lock. */
   lockRequestedAt: number | null;
-  /** The last report that put the vehicle over `STAYED_PUT_M` from where it had stood. */
+  /** The last moment at which the vehicle was surely being ridden. */
   movedAt: number;
   /** The confirmed lock, or the moment at which the server stopped waiting for it. */
   closedAt: number;

@@ -32,6 +32,8 @@ describe('priceTrip', () => {
       ridingSeconds: 60,
       pausedSeconds: 30,
       passCoveredSeconds: 0,
+      freeSeconds: { outage: 0, no_connection: 0 },
+      day: null,
     });
   });
 

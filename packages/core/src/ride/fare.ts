@@ -1,4 +1,5 @@
 import type { CostLine, Tariff } from '../api';
+import { capByDay, type BestPrice, type BestPriceDay } from './best-price';
 
 /** A stretch of time in epoch milliseconds, which includes `from` and excludes `to`. */
 export interface Interval {
@@ -12,6 +13,13 @@ export interface Pause {
   to: number | null;
 }
 
+export const FREE_TIME_REASONS = ['outage', 'no_connection'] as const;
+
+/** Time in which the vehicle stood and the rider could not reach us. It may still be running. */
+export interface FreeTime extends Pause {
+  reason: (typeof FREE_TIME_REASONS)[number];
+}
+
 export interface MeteredTrip {
   tariff: Tariff;
   startAt: number;
@@ -19,24 +27,31 @@ export interface MeteredTrip {
   endAt: number;
   pauses: readonly Pause[];
   passes: readonly Interval[];
+  freeTime?: readonly FreeTime[];
+  bestPrice?: BestPrice | null;
+  /** The whole fare comes off: for a faulty vehicle, or until staff have reviewed it. */
+  waiver?: 'fault' | 'review' | null;
 }
 
 export interface Fare {
   costCents: number;
-  /** Only what is charged for: time under a pass has no line. */
+  /** Time that is free or under a pass has no line. What comes off has a negative one. */
   costLines: CostLine[];
   /** These two count all the time on the meter, under a pass or not. */
   ridingSeconds: number;
   pausedSeconds: number;
   passCoveredSeconds: number;
+  freeSeconds: Record<FreeTime['reason'], number>;
+  /** The rider's best-price day as this fare leaves it. */
+  day: BestPriceDay | null;
 }
 
 const contains = ({ from, to }: Pause, at: number): boolean => from <= at && at < (to ?? Infinity);
 
-/** Cuts the trip wherever a pause or a pass begins or ends, so that each piece has one rate. */
-function cutIntoPieces({ startAt, endAt, pauses, passes }: MeteredTrip): Interval[] {
+/** Cuts the trip wherever a pause, a pass or free time begins or ends, so that each piece has one rate. */
+function cutIntoPieces({ startAt, endAt, pauses, passes, freeTime = [] }: MeteredTrip): Interval[] {
   if (endAt <= startAt) return [];
-  const cuts = [...pauses, ...passes]
+  const cuts = [...pauses, ...passes, ...freeTime]
     .flatMap(({ from, to }) => [from, to ?? endAt])
     .filter((at) => startAt < at && at < endAt)
     .sort((a, b) => a - b);
@@ -58,23 +73,46 @@ function unlockLines({ tariff, startAt, passes }: MeteredTrip): CostLine[] {
 }
 
 /** The one fare function, behind both the live meter and the receipt. */
-export function priceTrip(trip: MeteredTrip): Fare {
+const totalOf = (lines: CostLine[]): number =>
+  lines.reduce((sum, line) => sum + line.amountCents, 0);
+
+function takeOff(kind: CostLine['kind'], cents: number): CostLine[] {
+  return cents > 0 ? [{ kind, minutes: null, rateCents: -cents, amountCents: -cents }] : [];
+}
+
+/** The fare by the tariff, before anything comes off. */
+function meter(trip: MeteredTrip): Omit<Fare, 'costCents' | 'day'> {
   const isPaused = ({ from }: Interval): boolean => trip.pauses.some((p) => contains(p, from));
   const isRiding = (piece: Interval): boolean => !isPaused(piece);
   const isCovered = ({ from }: Interval): boolean => trip.passes.some((p) => contains(p, from));
+  const whyFree = ({ from }: Interval): FreeTime['reason'] | undefined =>
+    trip.freeTime?.find((free) => contains(free, from))?.reason;
 
   const pieces = cutIntoPieces(trip);
-  const billed = pieces.filter((piece) => !isCovered(piece));
-  const costLines = [
-    ...unlockLines(trip),
-    ...minuteLines('riding', billed.filter(isRiding), trip.tariff.perMinuteCents),
-    ...minuteLines('paused', billed.filter(isPaused), trip.tariff.pausedPerMinuteCents),
-  ];
+  const billed = pieces.filter((piece) => !isCovered(piece) && !whyFree(piece));
+  const freeFor = (reason: FreeTime['reason']): number =>
+    secondsIn(pieces.filter((piece) => whyFree(piece) === reason));
   return {
-    costCents: costLines.reduce((sum, line) => sum + line.amountCents, 0),
-    costLines,
+    costLines: [
+      ...unlockLines(trip),
+      ...minuteLines('riding', billed.filter(isRiding), trip.tariff.perMinuteCents),
+      ...minuteLines('paused', billed.filter(isPaused), trip.tariff.pausedPerMinuteCents),
+    ],
     ridingSeconds: secondsIn(pieces.filter(isRiding)),
     pausedSeconds: secondsIn(pieces.filter(isPaused)),
     passCoveredSeconds: secondsIn(pieces.filter(isCovered)),
+    freeSeconds: { outage: freeFor('outage'), no_connection: freeFor('no_connection') },
   };
+}
+
+/** The one fare function, behind both the live meter and the receipt. */
+export function priceTrip(trip: MeteredTrip): Fare {
+  const { bestPrice, waiver } = trip;
+  const metered = meter(trip);
+  const capped =
+    bestPrice && capByDay(bestPrice, trip, (endAt) => totalOf(meter({ ...trip, endAt }).costLines));
+  const lines = [...metered.costLines, ...takeOff('best_price', capped?.excessCents ?? 0)];
+  const costLines = waiver ? [...lines, ...takeOff(waiver, totalOf(lines))] : lines;
+  const day = (waiver ? bestPrice?.day : capped?.day) ?? null;
+  return { ...metered, costLines, costCents: totalOf(costLines), day };
 }

@@ -5,3 +5,6 @@ export const STARTING_MINUTES = 5;
 
 /** The first try and the app's one retry. After that the server stops waiting for a vehicle. */
 export const MAX_VEHICLE_ATTEMPTS = 2;
+
+/** A rider is warned from here on. */
+export const LOW_RANGE_KM = 5;

@@ -1,7 +1,7 @@
 import { EventEmitter, once } from 'node:events';
 import { setTimeout } from 'node:timers/promises';
 import type { Server } from '@scooter/server';
-import { ordinalOf } from '@scooter/server/vehicles';
+
 import type { Broker } from './broker';
 import type { Simulator } from './simulator';
 
@@ -13,7 +13,7 @@ const POLL_MS = 20;
 
 /** Knows which simulated reports the server has yet to take. */
 export class Deliveries {
-  private readonly awaitedOrdinals = new Map<string, number>();
+  private readonly awaitedSeqs = new Map<string, number>();
   private readonly events = new EventEmitter<{ delivered: [] }>().setMaxListeners(0);
   private answerCount = 0;
 
@@ -23,13 +23,12 @@ export class Deliveries {
     private readonly fleet: Server['fleet'],
   ) {
     simulator.on('reported', (id, report) => {
-      this.awaitedOrdinals.set(id, ordinalOf(report));
+      this.awaitedSeqs.set(id, report.seq);
       if (report.ack) this.answerCount += 1;
     });
-    fleet.onReport(({ id }, { ordinal }) => {
-      if (this.awaitedOrdinals.get(id) === ordinal) this.awaitedOrdinals.delete(id);
-      if (this.awaitedOrdinals.size === 0) this.events.emit('delivered');
-      return undefined;
+    fleet.onReport(({ id }, { seq }) => {
+      if (this.awaitedSeqs.get(id) === seq) this.awaitedSeqs.delete(id);
+      if (this.awaitedSeqs.size === 0) this.events.emit('delivered');
     });
   }
 
@@ -58,14 +57,14 @@ export class Deliveries {
   /** Reports are sent at most once, so a connection that lapses loses those that were under way. */
   private async delivered(): Promise<void> {
     for (let resends = 0; !this.broker.isDown() && !(await this.allArrive()); resends++) {
-      if (resends === MAX_RESENDS) return this.awaitedOrdinals.clear();
+      if (resends === MAX_RESENDS) return this.awaitedSeqs.clear();
       await this.connected();
-      await this.simulator.reportAgain([...this.awaitedOrdinals.keys()]);
+      await this.simulator.reportAgain([...this.awaitedSeqs.keys()]);
     }
   }
 
   private async allArrive(): Promise<boolean> {
-    if (this.awaitedOrdinals.size === 0) return true;
+    if (this.awaitedSeqs.size === 0) return true;
     const signal = AbortSignal.timeout(RESEND_AFTER_MS);
     return once(this.events, 'delivered', { signal }).then(
       () => true,

@@ -5,7 +5,7 @@ import { found, type LiveVehicle, type Placement, type Server } from '@scooter/s
 import { z } from 'zod';
 import type { Host, StandIn, StandInOptions } from '../stand-in';
 import { type Broker, startBroker } from './broker';
-import { type Adjustment, FAULTS } from './condition';
+import { type Adjustment, FAULTS, obeysAtOnce } from './condition';
 import { Deliveries } from './deliveries';
 import { FleetMemory } from './memory';
 import { Simulator } from './simulator';
@@ -83,7 +83,7 @@ export class SandboxFleet implements StandIn {
 
   obeysAtOnce(vehicleId: string): boolean {
     const fault = this.simulator.get(vehicleId)?.condition.fault;
-    return fault !== undefined && !['deaf', 'silent', 'late'].includes(fault);
+    return fault !== undefined && obeysAtOnce(fault);
   }
 
   async settle(): Promise<void> {

@@ -2,3 +2,5 @@ export * from './connection';
 export * from './credentials';
 export * from './link';
 export * from './protocol';
+
+export * from './timing';

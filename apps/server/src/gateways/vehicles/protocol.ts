@@ -2,8 +2,6 @@ import { lat, lng } from '@scooter/core/api';
 import { z } from 'zod';
 
 export const MAX_MESSAGE_BYTES = 1024;
-export const MAX_REPORT_AGE_MS = 60_000;
-export const MAX_REPORT_LEAD_MS = 30_000;
 
 const TOPIC_ROOT = 'vehicles/';
 
@@ -52,36 +50,4 @@ export function decode<Message>(schema: z.ZodType<Message>, payload: Buffer): Me
   } catch {
     return null;
   }
-}
-
-export type Stamp = Pick<ReportMessage, 'sentAt' | 'boot' | 'seq'>;
-
-const ORDINALS_PER_MS = 1024;
-
-/** One number to order reports by, where a database has to. It fits a double until the year 2248. */
-export const ordinalOf = ({ sentAt, seq }: Stamp): number =>
-  sentAt * ORDINALS_PER_MS + (seq % ORDINALS_PER_MS);
-
-/** An ordinal does not keep the boot, so this stamp matches none, and the clock alone decides. */
-export const stampOf = (ordinal: number): Stamp => ({
-  sentAt: Math.floor(ordinal / ORDINALS_PER_MS),
-  boot: NaN,
-  seq: 0,
-});
-
-/**
- * Why a report must not replace the previous one, or null if it may. Within a boot the counter
- * decides, since a vehicle's clock can stand still or be corrected backwards.
- */
-export function findTimingFault(
-  report: Stamp,
-  previous: Stamp | null,
-  nowMs: number,
-): 'stale' | 'future' | 'reordered' | null {
-  if (report.sentAt < nowMs - MAX_REPORT_AGE_MS) return 'stale';
-  if (report.sentAt > nowMs + MAX_REPORT_LEAD_MS) return 'future';
-  if (!previous) return null;
-  const isNewer =
-    report.boot === previous.boot ? report.seq > previous.seq : report.sentAt >= previous.sentAt;
-  return isNewer ? null : 'reordered';
 }

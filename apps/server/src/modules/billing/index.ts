@@ -23,7 +23,7 @@ export { checkBooks, reconcile } from './books/check-books';
 export { checkLedger } from './books/ledger-checks';
 export type { FareDescription } from './fares';
 export { balancesOf, type Owner } from './ledger';
-export { addPass, passesEndingAfter } from './passes';
+export { addEarnedPass, addPass, passesEndingAfter, type HeldPass } from './passes';
 export { purchaseFailed, purchasePaid, type ClosedPurchase } from './purchases';
 export { bills, walletTransactions } from './tables';
 export { requireNoDebt } from './wallet/debt';

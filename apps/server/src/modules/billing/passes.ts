@@ -42,6 +42,22 @@ export async function addPass(
     .values({ ...pass, userId, startAt, endAt: addMs(startAt, pass.durationHours * HOUR_MS) });
 }
 
+/** For the rest of a best-price day. False if that is over, or another pass covers it already. */
+export async function addEarnedPass(
+  { tx, id: userId }: LockedRider,
+  pass: Pick<HeldPass, 'id' | 'currency' | 'startAt' | 'endAt'>,
+): Promise<boolean> {
+  if (
+    pass.endAt <= pass.startAt ||
+    (await passesEndingAfter(tx, userId, pass.currency, pass.startAt)).length > 0
+  )
+    return false;
+  await tx
+    .insert(passes)
+    .values({ ...pass, userId, durationHours: 24, priceCents: 0, isEarned: true });
+  return true;
+}
+
 /** Passes are accounting rows and hold nothing personal, so they are not erased. */
 export const passData: RiderDataHolder = {
   name: 'passes',

@@ -216,7 +216,7 @@ export const stripeRemovals = pgTable(
   (table) => [index().on(table.dueAt)],
 );
 
-/** A pass shares its id with its purchase. */
+/** A pass shares its id with its purchase, or with the trip that earned it. */
 export const passes = pgTable(
   'passes',
   {
@@ -226,6 +226,7 @@ export const passes = pgTable(
     priceCents: centsColumn(),
     startAt: instantColumn().notNull(),
     endAt: instantColumn().notNull(),
+    isEarned: boolean().notNull().default(false),
   },
   (table) => [index().on(table.userId, table.endAt)],
 );

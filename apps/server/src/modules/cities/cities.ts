@@ -1,20 +1,14 @@
 import type { ParkingIndex } from '@scooter/core';
-import type { CitySettings, CityWithSettings, RequestOf, Zones } from '@scooter/core/api';
+import type { CityWithSettings, RequestOf, Zones } from '@scooter/core/api';
 import { and, eq, sql } from 'drizzle-orm';
 import { found, newId, staffRefusal, type Platform, type Tx } from '../../platform';
 import { NO_ZONES, type CityCache } from './city-cache';
+import { DEFAULT_SETTINGS } from './settings';
 import { cities, cityZones } from './tables';
 import { timeZoneNamed } from './time-zone';
 
 export const CITY_TOPIC = 'cities';
 const DEFAULT_MIN_AGE = 18;
-const DEFAULT_SETTINGS: CitySettings = {
-  idlePauseMinutes: 30,
-  maxPauseMinutes: 6 * 60,
-  silentMinutes: 30,
-  minBatteryPct: 10,
-  unusedReservationsPerHour: 3,
-};
 
 type CityForm = RequestOf<'POST /ops/cities'>['body'];
 type CityChanges = Partial<Omit<CityForm, 'currency'>>;

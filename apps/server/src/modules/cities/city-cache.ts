@@ -2,6 +2,7 @@ import { createParkingIndex, type ParkingIndex } from '@scooter/core';
 import type { CityWithSettings, Zones } from '@scooter/core/api';
 import { eq, inArray } from 'drizzle-orm';
 import { onlyRow, type Db } from '../../platform';
+import { DEFAULT_SETTINGS } from './settings';
 import { cities, cityZones } from './tables';
 
 export interface CachedCity {
@@ -58,7 +59,7 @@ function toCity(row: typeof cities.$inferSelect): CityWithSettings {
     ...tariffs.scooter,
     tariffs,
     zonesVersion,
-    settings,
+    settings: { ...DEFAULT_SETTINGS, ...settings },
   };
 }
 

@@ -6,6 +6,7 @@ import { addCityRoutes } from './routes';
 export { Cities, type NewCity } from './cities';
 export { NO_ZONES } from './city-cache';
 export { preparePerZonesVersion } from './prepared-json';
+export { DEFAULT_SETTINGS } from './settings';
 export { cities } from './tables';
 export { timeZoneNamed } from './time-zone';
 export { applyZoneFile } from './zone-files/apply-zone-file';

@@ -48,9 +48,7 @@ export class Commands {
     const { events } = this.platform;
     await events.note(commandSent, { ...whereabouts(vehicle), ...cause, action });
     const outcome =
-      this.link.listeningSinceMs === null
-        ? 'broker_down'
-        : await this.sendAndWait(vehicle.id, action);
+      this.link.listeningSinceMs === null ? 'broker_down' : await this.sendAndWait(vehicle, action);
     this.outcomes.inc({ action, outcome });
     // It names no rider and no place, since the rider may have deleted their account meanwhile.
     if (outcome !== 'confirmed')
@@ -66,7 +64,7 @@ export class Commands {
   /** Sends at once, so that no later command can overtake this one while it is being logged. */
   tell(vehicle: LiveVehicle, action: Action, cause: Cause): void {
     const { events, jobs } = this.platform;
-    this.link.send(vehicle.id, this.newCommand(vehicle.id, action));
+    this.link.send(vehicle.id, this.newCommand(vehicle, action));
     jobs.spawn('logging a command', () =>
       events.note(commandSent, { ...whereabouts(vehicle), ...cause, action }),
     );
@@ -84,16 +82,19 @@ export class Commands {
     for (const wait of [...this.waits.values()].flat()) wait.end('broker_down');
   }
 
-  private newCommand(vehicleId: string, action: Action): CommandMessage {
+  /** The vehicle judges the expiry by its own clock. A slow one gets no less time, since it may only seem slow. */
+  private newCommand({ id, report }: LiveVehicle, action: Action): CommandMessage {
     const { clock, vehicleTimeoutMs } = this.platform;
+    const leadMs = Math.max(0, report?.timing.skewMs ?? 0);
     return {
       id: randomUUID(),
       action,
-      expiresAt: clock.now().getTime() + vehicleTimeoutMs(vehicleId),
+      expiresAt: clock.now().getTime() + leadMs + vehicleTimeoutMs(id),
     };
   }
 
-  private sendAndWait(vehicleId: string, action: Action): Promise<CommandOutcome> {
+  private sendAndWait(vehicle: LiveVehicle, action: Action): Promise<CommandOutcome> {
+    const vehicleId = vehicle.id;
     const { link } = this;
     const { outages } = link;
     return new Promise((resolve) => {
@@ -102,7 +103,7 @@ export class Commands {
         this.platform.vehicleTimeoutMs(vehicleId),
       );
       const wait: Wait = {
-        command: this.newCommand(vehicleId, action),
+        command: this.newCommand(vehicle, action),
         end: (outcome) => {
           clearTimeout(timer);
           this.forget(vehicleId, wait);

@@ -1,19 +1,28 @@
 import { EventEmitter, on } from 'node:events';
+import type { VehicleState } from '@scooter/core';
+import { and, eq } from 'drizzle-orm';
 import type { Action, VehicleLink } from '../../gateways/vehicles';
 import { found, type Tx } from '../../platform';
 import type { FleetNeeds } from '.';
+import { ConditionWatch } from './alerts/conditions';
 import { Commands } from './commands';
-import type { Cause } from './history';
+import { vehicleReleased, vehicleWithdrawn, whereabouts, type Cause } from './history';
 import { Importer } from './imports/importer';
+import { VEHICLE_TOPIC } from './registry/loader';
 import type { Registry } from './registry/registry';
 import { Intake } from './reports/intake';
-import { changeState, type StateChange } from './states';
+import { AWAITING_LOCK, changeState, type StateChange } from './states';
+import { vehicles } from './tables';
 import type { CommandOutcome, LiveVehicle, ReportListener } from './types';
+import { Uptime } from './uptime';
 import { isRentable } from './vehicle';
 
 /** What other modules may know of vehicles, and do to them. Reads come from memory. */
 export class Fleet {
   readonly importer: Importer;
+  readonly uptime: Uptime;
+  /** Raises and closes the alerts about vehicles' own condition now. It never rejects. */
+  readonly checkConditions: () => Promise<unknown>;
   private readonly commands: Commands;
   private readonly intake: Intake;
 
@@ -23,6 +32,8 @@ export class Fleet {
     private readonly link: VehicleLink,
   ) {
     this.importer = new Importer(needs);
+    this.uptime = new Uptime(needs, link);
+    this.checkConditions = new ConditionWatch(needs, registry, link).start();
     this.commands = new Commands(needs, link);
     this.intake = new Intake(needs, registry, this.commands);
   }
@@ -60,16 +71,34 @@ export class Fleet {
     return this.registry.roster(cityId).byPublicId();
   }
 
-  /** Whether it is on the map now: available, locked, priced, charged enough and heard from lately. */
+  /** Whether it is on the map now: available, locked, priced, charged, in the area and heard from lately. */
   isRentable(id: string): boolean {
-    const vehicle = this.require(id);
+    const vehicle = found(this.registry.get(id));
     const rules = this.needs.cities.get(vehicle.cityId);
+    if (rules) vehicle.judgeArea(rules, this.needs.cities);
     return rules !== undefined && isRentable(vehicle, rules, this.needs.clock.now().getTime());
   }
 
   /** False means that the vehicle was in none of the `from` states. */
   changeState(tx: Tx, id: string, change: StateChange, cause: Cause): Promise<boolean> {
     return changeState(tx, this.require(id), change, cause);
+  }
+
+  /** Takes a vehicle out of service: now if nobody holds it, and otherwise once they let it go. */
+  async withdraw(tx: Tx, id: string, cause: Cause): Promise<void> {
+    if (await this.setWithdrawn(tx, id, true))
+      tx.record(vehicleWithdrawn, { ...whereabouts(this.require(id)), ...cause, vehicleId: id });
+    // Staff have it in hand. Otherwise one that awaits its lock is first made to lock.
+    const from: VehicleState[] =
+      cause.by === 'staff' ? ['available', AWAITING_LOCK] : ['available'];
+    await this.changeState(tx, id, { from, to: 'maintenance' }, cause);
+  }
+
+  /** One that the crew left unlocked is locked at its next report, and shown to riders only then. */
+  async release(tx: Tx, id: string, cause: Cause): Promise<void> {
+    if (await this.setWithdrawn(tx, id, false))
+      tx.record(vehicleReleased, { ...whereabouts(this.require(id)), ...cause });
+    await this.changeState(tx, id, { from: 'maintenance', to: 'available' }, cause);
   }
 
   /** Waits for the vehicle, up to the vehicle timeout. Never call it inside a transaction. */
@@ -110,5 +139,16 @@ export class Fleet {
   async idle(): Promise<void> {
     await this.needs.jobs.idle();
     await this.link.drain();
+  }
+
+  /** False if it was so already. */
+  private async setWithdrawn(tx: Tx, id: string, isWithdrawn: boolean): Promise<boolean> {
+    const changed = await tx
+      .update(vehicles)
+      .set({ isWithdrawn })
+      .where(and(eq(vehicles.id, id), eq(vehicles.isWithdrawn, !isWithdrawn)))
+      .returning({ id: vehicles.id });
+    await this.needs.changes.publish(tx, VEHICLE_TOPIC, [id]);
+    return changed.length > 0;
   }
 }

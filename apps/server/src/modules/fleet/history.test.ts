@@ -25,6 +25,7 @@ it('keeps a ride’s states, commands and steps, with who, where and when', asyn
   expect(history.map(inBrief)).toEqual([
     'rider: reserved',
     'rider: in_trip',
+    'rider: open_top_case',
     'rider: unlock',
     'unlocked',
     'parked',

@@ -1,6 +1,8 @@
 import type { VehicleState } from '@scooter/core';
+import type { CitySettings } from '@scooter/core/api';
 import type { Action } from '../../gateways/vehicles';
 import { addMs, DAY_MS, defineEvent, type EventSubject } from '../../platform';
+import { DEFAULT_SETTINGS } from '../cities';
 import type { FleetNeeds } from '.';
 import type { CommandOutcome, LiveVehicle } from './types';
 
@@ -16,7 +18,8 @@ export const commandFailed = defineEvent<{ action: Action; outcome: CommandOutco
   'vehicle.command_failed',
 );
 
-const HISTORY_DAYS = 400;
+export const vehicleWithdrawn = defineEvent<{ vehicleId: string }>('vehicle.withdrawn');
+export const vehicleReleased = defineEvent('vehicle.released');
 
 /** Which vehicle an event is about, and where it is. */
 export function whereabouts({ id, cityId, lat, lng }: LiveVehicle): EventSubject {
@@ -24,8 +27,9 @@ export function whereabouts({ id, cityId, lat, lng }: LiveVehicle): EventSubject
 }
 
 export async function pruneEvents({ cities, events, clock }: FleetNeeds): Promise<boolean> {
-  const before = addMs(clock.now(), -HISTORY_DAYS * DAY_MS);
-  let hasMore = await events.prune(null, before);
-  for (const { id } of cities.all()) hasMore = (await events.prune(id, before)) || hasMore;
+  const prune = (cityId: string | null, { historyDays }: CitySettings): Promise<boolean> =>
+    events.prune(cityId, addMs(clock.now(), -historyDays * DAY_MS));
+  let hasMore = await prune(null, DEFAULT_SETTINGS);
+  for (const { id, settings } of cities.all()) hasMore = (await prune(id, settings)) || hasMore;
   return hasMore;
 }

@@ -3,7 +3,6 @@ import { VehicleLink } from '../../gateways/vehicles';
 import { HOUR_MS, type Platform } from '../../platform';
 import type { Cities } from '../cities';
 import { addAlertRoutes } from './alerts/alerts';
-import { ConditionWatch } from './alerts/conditions';
 import { Fleet } from './fleet';
 import { pruneEvents } from './history';
 import { addImportRoute } from './imports/routes';
@@ -14,10 +13,11 @@ import { addStaffVehicleRoutes } from './staff-routes';
 
 export { closeAlert, raiseAlert, type TripAlert } from './alerts/alerts';
 export { Fleet } from './fleet';
-export { BY_SERVER, whereabouts, type Cause } from './history';
+export { BY_SERVER, vehicleWithdrawn, whereabouts, type Cause } from './history';
 export { DEFAULT_FULL_RANGE_KM } from './imports/import-batch';
 export { AWAITING_LOCK } from './states';
 export type { LiveVehicle, Placement, Report, VehicleRow } from './types';
+export type { Outage } from './uptime';
 export { describeVehicle } from './vehicle';
 
 export interface FleetNeeds extends Platform {
@@ -34,11 +34,12 @@ export async function startFleet(needs: FleetNeeds): Promise<Fleet> {
   addStaffVehicleRoutes(needs, fleet, link);
   addImportRoute(needs, fleet);
   addAlertRoutes(needs);
-  new ConditionWatch(needs, registry, link).start();
+
   needs.jobs.sweep('prune events', HOUR_MS, () => pruneEvents(needs));
   await followDatabase(needs, registry);
   registry.refreshAll();
   await fleet.listen();
+  await fleet.uptime.start();
   return fleet;
 }
 

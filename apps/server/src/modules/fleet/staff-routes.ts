@@ -3,7 +3,6 @@ import { CONFIDENTIAL, refuse, staffRefusal, withJsonArray, type Refusal } from 
 import type { FleetNeeds } from '.';
 import type { Fleet } from './fleet';
 import { describeForStaff, searchVehicles, staffStateOf } from './staff-view';
-import { AWAITING_LOCK, type StateChange } from './states';
 
 const vehicleHeld = (): Refusal =>
   staffRefusal(409, 'vehicle_held', 'A rider holds this vehicle. Wait, or end their trip first');
@@ -13,13 +12,6 @@ const brokerDown = (): Refusal =>
     'broker_unavailable',
     'The MQTT broker did not do this. Check it and the server’s log, then try again',
   );
-
-/** One that the crew left unlocked is locked at its next report, and shown to riders only then. */
-const INTO_SERVICE: StateChange = { from: 'maintenance', to: 'available' };
-const OUT_OF_SERVICE: StateChange = {
-  from: ['available', AWAITING_LOCK, 'maintenance'],
-  to: 'maintenance',
-};
 
 export function addStaffVehicleRoutes(
   { http, db, changes, cities, events, log }: FleetNeeds,
@@ -57,12 +49,10 @@ export function addStaffVehicleRoutes(
   });
 
   http.route('POST /ops/vehicles/:id/maintenance', async ({ params: { id }, body, staffId }) => {
-    const change = body.on ? OUT_OF_SERVICE : INTO_SERVICE;
-    const isDone = await db.transaction((tx) =>
-      fleet.changeState(tx, id, change, { by: 'staff', staffId }),
+    const cause = { by: 'staff', staffId } as const;
+    await db.transaction((tx) =>
+      body.on ? fleet.withdraw(tx, id, cause) : fleet.release(tx, id, cause),
     );
-    if (body.on && !isDone) throw vehicleHeld();
-    await changes.catchUp();
     return describeForStaff(fleet, fleet.require(id));
   });
 

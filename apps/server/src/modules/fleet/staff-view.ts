@@ -19,6 +19,7 @@ export function describeForStaff(fleet: Fleet, vehicle: LiveVehicle): StaffVehic
   return {
     ...describeVehicle(vehicle),
     state: staffStateOf(fleet, vehicle),
+    isWithdrawn: vehicle.isWithdrawn,
     locked: report?.locked ?? null,
     reportedAt: report && new Date(report.reportedAtMs),
   };

@@ -19,6 +19,7 @@ export interface StateChange {
 
 const updateState = prepared('change_vehicle_state', (db) => {
   const { id, state } = vehicles;
+  const to = sql`${sql.placeholder('to')}::text`;
   const before = db
     .select({ id, state })
     .from(vehicles)
@@ -27,13 +28,15 @@ const updateState = prepared('change_vehicle_state', (db) => {
     .as('before');
   return db
     .update(vehicles)
-    .set({ state: sql`${sql.placeholder('to')}` })
+    .set({
+      state: sql`case when ${vehicles.isWithdrawn} and ${to} = 'available' then 'maintenance' else ${to} end`,
+    })
     .from(before)
     .where(eq(id, before.id))
-    .returning({ from: before.state });
+    .returning({ from: before.state, to: state });
 });
 
-/** One guarded statement. False means that the vehicle was in none of the `from` states. */
+/** False means that the vehicle was in none of the `from` states. A withdrawn one never becomes available. */
 export async function changeState(
   tx: Tx,
   vehicle: LiveVehicle,
@@ -41,9 +44,10 @@ export async function changeState(
   cause: Cause,
 ): Promise<boolean> {
   const [changed] = await updateState(tx).execute({ id: vehicle.id, from: [from].flat(), to });
-  if (changed && changed.from !== to)
-    tx.record(stateChanged, { ...whereabouts(vehicle), ...cause, from: changed.from, to });
-  return changed !== undefined;
+  if (!changed) return false;
+  if (changed.from !== changed.to)
+    tx.record(stateChanged, { ...whereabouts(vehicle), ...cause, ...changed });
+  return true;
 }
 
 export async function readState(db: Db, id: string): Promise<VehicleState | undefined> {

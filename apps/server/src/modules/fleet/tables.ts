@@ -8,12 +8,14 @@ import {
   index,
   integer,
   json,
+  jsonb,
   pgTable,
   text,
   unique,
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
+import type { Timing } from '../../gateways/vehicles';
 import { idColumn, instantColumn } from '../../platform/database/columns';
 import { cities } from '../cities/tables';
 import type { VehicleRow } from './types';
@@ -32,6 +34,8 @@ export const vehicles = pgTable(
     type: text().$type<VehicleType>().notNull(),
 
     state: text().$type<VehicleState>().notNull(),
+    /** Out of service until staff release it, or as soon as its rider lets it go. */
+    isWithdrawn: boolean().notNull().default(false),
     fullRangeKm: doublePrecision().notNull(),
     placedLat: doublePrecision().notNull(),
     placedLng: doublePrecision().notNull(),
@@ -51,7 +55,11 @@ export const vehicleReports = pgTable('vehicle_reports', {
   batteryPct: integer().notNull(),
   locked: boolean().notNull(),
   speedKmh: doublePrecision().notNull(),
-  ordinal: bigint({ mode: 'number' }).notNull(),
+  /** False if the vehicle has left `lat` and `lng` with no believable fix. */
+  isLocated: boolean().notNull().default(true),
+  timing: jsonb().$type<Timing>(),
+  /** Unused. A 1.0 process still writes it during a rolling upgrade. */
+  ordinal: bigint({ mode: 'number' }).notNull().default(0),
   reportedAt: instantColumn().notNull(),
 });
 
@@ -77,7 +85,7 @@ export const alerts = pgTable(
     createdAt: instantColumn().notNull(),
     /** When it left the queue, closed by staff or by its cause ending. */
     closedAt: instantColumn(),
-    /** When the condition ended. Until then it is not raised again, even if staff closed it. */
+    /** When its cause ended. Until then it is not raised again, even if staff closed it. */
     curedAt: instantColumn(),
   },
   (table) => [
@@ -95,3 +103,20 @@ export const alerts = pgTable(
       .where(sql`${table.closedAt} is null`),
   ],
 );
+
+/** One row, which every process renews. A gap in it is an outage. */
+export const servicePulse = pgTable('service_pulse', {
+  id: integer().primaryKey(),
+  /** When any process last ran. */
+  aliveAt: instantColumn().notNull(),
+  /** When one that heard the vehicles last did. */
+  servedAt: instantColumn().notNull(),
+  /** The longest time since `servedAt` in which none ran at all. */
+  awayMs: bigint({ mode: 'number' }).notNull().default(0),
+});
+
+export const outages = pgTable('outages', {
+  endedAt: instantColumn().primaryKey(),
+  beganAt: instantColumn().notNull(),
+  awayMs: bigint({ mode: 'number' }).notNull(),
+});

@@ -1,15 +1,18 @@
-import type { VehicleState, VehicleType } from '@scooter/core';
+import type { ParkingIndex, Reading, Track, VehicleState, VehicleType } from '@scooter/core';
 import type { CityWithSettings } from '@scooter/core/api';
+import type { ReportMessage, Timing } from '../../gateways/vehicles';
 
-export type MapRules = Pick<CityWithSettings, 'settings' | 'tariffs'>;
+export type MapRules = Pick<CityWithSettings, 'settings' | 'tariffs' | 'zonesVersion'>;
 
 /** All that the fleet needs to know of cities. It is asked on every report. */
 export interface CityDirectory {
   get(id: string): MapRules | undefined;
+  parking(id: string): ParkingIndex;
 }
 
-/** What a vehicle last said about itself. */
+/** What a vehicle said about itself. */
 export interface Report {
+  /** Where the fleet believed it to be, which is not always what its fix said. */
   readonly lat: number;
   readonly lng: number;
   readonly batteryPct: number;
@@ -17,8 +20,11 @@ export interface Report {
   readonly speedKmh: number;
   /** When it arrived, on the server's clock. */
   readonly reportedAtMs: number;
-  /** Grows with each of a vehicle's reports and is the same on every process. Needs a bigint column. */
-  readonly ordinal: number;
+  readonly timing: Timing;
+  /** For `followVehicle`, dated to when it was sent, on the server's clock. */
+  readonly reading: Reading;
+  /** All its reports so far, as this process has followed them. */
+  readonly track: Track;
 }
 
 /** A live view: its fields follow the vehicle, so copy what must not change across an `await`. */
@@ -33,12 +39,19 @@ export interface LiveVehicle {
   readonly plate: string;
   /** As stored, which may lag another process by a moment. Guarded updates decide races. */
   readonly state: VehicleState;
+  readonly isWithdrawn: boolean;
   readonly fullRangeKm: number;
   /** From the last report, or from the import until there is one. */
   readonly lat: number;
   readonly lng: number;
   readonly batteryPct: number;
   readonly report: Report | null;
+  /** Its latest reports while in use, oldest first, so that a trip misses none of a burst. */
+  readonly recentReports: readonly Report[];
+  /** Further outside the service area than its city allows. */
+  readonly isOutsideArea: boolean;
+  /** Its reports are dropped for their time, and commands would reach it expired. */
+  readonly hasWrongClock: boolean;
 }
 
 /**
@@ -48,8 +61,8 @@ export interface LiveVehicle {
  */
 export type CommandOutcome = 'confirmed' | 'moving' | 'no_answer' | 'broker_down';
 
-/** Runs for every accepted report, thousands of times a second, so it should return at once. */
-export type ReportListener = (vehicle: LiveVehicle, report: Report) => void;
+/** Runs for every readable report, dropped or not, thousands of times a second, so it should return at once. */
+export type ReportListener = (vehicle: LiveVehicle, message: ReportMessage) => void;
 
 export interface VehicleRow {
   plate: string;

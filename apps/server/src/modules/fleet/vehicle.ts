@@ -1,15 +1,16 @@
 import type { VehicleState, VehicleType } from '@scooter/core';
-import type { Vehicle } from '@scooter/core/api';
-import type { Stamp } from '../../gateways/vehicles';
+import type { LatLng, Vehicle } from '@scooter/core/api';
+import type { Timing } from '../../gateways/vehicles';
 import { MINUTE_MS } from '../../platform';
 import type { Linked } from './recency-list';
 import type { vehicles } from './tables';
-import type { LiveVehicle, MapRules, Report } from './types';
+import type { CityDirectory, LiveVehicle, MapRules, Report } from './types';
 
 const HELMET_COUNTS: Record<VehicleType, number> = { scooter: 2, bike: 0 };
 
 export type StoredVehicle = typeof vehicles.$inferSelect;
-export type StampedReport = Report & Stamp;
+/** Five minutes of an unlocked vehicle's reports. */
+const MAX_RECENT_REPORTS = 64;
 
 export class TrackedVehicle implements LiveVehicle, Linked<TrackedVehicle> {
   older: TrackedVehicle | null = null;
@@ -17,12 +18,19 @@ export class TrackedVehicle implements LiveVehicle, Linked<TrackedVehicle> {
   /** When the report that this process last queued for the database had arrived. */
   savedAtMs: number;
   isUnsaved = false;
+  recentReports: Report[] = [];
+  isOutsideArea = false;
+  hasWrongClock = false;
+  /** Of its last report, if that was dropped for its time. */
+  mistimed: Timing | null = null;
+  /** What `isOutsideArea` was judged for. */
+  private judged: (LatLng & { rules: MapRules }) | null = null;
 
   constructor(
     readonly cityId: string,
     readonly indexInCity: number,
     public stored: StoredVehicle,
-    public report: StampedReport | null,
+    public report: Report | null,
   ) {
     this.savedAtMs = report?.reportedAtMs ?? 0;
   }
@@ -42,6 +50,10 @@ export class TrackedVehicle implements LiveVehicle, Linked<TrackedVehicle> {
   get state(): VehicleState {
     return this.stored.state;
   }
+  get isWithdrawn(): boolean {
+    return this.stored.isWithdrawn;
+  }
+
   get fullRangeKm(): number {
     return this.stored.fullRangeKm;
   }
@@ -54,6 +66,27 @@ export class TrackedVehicle implements LiveVehicle, Linked<TrackedVehicle> {
   get batteryPct(): number {
     return this.report?.batteryPct ?? this.stored.placedBatteryPct;
   }
+
+  takeReport(report: Report): void {
+    // Reserved counts too, as another process may already have made a trip of that.
+    const isInUse = !report.locked || this.state === 'in_trip' || this.state === 'reserved';
+    this.recentReports = isInUse
+      ? [...this.recentReports.slice(1 - MAX_RECENT_REPORTS), report]
+      : [report];
+    this.report = report;
+    this.mistimed = null;
+    this.hasWrongClock = false;
+  }
+
+  /** Costs nothing unless its place or its city has changed. */
+  judgeArea(rules: MapRules, cities: CityDirectory): void {
+    const { lat, lng, judged } = this;
+    if (judged?.rules === rules && judged.lat === lat && judged.lng === lng) return;
+    this.judged = { lat, lng, rules };
+    this.isOutsideArea = !cities
+      .parking(this.cityId)
+      .isNearService(this, rules.settings.maxOutsideAreaM);
+  }
 }
 
 const silentFromMs = (report: Report, rules: MapRules): number =>
@@ -65,10 +98,16 @@ export const isSilent = ({ report }: LiveVehicle, rules: MapRules, nowMs: number
 export const isLowOnBattery = (vehicle: LiveVehicle, rules: MapRules): boolean =>
   vehicle.batteryPct < rules.settings.minBatteryPct;
 
+/** It has never had a believable fix, or has been ridden away from its last. */
+export const isLost = ({ report }: LiveVehicle): boolean => report?.track.locatedAt === null;
+
 export const isRentable = (vehicle: LiveVehicle, rules: MapRules, nowMs: number): boolean =>
   vehicle.state === 'available' &&
   vehicle.report?.locked === true &&
   rules.tariffs[vehicle.type] !== undefined &&
+  !vehicle.isOutsideArea &&
+  !vehicle.hasWrongClock &&
+  !isLost(vehicle) &&
   !isLowOnBattery(vehicle, rules) &&
   !isSilent(vehicle, rules, nowMs);
 

@@ -15,6 +15,8 @@ import { addPushTokenRoute, messagingData } from './push-tokens';
 import { checkReceipts } from './pushes';
 import { broadcasts } from './tables';
 
+export type { Notice } from './notices';
+
 /** Both stage their work in `tx`, so nothing goes out unless it commits. */
 export interface Messaging {
   send(tx: Tx, userId: string, notice: Notice): Promise<void>;

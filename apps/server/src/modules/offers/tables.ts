@@ -79,3 +79,9 @@ export const passOffers = pgTable(
   },
   (table) => [primaryKey({ columns: [table.currency, table.durationHours] })],
 );
+
+/** A currency with no row has best price on. The upgrade from 1.0 turned every one off. */
+export const bestPriceOffers = pgTable('best_price_offers', {
+  currency: text().$type<Currency>().primaryKey(),
+  isOn: boolean().notNull(),
+});

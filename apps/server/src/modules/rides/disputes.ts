@@ -28,8 +28,8 @@ export function addDisputeRoutes(context: RideContext): void {
   );
 }
 
-const wasBilled = ({ startAt, closedAt }: TripRow): boolean =>
-  startAt !== null && closedAt !== null;
+const wasBilled = ({ startAt, closedAt, fareReview }: TripRow): boolean =>
+  startAt !== null && closedAt !== null && fareReview !== 'pending';
 
 function dispute(
   { db, clock }: RideContext,

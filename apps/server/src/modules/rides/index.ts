@@ -1,7 +1,8 @@
 import { MINUTE_MS, SECOND_MS } from '../../platform';
 import type { RideContext, RideNeeds } from './context';
-import { addDamageRoutes } from './damage';
+import { addDamageRoutes } from './damage/routes';
 import { addDisputeRoutes } from './disputes';
+import { addFareReviewRoute } from './fare-reviews';
 import { addParkingPhotoRoutes, flagMissingPhotos } from './parking-photos';
 import { expireReservations, remindRiders } from './reservations/deadlines';
 import { addReservationRoutes } from './reservations/routes';
@@ -11,6 +12,7 @@ import { addTripRoutes } from './trips/routes';
 import { addStaffTripRoutes } from './trips/staff-routes';
 import { sweepTrips } from './trips/sweep';
 import { VehicleQueue } from './trips/vehicle-queue';
+import { followWithdrawals } from './withdrawals';
 
 export { trips } from './tables';
 
@@ -27,8 +29,10 @@ export function startRides(needs: RideNeeds): void {
   addStaffTripRoutes(context);
   addParkingPhotoRoutes(context);
   addDisputeRoutes(context);
+  addFareReviewRoute(context);
   addDamageRoutes(context);
-  riderData.add(reservationData(context)).add(tripData(context)).add(damageData);
+  followWithdrawals(context);
+  riderData.add(reservationData(context)).add(tripData(context)).add(damageData(context));
 
   jobs.sweep('expire reservations', SECOND_MS, () => expireReservations(context));
   jobs.sweep('remind of reservations', 5 * SECOND_MS, () => remindRiders(context));

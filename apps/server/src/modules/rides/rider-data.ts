@@ -1,4 +1,4 @@
-import { and, asc, eq, gt, inArray, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, asc, eq, gt, inArray, isNull, or, sql, type SQL } from 'drizzle-orm';
 import { refuse, type Db, type RiderDataHolder, type Tx } from '../../platform';
 import { BY_SERVER } from '../fleet';
 import type { RideContext } from './context';
@@ -63,20 +63,39 @@ export function tripData(context: RideContext): RiderDataHolder {
   };
 }
 
-const reportedBy = (tx: Tx, userId: string): SQL =>
-  inArray(
-    damageReports.tripId,
-    tx.select({ id: trips.id }).from(trips).where(eq(trips.userId, userId)),
+const reportedBy = (db: Db, userId: string): SQL | undefined =>
+  or(
+    eq(damageReports.userId, userId),
+    sql`${damageReports.tripId} = any(array(${db.select({ id: trips.id }).from(trips).where(eq(trips.userId, userId))}))`,
   );
 
-export const damageData: RiderDataHolder = {
-  name: 'damageReports',
-  export: (tx, userId) => tx.select().from(damageReports).where(reportedBy(tx, userId)),
-  // The words go, but the workshop still needs to know which part of which vehicle is damaged.
-  async erase(tx, userId) {
-    await tx.update(damageReports).set({ description: '' }).where(reportedBy(tx, userId));
-  },
-};
+export function damageData({ photos }: RideContext): RiderDataHolder {
+  return {
+    name: 'damageReports',
+    export(tx, userId) {
+      const { id, tripId, part, description, createdAt, resolvedAt } = damageReports;
+      return tx
+        .select({ id, tripId, part, description, createdAt, resolvedAt })
+        .from(damageReports)
+        .where(reportedBy(tx, userId));
+    },
+    // The words and photos go, but the workshop still needs to know which part of which vehicle is damaged.
+    async erase(tx, userId) {
+      const own = await tx
+        .select({ photoKey: damageReports.photoKey })
+        .from(damageReports)
+        .where(reportedBy(tx, userId));
+      await photos.discard(
+        tx,
+        own.flatMap(({ photoKey }) => photoKey ?? []),
+      );
+      await tx
+        .update(damageReports)
+        .set({ description: '', photoKey: null })
+        .where(reportedBy(tx, userId));
+    },
+  };
+}
 
 async function* exportTrips(tx: Db, userId: string): AsyncGenerator<object[]> {
   let page = await tripsWithRoutes(tx, userId);

@@ -1,4 +1,15 @@
-import type { Currency, Fare, Interval, Pause, TripState, VehicleType } from '@scooter/core';
+import type {
+  BestPrice,
+  Currency,
+  DamagePart,
+  Fare,
+  FreeTime,
+  Interval,
+  Pause,
+  Track,
+  TripState,
+  VehicleType,
+} from '@scooter/core';
 import type { DamageReport, LatLng, Reservation, Tariff, Trip } from '@scooter/core/api';
 import { sql } from 'drizzle-orm';
 import {
@@ -14,6 +25,7 @@ import {
   uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
+import type { Timing } from '../../gateways/vehicles';
 import { idColumn, instantColumn } from '../../platform/database/columns';
 import { cities } from '../cities/tables';
 import { vehicles } from '../fleet/tables';
@@ -44,6 +56,9 @@ export const reservations = pgTable(
     createdAt: instantColumn().notNull(),
     expiresAt: instantColumn().notNull(),
     reminded: boolean().notNull().default(false),
+    /** What the vehicle cost when it was reserved. */
+    tariff: jsonb().$type<Tariff>(),
+    cancelReason: text().$type<NonNullable<Reservation['cancelReason']>>(),
   },
   (table) => [
     uniqueIndex('reservations_request').on(table.requestKey),
@@ -84,12 +99,9 @@ export interface Parking {
   photoAt: number | null;
 }
 
-export interface Spot extends LatLng {
-  /** The rider stopped somewhere after this, and the vehicle has yet to say where. */
-  isOutdated?: true;
-}
-
-export type Receipt = Pick<Fare, 'costLines' | 'passCoveredSeconds'> & { passes: Interval[] };
+/** The receipts that 1.0 wrote lack the optional parts. */
+export type Receipt = Pick<Fare, 'costLines' | 'passCoveredSeconds'> &
+  Partial<Pick<Fare, 'freeSeconds' | 'day'>> & { passes: Interval[]; freeTime?: FreeTime[] };
 
 export const trips = pgTable(
   'trips',
@@ -112,6 +124,9 @@ export const trips = pgTable(
     vehicleType: text().$type<VehicleType>().notNull(),
     currency: text().$type<Currency>().notNull(),
     tariff: jsonb().$type<Tariff>().notNull(),
+    /** Set if the tariff changed after the vehicle was reserved. */
+    reservedTariff: jsonb().$type<Tariff>(),
+    bestPrice: jsonb().$type<BestPrice>(),
     termsVersion: integer().notNull(),
 
     state: text().$type<TripState>().notNull(),
@@ -131,15 +146,29 @@ export const trips = pgTable(
     /** When the sweep must next look at a live trip. */
     dueAt: instantColumn(),
 
-    /** These follow the vehicle's reports, up to and including `reportOrdinal`. */
-    reportOrdinal: bigint({ mode: 'number' }).notNull(),
+    /** Unused. A 1.0 process still writes it during a rolling upgrade. */
+    reportOrdinal: bigint({ mode: 'number' }).notNull().default(0),
+    /** The fields from here to `distanceM` follow the vehicle's reports, up to and including this one. */
+    lastReport: jsonb().$type<Timing>(),
+    /** The trip's own, so that it survives a restart and is the same on every process. Null once over. */
+    track: jsonb().$type<Track>(),
     locked: boolean().notNull().default(true),
     /** Where the vehicle stands, and in the end where it was left. */
-    spot: jsonb().$type<Spot>(),
+    spot: jsonb().$type<LatLng>(),
+    /** The last moment at which it was surely being ridden. */
     movedAt: instantColumn().notNull(),
     /** The last movement, or the rider's last start, resume or slide if that came later. */
     idleSince: instantColumn().notNull(),
     distanceM: doublePrecision().notNull().default(0),
+    /** When it was ridden although an outage hid that from us. */
+    riddenUnseen: jsonb().$type<Interval[]>().notNull().default([]),
+    /** When the rider's phone could not reach us, by its own account. */
+    withoutConnection: jsonb().$type<Interval[]>().notNull().default([]),
+    reportedParts: jsonb().$type<DamagePart[]>().notNull().default([]),
+    /** After a fault reported early, the trip is free as long as its distance stays within this. */
+    freeWithinM: doublePrecision(),
+    /** A trip that outlived a long absence of the service is billed only by staff. */
+    fareReview: text({ enum: ['pending', 'done'] }),
     startLat: doublePrecision(),
     startLng: doublePrecision(),
 
@@ -210,9 +239,14 @@ export const damageReports = pgTable(
   'damage_reports',
   {
     id: idColumn(),
-    tripId: uuid()
-      .notNull()
-      .references(() => trips.id),
+    /** Null for a report made from a reservation. */
+    tripId: uuid().references(() => trips.id),
+    /** These two are null in the reports that 1.0 wrote, whose trips have them. */
+    userId: uuid().references(() => users.id),
+    vehicleId: uuid().references(() => vehicles.id),
+    /** It made a ride free, which counts against the day's allowance. */
+    isFree: boolean().notNull().default(false),
+    photoKey: text(),
     part: text().$type<DamageReport['part']>().notNull(),
     description: text().notNull(),
     createdAt: instantColumn().notNull(),
@@ -220,8 +254,11 @@ export const damageReports = pgTable(
   },
   (table) => [
     index('damage_reports_by_trip').on(table.tripId),
+    index('damage_reports_by_rider').on(table.userId, table.createdAt),
     index('damage_reports_open')
       .on(table.id)
       .where(sql`${table.resolvedAt} is null`),
   ],
 );
+
+export type DamageRow = typeof damageReports.$inferSelect;

@@ -4,6 +4,7 @@ import {
   currencyQuery,
   durationHours,
   pack,
+  bestPriceOffer,
   passOffer,
   paymentMethod,
   paymentOutcome,
@@ -141,6 +142,17 @@ export const moneyEndpoints = {
     summary: 'Set a pass’s price',
     body: passOffer,
     response: passOffer,
+  },
+  'GET /ops/best-price': {
+    access: 'agent',
+    summary: 'Where a day’s fares stop at the price of the 24-hour pass',
+    response: list(bestPriceOffer),
+  },
+  'PUT /ops/best-price': {
+    access: 'admin',
+    summary: 'Turn best price on or off for a currency',
+    body: bestPriceOffer,
+    response: bestPriceOffer,
   },
   'GET /ops/promotions': {
     access: 'agent',

@@ -12,7 +12,7 @@ import {
   text,
 } from '../schemas/common';
 import {
-  damagePart,
+  damageForm,
   damageReport,
   reservation,
   staffTrip,
@@ -20,6 +20,9 @@ import {
   tripSummary,
 } from '../schemas/rides';
 import type { EndpointTable } from '../endpoint';
+
+/** Since when the app had been unable to reach the server. */
+const offlineSince = instant.nullish();
 
 export const rideEndpoints = {
   'GET /me/ride': {
@@ -41,6 +44,13 @@ export const rideEndpoints = {
     response: reservation,
   },
   'POST /reservations/:id/horn': { access: 'rider', summary: 'Sound the reserved vehicle’s horn' },
+  'POST /reservations/:id/damage': {
+    access: 'rider',
+    summary: 'Report a fault of the reserved vehicle, which cancels the reservation',
+    body: damageForm,
+    status: 201,
+    response: damageReport,
+  },
   'GET /reservations/:id/route': {
     access: 'rider',
     summary: 'The walk to the vehicle. A null route means: draw a straight line',
@@ -68,7 +78,16 @@ export const rideEndpoints = {
     summary: 'Unlock, and start the meter',
     response: trip,
   },
-  'POST /trips/:id/pause': { access: 'rider', summary: 'Lock, at the paused rate', response: trip },
+  'POST /trips/:id/pause': {
+    access: 'rider',
+    summary: 'Lock, at the paused rate',
+    body: z.object({ offlineSince }),
+    response: trip,
+  },
+  'POST /trips/:id/top-case': {
+    access: 'rider',
+    summary: 'Open the top case of a live trip’s moped',
+  },
   'POST /trips/:id/resume': {
     access: 'rider',
     summary: 'Ride on, from paused or finishing',
@@ -77,7 +96,7 @@ export const rideEndpoints = {
   'POST /trips/:id/park': {
     access: 'rider',
     summary: 'Check the spot and open the top case',
-    body: z.object({ position: position.optional() }),
+    body: z.object({ position: position.optional(), offlineSince }),
     response: trip,
   },
   'POST /trips/:id/finish': {
@@ -87,6 +106,7 @@ export const rideEndpoints = {
       position: position.optional(),
       helmetStored: z.boolean().optional(),
       photoTakenAt: instant.nullish(),
+      offlineSince,
     }),
     response: trip,
   },
@@ -111,10 +131,15 @@ export const rideEndpoints = {
   },
   'POST /trips/:id/damage': {
     access: 'rider',
-    summary: 'Report damage',
-    body: z.object({ part: damagePart, description: text(1000) }),
+    summary: 'Report a fault or damage. A trip that is still `starting` ends at no cost',
+    body: damageForm,
     status: 201,
     response: damageReport,
+  },
+  'PUT /damage-reports/:id/photo': {
+    access: 'rider',
+    summary: 'Add a photo to a report. The first one stays',
+    upload: { as: 'bytes', maxBytes: MAX_PHOTO_BYTES },
   },
   'POST /trips/:id/dispute': {
     access: 'rider',
@@ -178,6 +203,12 @@ export const rideEndpoints = {
     }),
     response: staffTrip,
   },
+  'POST /ops/trips/:id/review-fare': {
+    access: 'agent',
+    summary: 'Charge a fare that was held after an outage: all of it, a part, or nothing',
+    body: z.object({ amountCents: priceCents }),
+    response: staffTrip,
+  },
   'POST /ops/trips/:id/uphold': {
     access: 'agent',
     summary: 'Settle a dispute by keeping the fare',
@@ -189,6 +220,11 @@ export const rideEndpoints = {
     summary: 'Open damage reports, oldest first',
     query: pageQuery,
     response: list(damageReport),
+  },
+  'GET /ops/damage-reports/:id/photo': {
+    access: 'agent',
+    summary: 'A damage report’s photo',
+    download: 'image/jpeg',
   },
   'POST /ops/damage-reports/:id/resolve': { access: 'agent', summary: 'Close a damage report' },
 } as const satisfies EndpointTable;

@@ -16,6 +16,16 @@ export const citySettings = z.object({
   silentMinutes: minutes,
   minBatteryPct: z.int().min(0).max(100),
   unusedReservationsPerHour: z.int().min(1).max(100),
+  /** A fault reported within this time and distance of the unlock makes the trip free. */
+  faultMinutes: minutes,
+  faultDistanceM: z.int().min(1).max(10_000),
+  freeFaultsPerDay: z.int().min(0).max(100),
+  /** No vehicle further than this outside the service area is offered. */
+  maxOutsideAreaM: z.int().min(0).max(100_000),
+  /** After this a trip that no bought pass covers ends at its pause. */
+  maxTripHours: z.int().min(1).max(720),
+  /** How long vehicles' histories are kept. */
+  historyDays: z.int().min(1).max(3650),
 });
 
 const minAge = z.int().min(18).max(99);

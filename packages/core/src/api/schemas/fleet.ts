@@ -21,6 +21,8 @@ export const vehicle = z.object({
 export const fleetVehicle = vehicle.extend({
   locked: z.boolean().nullable(),
   reportedAt: instant.nullable(),
+  /** It goes into maintenance, and not back on the map, once its rider lets it go. */
+  isWithdrawn: z.boolean(),
 });
 
 /** With `reset`, `vehicles` is the whole city. Otherwise it is what changed since the cursor. */
@@ -52,6 +54,13 @@ export const alertKind = z.enum([
   'abandoned_trip',
   'low_battery',
   'silent_vehicle',
+  'outside_area',
+  'no_fix',
+  'wrong_clock',
+  'moved_while_locked',
+  'flat_battery',
+  'long_trip',
+  'fare_review',
 ]);
 export const alert = z.object({
   id,

@@ -12,7 +12,10 @@ export const pass = z.object({
   endAt: instant,
   priceCents,
   currency,
+  /** Not bought: the rider's fares reached the best price. */
+  isEarned: z.boolean(),
 });
+export const bestPriceOffer = z.object({ currency, isOn: z.boolean() });
 export const passOffer = z.object({ durationHours, priceCents, currency, active: z.boolean() });
 export const pack = z.object({
   id,

@@ -1,8 +1,11 @@
 import { z } from 'zod';
-import { TRIP_STATES } from '../../vocabulary';
+import { FREE_TIME_REASONS } from '../../ride/fare';
+import { DAMAGE_PARTS, TRIP_STATES } from '../../vocabulary';
 import { tariff } from './cities';
-import { cents, currency, id, instant, latLng, vehicleType } from './common';
+import { cents, currency, id, instant, latLng, text, vehicleType } from './common';
 import { vehicle } from './fleet';
+
+export const damagePart = z.enum(DAMAGE_PARTS);
 
 export const reservation = z.object({
   id,
@@ -11,11 +14,14 @@ export const reservation = z.object({
   createdAt: instant,
   expiresAt: instant,
   status: z.enum(['active', 'converted', 'cancelled', 'expired']),
+  /** Why it was cancelled, if not by the rider's free choice. */
+  cancelReason: z.enum(['fault', 'withdrawn']).nullable(),
   vehicle,
 });
 
+/** The last three kinds take something off, so their amounts are negative. */
 export const costLine = z.object({
-  kind: z.enum(['unlock', 'riding', 'paused']),
+  kind: z.enum(['unlock', 'riding', 'paused', 'best_price', 'fault', 'review']),
   minutes: z.int().nullable(),
   rateCents: cents,
   amountCents: cents,
@@ -34,6 +40,15 @@ export const tripEventKind = z.enum([
   'disputed',
   'refunded',
   'upheld',
+  'outage',
+  'no_connection',
+  'fault_reported',
+  'withdrawn',
+  'low_range',
+  'left_area',
+  'fare_held',
+  'fare_reviewed',
+  'pass_earned',
 ]);
 
 export const tripSummary = z.object({
@@ -87,9 +102,27 @@ export const tripPayment = z.object({
 export const trip = tripSummary.extend({
   tariff,
   termsVersion: z.int(),
-  /** With the tariff, these two are all that `priceTrip` needs for the live meter. */
+  /** What the vehicle cost when it was reserved, if the tariff has changed since. */
+  reservedTariff: tariff.nullable(),
+  /** With the tariff, these five are all that `priceTrip` needs for the live meter. */
   pauses: z.array(z.object({ from: instant, to: instant.nullable() })),
   passes: z.array(z.object({ from: instant, to: instant })),
+  freeTime: z.array(
+    z.object({ from: instant, to: instant.nullable(), reason: z.enum(FREE_TIME_REASONS) }),
+  ),
+  bestPrice: z
+    .object({ capCents: cents, day: z.object({ from: instant, spentCents: cents }).nullable() })
+    .nullable(),
+  waiver: z.enum(['fault', 'review']).nullable(),
+  /** What the vehicle last confirmed. A trip can be paused before it has locked. */
+  locked: z.boolean(),
+  /** For `judgeParking`: when the vehicle was last known to be where `vehicle` says. */
+  locatedAt: instant.nullable(),
+  /** A pause from then on ends the trip. */
+  resumableUntil: instant.nullable(),
+  reportedParts: z.array(damagePart),
+  /** The vehicle is out of service, so its rider should park and finish. */
+  isWithdrawn: z.boolean(),
   /** When a `starting` trip lapses. */
   lapsesAt: instant.nullable(),
   /** Null once the trip is over, since the vehicle's position is then someone else's business. */
@@ -107,10 +140,16 @@ export const trip = tripSummary.extend({
       'abandoned',
       'paused_too_long',
       'staff',
+      'fault',
+      'withdrawn',
+      'flat_battery',
+      'carried_off',
+      'too_long',
     ])
     .nullable(),
   costLines: z.array(costLine),
   passCoveredSeconds: z.int(),
+  freeSeconds: z.record(z.enum(FREE_TIME_REASONS), z.int()),
   /** Time between the meter's stop and the trip's end, which the fair meter left out. */
   unbilledSeconds: z.int(),
   payment: tripPayment.nullable(),
@@ -124,23 +163,20 @@ export const trip = tripSummary.extend({
   timeline: z.array(z.object({ kind: tripEventKind, at: instant })),
 });
 
-export const damagePart = z.enum([
-  'brakes',
-  'tyres',
-  'lights',
-  'mirrors',
-  'bodywork',
-  'helmet',
-  'other',
-]);
+export const damageForm = z.object({ part: damagePart, description: text(1000).optional() });
+
 export const damageReport = z.object({
   id,
-  tripId: id,
+  /** Null for one made from a reservation. */
+  tripId: id.nullable(),
   userId: id,
   vehicleId: id,
   plate: z.string(),
   part: damagePart,
   description: z.string(),
+  hasPhoto: z.boolean(),
+  /** It came early enough to make the ride free, and within the day's allowance. */
+  isFree: z.boolean(),
   createdAt: instant,
 });
 

@@ -1,6 +1,8 @@
 import type { AlertKind } from '@scooter/core/api';
-import { and, eq, gt, isNull, sql } from 'drizzle-orm';
-import { found, toPage, type Platform, type Tx } from '../../../platform';
+import { and, eq, gt, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { found, toPage, type Db, type Platform, type Tx } from '../../../platform';
+import { stateChanged } from '../history';
+import { AWAITING_LOCK } from '../states';
 import { alerts, vehicles } from '../tables';
 import type { ConditionKind } from './conditions';
 
@@ -10,27 +12,45 @@ export interface TripAlert {
   tripId: string;
 }
 
-/** Once for each trip and kind, however often it is called. */
+/** Once for each trip and kind, however often it is called, unless its cause has gone and come back. */
 export async function raiseAlert(tx: Tx, alert: TripAlert, createdAt: Date): Promise<void> {
   await tx
     .insert(alerts)
     .values({ ...alert, createdAt })
-    .onConflictDoNothing();
+    .onConflictDoUpdate({
+      target: [alerts.tripId, alerts.kind],
+      targetWhere: isNotNull(alerts.tripId),
+      set: { createdAt, closedAt: null, curedAt: null },
+      setWhere: isNotNull(alerts.curedAt),
+    });
 }
 
 /** For when the cause has gone, such as a photo that arrives late. */
 export async function closeAlert(
   tx: Tx,
   { kind, tripId }: Omit<TripAlert, 'vehicleId'>,
-  closedAt: Date,
+  now: Date,
 ): Promise<void> {
-  await tx
-    .update(alerts)
-    .set({ closedAt })
-    .where(and(eq(alerts.tripId, tripId), eq(alerts.kind, kind), isNull(alerts.closedAt)));
+  await cureAlerts(tx, and(eq(alerts.tripId, tripId), eq(alerts.kind, kind)), now);
 }
 
-export function addAlertRoutes({ http, db, clock }: Platform): void {
+export async function cureAlerts(db: Db, which: SQL | undefined, now: Date): Promise<void> {
+  await db
+    .update(alerts)
+    .set({ curedAt: now, closedAt: sql`coalesce(${alerts.closedAt}, ${now.toISOString()})` })
+    .where(which);
+}
+
+export function addAlertRoutes({ http, db, clock, events }: Platform): void {
+  // A vehicle that awaited its lock moves on by itself only once it has confirmed one.
+  events.on(stateChanged, async (tx, { vehicleId = '', from, by }) => {
+    if (from !== AWAITING_LOCK || by !== 'server') return;
+    await cureAlerts(
+      tx,
+      and(eq(alerts.kind, 'no_lock'), isNull(alerts.closedAt), eq(alerts.vehicleId, vehicleId)),
+      clock.now(),
+    );
+  });
   http.route('GET /ops/alerts', async ({ query }) => {
     const { id, kind, vehicleId, tripId, createdAt } = alerts;
     const rows = await db

@@ -1,14 +1,27 @@
-import { and, eq, inArray, isNull, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { VehicleLink } from '../../../gateways/vehicles';
 import { MINUTE_MS, SECOND_MS } from '../../../platform';
 import type { FleetNeeds } from '..';
 import type { Registry } from '../registry/registry';
-import { alerts, vehicles } from '../tables';
+import { alerts } from '../tables';
 import type { LiveVehicle, MapRules } from '../types';
-import { isLowOnBattery, isSilent } from '../vehicle';
+import { isLost, isLowOnBattery, isSilent } from '../vehicle';
+import { cureAlerts } from './alerts';
 
-const CONDITION_KINDS = ['low_battery', 'silent_vehicle'] as const;
-export type ConditionKind = (typeof CONDITION_KINDS)[number];
+const isParked = ({ state }: LiveVehicle): boolean => state !== 'in_trip';
+
+/** Staff already know of a vehicle that was never connected. */
+const CONDITIONS = {
+  low_battery: (vehicle, rules) => vehicle.report !== null && isLowOnBattery(vehicle, rules),
+  silent_vehicle: (vehicle, rules, nowMs) =>
+    vehicle.report !== null && !vehicle.hasWrongClock && isSilent(vehicle, rules, nowMs),
+  outside_area: (vehicle) => vehicle.report !== null && isParked(vehicle) && vehicle.isOutsideArea,
+  no_fix: (vehicle) => isParked(vehicle) && isLost(vehicle),
+  wrong_clock: (vehicle) => vehicle.hasWrongClock,
+} satisfies Record<string, (vehicle: LiveVehicle, rules: MapRules, nowMs: number) => boolean>;
+
+export type ConditionKind = keyof typeof CONDITIONS;
+const CONDITION_KINDS = Object.keys(CONDITIONS) as ConditionKind[];
 
 const SWEEP_EVERY_MS = 15 * SECOND_MS;
 const BATCH_SIZE = 2000;
@@ -18,10 +31,9 @@ const BATCH_SIZE = 2000;
  * number of vehicles in trouble, not with the fleet.
  */
 export class ConditionWatch {
-  private readonly troubled: Record<ConditionKind, Set<LiveVehicle>> = {
-    low_battery: new Set(),
-    silent_vehicle: new Set(),
-  };
+  private readonly troubled = Object.fromEntries(
+    CONDITION_KINDS.map((kind) => [kind, new Set()]),
+  ) as Record<ConditionKind, Set<LiveVehicle>>;
 
   constructor(
     private readonly platform: FleetNeeds,
@@ -29,48 +41,28 @@ export class ConditionWatch {
     private readonly link: VehicleLink,
   ) {}
 
-  start(): void {
+  /** Gives a function that runs the sweep now. */
+  start(): () => Promise<unknown> {
     this.registry.onChange((vehicle, rules, nowMs) => this.note(vehicle, rules, nowMs));
-    this.platform.jobs.sweep('vehicle alerts', SWEEP_EVERY_MS, () => this.sweep());
+    return this.platform.jobs.sweep('vehicle alerts', SWEEP_EVERY_MS, () => this.sweep());
   }
 
-  /** Staff already know of a vehicle in maintenance, and of one that was never connected. */
+  /** Staff already know of a vehicle in maintenance. */
   private note(vehicle: LiveVehicle, rules: MapRules, nowMs: number): void {
-    const isInService = vehicle.report !== null && vehicle.state !== 'maintenance';
-    this.mark('low_battery', vehicle, isInService && isLowOnBattery(vehicle, rules));
-    this.mark('silent_vehicle', vehicle, isInService && isSilent(vehicle, rules, nowMs));
-  }
-
-  private mark(kind: ConditionKind, vehicle: LiveVehicle, isTroubled: boolean): void {
-    if (isTroubled) this.troubled[kind].add(vehicle);
-    else this.troubled[kind].delete(vehicle);
+    for (const kind of CONDITION_KINDS) {
+      if (vehicle.state !== 'maintenance' && CONDITIONS[kind](vehicle, rules, nowMs))
+        this.troubled[kind].add(vehicle);
+      else this.troubled[kind].delete(vehicle);
+    }
   }
 
   private async sweep(): Promise<boolean> {
-    await this.closeLocked();
     // A process that cannot hear the vehicles has no opinion of them.
     if (this.link.listeningSinceMs === null) return false;
     this.registry.refreshAll();
     let hasMore = false;
     for (const kind of CONDITION_KINDS) hasMore = (await this.reconcile(kind)) || hasMore;
     return hasMore;
-  }
-
-  /** A vehicle is back in service only once it has confirmed a lock. */
-  private async closeLocked(): Promise<void> {
-    const { db, clock } = this.platform;
-    await db
-      .update(alerts)
-      .set({ closedAt: clock.now() })
-      .from(vehicles)
-      .where(
-        and(
-          eq(alerts.kind, 'no_lock'),
-          isNull(alerts.closedAt),
-          eq(vehicles.id, alerts.vehicleId),
-          inArray(vehicles.state, ['available', 'reserved']),
-        ),
-      );
   }
 
   /** True if there was more than one batch to raise. */
@@ -84,7 +76,14 @@ export class ConditionWatch {
     const fresh = [...this.troubled[kind]].filter(
       (vehicle) => !alertedIds.has(vehicle.id) && this.isToBlame(kind, vehicle),
     );
-    if (cured.length > 0) await this.cure(cured.map((alert) => alert.id));
+    if (cured.length > 0) {
+      const ids = sql.param(cured.map((alert) => alert.id));
+      await cureAlerts(
+        this.platform.db,
+        sql`${alerts.id} = any(${ids}::uuid[])`,
+        this.platform.clock.now(),
+      );
+    }
     if (fresh.length > 0) await this.raise(kind, fresh.slice(0, BATCH_SIZE));
     return fresh.length > BATCH_SIZE;
   }
@@ -103,15 +102,6 @@ export class ConditionWatch {
       listenedMs >=
       (this.platform.cities.get(cityId)?.settings.silentMinutes ?? Infinity) * MINUTE_MS
     );
-  }
-
-  private async cure(ids: string[]): Promise<void> {
-    const { db, clock } = this.platform;
-    const now = clock.now();
-    await db
-      .update(alerts)
-      .set({ curedAt: now, closedAt: sql`coalesce(${alerts.closedAt}, ${now.toISOString()})` })
-      .where(sql`${alerts.id} = any(${sql.param(ids)}::uuid[])`);
   }
 
   private async raise(kind: ConditionKind, troubled: LiveVehicle[]): Promise<void> {

@@ -1,9 +1,11 @@
 import { setImmediate } from 'node:timers/promises';
+import { followVehicle } from '@scooter/core';
 import { gt, sql } from 'drizzle-orm';
-import { stampOf } from '../../../gateways/vehicles';
+import { NO_TIMING } from '../../../gateways/vehicles';
 import { prepared, type Db, type Platform } from '../../../platform';
 import { vehicleReports, vehicles } from '../tables';
-import type { StampedReport, StoredVehicle } from '../vehicle';
+import type { Report } from '../types';
+import type { StoredVehicle } from '../vehicle';
 import type { Registry } from './registry';
 
 /** Keyed by vehicle id. The trigger on `vehicles` publishes it too. */
@@ -64,8 +66,20 @@ async function take(db: Db, registry: Registry, batch: StoredVehicle[]): Promise
   for (const stored of batch) registry.takeStored(stored, reports.get(stored.id) ?? null);
 }
 
-function restore(saved: typeof vehicleReports.$inferSelect): StampedReport {
-  const { lat, lng, batteryPct, locked, speedKmh, ordinal } = saved;
+function restore(saved: typeof vehicleReports.$inferSelect): Report {
+  const { lat, lng, batteryPct, locked, speedKmh, isLocated, timing } = saved;
   const reportedAtMs = saved.reportedAt.getTime();
-  return { lat, lng, batteryPct, locked, speedKmh, reportedAtMs, ordinal, ...stampOf(ordinal) };
+  const reading = { at: reportedAtMs, fix: isLocated ? { lat, lng } : null, speedKmh, locked };
+  const track = followVehicle(null, reading);
+  return {
+    lat,
+    lng,
+    batteryPct,
+    locked,
+    speedKmh,
+    reportedAtMs,
+    timing: timing ?? NO_TIMING,
+    reading,
+    track,
+  };
 }

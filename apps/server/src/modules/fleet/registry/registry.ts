@@ -1,6 +1,6 @@
 import type { Clock } from '../../../platform';
-import type { CityDirectory, LiveVehicle, MapRules } from '../types';
-import type { StampedReport, StoredVehicle, TrackedVehicle } from '../vehicle';
+import type { CityDirectory, LiveVehicle, MapRules, Report } from '../types';
+import type { StoredVehicle, TrackedVehicle } from '../vehicle';
 import { Roster } from './roster';
 
 /** Hears of a vehicle whenever its record, its report, its city's rules or silence may have changed it. */
@@ -36,7 +36,7 @@ export class Registry {
   }
 
   /** The saved report counts only for a vehicle that is new here, since live ones are fresher. */
-  takeStored(stored: StoredVehicle, savedReport: StampedReport | null): void {
+  takeStored(stored: StoredVehicle, savedReport: Report | null): void {
     let vehicle = this.vehicles.get(stored.id);
     if (vehicle) {
       vehicle.stored = stored;
@@ -47,8 +47,8 @@ export class Registry {
     this.announce(vehicle, this.clock.now().getTime());
   }
 
-  takeReport(vehicle: TrackedVehicle, report: StampedReport): void {
-    vehicle.report = report;
+  takeReport(vehicle: TrackedVehicle, report: Report): void {
+    vehicle.takeReport(report);
     this.roster(vehicle.cityId).heard(vehicle);
     this.announce(vehicle, report.reportedAtMs);
   }
@@ -66,8 +66,10 @@ export class Registry {
     for (const cityId of this.rosters.keys()) this.refresh(cityId);
   }
 
-  private announce(vehicle: TrackedVehicle, nowMs: number): void {
+  announce(vehicle: TrackedVehicle, nowMs: number): void {
     const rules = this.cities.get(vehicle.cityId);
-    if (rules) for (const listener of this.listeners) listener(vehicle, rules, nowMs);
+    if (!rules) return;
+    vehicle.judgeArea(rules, this.cities);
+    for (const listener of this.listeners) listener(vehicle, rules, nowMs);
   }
 }

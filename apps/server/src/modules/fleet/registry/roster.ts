@@ -1,12 +1,14 @@
 import { RecencyList } from '../recency-list';
-import type { MapRules } from '../types';
-import { isSilent, TrackedVehicle, type StampedReport, type StoredVehicle } from '../vehicle';
+import type { MapRules, Report } from '../types';
+import { isSilent, TrackedVehicle, type StoredVehicle } from '../vehicle';
 
 const heardAtMs = (vehicle: TrackedVehicle): number => vehicle.report?.reportedAtMs ?? 0;
 
 const showTheSame = (a: MapRules, b: MapRules): boolean =>
   a.settings.minBatteryPct === b.settings.minBatteryPct &&
   a.settings.silentMinutes === b.settings.silentMinutes &&
+  a.settings.maxOutsideAreaM === b.settings.maxOutsideAreaM &&
+  a.zonesVersion === b.zonesVersion &&
   !a.tariffs.bike === !b.tariffs.bike;
 
 /** One city's vehicles, kept so that those falling silent are found without looking at the rest. */
@@ -20,7 +22,7 @@ export class Roster {
   /** Its vehicles share this one string, which makes looking the city up cheap on each report. */
   constructor(private readonly cityId: string) {}
 
-  add(stored: StoredVehicle, report: StampedReport | null): TrackedVehicle {
+  add(stored: StoredVehicle, report: Report | null): TrackedVehicle {
     const vehicle = new TrackedVehicle(this.cityId, this.vehicles.length, stored, report);
     this.vehicles.push(vehicle);
     if (report) this.heard(vehicle);

@@ -1,28 +1,45 @@
+import { followVehicle, type Reading } from '@scooter/core';
 import { Counter } from 'prom-client';
-import { findTimingFault, ordinalOf, type ReportMessage } from '../../../gateways/vehicles';
+import {
+  findTimingFault,
+  keptPace,
+  timingOf,
+  type ReportMessage,
+} from '../../../gateways/vehicles';
 import type { Platform } from '../../../platform';
 import type { Commands } from '../commands';
 import type { Registry } from '../registry/registry';
-import type { ReportListener } from '../types';
-import type { StampedReport, TrackedVehicle } from '../vehicle';
+import type { Report, ReportListener } from '../types';
+import type { TrackedVehicle } from '../vehicle';
 import { LockGuard } from './lock-guard';
 import { ReportSaver } from './report-saver';
 
-function toReport(message: ReportMessage, reportedAtMs: number): StampedReport {
-  const { lat, lng, locked, speedKmh, sentAt, boot, seq } = message;
+function toReport(message: ReportMessage, vehicle: TrackedVehicle, reportedAtMs: number): Report {
+  const { lat, lng, accuracyM, odometerM, locked, speedKmh } = message;
+  const previous = vehicle.report;
+  const timing = timingOf(message, previous?.timing ?? null, reportedAtMs);
+  const reading: Reading = {
+    at: Math.max(timing.sentAt - timing.skewMs, previous?.reading.at ?? 0),
+    fix: lat == null || lng == null ? null : { lat, lng },
+    accuracyM: accuracyM ?? undefined,
+    odometerM: odometerM ?? undefined,
+    speedKmh,
+    locked,
+  };
+  const track = followVehicle(previous?.track ?? null, reading);
+  const place = track.place ?? vehicle;
   // Rounded down, so that 9.9% is still under a minimum of 10%.
   const batteryPct = Math.floor(message.batteryPct);
   return {
-    lat,
-    lng,
+    lat: place.lat,
+    lng: place.lng,
     batteryPct,
     locked,
     speedKmh,
     reportedAtMs,
-    ordinal: ordinalOf(message),
-    sentAt,
-    boot,
-    seq,
+    timing,
+    reading,
+    track,
   };
 }
 
@@ -60,12 +77,29 @@ export class Intake {
     const vehicle = this.registry.get(vehicleId);
     if (!vehicle) return this.dropped.inc({ reason: 'unknown_vehicle' });
     const nowMs = this.platform.clock.now().getTime();
-    const fault = findTimingFault(message, vehicle.report, nowMs);
-    if (fault) return this.dropped.inc({ reason: fault });
-    this.accept(vehicle, message, toReport(message, nowMs));
+    const fault = findTimingFault(message, vehicle.report?.timing ?? null, nowMs);
+    if (fault) this.drop(vehicle, message, fault, nowMs);
+    else this.accept(vehicle, message, toReport(message, vehicle, nowMs));
+    for (const listener of this.listeners)
+      this.platform.jobs.spawn('hearing a report', () => void listener(vehicle, message));
   }
 
-  private accept(vehicle: TrackedVehicle, message: ReportMessage, report: StampedReport): void {
+  /** An old report may only have been held up, so it takes two at a normal pace to show a slow clock. */
+  private drop(
+    vehicle: TrackedVehicle,
+    message: ReportMessage,
+    reason: 'stale' | 'future' | 'reordered',
+    nowMs: number,
+  ): void {
+    this.dropped.inc({ reason });
+    if (reason === 'reordered') return;
+    const timing = timingOf(message, null, nowMs);
+    vehicle.hasWrongClock ||= reason === 'future' || keptPace(timing, vehicle.mistimed);
+    vehicle.mistimed = timing;
+    this.registry.announce(vehicle, nowMs);
+  }
+
+  private accept(vehicle: TrackedVehicle, message: ReportMessage, report: Report): void {
     const previous = vehicle.report;
     this.accepted.inc();
     this.registry.takeReport(vehicle, report);
@@ -74,7 +108,5 @@ export class Intake {
     this.platform.jobs.spawn('guarding a lock', () =>
       this.lockGuard.takeReport(vehicle, message, previous),
     );
-    for (const listener of this.listeners)
-      this.platform.jobs.spawn('hearing a report', () => void listener(vehicle, report));
   }
 }

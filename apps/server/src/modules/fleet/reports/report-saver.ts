@@ -3,7 +3,7 @@ import { sql } from 'drizzle-orm';
 import { MINUTE_MS, SECOND_MS, type Db, type Platform } from '../../../platform';
 import { vehicleReports } from '../tables';
 import type { Report } from '../types';
-import type { TrackedVehicle } from '../vehicle';
+import { isLost, type TrackedVehicle } from '../vehicle';
 
 const SAVE_EVERY_MS = 15 * SECOND_MS;
 /** A heartbeat that says nothing new is saved only this often. */
@@ -16,11 +16,23 @@ const saysTheSame = (a: Report, b: Report): boolean =>
   a.lng === b.lng &&
   a.batteryPct === b.batteryPct &&
   a.locked === b.locked &&
+  (a.track.locatedAt === null) === (b.track.locatedAt === null) &&
   a.speedKmh === b.speedKmh;
 
-function toRow({ id, lat, lng, batteryPct, report }: TrackedVehicle): object {
-  const { locked, speedKmh, ordinal, reportedAtMs } = report ?? {};
-  return { id, lat, lng, batteryPct, locked, speedKmh, ordinal, reportedAtMs };
+function toRow(vehicle: TrackedVehicle): object {
+  const { id, lat, lng, batteryPct, report } = vehicle;
+  const { locked, speedKmh, timing, reportedAtMs } = report ?? {};
+  return {
+    id,
+    lat,
+    lng,
+    batteryPct,
+    locked,
+    speedKmh,
+    isLocated: !isLost(vehicle),
+    timing,
+    reportedAtMs,
+  };
 }
 
 /** Writes last reports behind, so that a process that starts has a map before any vehicle speaks. */
@@ -63,21 +75,22 @@ export class ReportSaver {
     }
   }
 
-  /** Every process saves what it hears: the id order avoids deadlocks, and the guard repeated work. */
+  /** Every process saves what it hears: the id order avoids deadlocks, and the guard going back in time. */
   private async write(batch: TrackedVehicle[]): Promise<void> {
     const rows = JSON.stringify(batch.map(toRow));
     await this.db.execute(sql`
       insert into ${vehicleReports} as saved
-        (vehicle_id, lat, lng, battery_pct, locked, speed_kmh, ordinal, reported_at)
-      select id, lat, lng, "batteryPct", locked, "speedKmh", ordinal, to_timestamp("reportedAtMs" / 1000)
+        (vehicle_id, lat, lng, battery_pct, locked, speed_kmh, is_located, timing, reported_at)
+      select id, lat, lng, "batteryPct", locked, "speedKmh", "isLocated", timing,
+        to_timestamp("reportedAtMs" / 1000)
       from json_to_recordset(${rows}::text::json) as heard (
         id uuid, lat float8, lng float8, "batteryPct" int, locked boolean, "speedKmh" float8,
-        ordinal bigint, "reportedAtMs" float8)
+        "isLocated" boolean, timing jsonb, "reportedAtMs" float8)
       order by id
       on conflict (vehicle_id) do update set
         lat = excluded.lat, lng = excluded.lng, battery_pct = excluded.battery_pct,
-        locked = excluded.locked, speed_kmh = excluded.speed_kmh, ordinal = excluded.ordinal,
-        reported_at = excluded.reported_at
-      where excluded.ordinal > saved.ordinal`);
+        locked = excluded.locked, speed_kmh = excluded.speed_kmh, is_located = excluded.is_located,
+        timing = excluded.timing, reported_at = excluded.reported_at
+      where excluded.reported_at >= saved.reported_at`);
   }
 }

@@ -83,10 +83,16 @@ async function rideAndComplain(rider: Rider): Promise<void> {
     body: { verdict: 'bad', note: `${NAME} again` },
     ...once(),
   });
-  await rider.call('POST /trips/:id/damage', {
+  // Past the time in which a fault would make the ride free.
+  await sandbox.advance(200);
+  const report = await rider.call('POST /trips/:id/damage', {
     params,
     body: { part: 'brakes', description: `Call ${NAME}` },
     ...once(),
+  });
+  await rider.call('PUT /damage-reports/:id/photo', {
+    params: { id: report.id },
+    body: await parkingPhoto(),
   });
   await rider.call('POST /trips/:id/dispute', {
     params,

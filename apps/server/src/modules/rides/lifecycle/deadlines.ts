@@ -1,34 +1,51 @@
 import { isLiveTrip, STARTING_MINUTES } from '@scooter/core';
-import type { CitySettings } from '@scooter/core/api';
-import { MINUTE_MS } from '../../../platform';
-import type { TripRow } from '../tables';
+import { HOUR_MS, MINUTE_MS } from '../../../platform';
+import type { Outage } from '../../fleet';
+import type { EndReason, TripRow } from '../tables';
+import { afterWaiting } from './outages';
 import { end, note, openPause, runningPause } from './steps';
+import type { Surroundings } from './surroundings';
 
-export function lapseTime({ createdAt }: TripRow): number {
-  return createdAt.getTime() + STARTING_MINUTES * MINUTE_MS;
+type Deadline = { at: number; outcome: EndReason | 'auto_paused' };
+
+export function lapseTime({ createdAt }: TripRow, outages: Outage[]): number {
+  return afterWaiting(createdAt.getTime(), STARTING_MINUTES * MINUTE_MS, outages);
 }
 
-/** When a live trip moves on by itself, if neither rider nor vehicle does anything first. */
-export function nextDeadline(trip: TripRow, settings: CitySettings): number {
-  if (trip.state === 'starting') return lapseTime(trip);
+/** From then on a pause ends the trip. */
+export function resumableUntil(
+  startAt: Date,
+  { settings, outages, coveredUntil }: Pick<Surroundings, 'settings' | 'outages' | 'coveredUntil'>,
+): number {
+  return Math.max(
+    coveredUntil,
+    afterWaiting(startAt.getTime(), settings.maxTripHours * HOUR_MS, outages),
+  );
+}
+
+/** How a live trip moves on by itself, if neither rider nor vehicle does anything first. */
+export function nextDeadline(trip: TripRow, around: Surroundings): Deadline {
+  const { settings, outages } = around;
+  if (!trip.startAt) return { at: lapseTime(trip, outages), outcome: 'lapsed' };
   const pause = trip.state === 'paused' ? runningPause(trip) : undefined;
-  if (pause) return pause.from + settings.maxPauseMinutes * MINUTE_MS;
-  return trip.idleSince.getTime() + settings.idlePauseMinutes * MINUTE_MS;
+  if (pause) {
+    const pauseLimit = afterWaiting(pause.from, settings.maxPauseMinutes * MINUTE_MS, outages);
+    const tripLimit = Math.max(pause.from, resumableUntil(trip.startAt, around));
+    return tripLimit < pauseLimit
+      ? { at: tripLimit, outcome: 'too_long' }
+      : { at: pauseLimit, outcome: 'paused_too_long' };
+  }
+  const at = afterWaiting(trip.idleSince.getTime(), settings.idlePauseMinutes * MINUTE_MS, outages);
+  if (trip.state === 'riding') return { at, outcome: 'auto_paused' };
+  return { at, outcome: trip.request?.kind === 'finish' ? 'no_lock' : 'abandoned' };
 }
 
 /** Passes every deadline up to a moment, each at its own time, however long ago that was. */
-export function passDeadlines(trip: TripRow, settings: CitySettings, until: number): TripRow {
+export function passDeadlines(trip: TripRow, around: Surroundings, until: number): TripRow {
   if (!isLiveTrip(trip.state)) return trip;
-  const at = nextDeadline(trip, settings);
-  return at > until ? trip : passDeadlines(expire(trip, at), settings, until);
-}
-
-function expire(trip: TripRow, at: number): TripRow {
-  if (trip.state === 'starting') return end(trip, 'lapsed', at);
-  if (trip.state === 'paused') return end(trip, 'paused_too_long', at);
-  if (trip.state === 'finishing') {
-    return end(trip, trip.request?.kind === 'finish' ? 'no_lock' : 'abandoned', at);
-  }
+  const { at, outcome } = nextDeadline(trip, around);
+  if (at > until) return trip;
+  if (outcome !== 'auto_paused') return end(trip, outcome, at);
   const paused: TripRow = { ...openPause(trip, at), state: 'paused', relockAt: new Date(at) };
-  return note(paused, 'auto_paused', at);
+  return passDeadlines(note(paused, 'auto_paused', at), around, until);
 }

@@ -1,5 +1,4 @@
-import { distanceM, meterStop, type Pause } from '@scooter/core';
-import type { LatLng } from '@scooter/core/api';
+import { distanceM, FRESH_REPORT_MS, meterStop, type Pause } from '@scooter/core';
 import type { EndReason, TripEvent, TripRow, VehicleRequest } from '../tables';
 
 // A trip's life is a series of pure steps from one row to the next, with times in epoch
@@ -40,7 +39,7 @@ export function dropRequest(trip: TripRow): TripRow {
 
 export function rideOn(trip: TripRow, at: number): TripRow {
   const riding: TripRow = {
-    ...dropRequest(closePause(trustSpot(trip), at)),
+    ...dropRequest(closePause(trip, at)),
     state: 'riding',
     parking: null,
     idleSince: new Date(at),
@@ -52,22 +51,6 @@ export function rideOn(trip: TripRow, at: number): TripRow {
 export function leaveFinishing(trip: TripRow, at: number): TripRow {
   if (!trip.locked) return rideOn(trip, at);
   return note({ ...openPause(trip, at), state: 'paused', parking: null }, 'paused', at);
-}
-
-/** Makes this the spot that later reports are measured from. It is also a point of the route. */
-export function standAt(trip: TripRow, { lat, lng }: LatLng): TripRow {
-  const stepM = trip.spot ? distanceM(trip.spot, { lat, lng }) : 0;
-  if (trip.spot && stepM === 0 && !trip.spot.isOutdated) return trip;
-  return { ...trip, spot: { lat, lng }, distanceM: trip.distanceM + stepM };
-}
-
-/** The next report at a standstill will only show where the rider had stopped, and is no move. */
-export function doubtSpot(trip: TripRow): TripRow {
-  return trip.spot ? { ...trip, spot: { ...trip.spot, isOutdated: true } } : trip;
-}
-
-export function trustSpot(trip: TripRow): TripRow {
-  return trip.spot ? standAt(trip, trip.spot) : trip;
 }
 
 export function stayedPutSince(trip: TripRow, at: number): boolean {
@@ -90,8 +73,28 @@ export function meterStopAt(trip: TripRow, closedAt: number): Date {
   return new Date(Math.max(stop, startAt?.getTime() ?? stop));
 }
 
-export function end(trip: TripRow, endReason: EndReason, at: number): TripRow {
-  const endAt = meterStopAt(trip, at);
+export function end(trip: TripRow, endReason: EndReason, at: number, stoppedAt = at): TripRow {
+  const endAt = meterStopAt(trip, stoppedAt);
   const closed = dropRequest(closePause(trip, endAt.getTime()));
-  return note({ ...closed, state: 'ended', endReason, endAt, closedAt: new Date(at) }, 'ended', at);
+  const distanceM = trip.distanceM + unreportedM(trip);
+  return note(
+    { ...closed, state: 'ended', endReason, endAt, closedAt: new Date(at), distanceM, track: null },
+    'ended',
+    at,
+  );
+}
+
+/** The least that a vehicle which has said nothing since before the slide went, to get to the rider's phone. */
+function unreportedM({ track, spot, parking }: TripRow): number {
+  const fellSilent = track && parking && track.at < parking.slidAt - FRESH_REPORT_MS;
+  return fellSilent && track.place && spot ? distanceM(track.place, spot) : 0;
+}
+
+export function isFreeForFault({ freeWithinM, distanceM }: TripRow): boolean {
+  return freeWithinM !== null && distanceM <= freeWithinM;
+}
+
+/** The pause has run for a while, and the vehicle has still not locked. */
+export function isLockOverdue(trip: TripRow, now: number): boolean {
+  return !trip.locked && (runningPause(trip)?.from ?? Infinity) + RELOCK_MS <= now;
 }

@@ -2,20 +2,20 @@ import { and, eq, lte, sql } from 'drizzle-orm';
 import { addMs, MINUTE_MS, noticeText } from '../../../platform';
 import type { RideContext } from '../context';
 import { reservations, type ReservationRow } from '../tables';
-import { giveUp } from './holds';
+import { letGo } from './holds';
 
 const REMINDER_MS = 3 * MINUTE_MS;
 const BATCH_SIZE = 100;
 
 const isActive = sql`${reservations.status} = 'active'`;
 
-export async function expireReservations({ db, clock, fleet }: RideContext): Promise<boolean> {
-  const due = await db
-    .select({ id: reservations.id })
+export async function expireReservations(context: RideContext): Promise<boolean> {
+  const due = await context.db
+    .select()
     .from(reservations)
-    .where(and(isActive, lte(reservations.expiresAt, clock.now())))
+    .where(and(isActive, lte(reservations.expiresAt, context.clock.now())))
     .limit(BATCH_SIZE);
-  for (const { id } of due) await db.transaction((tx) => giveUp(tx, fleet, id, 'expired'));
+  for (const reservation of due) await letGo(context, reservation);
   return due.length > 0;
 }
 

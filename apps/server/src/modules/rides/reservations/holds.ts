@@ -1,9 +1,10 @@
 import type { reservation } from '@scooter/core/api';
 import { and, eq, gt, sql } from 'drizzle-orm';
 import type { z } from 'zod';
-import { found, prepared, type Db, type Tx } from '../../../platform';
+import { found, prepared, refuse, type Db, type Tx } from '../../../platform';
 import { describeVehicle, type Cause, type Fleet } from '../../fleet';
 import type { RideContext } from '../context';
+import { overlapsOutage } from '../lifecycle/outages';
 import { reservations, type ReservationRow } from '../tables';
 
 /** A reservation is over at its deadline, whether or not the sweep has stored that yet. */
@@ -12,6 +13,12 @@ export function statusAt(
   now: Date,
 ): ReservationRow['status'] {
   return status === 'active' && expiresAt <= now ? 'expired' : status;
+}
+
+export function requireActive(reservation: ReservationRow, now: Date): void {
+  const status = statusAt(reservation, now);
+  if (status === 'converted') throw refuse.reservation_converted();
+  if (status !== 'active') throw refuse.reservation_over();
 }
 
 const selectOwn = prepared('own_reservation', (db) =>
@@ -45,21 +52,40 @@ export async function holdOf(db: Db, userId: string): Promise<ReservationRow | u
   return row;
 }
 
-/** Puts the vehicle back on the map, unless the reservation is no longer active. */
+/** Lets the vehicle go. Undefined, with nothing done, if the reservation is no longer active. */
 export async function giveUp(
   tx: Tx,
   fleet: Fleet,
   id: string,
-  status: 'cancelled' | 'expired',
-): Promise<void> {
+  ending: { status: 'cancelled' | 'expired' } & Partial<
+    Pick<ReservationRow, 'unused' | 'cancelReason'>
+  >,
+): Promise<ReservationRow | undefined> {
   const [released] = await tx
     .update(reservations)
-    .set({ status, holding: false, unused: true })
+    .set({ holding: false, unused: true, ...ending })
     .where(and(eq(reservations.id, id), eq(reservations.status, 'active')))
     .returning();
-  if (!released) return;
-  const cause: Cause = { by: status === 'expired' ? 'server' : 'rider', userId: released.userId };
+  if (!released) return undefined;
+  const isByRider = ending.status === 'cancelled' && ending.cancelReason !== 'withdrawn';
+  const cause: Cause = { by: isByRider ? 'rider' : 'server', userId: released.userId };
   await fleet.changeState(tx, released.vehicleId, { from: 'reserved', to: 'available' }, cause);
+  return released;
+}
+
+/** One that ran out, or was given up, while we were out does not count against its rider. */
+export async function letGo(
+  { db, clock, fleet }: RideContext,
+  reservation: ReservationRow,
+): Promise<void> {
+  const now = clock.now();
+  const life = {
+    from: reservation.createdAt.getTime(),
+    to: Math.min(now.getTime(), reservation.expiresAt.getTime()),
+  };
+  const unused = !overlapsOutage(life, await fleet.uptime.outages());
+  const status = statusAt(reservation, now) === 'expired' ? 'expired' : 'cancelled';
+  await db.transaction((tx) => giveUp(tx, fleet, reservation.id, { status, unused }));
 }
 
 /** Passes the hold on to a trip. False if the reservation is no longer active. */
@@ -98,7 +124,7 @@ export function viewReservation(
 ): ReservationView {
   const status = statusAt(row, clock.now());
   const vehicle = describeVehicle(fleet.require(row.vehicleId));
-  const { id, userId, vehicleId, createdAt, expiresAt } = row;
+  const { id, userId, vehicleId, createdAt, expiresAt, cancelReason } = row;
   return {
     id,
     userId,
@@ -106,6 +132,7 @@ export function viewReservation(
     createdAt,
     expiresAt,
     status,
+    cancelReason,
     vehicle:
       status === 'active'
         ? { ...vehicle, state: 'reserved' }

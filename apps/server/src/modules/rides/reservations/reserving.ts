@@ -1,5 +1,5 @@
 import { RESERVATION_MINUTES, type Requirements } from '@scooter/core';
-import type { City } from '@scooter/core/api';
+import type { City, Tariff } from '@scooter/core/api';
 import { and, desc, eq, getTableColumns, gt, or, sql } from 'drizzle-orm';
 import {
   addMs,
@@ -20,7 +20,7 @@ import { lockLiveRider, requireEligible } from '../../identity';
 import type { RideContext } from '../context';
 import { reservations, type ReservationRow } from '../tables';
 import { refreshTripOn } from '../trips/change';
-import { giveUp, statusAt } from './holds';
+import { letGo, statusAt } from './holds';
 
 export interface ReservationRequest {
   userId: string;
@@ -126,7 +126,7 @@ async function checkAndTake(
     ))
   )
     throw refuse.vehicle_unavailable();
-  const reservation = newReservation(request, vehicle, now);
+  const reservation = newReservation(request, vehicle, city.tariffs[vehicle.type] ?? null, now);
   await insertReservation(tx).execute(valuesOf(reservations, reservation));
   return reservation;
 }
@@ -134,6 +134,7 @@ async function checkAndTake(
 function newReservation(
   { userId, vehicleId, requestKey }: ReservationRequest,
   { lat, lng }: Pick<ReservationRow, 'lat' | 'lng'>,
+  tariff: Tariff | null,
   now: Date,
 ): ReservationRow {
   return {
@@ -145,6 +146,8 @@ function newReservation(
     holding: true,
     unused: false,
     reminded: false,
+    tariff,
+    cancelReason: null,
     lat,
     lng,
     createdAt: now,
@@ -178,7 +181,7 @@ async function endOverdueHolds(
   context: RideContext,
   { userId, vehicleId }: ReservationRequest,
 ): Promise<void> {
-  const { db, clock, fleet } = context;
+  const { db, clock } = context;
   const holds = await db
     .select()
     .from(reservations)
@@ -190,7 +193,7 @@ async function endOverdueHolds(
     );
   for (const held of holds) {
     const status = statusAt(held, clock.now());
-    if (status === 'expired') await db.transaction((tx) => giveUp(tx, fleet, held.id, status));
+    if (status === 'expired') await letGo(context, held);
     if (status === 'converted') await refreshTripOn(context, held.vehicleId);
   }
 }

@@ -2,7 +2,8 @@ import { createRoutes } from '../../../gateways/routes';
 import { MINUTE_MS, refuse, REPEATABLE } from '../../../platform';
 import type { RideContext } from '../context';
 import type { ReservationRow } from '../tables';
-import { giveUp, ownReservation, statusAt, viewReservation } from './holds';
+import { requireObeyed } from '../trips/commands';
+import { letGo, ownReservation, requireActive, viewReservation } from './holds';
 import { reserve } from './reserving';
 
 const HORN_LIMIT = { max: 10, windowMs: MINUTE_MS };
@@ -31,8 +32,7 @@ export function addReservationRoutes(context: RideContext): void {
   http.route('POST /reservations/:id/horn', async ({ userId, params }) => {
     const { vehicleId } = await activeReservation(context, userId, params.id);
     await limits.spend(`horn ${userId}`, HORN_LIMIT);
-    const outcome = await fleet.command(vehicleId, 'horn', { by: 'rider', userId });
-    if (outcome !== 'confirmed') throw refuse.vehicle_no_response();
+    await requireObeyed(context, vehicleId, 'horn', { by: 'rider', userId });
   });
 
   http.route('GET /reservations/:id/route', async ({ userId, params, query }) => {
@@ -52,21 +52,14 @@ async function activeReservation(
   id: string,
 ): Promise<ReservationRow> {
   const reservation = await ownReservation(db, userId, id);
-  const status = statusAt(reservation, clock.now());
-  if (status === 'converted') throw refuse.reservation_converted();
-  if (status !== 'active') throw refuse.reservation_over();
+  requireActive(reservation, clock.now());
   return reservation;
 }
 
 /** A reservation that is already cancelled or expired counts as done. */
-async function cancel(
-  { db, clock, fleet }: RideContext,
-  userId: string,
-  id: string,
-): Promise<ReservationRow> {
-  const isOverdue = statusAt(await ownReservation(db, userId, id), clock.now()) === 'expired';
-  await db.transaction((tx) => giveUp(tx, fleet, id, isOverdue ? 'expired' : 'cancelled'));
-  const reservation = await ownReservation(db, userId, id);
+async function cancel(context: RideContext, userId: string, id: string): Promise<ReservationRow> {
+  await letGo(context, await ownReservation(context.db, userId, id));
+  const reservation = await ownReservation(context.db, userId, id);
   if (reservation.status === 'converted') throw refuse.reservation_converted();
   return reservation;
 }

@@ -1,30 +1,28 @@
-import { isLiveTrip } from '@scooter/core';
-import { defineEvent, noticeText } from '../../../platform';
-import { whereabouts } from '../../fleet';
+import { distanceM, isLiveTrip, SAFETY_PARTS } from '@scooter/core';
+import { addMs, defineEvent, HOUR_MS } from '../../../platform';
+import { passesEndingAfter } from '../../billing';
+import { closeAlert, raiseAlert, whereabouts } from '../../fleet';
 import { lockRider } from '../../identity';
 import type { RideContext } from '../context';
 import { nextDeadline, passDeadlines } from '../lifecycle/deadlines';
-import { applyReport } from '../lifecycle/reports';
-import { tripPoints, type EndReason, type TripEvent, type TripRow } from '../tables';
-import { priceEndedTrip, settleEndedTrip } from './closing';
+import { holdFareIfAbandoned } from '../lifecycle/outages';
+import { applyReport, unseenReports } from '../lifecycle/reports';
+import { end, isLockOverdue } from '../lifecycle/steps';
+import { noteOnce, type Surroundings } from '../lifecycle/surroundings';
+import { tripPoints, type TripEvent, type TripRow } from '../tables';
+import { settleEndedTrip } from './closing';
+import { noticeOf } from './notices';
+import { boughtCoverEnd } from './pricing';
 import { liveTripOn, loadTrip, writeTrip } from './store';
 
 export const tripStepped = defineEvent<{ step: TripEvent['kind'] }>('trip.step');
-
-const ENDS_BY_US: (EndReason | null)[] = [
-  'no_lock',
-  'no_resume',
-  'abandoned',
-  'paused_too_long',
-  'staff',
-];
 
 /** May throw a refusal. It runs again on the newer row if another writer came first. */
 export type Step = (trip: TripRow, now: number) => TripRow;
 
 /**
- * The one way that a live trip changes. It first catches up with the vehicle's latest report and
- * with every deadline that has passed, so a request, a report and the sweep all see the same trip,
+ * The one way that a live trip changes. It first catches up with the vehicle's reports and with
+ * every deadline that has passed, so a request, a report and the sweep all see the same trip,
  * whichever of them comes first and on whichever process.
  */
 export async function changeTrip(
@@ -32,10 +30,11 @@ export async function changeTrip(
   stored: TripRow,
   step: Step = (trip) => trip,
 ): Promise<TripRow> {
+  const around = await surroundingsOf(context, stored);
   const now = context.clock.now().getTime();
-  const next = step(catchUp(context, stored, now), now);
+  const next = step(catchUp(stored, around, now), now);
   if (next === stored) return stored;
-  const saved = await save(context, stored, { ...next, dueAt: dueTime(context, next) });
+  const saved = await save(context, stored, { ...next, dueAt: dueTime(next, around) }, around);
   return saved ?? changeTrip(context, await loadTrip(context.db, stored.id), step);
 }
 
@@ -48,72 +47,87 @@ export async function refreshTripOn(
   return trip && changeTrip(context, trip);
 }
 
-function catchUp({ cities, fleet }: RideContext, trip: TripRow, now: number): TripRow {
+async function surroundingsOf(
+  { db, clock, cities, fleet }: RideContext,
+  trip: TripRow,
+): Promise<Surroundings> {
+  const { userId, currency, startAt, closedAt } = trip;
   const { settings } = cities.require(trip.cityId);
-  const report = fleet.get(trip.vehicleId)?.report;
-  const reported = report
-    ? applyReport(passDeadlines(trip, settings, report.reportedAtMs), report)
-    : trip;
-  return passDeadlines(reported, settings, now);
+  const isOld =
+    startAt && !closedAt && addMs(startAt, settings.maxTripHours * HOUR_MS) <= clock.now();
+  return {
+    settings,
+    parking: cities.parking(trip.cityId),
+    vehicle: fleet.require(trip.vehicleId),
+    coveredUntil: isOld
+      ? boughtCoverEnd(await passesEndingAfter(db, userId, currency, startAt))
+      : 0,
+    outages: await fleet.uptime.outages(),
+  };
 }
 
-function dueTime({ cities }: RideContext, trip: TripRow): Date | null {
+function catchUp(stored: TripRow, around: Surroundings, now: number): TripRow {
+  if (!isLiveTrip(stored.state)) return stored;
+  const reported = unseenReports(stored, around.vehicle).reduce(
+    (trip, report) => applyReport(trip, report, around),
+    holdFareIfAbandoned(stored, around, now),
+  );
+  const trip = passDeadlines(reported, around, now);
+  if (trip.state === 'starting' && trip.reportedParts.length > 0) return end(trip, 'fault', now);
+  if (!isLiveTrip(trip.state) || !around.vehicle.isWithdrawn) return trip;
+  // A rider whose own report withdrew the vehicle needs no telling.
+  if (trip.reportedParts.some((part) => SAFETY_PARTS.includes(part))) return trip;
+  return trip.startAt ? noteOnce(trip, 'withdrawn', now) : end(trip, 'withdrawn', now);
+}
+
+/** An outage that is not over puts every deadline off, and the sweep rests until it is. */
+function dueTime(trip: TripRow, around: Surroundings): Date | null {
   if (!isLiveTrip(trip.state)) return null;
-  const deadline = nextDeadline(trip, cities.require(trip.cityId).settings);
-  return new Date(Math.min(deadline, trip.relockAt?.getTime() ?? Infinity));
+  const { at } = nextDeadline(trip, {
+    ...around,
+    outages: around.outages.filter(({ to }) => to !== null),
+  });
+  return new Date(Math.min(at, trip.relockAt?.getTime() ?? Infinity));
 }
-
-const hasJustEnded = (before: TripRow, after: TripRow): boolean =>
-  isLiveTrip(before.state) && !isLiveTrip(after.state);
-
-/** The route's first point is the start, which the trip's own row holds. */
-const newPoint = (before: TripRow, after: TripRow): TripRow['spot'] =>
-  after.distanceM > before.distanceM ? after.spot : null;
 
 /** A change that touches only the trip's own row needs no transaction. */
-function save(context: RideContext, before: TripRow, after: TripRow): Promise<TripRow | null> {
-  const { db, clock, fleet, messaging } = context;
-  const steps = after.timeline.slice(before.timeline.length);
-  const point = newPoint(before, after);
-  if (steps.length === 0 && !point) return writeTrip(db, before, after);
+function save(
+  context: RideContext,
+  before: TripRow,
+  after: TripRow,
+  around: Surroundings,
+): Promise<TripRow | null> {
+  const { db, clock, messaging } = context;
+  const now = clock.now();
+  // The route's first point is the start, which the trip's own row holds.
+  const point =
+    before.spot && after.spot && distanceM(before.spot, after.spot) > 0 ? after.spot : null;
+  if (after.timeline === before.timeline && !point) return writeTrip(db, before, after);
 
   return db.transaction(async (tx) => {
     const rider = await lockRider(tx, before.userId);
-    const hasEnded = hasJustEnded(before, after);
-    const saved = await writeTrip(
-      tx,
-      before,
-      hasEnded ? await priceEndedTrip(context, tx, after) : after,
-    );
-    if (!saved) return null;
-    const { id: tripId, userId, version, vehicleId, plate } = saved;
-    if (point) await tx.insert(tripPoints).values({ tripId, version, at: clock.now(), ...point });
-    for (const { kind, at } of steps) {
+    const written = await writeTrip(tx, before, after);
+    if (!written) return null;
+    const { id: tripId, userId, version, vehicleId } = written;
+    if (point) await tx.insert(tripPoints).values({ tripId, version, at: now, ...point });
+    if (isLockOverdue(before, now.getTime()) && !isLockOverdue(after, now.getTime()))
+      await closeAlert(tx, { kind: 'no_lock', tripId }, now);
+
+    for (const { kind, at } of after.timeline.slice(before.timeline.length)) {
       tx.record(tripStepped, {
-        ...whereabouts(fleet.require(vehicleId)),
+        ...whereabouts(around.vehicle),
         userId,
         tripId,
         step: kind,
         at: new Date(at),
       });
-      const notice = noticeOf(kind, saved);
-      if (notice)
-        await messaging.send(tx, userId, {
-          push: true,
-          message: true,
-          text: noticeText(notice, { plate }),
-        });
+      if (kind === 'fare_held')
+        await raiseAlert(tx, { kind: 'fare_review', vehicleId, tripId }, now);
+      const notice = noticeOf(kind, written);
+      if (notice) await messaging.send(tx, userId, notice);
     }
-    if (hasEnded) await settleEndedTrip(context, rider, before, saved);
-    return saved;
+    return before.closedAt || !written.closedAt
+      ? written
+      : settleEndedTrip(context, { rider, trip: written }, before, around.outages);
   });
-}
-
-/** What the rider must be told about a step that they did not take. */
-function noticeOf(
-  step: TripEvent['kind'],
-  { endReason }: TripRow,
-): 'trip_paused' | 'trip_ended' | null {
-  if (step === 'auto_paused') return 'trip_paused';
-  return step === 'ended' && ENDS_BY_US.includes(endReason) ? 'trip_ended' : null;
 }

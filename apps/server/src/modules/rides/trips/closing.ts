@@ -1,10 +1,15 @@
-import { addMs, DAY_MS, type Tx } from '../../../platform';
-import { AWAITING_LOCK, raiseAlert, type TripAlert } from '../../fleet';
+import { BEST_PRICE_DAY_MS } from '@scooter/core';
+import { addMs, DAY_MS, found, type Tx } from '../../../platform';
+import { addEarnedPass } from '../../billing';
+import { AWAITING_LOCK, raiseAlert, type Cause, type Outage, type TripAlert } from '../../fleet';
 import type { LockedRider } from '../../identity';
 import { causeOf, type RideContext } from '../context';
+import { overlapsOutage } from '../lifecycle/outages';
+import { isFreeForFault, note } from '../lifecycle/steps';
 import { releaseHold } from '../reservations/holds';
 import type { EndReason, TripRow } from '../tables';
 import { priceUntil } from './pricing';
+import { amendTrip, type LockedTrip } from './store';
 
 const PHOTO_WAIT_MS = DAY_MS;
 
@@ -14,53 +19,95 @@ const ALERT_BY_END_REASON: Partial<Record<EndReason, TripAlert['kind']>> = {
   no_lock: 'no_lock',
   abandoned: 'abandoned_trip',
   paused_too_long: 'abandoned_trip',
+  too_long: 'long_trip',
+  flat_battery: 'flat_battery',
+  carried_off: 'moved_while_locked',
 };
 
 /** Fixes the price at the meter's stop, and starts the wait for a photo that is still to come. */
-export async function priceEndedTrip(
-  context: RideContext,
-  tx: Tx,
-  trip: TripRow,
-): Promise<TripRow> {
-  const now = context.clock.now();
+const BY_END_REASON: Partial<Record<EndReason, Cause['by']>> = {
+  finished: 'rider',
+  cancelled: 'rider',
+  fault: 'rider',
+  staff: 'staff',
+};
+
+/** Fixes the price at the meter's stop, and starts the wait for a photo that is still to come. */
+export async function priceEndedTrip(tx: Tx, trip: TripRow, outages: Outage[]): Promise<TripRow> {
   const awaitsPhoto = Boolean(trip.parking?.photoAt) && !trip.photoKey;
   return {
     ...trip,
-    ...(await priceUntil(tx, trip, trip.endAt ?? now)),
-    photoDueAt: awaitsPhoto ? addMs(trip.closedAt ?? now, PHOTO_WAIT_MS) : null,
+    ...(await priceUntil(tx, trip, found(trip.endAt), outages)),
+    photoDueAt: awaitsPhoto ? addMs(found(trip.closedAt), PHOTO_WAIT_MS) : null,
   };
 }
 
 /** Bills the rider and frees rider and vehicle, in the transaction that ends the trip. */
 export async function settleEndedTrip(
-  { billing, fleet, changes, clock }: RideContext,
-  rider: LockedRider,
+  context: RideContext,
+  locked: LockedTrip,
+  before: TripRow,
+  outages: Outage[],
+): Promise<TripRow> {
+  const { rider } = locked;
+  const priced = await priceEndedTrip(rider.tx, locked.trip, outages);
+  const ended = await amendTrip(locked, await grantEarnedPass(rider, priced));
+  const { id: tripId, vehicleId, currency, costCents, startAt, fareReview } = ended;
+  await releaseHold(rider.tx, vehicleId, { unused: wasLeftUnused(before, ended, outages) });
+  if (startAt && !fareReview)
+    await context.billing.fares.bill(rider, { tripId, currency, costCents });
+  await letVehicleGo(context, rider.tx, before, ended);
+  return ended;
+}
+
+/** A rider whose fares have reached the best price rides free for the rest of that day. */
+async function grantEarnedPass(rider: LockedRider, trip: TripRow): Promise<TripRow> {
+  const { id, currency, bestPrice, closedAt } = trip;
+  const day = trip.receipt?.day;
+  if (!day || !bestPrice || !closedAt || day.spentCents < bestPrice.capCents) return trip;
+  const pass = { id, currency, startAt: closedAt, endAt: new Date(day.from + BEST_PRICE_DAY_MS) };
+  return (await addEarnedPass(rider, pass)) ? note(trip, 'pass_earned', closedAt.getTime()) : trip;
+}
+
+/** Only the rider's own choice counts against them. */
+function wasLeftUnused(before: TripRow, ended: TripRow, outages: Outage[]): boolean {
+  const { startAt, endReason, createdAt, closedAt } = ended;
+  if (startAt || before.request || isFreeForFault(ended)) return false;
+  const life = { from: createdAt.getTime(), to: found(closedAt).getTime() };
+  return endReason !== 'staff' && endReason !== 'withdrawn' && !overlapsOutage(life, outages);
+}
+
+async function letVehicleGo(
+  { fleet, changes, clock }: RideContext,
+  tx: Tx,
   before: TripRow,
   ended: TripRow,
 ): Promise<void> {
-  const { tx } = rider;
-  const { id: tripId, vehicleId, currency, costCents, startAt, endReason } = ended;
-  const wasTried = startAt !== null || before.request !== null;
-  await releaseHold(tx, vehicleId, { unused: !wasTried && endReason !== 'staff' });
-  if (startAt) await billing.fares.bill(rider, { tripId, currency, costCents });
-
-  const isByRider = endReason === 'finished' || endReason === 'cancelled';
-  const cause = causeOf(ended, endReason === 'staff' ? 'staff' : isByRider ? 'rider' : 'server');
+  const { id: tripId, vehicleId } = ended;
+  const endReason = found(ended.endReason);
   const needsLock = mayBeUnlocked(before, ended);
+  const to = needsLock ? AWAITING_LOCK : 'available';
   await fleet.changeState(
     tx,
     vehicleId,
-    { from: 'in_trip', to: needsLock ? AWAITING_LOCK : 'available' },
-    cause,
+    { from: 'in_trip', to },
+    causeOf(ended, BY_END_REASON[endReason] ?? 'server'),
   );
-  // The fleet must know that it awaits this lock by the time the vehicle answers.
-  if (needsLock)
-    tx.afterCommit(() =>
-      changes.catchUp().then(() => fleet.tell(vehicleId, 'lock', causeOf(ended, 'server'))),
-    );
 
-  const kind = endReason && ALERT_BY_END_REASON[endReason];
+  const kind = ALERT_BY_END_REASON[endReason];
   if (kind) await raiseAlert(tx, { kind, vehicleId, tripId }, clock.now());
+  // It closes by itself when the vehicle locks, which a sound one does at once.
+  if (needsLock && kind !== 'no_unlock')
+    await raiseAlert(tx, { kind: 'no_lock', vehicleId, tripId }, clock.now());
+
+  const { isOutsideArea } = fleet.require(vehicleId);
+  if (!needsLock && !isOutsideArea) return;
+  tx.afterCommit(async () => {
+    // The fleet must know that the trip is over by the time the vehicle answers.
+    await changes.catchUp();
+    if (needsLock) fleet.tell(vehicleId, 'lock', causeOf(ended, 'server'));
+    if (isOutsideArea) await fleet.checkConditions();
+  });
 }
 
 /** An unanswered unlock may yet be obeyed. The fleet keeps such a vehicle off the map until it locks. */

@@ -1,8 +1,9 @@
 import { MAX_VEHICLE_ATTEMPTS } from '@scooter/core';
-import { MINUTE_MS, refuse, SECOND_MS } from '../../../platform';
-import type { LiveVehicle } from '../../fleet';
+import type { Action } from '../../../gateways/vehicles';
+import { refuse } from '../../../platform';
+import type { Cause } from '../../fleet';
 import { causeOf, type RideContext } from '../context';
-import { dropRequest, end, note, trustSpot } from '../lifecycle/steps';
+import { dropRequest, end, note } from '../lifecycle/steps';
 import type { EndReason, TripRow, VehicleRequest } from '../tables';
 import { changeTrip } from './change';
 import { loadTrip } from './store';
@@ -27,6 +28,8 @@ export async function awaitVehicle(
     COMMANDS[kind].action,
     causeOf(trip, 'rider'),
   );
+  // Our own outage counts as no attempt. The request stands, so the meter still honours it.
+  if (outcome === 'broker_down') throw refuse.unavailable();
   // In turn with the report's own run, so that the answer shows all that it set off.
   const tracked = await context.tracking.run(vehicleId);
   const stored = tracked?.id === trip.id ? tracked : await loadTrip(context.db, trip.id);
@@ -47,7 +50,7 @@ function isSameAttempt(current: VehicleRequest | null, sent: VehicleRequest): bo
 /** A vehicle that would not lock because it was moving was never paused. */
 function withdraw(trip: TripRow): TripRow {
   const pauses = trip.pauses.filter((pause) => pause.to !== null || trip.state === 'paused');
-  return { ...dropRequest(trustSpot(trip)), pauses };
+  return { ...dropRequest(trip), pauses };
 }
 
 function countUnanswered(trip: TripRow, sent: VehicleRequest, now: number): TripRow {
@@ -61,23 +64,20 @@ function countUnanswered(trip: TripRow, sent: VehicleRequest, now: number): Trip
   return givenUp && isLastAttempt ? end(counted, givenUp, now) : counted;
 }
 
-const FRESH_REPORT_MS = MINUTE_MS;
-/** An unlocked vehicle reports every 5 s, and could not pull away and stop again much sooner. */
-const UNLOCKED_REST_MS = 7 * SECOND_MS;
-
-/** Whether the vehicle's last report still says where it is and what it is doing. */
-export function isInTouch(vehicle: LiveVehicle | undefined, now: number): boolean {
-  return now - (vehicle?.report?.reportedAtMs ?? -Infinity) <= FRESH_REPORT_MS;
+/** For a command that changes nothing in our records, such as the horn. */
+export async function requireObeyed(
+  { fleet }: RideContext,
+  vehicleId: string,
+  action: Action,
+  cause: Cause,
+): Promise<void> {
+  const outcome = await fleet.command(vehicleId, action, cause);
+  if (outcome === 'broker_down') throw refuse.unavailable();
+  if (outcome !== 'confirmed') throw refuse.vehicle_no_response();
 }
 
-/** Otherwise it may have gone any distance since its last report, before the rider stopped. */
-export function isSeenAtRest(vehicle: LiveVehicle | undefined, now: number): boolean {
-  const report = vehicle?.report;
-  if (report?.speedKmh !== 0) return false;
-  return now - report.reportedAtMs <= (report.locked ? FRESH_REPORT_MS : UNLOCKED_REST_MS);
-}
-
-/** A trip that stores this takes none of the reports so far for news. */
-export function lastOrdinal(trip: TripRow, vehicle: LiveVehicle | undefined): number {
-  return Math.max(trip.reportOrdinal, vehicle?.report?.ordinal ?? 0);
+/** Nobody waits for it: a rider who finds the case shut has a button that does. */
+export function openTopCase({ fleet }: RideContext, trip: TripRow): void {
+  if (trip.vehicleType === 'scooter')
+    fleet.tell(trip.vehicleId, 'open_top_case', causeOf(trip, 'rider'));
 }

@@ -4,6 +4,10 @@ import { isLocked, openAlertsOf, readTrip } from '@scooter/sandbox/testing/ride-
 import { describe, expect, it } from 'vitest';
 
 const sandbox = await useSandbox();
+// These check the meter's own sums, which best price would cut short.
+await (
+  await sandbox.admin()
+).call('PUT /ops/best-price', { body: { currency: 'EUR', isOn: false } });
 const MINUTE = 60;
 const HOUR = 60 * MINUTE;
 
@@ -51,7 +55,9 @@ describe('a vehicle left standing', () => {
         endReason: 'paused_too_long',
         costCents: 50 + 30 * 33 + 360 * 15,
       });
-      expect(await openAlertsOf(sandbox, ride)).toEqual(['abandoned_trip']);
+      expect(await openAlertsOf(sandbox, ride)).toEqual(
+        fault === 'silent' ? ['abandoned_trip', 'no_lock'] : ['abandoned_trip'],
+      );
       expect(await messagesTo(ride.rider)).toContain('We ended your trip');
     },
   );

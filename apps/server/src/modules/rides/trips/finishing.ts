@@ -1,54 +1,83 @@
-import { clampPhotoTime, isLiveTrip, mayPark } from '@scooter/core';
+import { clampPhotoTime, isLiveTrip, judgeParking } from '@scooter/core';
 import type { LatLng } from '@scooter/core/api';
 import { refuse } from '../../../platform';
-import { causeOf, type RideContext } from '../context';
+import type { RideContext } from '../context';
+import { noteLostConnection } from '../lifecycle/outages';
 import {
   askForLock,
   closePause,
-  doubtSpot,
   dropRequest,
   end,
+  isFreeForFault,
   leaveFinishing,
   note,
-  standAt,
   stayedPutSince,
 } from '../lifecycle/steps';
+import { whereIs } from '../lifecycle/surroundings';
 import type { Parking, TripRow } from '../tables';
 import { changeTrip } from './change';
-import { awaitVehicle, isInTouch, isSeenAtRest, lastOrdinal } from './commands';
+import { awaitVehicle, openTopCase } from './commands';
 import { repriceLateFinish } from './late-finish';
 import { requireUnderWay } from './pausing';
 
 export interface FinishRequest {
   position?: LatLng;
+  offlineSince?: Date | null;
   helmetStored?: boolean;
   photoTakenAt?: Date | null;
 }
 
 type Finishing = TripRow & { parking: Parking };
 
-interface Fix {
-  spot: LatLng;
-  isOutdated: boolean;
-  isLegal: boolean;
-  reportOrdinal: number;
+/** Where the vehicle stands, if it may be left there. A rider need not move a faulty one that they found there. */
+function legalSpot(
+  { fleet, cities }: RideContext,
+  trip: TripRow,
+  phone: LatLng | undefined,
+  now: number,
+): LatLng | null {
+  const { spot, isLegal } = judgeParking(cities.parking(trip.cityId), {
+    ...whereIs(trip, fleet.require(trip.vehicleId)),
+    phone,
+    now,
+  });
+  return isLegal || isFreeForFault(trip) ? { lat: spot.lat, lng: spot.lng } : null;
+}
+
+function slide(trip: TripRow, spot: LatLng, now: number): Finishing {
+  const standing = dropRequest(closePause({ ...trip, spot }, now));
+  return {
+    ...(trip.state === 'finishing' ? standing : note(standing, 'parked', now)),
+    state: 'finishing',
+    parking: { slidAt: now, photoAt: null },
+    idleSince: new Date(now),
+  };
+}
+
+/** The photo belongs to a stop that the rider has since ridden on from, as on another phone. */
+function isOfEarlierStop({ timeline }: TripRow, photoTakenAt: Date | null | undefined): boolean {
+  const slidAt = timeline.find(({ kind }) => kind === 'parked')?.at ?? Infinity;
+  const leftAt = timeline.findLast(({ kind }) => kind === 'resumed' || kind === 'paused')?.at ?? 0;
+  const takenAt = photoTakenAt?.getTime() ?? Infinity;
+  return slidAt <= takenAt && takenAt < leftAt;
 }
 
 /** The slide to finish. */
 export async function parkTrip(
   context: RideContext,
   stored: TripRow,
-  phone: LatLng | undefined,
+  { position, offlineSince }: FinishRequest,
 ): Promise<TripRow> {
   const parked = await changeTrip(context, stored, (trip, now) => {
     requireUnderWay(trip);
     if (isAwaitingLock(trip)) return trip;
-    const fix = locate(context, trip, phone, now);
-    return fix.isLegal ? slide(trip, fix, now) : turnAway(trip, now);
+    const spot = legalSpot(context, trip, position, now);
+    return spot
+      ? slide(noteLostConnection(trip, offlineSince, now), spot, now)
+      : turnAway(trip, now);
   });
   if (parked.state !== 'finishing') throw refuse.parking_not_allowed();
-  if (parked.vehicleType === 'scooter')
-    context.fleet.tell(parked.vehicleId, 'open_top_case', causeOf(parked, 'rider'));
+  openTopCase(context, parked);
   return parked;
 }
 
@@ -57,13 +86,15 @@ export async function finishTrip(
   stored: TripRow,
   request: FinishRequest,
 ): Promise<TripRow> {
-  const asked = await changeTrip(context, stored, (trip, now) => {
-    if (trip.startAt && !isLiveTrip(trip.state)) return trip;
-    requireUnderWay(trip);
-    if (isAwaitingLock(trip)) return trip;
-    const fix = locate(context, trip, request.position, now);
-    if (!fix.isLegal) return turnAway(trip, now);
-    return askToFinish(isFinishing(trip) ? trip : slide(trip, fix, now), request, now);
+  const asked = await changeTrip(context, stored, (current, now) => {
+    if (current.startAt && !isLiveTrip(current.state)) return current;
+    requireUnderWay(current);
+    if (isOfEarlierStop(current, request.photoTakenAt)) throw refuse.finish_outdated();
+    if (isAwaitingLock(current)) return current;
+    const spot = legalSpot(context, current, request.position, now);
+    if (!spot) return turnAway(current, now);
+    const trip = noteLostConnection(current, request.offlineSince, now);
+    return askToFinish(isFinishing(trip) ? trip : slide(trip, spot, now), request, now);
   });
   if (!isLiveTrip(asked.state)) return repriceLateFinish(context, asked, request.photoTakenAt);
   if (asked.state !== 'finishing') throw refuse.parking_not_allowed();
@@ -79,36 +110,8 @@ function isAwaitingLock(trip: TripRow): boolean {
   return trip.request?.kind === 'finish' && stayedPutSince(trip, trip.request.at);
 }
 
-function locate(
-  { fleet, cities }: RideContext,
-  trip: TripRow,
-  phone: LatLng | undefined,
-  now: number,
-): Fix {
-  const vehicle = fleet.require(trip.vehicleId);
-  const spot = isInTouch(vehicle, now) || !phone ? vehicle : phone;
-  return {
-    spot,
-    isOutdated: spot === vehicle && !isSeenAtRest(vehicle, now),
-    isLegal: mayPark(cities.parking(trip.cityId), { vehicle: spot, phone }),
-    reportOrdinal: lastOrdinal(trip, vehicle),
-  };
-}
-
 function turnAway(trip: TripRow, now: number): TripRow {
   return trip.state === 'finishing' ? leaveFinishing(trip, now) : trip;
-}
-
-function slide(trip: TripRow, { spot, isOutdated, reportOrdinal }: Fix, now: number): Finishing {
-  const placed = standAt(trip, spot);
-  const standing = dropRequest(closePause(isOutdated ? doubtSpot(placed) : placed, now));
-  return {
-    ...(trip.state === 'finishing' ? standing : note(standing, 'parked', now)),
-    state: 'finishing',
-    parking: { slidAt: now, photoAt: null },
-    idleSince: new Date(now),
-    reportOrdinal,
-  };
 }
 
 function askToFinish(
@@ -119,7 +122,8 @@ function askToFinish(
   const { slidAt, photoAt: uploadedAt } = trip.parking;
   const photoAt = photoTakenAt ? clampPhotoTime(photoTakenAt.getTime(), slidAt, now) : uploadedAt;
   if (photoAt === null) throw refuse.photo_required();
-  if (trip.vehicleType === 'scooter' && !helmetStored) throw refuse.helmet_not_stored();
+  const needsHelmets = trip.vehicleType === 'scooter' && !trip.reportedParts.includes('helmet');
+  if (needsHelmets && !helmetStored) throw refuse.helmet_not_stored();
   const photographed = { ...trip, parking: { slidAt, photoAt } };
   // The vehicle has moved since any earlier request, whose count of attempts still holds.
   const request = trip.request && { ...trip.request, at: now };

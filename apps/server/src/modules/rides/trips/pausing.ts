@@ -1,26 +1,30 @@
 import { isLiveTrip } from '@scooter/core';
-import { refuse } from '../../../platform';
+import { found, refuse } from '../../../platform';
 import { causeOf, type RideContext } from '../context';
-import { ask, askForLock, doubtSpot, leaveFinishing, openPause, rideOn } from '../lifecycle/steps';
+import { noteLostConnection } from '../lifecycle/outages';
+import { ask, askForLock, leaveFinishing, openPause, rideOn } from '../lifecycle/steps';
 import type { TripRow } from '../tables';
 import { changeTrip } from './change';
-import { awaitVehicle, isSeenAtRest, lastOrdinal } from './commands';
+import { awaitVehicle } from './commands';
 
 export function requireUnderWay({ state }: TripRow): void {
   if (state === 'starting') throw refuse.trip_not_started();
   if (!isLiveTrip(state)) throw refuse.trip_over();
 }
 
-/** The paused rate runs from the request. The state follows once the vehicle has locked. */
-export async function pauseTrip(context: RideContext, stored: TripRow): Promise<TripRow> {
-  const asked = await changeTrip(context, stored, (trip, now) => {
-    requireUnderWay(trip);
-    if (trip.state === 'finishing') throw refuse.trip_finishing();
+/** The paused rate runs from the request, or from when the phone first tried to make it. The state follows once the vehicle has locked. */
+export async function pauseTrip(
+  context: RideContext,
+  stored: TripRow,
+  offlineSince?: Date | null,
+): Promise<TripRow> {
+  const asked = await changeTrip(context, stored, (current, now) => {
+    requireUnderWay(current);
+    if (current.state === 'finishing') throw refuse.trip_finishing();
+    const trip = noteLostConnection(current, offlineSince, now);
     if (trip.locked) return trip;
-    const paused = askForLock(openPause(trip, now), 'pause', now);
-    const vehicle = context.fleet.get(trip.vehicleId);
-    if (isSeenAtRest(vehicle, now)) return paused;
-    return { ...doubtSpot(paused), reportOrdinal: lastOrdinal(trip, vehicle) };
+    const from = trip === current ? now : found(trip.withoutConnection.at(-1)).from;
+    return askForLock(openPause(trip, from), 'pause', now);
   });
   return awaitVehicle(context, asked, 'pause');
 }

@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import { checkStartPosition, isLiveTrip, STARTING_MINUTES } from '@scooter/core';
 import type { Position } from '@scooter/core/api';
 import { eq } from 'drizzle-orm';
@@ -6,11 +7,12 @@ import type { LiveVehicle } from '../../fleet';
 import { lockLiveRider, requireEligible } from '../../identity';
 import type { RideContext } from '../context';
 import { ask, end } from '../lifecycle/steps';
-import { convertReservation, ownReservation, statusAt } from '../reservations/holds';
+import { convertReservation, giveUp, ownReservation, statusAt } from '../reservations/holds';
 import { requirementsIn } from '../reservations/reserving';
 import { trips, type ReservationRow, type TripRow } from '../tables';
 import { changeTrip } from './change';
-import { awaitVehicle } from './commands';
+import { awaitVehicle, openTopCase } from './commands';
+import { bestPriceFor } from './pricing';
 
 /** Turns a reservation into a starting trip. A repeat gets the trip that the first call made. */
 export async function slideToStart(
@@ -23,8 +25,10 @@ export async function slideToStart(
   const reservation = await ownReservation(db, userId, reservationId);
   if (statusAt(reservation, clock.now()) === 'active') {
     const vehicle = fleet.require(reservation.vehicleId);
+    await requireInService(context, reservation, vehicle);
     requireAtVehicle(position, vehicle);
     const created = await db.transaction((tx) => createTrip(context, tx, reservation, vehicle));
+    if (created) openTopCase(context, created);
     if (created) return created;
   }
   const [earlier] = await db.select().from(trips).where(eq(trips.reservationId, reservation.id));
@@ -50,6 +54,23 @@ export async function cancelTrip(context: RideContext, stored: TripRow): Promise
   return trip;
 }
 
+/** A vehicle that was withdrawn, or has lost its price, since it was reserved is let go at no cost to the rider. */
+async function requireInService(
+  context: RideContext,
+  { id }: ReservationRow,
+  vehicle: LiveVehicle,
+): Promise<void> {
+  if (!vehicle.isWithdrawn && context.cities.require(vehicle.cityId).tariffs[vehicle.type]) return;
+  await context.db.transaction((tx) =>
+    giveUp(tx, context.fleet, id, {
+      status: 'cancelled',
+      cancelReason: 'withdrawn',
+      unused: false,
+    }),
+  );
+  throw refuse.vehicle_unavailable();
+}
+
 function requireAtVehicle(position: Position, vehicle: LiveVehicle): void {
   const verdict = checkStartPosition(position, vehicle);
   if (verdict === 'imprecise') throw refuse.position_imprecise();
@@ -59,7 +80,7 @@ function requireAtVehicle(position: Position, vehicle: LiveVehicle): void {
 async function createTrip(
   context: RideContext,
   tx: Tx,
-  { id: reservationId, userId }: ReservationRow,
+  { id: reservationId, userId, tariff: reserved }: ReservationRow,
   vehicle: LiveVehicle,
 ): Promise<TripRow | null> {
   const now = context.clock.now();
@@ -69,6 +90,8 @@ async function createTrip(
     needsCurrentTerms: false,
   });
   if (!(await convertReservation(tx, reservationId, now))) return null;
+  const tariff = city.tariffs[vehicle.type];
+  if (!tariff) throw refuse.vehicle_unavailable();
   const id = newId();
   await context.fleet.changeState(
     tx,
@@ -87,14 +110,17 @@ async function createTrip(
       plate: vehicle.plate,
       vehicleType: vehicle.type,
       currency: city.currency,
-      tariff: city.tariffs[vehicle.type] ?? city.tariffs.scooter,
+      tariff,
+      reservedTariff: isDeepStrictEqual(reserved, tariff) ? null : reserved,
+      bestPrice: await bestPriceFor(tx, userId, city.currency),
       termsVersion,
       state: 'starting',
       createdAt: now,
       movedAt: now,
       idleSince: now,
       dueAt: addMs(now, STARTING_MINUTES * MINUTE_MS),
-      reportOrdinal: vehicle.report?.ordinal ?? 0,
+      lastReport: vehicle.report?.timing,
+      track: vehicle.report?.track,
     })
     .returning();
   return onlyRow(created);

@@ -1,14 +1,20 @@
+import { FRESH_REPORT_MS } from '@scooter/core';
 import { asc, lte } from 'drizzle-orm';
+import { MINUTE_MS } from '../../../platform';
+import { raiseAlert } from '../../fleet';
 import { causeOf, type RideContext } from '../context';
-import { RELOCK_MS } from '../lifecycle/steps';
+import { isLockOverdue, RELOCK_MS } from '../lifecycle/steps';
 import { trips, type TripRow } from '../tables';
 import { changeTrip } from './change';
-import { isInTouch } from './commands';
+import { lockTrip } from './store';
 
 const BATCH_SIZE = 10;
+/** Longer than a red light. */
+const SURELY_PARKED_MS = 3 * MINUTE_MS;
 
 /** Passes deadlines, and sends again each lock that is unconfirmed, as a killed process leaves it. */
 export async function sweepTrips(context: RideContext): Promise<boolean> {
+  if ((await context.fleet.uptime.outages()).at(-1)?.to === null) return false;
   const due = await context.db
     .select()
     .from(trips)
@@ -29,7 +35,25 @@ async function attend(context: RideContext, stored: TripRow): Promise<void> {
     // Always a new row, so that the due time is renewed even if the city's settings moved it.
     return { ...trip, relockAt: isLockDue ? new Date(now + RELOCK_MS) : trip.relockAt };
   });
-  // A vehicle that is out of touch only seems to stand still: its rider may be waiting at a light.
-  const isSafe = isInTouch(context.fleet.get(swept.vehicleId), context.clock.now().getTime());
-  if (isLockDue && isSafe) context.fleet.tell(swept.vehicleId, 'lock', causeOf(swept, 'server'));
+  const { id: tripId, vehicleId } = swept;
+  const now = context.clock.now();
+  if (!isLockDue) return;
+  if (isLockOverdue(swept, now.getTime())) await alertIfStillOverdue(context, tripId, now);
+  if (isSurelyParked(swept, now.getTime()))
+    context.fleet.tell(vehicleId, 'lock', causeOf(swept, 'server'));
+}
+
+/** Under the trip's lock, so that a confirmation which has just come leaves no alert behind. */
+function alertIfStillOverdue({ db }: RideContext, tripId: string, now: Date): Promise<void> {
+  return db.transaction(async (tx) => {
+    const { trip } = await lockTrip(tx, tripId);
+    if (isLockOverdue(trip, now.getTime()))
+      await raiseAlert(tx, { kind: 'no_lock', vehicleId: trip.vehicleId, tripId }, now);
+  });
+}
+
+/** A vehicle that is out of touch, or has only just stopped, may have its rider waiting at a light. */
+function isSurelyParked({ track, request }: TripRow, now: number): boolean {
+  if (!track || track.stillSince === null || now - track.at > FRESH_REPORT_MS) return false;
+  return track.stillSince <= Math.max(request?.at ?? 0, track.at - SURELY_PARKED_MS);
 }

@@ -1,15 +1,16 @@
 import { createHmac } from 'node:crypto';
-import { isLiveTrip } from '@scooter/core';
+import { isLiveTrip, type FreeTime, type Pause } from '@scooter/core';
 import type { trip as tripSchema, tripSummary } from '@scooter/core/api';
 import { and, asc, desc, gt, lt, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { SECOND_MS, toPage, type Page, type PageQuery } from '../../../platform';
-import type { FareDescription } from '../../billing';
-import { describeVehicle } from '../../fleet';
+import { passesEndingAfter, type FareDescription } from '../../billing';
+import { describeVehicle, type Outage } from '../../fleet';
 import type { RideContext } from '../context';
-import { lapseTime } from '../lifecycle/deadlines';
+import { lapseTime, resumableUntil } from '../lifecycle/deadlines';
+import { whereIs } from '../lifecycle/surroundings';
 import { trips, type TripEvent, type TripRow } from '../tables';
-import { priceUntil, type Price } from './pricing';
+import { boughtCoverEnd, priceUntil, waiverOf } from './pricing';
 
 export type TripView = z.output<typeof tripSchema>;
 export type TripSummaryView = z.output<typeof tripSummary>;
@@ -35,28 +36,86 @@ function summarise(trip: TripRow, fare: FareDescription | undefined): TripSummar
 }
 
 export async function viewTrip(context: RideContext, trip: TripRow): Promise<TripView> {
-  const { db, fleet, billing, config } = context;
-  const { receipt, ...price } = await currentPrice(context, trip);
-  const wasBilled = trip.startAt && trip.closedAt;
-  const fare = wasBilled ? (await billing.fares.describe(db, [trip.id])).get(trip.id) : undefined;
-  const vehicle = isLiveTrip(trip.state) ? fleet.get(trip.vehicleId) : undefined;
+  const { db, fleet, billing, config, clock } = context;
+  const outages = await fleet.uptime.outages();
+  const { receipt, ...price } = trip.receipt
+    ? { ...trip, receipt: trip.receipt }
+    : await priceUntil(db, trip, clock.now(), outages);
+  const { passes, freeTime = [], freeSeconds = { outage: 0, no_connection: 0 } } = receipt;
+  const fare =
+    trip.startAt && trip.closedAt
+      ? (await billing.fares.describe(db, [trip.id])).get(trip.id)
+      : undefined;
+  const { bestPrice } = trip;
   return {
     ...trip,
     ...summarise({ ...trip, ...price }, fare),
+    ...(isLiveTrip(trip.state) ? await liveParts(context, trip, outages) : OVER),
     costLines: receipt.costLines,
     passCoveredSeconds: receipt.passCoveredSeconds,
-    passes: receipt.passes.map(({ from, to }) => ({ from: new Date(from), to: new Date(to) })),
-    pauses: trip.pauses.map(({ from, to }) => ({
-      from: new Date(from),
-      to: to === null ? null : new Date(to),
-    })),
-    lapsesAt: trip.state === 'starting' ? new Date(lapseTime(trip)) : null,
-    vehicle: vehicle ? { ...describeVehicle(vehicle), state: 'in_trip' } : null,
+    passes: passes.map(({ from, to }) => ({ from: new Date(from), to: new Date(to) })),
+    pauses: trip.pauses.map(withDates),
+    freeTime: freeTime.map((stretch) => ({ ...stretch, ...withDates(stretch) })),
+    freeSeconds,
+    bestPrice: bestPrice && {
+      ...bestPrice,
+      day: bestPrice.day && { ...bestPrice.day, from: new Date(bestPrice.day.from) },
+    },
+    waiver: waiverOf(trip),
     photoUploadToken: uploadTokenFor(config.secretKey, trip.id),
     unbilledSeconds: unbilledSeconds(trip),
     payment: fare?.payment ?? null,
-    timeline: timelineOf(trip),
+    timeline: timelineOf(trip, freeTime),
   };
+}
+
+const OVER = {
+  vehicle: null,
+  locatedAt: null,
+  lapsesAt: null,
+  resumableUntil: null,
+  isWithdrawn: false,
+};
+
+/** An outage that is not over has no length yet, so the deadlines shown leave it out. */
+async function liveParts(
+  { db, fleet, cities }: RideContext,
+  trip: TripRow,
+  all: Outage[],
+): Promise<Pick<TripView, keyof typeof OVER>> {
+  const { userId, currency, startAt } = trip;
+  const { settings } = cities.require(trip.cityId);
+  const outages = all.filter(({ to }) => to !== null);
+  const vehicle = fleet.require(trip.vehicleId);
+  const { vehicle: place, locatedAt } = whereIs(trip, vehicle);
+  const coveredUntil = startAt
+    ? boughtCoverEnd(await passesEndingAfter(db, userId, currency, startAt))
+    : 0;
+  return {
+    vehicle: { ...describeVehicle(vehicle), ...place, state: 'in_trip' },
+    locatedAt: toDate(locatedAt),
+    lapsesAt: startAt ? null : new Date(lapseTime(trip, outages)),
+    resumableUntil:
+      startAt && new Date(resumableUntil(startAt, { settings, outages, coveredUntil })),
+    isWithdrawn: vehicle.isWithdrawn,
+  };
+}
+
+const toDate = (at: number | null): Date | null => (at === null ? null : new Date(at));
+const withDates = ({ from, to }: Pause): { from: Date; to: Date | null } => ({
+  from: new Date(from),
+  to: toDate(to),
+});
+
+/** The photo's time and the free time can be revised until the finish, so they join the stored steps only here. */
+function timelineOf({ timeline, parking }: TripRow, freeTime: FreeTime[]): TripView['timeline'] {
+  const photo: TripEvent[] = parking?.photoAt ? [{ kind: 'photo_taken', at: parking.photoAt }] : [];
+  const afterSlide = timeline.findLastIndex(({ kind }) => kind === 'parked') + 1;
+  return timeline
+    .toSpliced(afterSlide, 0, ...photo)
+    .concat(freeTime.map(({ reason, from }) => ({ kind: reason, at: from })))
+    .sort((a, b) => a.at - b.at)
+    .map(({ kind, at }) => ({ kind, at: new Date(at) }));
 }
 
 /** A page of trips by id. Each filter that is passed here has an index that ends in the id. */
@@ -81,23 +140,6 @@ export async function listTrips(
   return { ...page, items: page.items.map((trip) => summarise(trip, described.get(trip.id))) };
 }
 
-/** The receipt of a trip that is over, and the meter's reading for a live one. */
-function currentPrice(context: RideContext, trip: TripRow): Price | Promise<Price> {
-  const { costCents, pausedSeconds, passId, receipt } = trip;
-  if (receipt) return { costCents, pausedSeconds, passId, receipt };
-  return priceUntil(context.db, trip, context.clock.now());
-}
-
 function unbilledSeconds({ endAt, closedAt }: TripRow): number {
   return endAt && closedAt ? Math.floor((closedAt.getTime() - endAt.getTime()) / SECOND_MS) : 0;
-}
-
-/** The photo's time can be revised until the finish, so it joins the stored events only here. */
-function timelineOf({ timeline, parking }: TripRow): TripView['timeline'] {
-  const photo: TripEvent[] = parking?.photoAt ? [{ kind: 'photo_taken', at: parking.photoAt }] : [];
-  const afterSlide = timeline.findLastIndex(({ kind }) => kind === 'parked') + 1;
-  return timeline
-    .toSpliced(afterSlide, 0, ...photo)
-    .sort((a, b) => a.at - b.at)
-    .map(({ kind, at }) => ({ kind, at: new Date(at) }));
 }

@@ -1,0 +1,107 @@
+import type { Pause } from '@scooter/core';
+import { lt } from 'drizzle-orm';
+import type { VehicleLink } from '../../gateways/vehicles';
+import { addMs, coalesce, DAY_MS, onlyRow, SECOND_MS, type Platform } from '../../platform';
+import { outages, servicePulse } from './tables';
+
+const TOPIC = 'outages';
+const PULSE_MS = 5 * SECOND_MS;
+/** Well over a pulse, so that one process's restart beside another is no outage. */
+const SHORTEST_OUTAGE_MS = 3 * PULSE_MS;
+/** Longer than any trip lives between two looks at it. */
+const KEPT_MS = 60 * DAY_MS;
+
+/** A time in which no process could both answer riders and hear vehicles. It may not be over. */
+export interface Outage extends Pause {
+  /** How long, at a stretch, no process ran at all. */
+  awayMs: number;
+}
+
+/**
+ * Finds our own outages. A process looks for a gap in the shared pulse only after it was itself
+ * interrupted, so a clock that jumps while it runs makes none.
+ */
+export class Uptime {
+  private past: Outage[] = [];
+  private current: Outage | null = null;
+  /** On the monotonic clock. */
+  private beatAtMs = -Infinity;
+  /** What the broker's connection was at the last beat. */
+  private linkSeen = '';
+  private readonly beat = coalesce(() => this.beatNow());
+
+  constructor(
+    private readonly platform: Platform,
+    private readonly link: VehicleLink,
+  ) {}
+
+  async start(): Promise<void> {
+    this.platform.changes.subscribe(TOPIC, () => this.reload());
+    this.platform.jobs.sweep('service pulse', PULSE_MS, this.beat);
+    await this.beat();
+  }
+
+  /** Oldest first. Free, unless this process has been interrupted since its last beat. Not for use in a transaction. */
+  async outages(): Promise<Outage[]> {
+    if (this.wasAway() || this.linkSeen !== this.linkState()) await this.beat();
+    return this.current ? [...this.past, this.current] : this.past;
+  }
+
+  private wasAway(): boolean {
+    return performance.now() - this.beatAtMs > SHORTEST_OUTAGE_MS;
+  }
+
+  private linkState(): string {
+    return `${this.link.outages} ${this.link.listeningSinceMs}`;
+  }
+
+  private async beatNow(): Promise<void> {
+    const { db, clock, changes } = this.platform;
+    const linkState = this.linkState();
+    const isListening = this.link.listeningSinceMs !== null;
+    let wasInterrupted = false;
+
+    const current = await db.transaction(async (tx) => {
+      const fresh = { id: 1, aliveAt: clock.now(), servedAt: clock.now(), awayMs: 0 };
+      const last = onlyRow(
+        await tx
+          .insert(servicePulse)
+          .values(fresh)
+          .onConflictDoUpdate({ target: servicePulse.id, set: { id: 1 } })
+          .returning(),
+      );
+      // Only now, since the database itself may have kept this beat waiting.
+      const now = clock.now();
+      const wasAway = this.wasAway();
+      wasInterrupted = wasAway || linkState !== this.linkSeen;
+      const awayMs = Math.max(last.awayMs, wasAway ? now.getTime() - last.aliveAt.getTime() : 0);
+      await tx
+        .update(servicePulse)
+        .set(isListening ? { aliveAt: now, servedAt: now, awayMs: 0 } : { aliveAt: now, awayMs });
+      if (!isListening) return { from: last.servedAt.getTime(), to: null, awayMs };
+      if (wasInterrupted && addMs(last.servedAt, SHORTEST_OUTAGE_MS) < now) {
+        await tx.delete(outages).where(lt(outages.endedAt, addMs(now, -KEPT_MS)));
+        await tx
+          .insert(outages)
+          .values({ beganAt: last.servedAt, endedAt: now, awayMs })
+          .onConflictDoNothing();
+        await changes.publish(tx, TOPIC, ['']);
+      }
+      return null;
+    });
+
+    if (wasInterrupted) await this.reload();
+    this.current = current;
+    this.linkSeen = linkState;
+    this.beatAtMs = performance.now();
+  }
+
+  private async reload(): Promise<void> {
+    const rows = await this.platform.db.select().from(outages).orderBy(outages.endedAt);
+    this.past = rows.map(({ beganAt, endedAt, awayMs }) => ({
+      from: beganAt.getTime(),
+      to: endedAt.getTime(),
+      awayMs,
+    }));
+  }
+}

@@ -1,0 +1,86 @@
+import type { damageReport } from '@scooter/core/api';
+import { and, asc, eq, gt, isNull, type SQL } from 'drizzle-orm';
+import type { z } from 'zod';
+import { found, refuse, toPage } from '../../../platform';
+import { lockLiveRider } from '../../identity';
+import type { RideContext } from '../context';
+import { damageReports, trips } from '../tables';
+import { loadOwnTrip } from '../trips/store';
+import { reportFromReservation, reportFromTrip } from './reporting';
+
+type DamageView = z.output<typeof damageReport>;
+
+export function addDamageRoutes(context: RideContext): void {
+  const { http, db, clock, fleet, photos } = context;
+  const { id, resolvedAt } = damageReports;
+
+  async function viewReports(which: SQL | undefined, limit: number): Promise<DamageView[]> {
+    const rows = await db
+      .select({ report: damageReports, trip: { userId: trips.userId, vehicleId: trips.vehicleId } })
+      .from(damageReports)
+      .leftJoin(trips, eq(trips.id, damageReports.tripId))
+      .where(which)
+      .orderBy(asc(id))
+      .limit(limit);
+    return rows.map(({ report, trip }) => {
+      const vehicleId = found(report.vehicleId ?? trip?.vehicleId);
+      const userId = found(report.userId ?? trip?.userId);
+      return {
+        ...report,
+        userId,
+        vehicleId,
+        plate: fleet.require(vehicleId).plate,
+        hasPhoto: report.photoKey !== null,
+      };
+    });
+  }
+  const view = async (reportId: string): Promise<DamageView> =>
+    found((await viewReports(eq(id, reportId), 1))[0]);
+
+  http.route('POST /reservations/:id/damage', async ({ userId, params, body }) =>
+    view((await reportFromReservation(context, userId, params.id, body)).id),
+  );
+
+  http.route('POST /trips/:id/damage', async ({ userId, params, body }) =>
+    view((await reportFromTrip(context, await loadOwnTrip(db, userId, params.id), body)).id),
+  );
+
+  http.route('PUT /damage-reports/:id/photo', async ({ userId, params, body }) => {
+    const report = await view(params.id);
+    if (report.userId !== userId) throw refuse.not_found();
+    if (report.hasPhoto) return;
+    await photos.save({ photo: body }, async (tx, { photo: photoKey }) => {
+      await lockLiveRider(tx, userId);
+      const attached = await tx
+        .update(damageReports)
+        .set({ photoKey })
+        .where(and(eq(id, report.id), isNull(damageReports.photoKey)))
+        .returning({ id });
+      if (attached.length === 0) await photos.discard(tx, [photoKey]);
+    });
+  });
+
+  http.route('GET /ops/damage-reports', async ({ query }) =>
+    toPage(
+      await viewReports(
+        and(isNull(resolvedAt), query.cursor ? gt(id, query.cursor) : undefined),
+        query.limit + 1,
+      ),
+      query,
+    ),
+  );
+
+  http.route('GET /ops/damage-reports/:id/photo', async ({ params }) => {
+    const [report] = await db.select().from(damageReports).where(eq(id, params.id));
+    return photos.read(found(report?.photoKey));
+  });
+
+  http.route('POST /ops/damage-reports/:id/resolve', async ({ params }) => {
+    const [resolved] = await db
+      .update(damageReports)
+      .set({ resolvedAt: clock.now() })
+      .where(eq(id, params.id))
+      .returning({ id });
+    found(resolved);
+  });
+}

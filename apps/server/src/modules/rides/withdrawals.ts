@@ -1,0 +1,45 @@
+import { and, eq } from 'drizzle-orm';
+import { noticeText } from '../../platform';
+import { vehicleWithdrawn } from '../fleet';
+import { lockRider } from '../identity';
+import type { RideContext } from './context';
+import { giveUp } from './reservations/holds';
+import { reservations } from './tables';
+import { refreshTripOn } from './trips/change';
+
+/** Tells whoever holds a vehicle that was withdrawn. Should this be lost, their next step or report finds out. */
+export function followWithdrawals(context: RideContext): void {
+  context.events.on(vehicleWithdrawn, async (tx, { vehicleId }) => {
+    // After the commit, since a rider's locks come before a vehicle's.
+    tx.afterCommit(async () => {
+      await context.changes.catchUp();
+      await cancelReservationOn(context, vehicleId);
+      await refreshTripOn(context, vehicleId);
+    });
+  });
+}
+
+async function cancelReservationOn(
+  { db, fleet, messaging, changes }: RideContext,
+  vehicleId: string,
+): Promise<void> {
+  const [held] = await db
+    .select()
+    .from(reservations)
+    .where(and(eq(reservations.vehicleId, vehicleId), reservations.holding));
+  if (held?.status !== 'active') return;
+  await db.transaction(async (tx) => {
+    await lockRider(tx, held.userId);
+    if (
+      !(await giveUp(tx, fleet, held.id, {
+        status: 'cancelled',
+        cancelReason: 'withdrawn',
+        unused: false,
+      }))
+    )
+      return;
+    const text = noticeText('reservation_withdrawn', { plate: fleet.require(vehicleId).plate });
+    await messaging.send(tx, held.userId, { push: true, message: true, text });
+    tx.afterCommit(changes.catchUp);
+  });
+}
