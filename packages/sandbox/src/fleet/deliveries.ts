@@ -55,7 +55,7 @@ export class Deliveries {
   }
 
   /** Reports are sent at most once, so a connection that lapses loses those that were under way. */
-  private async delivered(): Promise<void> {
+  async delivered(): Promise<void> {
     for (let resends = 0; !this.broker.isDown() && !(await this.allArrive()); resends++) {
       if (resends === MAX_RESENDS) return this.awaitedSeqs.clear();
       await this.connected();

@@ -92,6 +92,12 @@ export class SandboxFleet implements StandIn {
     await this.deliveries?.settle();
   }
 
+  /** Resolves once the server has heard the reports that are due, which it may still be working on. */
+  async keepUp(): Promise<void> {
+    this.simulator.keepUp();
+    await this.deliveries?.delivered();
+  }
+
   async close(): Promise<void> {
     await this.simulator.stop();
     this.memory.write();

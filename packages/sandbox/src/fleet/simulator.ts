@@ -114,13 +114,17 @@ export class Simulator extends EventEmitter<Events> {
   /** Catches up with a clock that has jumped: overdue commands are obeyed, and everyone reports. */
   async catchUp(): Promise<void> {
     const nowMs = this.options.nowMs();
-    for (const late of this.lateCommands) {
-      if (late.dueAtMs <= nowMs) this.obeyLate(late);
-    }
+    this.obeyOverdue();
     const due = [...this.vehicles.values()].filter(
       (vehicle) => nowMs - vehicle.lastReportAtMs >= TICK_MS,
     );
     await this.inBursts(due, (vehicle) => this.report(vehicle));
+  }
+
+  /** For a clock that is moved in small steps: only those report whose turn it is. */
+  keepUp(): void {
+    this.obeyOverdue();
+    this.sendHeartbeats();
   }
 
   /** For work that makes many vehicles report: it goes no faster than the broker, and lets others run. */
@@ -165,6 +169,12 @@ export class Simulator extends EventEmitter<Events> {
     const timer = setTimeout(() => this.obeyLate(late), lateMs).unref();
     const late: LateCommand = { vehicle, command, dueAtMs: nowMs() + lateMs, timer };
     this.lateCommands.add(late);
+  }
+
+  private obeyOverdue(): void {
+    for (const late of this.lateCommands) {
+      if (late.dueAtMs <= this.options.nowMs()) this.obeyLate(late);
+    }
   }
 
   private obeyLate(late: LateCommand): void {

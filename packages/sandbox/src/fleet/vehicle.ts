@@ -72,6 +72,17 @@ export class SimulatedVehicle {
     if (condition.speedKmh === 0) this.rolledAheadM = 0;
   }
 
+  /** For a caller that plays the journey itself, and so knows how far the wheels have rolled. */
+  arriveAt(
+    { lat, lng }: LatLng,
+    { speedKmh, rolledM }: { speedKmh: number; rolledM: number },
+  ): void {
+    const odometerM = this.condition.odometerM + rolledM;
+    Object.assign(this.condition, { lat, lng, speedKmh, odometerM });
+    this.rolledUntilMs = this.nowMs();
+    this.rolledAheadM = 0;
+  }
+
   /** Gives as many reports as a server needs to believe the change. */
   adjustAndReport(adjustment: Adjustment): ReportMessage[] {
     const { fault, locked, street, basicReports } = this.condition;

@@ -20,6 +20,7 @@ export interface TestSandboxOptions extends Omit<SandboxOptions, 'dataDir'> {
 export class TestSandbox extends Driver {
   readonly server: Server;
   readonly standIns: StandIns;
+  readonly clock: Sandbox['clock'];
 
   constructor(
     sandbox: Sandbox,
@@ -27,7 +28,7 @@ export class TestSandbox extends Driver {
     readonly close: () => Promise<void>,
   ) {
     super(sandbox.url);
-    ({ server: this.server, standIns: this.standIns } = sandbox);
+    ({ server: this.server, standIns: this.standIns, clock: this.clock } = sandbox);
   }
 }
 
