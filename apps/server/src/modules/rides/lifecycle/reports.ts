@@ -61,7 +61,10 @@ export function applyReport(stored: TripRow, report: Report, around: Surrounding
     const lockedAt = runningPause(trip)?.from ?? trip.movedAt.getTime();
     return end(trip, 'carried_off', at, Math.max(track.carriedAt, lockedAt));
   }
-  if (report.batteryPct === 0 && report.speedKmh === 0) return end(placed, 'flat_battery', at);
+  if (report.batteryPct === 0 && report.speedKmh === 0) {
+    // It ran flat at some time since its last report, which may be long ago.
+    return end(placed, 'flat_battery', at, Math.max(before?.at ?? at, trip.movedAt.getTime()));
+  }
   return warn(placed, report, around, at);
 }
 

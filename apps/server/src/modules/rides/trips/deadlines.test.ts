@@ -62,6 +62,17 @@ describe('a vehicle left standing', () => {
     },
   );
 
+  it('is billed to its last report with charge, when it runs flat out of touch', async () => {
+    const ride = await beginRide(sandbox);
+    await sandbox.advance(5 * MINUTE);
+    await sandbox.setVehicle(ride.vehicle.id, { fault: 'silent' });
+    await sandbox.advance(10 * MINUTE);
+
+    await sandbox.setVehicle(ride.vehicle.id, { fault: 'none', batteryPct: 0 });
+
+    expect(await readTrip(ride)).toMatchObject({ endReason: 'flat_battery', costCents: 215 });
+  });
+
   it('is billed to a photo that arrived, when no finish follows it', async () => {
     const ride = await beginRide(sandbox);
     await ride.rider.call('POST /trips/:id/park', { ...ride, body: {} });
