@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import type { LatLng } from '../api';
 import { offsetByM } from '../geo';
-import { followVehicle, leastRidingMs, type Reading, type Track } from './motion';
+import { followVehicle, isSurelyParked, leastRidingMs, type Reading, type Track } from './motion';
 
 const HOME = { lat: 41.3874, lng: 2.1686 };
 const east = (metres: number): LatLng => offsetByM(HOME, metres, 0);
@@ -168,5 +168,26 @@ describe('a vehicle without one', () => {
   it('is measured by its fixes when late reports arrive together', () => {
     const burst = times(10, (index) => ({ afterS: 0, fix: east(index * 50) }));
     expect(follow({ speedKmh: 36 }, burst).distanceM).toBeCloseTo(500, 0);
+  });
+});
+
+describe('a lock that nobody waits for', () => {
+  const stop = [{ speedKmh: 30 }, { speedKmh: 0 }];
+
+  it.each<[string, Step[], boolean]>([
+    ['at a red light', [...stop, ...times(35)], false],
+    ['after three minutes at rest', [...stop, ...times(36)], true],
+    ['before the wheels have turned', [{}], true],
+    ['after a silence that could hide a ride', [{ afterS: 600 }], false],
+  ])('is judged %s', (_case, steps, mayLock) => {
+    const track = follow({ locked: true }, { locked: false, afterS: 45 }, steps);
+    expect(isSurelyParked(track, track.at)).toBe(mayLock);
+  });
+
+  it('may be sent at a stop where the rider asked for one, while reports keep coming', () => {
+    const track = follow({}, stop, {});
+    expect(isSurelyParked(track, track.at + 5000, 10_000)).toBe(true);
+    expect(isSurelyParked(track, track.at + 30_000, 10_000)).toBe(false);
+    expect(isSurelyParked(track, track.at, 0)).toBe(false);
   });
 });

@@ -8,6 +8,7 @@ import { CONFIRMING_FIXES, type Reading, usableFix } from './motion/reading';
 import { emptyTrack, type Motion, type Track } from './motion/track';
 import { leastRidingMs, type Roll, rollWheels } from './motion/wheels';
 
+export { isSurelyParked, SURELY_PARKED_MS } from './motion/parked';
 export { CONFIRMING_FIXES, leastRidingMs, type Motion, type Reading, type Track };
 
 const WALKING_KMH = 7;
@@ -27,6 +28,10 @@ export function followVehicle(track: Track | null, reading: Reading): Track {
   // Wheels that turn under a lock are being pushed or towed, which explains and costs nothing.
   const wasFree = !locked || !before.memory.locked;
   followStandstill(next, roll, wasFree);
+  // A vehicle reports its unlock at once, so the gap before that report hides no ride.
+  const mayHaveLeft = roll.rolledM > 0 || (roll.source === 'guess' && !before.memory.locked);
+  next.memory.isUntouched =
+    locked || (before.memory.isUntouched && !mayHaveLeft && reading.speedKmh === 0);
   if (wasFree) {
     followRide(next, before, roll);
     noteBlindSpot(next, before, roll);

@@ -67,12 +67,21 @@ describe('a command', () => {
 });
 
 describe('a vehicle that nobody rides', () => {
-  it('is locked when it turns out to be unlocked, but only once it stands', async () => {
+  it('is locked when it turns out to be unlocked, but not at a red light', async () => {
     const { id } = await openFleetOfOne(sandbox);
     await sandbox.setVehicle(id, { locked: false, speedKmh: 15 });
     expect([isLocked(id), fleet.isRentable(id)]).toEqual([false, false]);
     await sandbox.setVehicle(id, { speedKmh: 0 });
+    await sandbox.advance(179);
+    expect(isLocked(id)).toBe(false);
+    await sandbox.advance(1);
     expect([isLocked(id), fleet.isRentable(id)]).toEqual([true, true]);
+  });
+
+  it('is locked at once if its wheels have not turned since the unlock', async () => {
+    const { id } = await openFleetOfOne(sandbox);
+    await sandbox.setVehicle(id, { locked: false });
+    expect(isLocked(id)).toBe(true);
   });
 
   it('is left unlocked in maintenance', async () => {

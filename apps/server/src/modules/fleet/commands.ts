@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { isSurelyParked } from '@scooter/core';
 import { Counter } from 'prom-client';
 import type { Action, CommandMessage, ReportMessage, VehicleLink } from '../../gateways/vehicles';
 import type { FleetNeeds } from '.';
@@ -30,6 +31,8 @@ function answerTo(
 /** Sends commands, and matches reports to the requests that wait on this process. */
 export class Commands {
   private readonly waits = new Map<string, Wait[]>();
+  /** By vehicle. A process that did not take the request waits out a red light instead. */
+  private readonly lockAskedAtMs = new Map<string, number>();
   private readonly outcomes: Counter<'action' | 'outcome'>;
 
   constructor(
@@ -45,7 +48,9 @@ export class Commands {
   }
 
   async ask(vehicle: LiveVehicle, action: Action, cause: Cause): Promise<CommandOutcome> {
-    const { events } = this.platform;
+    const { events, clock } = this.platform;
+    if (action === 'lock' && cause.by === 'rider')
+      this.lockAskedAtMs.set(vehicle.id, clock.now().getTime());
     await events.note(commandSent, { ...whereabouts(vehicle), ...cause, action });
     const outcome =
       this.link.listeningSinceMs === null ? 'broker_down' : await this.sendAndWait(vehicle, action);
@@ -68,6 +73,16 @@ export class Commands {
     jobs.spawn('logging a command', () =>
       events.note(commandSent, { ...whereabouts(vehicle), ...cause, action }),
     );
+  }
+
+  /** For a lock that no rider is waiting for. Nobody rides on with a flat battery. */
+  lockIfParked(vehicle: LiveVehicle, cause: Cause): void {
+    const { id, report } = vehicle;
+    if (!report) return;
+    const nowMs = this.platform.clock.now().getTime();
+    const isStranded = report.batteryPct === 0 && report.speedKmh === 0;
+    if (isStranded || isSurelyParked(report.track, nowMs, this.lockAskedAtMs.get(id)))
+      this.tell(vehicle, 'lock', cause);
   }
 
   takeReport(vehicleId: string, message: ReportMessage, previous: Report | null): void {

@@ -113,6 +113,11 @@ export class Fleet {
     this.commands.tell(this.require(id), action, cause);
   }
 
+  /** One that may still be ridden is left to the lock guard, which tries again at each report. */
+  lockIfParked(id: string, cause: Cause): void {
+    this.commands.lockIfParked(this.require(id), cause);
+  }
+
   /** Since when this process has missed no report, or null while the broker is out of reach. */
   listeningSinceMs(): number | null {
     return this.link.listeningSinceMs;

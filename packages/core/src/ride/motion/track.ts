@@ -30,6 +30,8 @@ export interface Track {
 
 interface Memory {
   locked: boolean;
+  /** Its wheels have surely not turned since it was last locked. */
+  isUntouched: boolean;
   wheels: Wheels;
   position: Position;
   berth: Berth | null;
@@ -60,6 +62,7 @@ export function emptyTrack(reading: Reading): Track {
     distanceM: 0,
     memory: {
       locked: reading.locked,
+      isUntouched: reading.locked,
       wheels: firstWheels(reading),
       position: NO_POSITION,
       berth: null,

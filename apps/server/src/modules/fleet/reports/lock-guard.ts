@@ -37,7 +37,7 @@ export class LockGuard {
     // Memory may lag a trip that another process has just begun, and that rider must not be locked out.
     const state = await readState(this.platform.db, vehicle.id);
     if (needsLock(state, vehicle.report?.locked ?? false))
-      this.commands.tell(vehicle, 'lock', BY_SERVER);
+      this.commands.lockIfParked(vehicle, BY_SERVER);
   }
 
   private async release(vehicle: LiveVehicle): Promise<void> {

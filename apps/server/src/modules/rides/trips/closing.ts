@@ -96,7 +96,7 @@ async function letVehicleGo(
 
   const kind = ALERT_BY_END_REASON[endReason];
   if (kind) await raiseAlert(tx, { kind, vehicleId, tripId }, clock.now());
-  // It closes by itself when the vehicle locks, which a sound one does at once.
+  // It closes by itself when the vehicle locks, which a sound one does once it is parked.
   if (needsLock && kind !== 'no_unlock')
     await raiseAlert(tx, { kind: 'no_lock', vehicleId, tripId }, clock.now());
 
@@ -105,7 +105,7 @@ async function letVehicleGo(
   tx.afterCommit(async () => {
     // The fleet must know that the trip is over by the time the vehicle answers.
     await changes.catchUp();
-    if (needsLock) fleet.tell(vehicleId, 'lock', causeOf(ended, 'server'));
+    if (needsLock) fleet.lockIfParked(vehicleId, causeOf(ended, 'server'));
     if (isOutsideArea) await fleet.checkConditions();
   });
 }

@@ -1,6 +1,5 @@
-import { FRESH_REPORT_MS } from '@scooter/core';
+import { isSurelyParked } from '@scooter/core';
 import { asc, lte } from 'drizzle-orm';
-import { MINUTE_MS } from '../../../platform';
 import { raiseAlert } from '../../fleet';
 import { causeOf, type RideContext } from '../context';
 import { isLockOverdue, RELOCK_MS } from '../lifecycle/steps';
@@ -9,8 +8,6 @@ import { changeTrip } from './change';
 import { lockTrip } from './store';
 
 const BATCH_SIZE = 10;
-/** Longer than a red light. */
-const SURELY_PARKED_MS = 3 * MINUTE_MS;
 
 /** Passes deadlines, and sends again each lock that is unconfirmed, as a killed process leaves it. */
 export async function sweepTrips(context: RideContext): Promise<boolean> {
@@ -39,7 +36,7 @@ async function attend(context: RideContext, stored: TripRow): Promise<void> {
   const now = context.clock.now();
   if (!isLockDue) return;
   if (isLockOverdue(swept, now.getTime())) await alertIfStillOverdue(context, tripId, now);
-  if (isSurelyParked(swept, now.getTime()))
+  if (isSurelyParked(swept.track, now.getTime(), swept.request?.at))
     context.fleet.tell(vehicleId, 'lock', causeOf(swept, 'server'));
 }
 
@@ -50,10 +47,4 @@ function alertIfStillOverdue({ db }: RideContext, tripId: string, now: Date): Pr
     if (isLockOverdue(trip, now.getTime()))
       await raiseAlert(tx, { kind: 'no_lock', vehicleId: trip.vehicleId, tripId }, now);
   });
-}
-
-/** A vehicle that is out of touch, or has only just stopped, may have its rider waiting at a light. */
-function isSurelyParked({ track, request }: TripRow, now: number): boolean {
-  if (!track || track.stillSince === null || now - track.at > FRESH_REPORT_MS) return false;
-  return track.stillSince <= Math.max(request?.at ?? 0, track.at - SURELY_PARKED_MS);
 }
