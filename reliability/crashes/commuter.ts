@@ -56,7 +56,7 @@ export class Commuter {
       this.phone.send('POST /trips/:id/finish', { params, body }),
     );
     if (!trip.endAt || trip.endAt > body.photoTakenAt)
-      throw new Violation('no fare above the fault-free one', [{ ...body, trip }]);
+      throw new Violation('no fare above the true one', [{ ...body, trip }]);
   }
 
   private async browse(): Promise<void> {

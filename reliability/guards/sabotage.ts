@@ -18,8 +18,14 @@ export interface Sabotage {
 
 const TABLES = 'migrations/0000_tables.sql';
 
-const inFeature = (file: string, find: string, replace: string): Edit => ({
-  file: `src/features/${file}`,
+const inModule = (file: string, find: string, replace: string): Edit => ({
+  file: `src/modules/${file}`,
+  find,
+  replace,
+});
+
+const inCore = (file: string, find: string, replace: string): Edit => ({
+  file: `../../packages/core/src/${file}`,
   find,
   replace,
 });
@@ -36,7 +42,11 @@ export const SABOTAGES: Sabotage[] = [
     edits: [
       notUnique('reservations_one_per_vehicle'),
       notUnique('trips_live_by_vehicle'),
-      inFeature('reservations/take-vehicle.ts', " and state = 'available'", ''),
+      inModule(
+        'rides/reservations/reserving.ts',
+        "{ from: 'available', to",
+        "{ from: ['available', 'reserved', 'in_trip'], to",
+      ),
     ],
     breaks: ['one holder a vehicle'],
   },
@@ -48,8 +58,8 @@ export const SABOTAGES: Sabotage[] = [
   {
     guard: 'The meter starts at the confirmed unlock',
     edits: [
-      inFeature(
-        'trips/starting.ts',
+      inModule(
+        'rides/trips/starting.ts',
         "? ask(trip, 'start', now) :",
         "? { ...ask(trip, 'start', now), startAt: new Date(now) } :",
       ),
@@ -58,23 +68,29 @@ export const SABOTAGES: Sabotage[] = [
   },
   {
     guard: 'The meter stops at the photo',
-    edits: [inFeature('trips/lifecycle/steps.ts', 'parking?.photoAt ?? null', 'null')],
-    breaks: ['no fare above the fault-free one'],
+    edits: [inModule('rides/lifecycle/steps.ts', 'parking?.photoAt ?? null', 'null')],
+    breaks: ['no fare above the true one'],
   },
   {
     guard: 'An unanswered pause counts from the request',
-    edits: [inFeature('trips/pausing.ts', 'openPause(trip, now)', 'trip')],
-    breaks: ['no fare above the fault-free one'],
+    edits: [inModule('rides/trips/pausing.ts', 'openPause(trip, from)', 'trip')],
+    breaks: ['no fare above the true one'],
   },
   {
     guard: 'A pause ends when the rider rides on',
-    edits: [inFeature('trips/lifecycle/steps.ts', 'closePause(trustSpot(trip), at)', 'trip')],
+    edits: [
+      inModule(
+        'rides/lifecycle/steps.ts',
+        'dropRequest(closePause(trip, at))',
+        'dropRequest(trip)',
+      ),
+    ],
     breaks: ['an undisturbed fare is exact'],
   },
   {
     guard: 'A trip is written only over the version that was read',
     edits: [
-      inFeature('trips/store.ts', ", eq(trips.version, sql.placeholder('knownVersion'))", ''),
+      inModule('rides/trips/store.ts', ", eq(trips.version, sql.placeholder('knownVersion'))", ''),
     ],
     breaks: ['no server error', 'the books balance', 'one holder a vehicle'],
   },
@@ -109,24 +125,54 @@ export const SABOTAGES: Sabotage[] = [
   },
   {
     guard: 'A posting has two sides',
-    edits: [inFeature('ledger/posting.ts', 'amountCents !== 0', 'amountCents > 0')],
+    edits: [inModule('billing/ledger.ts', 'amountCents !== 0', 'amountCents > 0')],
     breaks: ['the books balance'],
   },
   {
     guard: 'A job finishes payments left open',
     edits: [
-      inFeature('payments/collector.ts', '(id) => this.advance(id)', 'async () => undefined'),
+      inModule(
+        'billing/payments/collector.ts',
+        '(id) => this.advance(id)',
+        'async () => undefined',
+      ),
     ],
     breaks: ['nothing stuck'],
   },
   {
     guard: 'A vehicle left unlocked is locked',
-    edits: [inFeature('fleet/lock-guard.ts', 'return this.lock(vehicle);', 'return undefined;')],
+    edits: [
+      inModule('fleet/reports/lock-guard.ts', 'return this.lock(vehicle);', 'return undefined;'),
+    ],
     breaks: ['nothing stuck'],
   },
   {
+    guard: 'A red light is not taken for parking',
+    edits: [
+      inModule('fleet/commands.ts', 'isStranded || isSurelyParked(', 'true || isSurelyParked('),
+    ],
+    breaks: ['no lock on a ridden vehicle'],
+  },
+  {
+    guard: 'Riding on makes the photo void',
+    edits: [
+      inModule('rides/lifecycle/reports.ts', 'latest(trip.movedAt, riddenAt)', 'trip.movedAt'),
+    ],
+    breaks: ['an undisturbed fare is exact'],
+  },
+  {
+    guard: 'One fix does not move a vehicle',
+    edits: [inCore('ride/motion/position.ts', 'dissent >= CONFIRMING_FIXES', 'dissent >= 1')],
+    breaks: ['only a tow ends a trip as carried off', 'distances are true'],
+  },
+  {
+    guard: 'A lost connection is free',
+    edits: [inModule('rides/lifecycle/outages.ts', 'if (!since) return trip;', 'return trip;')],
+    breaks: ['no fare above the true one'],
+  },
+  {
     guard: 'A booking takes stock',
-    edits: [inFeature('long-rentals/booking.ts', 'await takeStock(tx, stay, offer);', '')],
+    edits: [inModule('rentals/booking.ts', 'await takeStock(tx, stay, offer);', '')],
     breaks: ['no overbooking', 'no server error'],
   },
 ];

@@ -11,6 +11,9 @@ export const PROMO = { code: 'FAULTS', maxUsesPerUser: 3 };
 /** Only one, so that even a few riders compete for it. */
 export const RENTAL = { model: '125cc', stock: 1 };
 
+/** Dear, since these riders ride all day, and a fare that best price takes off tests little else. */
+export const DAY_PASS_CENTS = 9900;
+
 const currency = 'EUR';
 
 /** Offers one of everything that can be bought, through the staff API. */
@@ -20,7 +23,7 @@ export async function offerGoods(admin: Client, now: Date): Promise<Goods> {
 
 async function stockShop(admin: Client, now: Date): Promise<string> {
   await admin.call('PUT /ops/passes', {
-    body: { durationHours: 24, priceCents: 2900, currency, active: true },
+    body: { durationHours: 24, priceCents: DAY_PASS_CENTS, currency, active: true },
   });
   await admin.call('POST /ops/promotions', {
     body: {

@@ -17,6 +17,7 @@ export interface Identity {
 /** A rider's days: ride after ride, with shopping, debts and calls to support in between. */
 export class Citizen implements Traveller {
   readonly phone: Phone;
+  readonly desk: Phone;
   readonly dice: Dice;
   private readonly shopper: Shopper;
 
@@ -24,7 +25,7 @@ export class Citizen implements Traveller {
     private readonly world: World,
     private readonly identity: Identity,
   ) {
-    ({ phone: this.phone, dice: this.dice } = identity);
+    ({ phone: this.phone, desk: this.desk, dice: this.dice } = identity);
     this.shopper = new Shopper(world, identity);
   }
 
@@ -64,11 +65,15 @@ export class Citizen implements Traveller {
     const { phone, dice } = this;
     if (dice.chance(0.02)) await this.world.rounds.next();
     if (dice.chance(0.003)) return undefined;
+    const position = standingAt(this.world.street.positionOf(vehicle.id));
     const [slid] = await Promise.all([
-      phone.send('POST /trips', { body: { reservationId: id, position: standingAt(vehicle) } }),
+      phone.send('POST /trips', { body: { reservationId: id, position } }),
       dice.chance(0.02) && phone.send('DELETE /reservations/:id', { params: { id } }),
     ]);
-    return succeeded(slid) ? slid.body : undefined;
+    if (succeeded(slid)) return slid.body;
+    this.world.tally.add(`slide refused: ${slid.body.code}`);
+    await phone.send('DELETE /reservations/:id', { params: { id } });
+    return undefined;
   }
 
   private async ride(starting: Trip): Promise<void> {
@@ -79,7 +84,7 @@ export class Citizen implements Traveller {
     if (startAt) tally.add('trips');
     if (costCents > 0 && this.dice.chance(0.01)) {
       const body = { amountCents: this.dice.between(1, costCents) };
-      await this.identity.desk.send('POST /ops/trips/:id/refund', { params: { id }, body });
+      await this.desk.send('POST /ops/trips/:id/refund', { params: { id }, body });
     }
   }
 

@@ -4,10 +4,12 @@ import { standingAt } from '@scooter/sandbox/testing/ride';
 import type { Dice } from '../shared/dice';
 import { succeeded, type Phone } from '../shared/phone';
 import type { Diary } from './fare-model';
+import type { Move } from './traffic';
 import type { World } from './world';
 
 export interface Traveller {
   phone: Phone;
+  desk: Phone;
   dice: Dice;
   /** Perhaps buys something. */
   browse(): Promise<void>;
@@ -15,9 +17,11 @@ export interface Traveller {
 
 type Command = 'start' | 'pause' | 'resume' | 'finish';
 
-const IDLE_DEADLINE_MINUTES = 30;
+const MINUTE_MS = 60_000;
+const IDLE_DEADLINE_MS = 30 * MINUTE_MS;
+const LONGEST_PAUSE_MS = 360 * MINUTE_MS;
 
-/** One trip, from the slide to start until it is over, as a rider who never cheats would take it. */
+/** One trip, from the slide to start until it is over. */
 export class Ride {
   private readonly diary: Diary;
   private readonly params: { id: string };
@@ -29,8 +33,18 @@ export class Ride {
   ) {
     const tripId = trip.id;
     this.params = { id: tripId };
-    this.diary = { tripId, unlockedAt: null, pauses: [], stoppedAt: Infinity, isDisturbed: false };
-    world.street.onUnlock(trip.vehicleId, () => (this.diary.unlockedAt ??= world.minute));
+    this.diary = {
+      tripId,
+      unlockedAt: null,
+      pauses: [],
+      stoppedAt: Infinity,
+      riddenM: 0,
+      hasOdometer: world.street.hasOdometer(trip.vehicleId),
+      wasUnheard: false,
+      wasTowed: false,
+      isDisturbed: false,
+    };
+    world.street.onUnlock(trip.vehicleId, () => (this.diary.unlockedAt ??= world.nowMs));
   }
 
   /** Gives the trip as the rider last saw it. */
@@ -43,7 +57,7 @@ export class Ride {
       if (this.isLive) await this.travel();
     }
     if (this.isLive) await this.finish();
-    this.stopMeter(this.world.minute);
+    this.stopMeter(this.world.nowMs);
     this.diary.isDisturbed ||= this.trip.endReason !== 'finished';
     this.world.diaries.push(this.diary);
     return this.trip;
@@ -64,20 +78,69 @@ export class Ride {
   }
 
   private async travel(): Promise<void> {
+    const { world, diary } = this;
+    const { dice } = this.rider;
+    const { vehicleId } = this.trip;
     this.riskFault();
-    this.world.street.rideAway(this.trip.vehicleId, this.rider.dice);
+    const move = world.street.move(
+      vehicleId,
+      dice.chance(0.005) ? 'ride until flat' : 'ride',
+      dice,
+    );
+    const isEndedByStaff = dice.chance(0.005);
+    if (isEndedByStaff) world.interruptions.push(() => this.haveStaffEndIt());
+    const from = world.nowMs;
+    diary.wasUnheard ||= isEndedByStaff || world.street.isSilent(vehicleId);
     await this.wait();
+    diary.riddenM += move.riddenM;
+    // A pause that the rider never called off lasts until they ride away.
+    const open = diary.pauses.find(({ to }) => to === Infinity);
+    if (open) open.to = move.leftAtMs ?? Infinity;
+    if (open?.to !== Infinity) this.noteIdling(move.arrivedAtMs ?? from);
+    if (move.kind === 'ride until flat') await this.sitOutFlatBattery(move);
     await this.rider.browse();
   }
 
+  private async haveStaffEndIt(): Promise<void> {
+    const body = { reason: 'The rider called' };
+    await this.see(this.rider.desk.send('POST /ops/trips/:id/end', { params: this.params, body }));
+    this.stopMeter(this.world.nowMs);
+  }
+
+  private async sitOutFlatBattery({ arrivedAtMs = Infinity }: Move): Promise<void> {
+    await this.look();
+    this.world.tally.add('fault: flat battery');
+    if (this.trip.endReason === 'flat_battery') this.stopMeter(arrivedAtMs);
+    this.world.street.recharge(this.trip.vehicleId);
+  }
+
+  private noteIdling(since: number): void {
+    // A minute's grace, since an earlier pause can cost one more minute that was only begun.
+    const from = (Math.ceil(since / MINUTE_MS) + 1) * MINUTE_MS + IDLE_DEADLINE_MS;
+    if (from >= this.world.nowMs) return;
+    this.diary.pauses.push({ from, to: this.world.nowMs });
+    if (this.world.nowMs > from + LONGEST_PAUSE_MS) this.stopMeter(from + LONGEST_PAUSE_MS);
+  }
+
   private async pause(): Promise<void> {
-    const from = this.world.minute;
+    const { world, diary } = this;
+    const { dice } = this.rider;
+    const { vehicleId } = this.trip;
+    const pause = { from: world.nowMs, to: Infinity };
+    diary.pauses.push(pause);
     await this.insist('pause');
+    if (this.isLive && world.street.isLocked(vehicleId) && dice.chance(0.03)) {
+      world.street.move(vehicleId, 'tow', dice);
+      world.tally.add('fault: tow');
+      diary.wasTowed = diary.isDisturbed = true;
+    }
     await this.wait();
-    const to = this.world.minute;
-    this.diary.pauses.push({ from, to });
+    if (world.nowMs > pause.from + LONGEST_PAUSE_MS) this.stopMeter(pause.from + LONGEST_PAUSE_MS);
+    // A vehicle that never locked needs no asking.
+    if (!world.street.isLocked(vehicleId) && dice.chance(0.5)) return this.look();
+    pause.to = world.nowMs;
     await this.insist('resume');
-    if (this.trip.endReason === 'no_resume') this.stopMeter(to);
+    if (this.trip.endReason === 'no_resume') this.stopMeter(pause.to);
   }
 
   private async parkAndThinkAgain(): Promise<void> {
@@ -86,21 +149,42 @@ export class Ride {
   }
 
   private async finish(): Promise<void> {
+    const { world } = this;
     const { phone, dice } = this.rider;
-    await this.park();
+    const offlineSince = dice.chance(0.03) ? world.now() : undefined;
+    if (offlineSince) await this.wait();
+    await this.park(offlineSince);
     if (!this.isLive) return;
-    this.stopMeter(this.world.minute);
-    const photoTakenAt = this.world.now().toISOString();
+    const photoTakenAt = world.now().toISOString();
+    const ridesOn = !offlineSince && dice.chance(0.03);
+    if (offlineSince) {
+      world.tally.add('fault: no connection at the destination');
+      this.stopMeter(offlineSince.getTime());
+    } else if (ridesOn) {
+      world.tally.add('rides on after the photo');
+      await this.travel();
+    } else this.stopMeter(world.nowMs);
     // The phone has no signal where the vehicle is parked.
     while (dice.chance(0.06)) await this.wait();
+    // A photo that was ridden on from stops nothing, so the meter runs until the lock is asked for.
+    this.stopMeter(world.nowMs);
     await this.insist('finish', { position: this.position, helmetStored: true, photoTakenAt });
     if (dice.chance(0.01))
-      await phone.send('PUT /trips/:id/photo', { params: this.params, body: this.world.photo });
+      await phone.send('PUT /trips/:id/photo', { params: this.params, body: world.photo });
   }
 
-  private async park(): Promise<void> {
-    const request = { params: this.params, body: { position: this.position } };
-    await this.see(this.rider.phone.send('POST /trips/:id/park', request));
+  private async park(offlineSince?: Date): Promise<void> {
+    const body = { position: this.position, offlineSince: offlineSince?.toISOString() };
+    await this.see(this.rider.phone.send('POST /trips/:id/park', { params: this.params, body }));
+    this.closePauses();
+  }
+
+  private closePauses(): void {
+    for (const pause of this.diary.pauses) pause.to = Math.min(pause.to, this.world.nowMs);
+  }
+
+  private async look(): Promise<void> {
+    await this.see(this.rider.phone.send('GET /trips/:id', { params: this.params }));
   }
 
   /** A vehicle that does not answer is asked once more, at once or some minutes later. */
@@ -128,9 +212,9 @@ export class Ride {
   }
 
   private async wait(): Promise<void> {
-    const from = this.world.minute;
+    const from = this.world.nowMs;
     await this.world.rounds.next();
-    if (this.world.minute - from >= IDLE_DEADLINE_MINUTES) this.diary.isDisturbed = true;
+    if (this.world.nowMs - from >= IDLE_DEADLINE_MS) this.diary.isDisturbed = true;
   }
 
   private riskFault(): void {
@@ -138,7 +222,7 @@ export class Ride {
       this.diary.isDisturbed = true;
   }
 
-  private stopMeter(minute: number): void {
-    this.diary.stoppedAt = Math.min(this.diary.stoppedAt, minute);
+  private stopMeter(at: number): void {
+    this.diary.stoppedAt = Math.min(this.diary.stoppedAt, at);
   }
 }

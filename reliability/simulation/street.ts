@@ -1,21 +1,21 @@
 import type { LatLng, Vehicle } from '@scooter/core/api';
-import type { TestSandbox } from '@scooter/sandbox/testing/test-sandbox';
 import { found } from '@scooter/server';
 import type { Dice } from '../shared/dice';
 import type { Tally } from '../shared/tally';
-import { legalSpot } from './town';
-
-type Simulator = TestSandbox['standIns']['fleet']['simulator'];
-type Twin = NonNullable<ReturnType<Simulator['get']>>;
+import { Traffic, type Move, type Simulator, type Twin } from './traffic';
 
 const FAULTS = ['deaf', 'silent', 'late', 'twice'] as const;
 const FAULT_RATE = 0.04;
 const RECOVERY_RATE = 0.5;
 /** How often a rider goes for the vehicle that another has just chosen. */
 const RIVALRY_RATE = 0.04;
+const WORST_DRIFT = { sigmaM: 20, share: 0.3 };
+const SHARE_WITHOUT_ODOMETER = 1 / 3;
 
 /** The vehicles as they really are, whatever the server believes. */
 export class Street {
+  readonly traffic = new Traffic();
+  readonly lockedUnderRiders: string[] = [];
   private readonly faulty = new Set<Twin>();
   private readonly unlockListeners = new Map<string, () => void>();
   private onMap: Vehicle[] = [];
@@ -25,9 +25,23 @@ export class Street {
     private readonly simulator: Simulator,
     private readonly tally: Tally,
   ) {
-    simulator.on('changed', ({ id, condition }) => {
-      if (!condition.locked) this.unlockListeners.get(id)?.();
+    simulator.on('changed', (twin) => {
+      if (!twin.condition.locked) this.unlockListeners.get(twin.id)?.();
+      else if (this.traffic.isRidden(twin)) this.lockedUnderRiders.push(twin.id);
     });
+  }
+
+  startNoise(vehicleIds: string[], dice: Dice): void {
+    for (const twin of vehicleIds.map((id) => this.twin(id))) {
+      const driftSigmaM =
+        WORST_DRIFT.sigmaM * (dice.chance(WORST_DRIFT.share) ? 1 : dice.fraction());
+      twin.enterStreet(dice.fraction(), { driftSigmaM });
+      twin.adjust({ basicReports: dice.chance(SHARE_WITHOUT_ODOMETER) });
+    }
+  }
+
+  stopNoise(vehicleIds: string[]): void {
+    for (const id of vehicleIds) this.twin(id).adjust({ street: false });
   }
 
   showMap(vehicles: Vehicle[]): void {
@@ -54,10 +68,21 @@ export class Street {
     return this.twin(vehicleId).condition.locked;
   }
 
-  /** The server hears of it with the vehicle's next report. */
-  rideAway(vehicleId: string, dice: Dice): void {
-    if (!this.isLocked(vehicleId))
-      this.twin(vehicleId).adjust({ ...legalSpot(dice), batteryPct: 100 });
+  hasOdometer(vehicleId: string): boolean {
+    return !this.twin(vehicleId).condition.basicReports;
+  }
+
+  isSilent(vehicleId: string): boolean {
+    return this.twin(vehicleId).condition.fault === 'silent';
+  }
+
+  /** It happens between this round and the next. */
+  move(vehicleId: string, kind: Move['kind'], dice: Dice): Move {
+    return this.traffic.order(this.twin(vehicleId), kind, dice);
+  }
+
+  recharge(vehicleId: string): void {
+    this.twin(vehicleId).adjust({ batteryPct: 100 });
   }
 
   /** May give the vehicle a fault, and answers whether it has one now. */

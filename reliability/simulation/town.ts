@@ -1,12 +1,30 @@
 import type { City, LatLng } from '@scooter/core/api';
 import type { Client } from '@scooter/sandbox/testing/client';
-import { box, openCity, pointAt, polygon } from '@scooter/sandbox/testing/zones';
+import { box, openCity, pointAt, polygon, TEST_CENTRE } from '@scooter/sandbox/testing/zones';
 import type { Dice } from '../shared/dice';
 
 const REACH_M = 3000;
-const MARGIN_M = 100;
+const MARGIN_M = 200;
+const M_PER_DEGREE_NORTH = 111_195;
+const M_PER_DEGREE_EAST = M_PER_DEGREE_NORTH * Math.cos((TEST_CENTRE.lat * Math.PI) / 180);
 
-export function legalSpot(dice: Dice): LatLng {
+/** A bearing is in radians, clockwise from north. */
+export function stepFrom({ lat, lng }: LatLng, bearing: number, metres: number): LatLng {
+  return {
+    lat: lat + (metres * Math.cos(bearing)) / M_PER_DEGREE_NORTH,
+    lng: lng + (metres * Math.sin(bearing)) / M_PER_DEGREE_EAST,
+  };
+}
+
+/** The way back for one who has come near the border. */
+export function bearingIntoTown({ lat, lng }: LatLng): number | undefined {
+  const eastM = (lng - TEST_CENTRE.lng) * M_PER_DEGREE_EAST;
+  const northM = (lat - TEST_CENTRE.lat) * M_PER_DEGREE_NORTH;
+  const isNearBorder = Math.max(Math.abs(eastM), Math.abs(northM)) > REACH_M - MARGIN_M;
+  return isNearBorder ? Math.atan2(-eastM, -northM) : undefined;
+}
+
+function legalSpot(dice: Dice): LatLng {
   const offsetM = (): number => dice.between(MARGIN_M - REACH_M, REACH_M - MARGIN_M);
   return pointAt(offsetM(), offsetM());
 }

@@ -2,17 +2,18 @@ import type { City } from '@scooter/core/api';
 import type { Client } from '@scooter/sandbox/testing/client';
 import { NO_FAULTS, type StripeSimulator } from '@scooter/sandbox/stripe';
 import type { TestSandbox } from '@scooter/sandbox/testing/test-sandbox';
-import { MINUTE_MS } from '@scooter/server';
+import { found } from '@scooter/server';
 import { auditAtRest, auditHolds, auditLedger } from '../shared/audit';
 import type { Dice } from '../shared/dice';
 import type { Goods } from '../shared/goods';
 import { Promises, type Shop } from '../shared/shopper';
 import { Tally } from '../shared/tally';
 import { requireNone } from '../shared/violation';
-import { checkFares } from './fare-checks';
+import { checkDistances } from './distances';
 import type { Diary } from './fare-model';
 import { Rounds } from './rounds';
 import { Street } from './street';
+import { TripChecks } from './trip-checks';
 
 export interface Scenery {
   city: City;
@@ -28,7 +29,11 @@ const LONG_ROUND = { every: 17, minutes: 35 };
 /** Past the longest pause, and past the day for which Stripe remembers a key. */
 const NIGHT = { every: 60, minutes: 25 * 60 };
 /** In minutes: for locks and retries, and then past the week that a fare waits for 3-D Secure. */
-const CALM_ROUNDS = [2, 2, 8 * 24 * 60, 2];
+const CALM_ROUNDS = [4, 4, 8 * 24 * 60, 2];
+/** As often as an unlocked vehicle reports. */
+const TICK_SECONDS = 5;
+/** The rest of a longer round is skipped, with every vehicle at rest. */
+const MAX_PLAYED_MINUTES = 4;
 
 /** All that surrounds the riders: time, the street, Stripe's moods, and the checks between rounds. */
 export class World implements Shop {
@@ -37,10 +42,14 @@ export class World implements Shop {
   readonly promises = new Promises();
   /** Rides that ended in this round. */
   readonly diaries: Diary[] = [];
+  /** What staff do a minute into the coming round, while riders are on the road. */
+  readonly interruptions: (() => Promise<unknown>)[] = [];
   readonly street: Street;
   readonly stripe: StripeSimulator;
   readonly goods: Goods;
   readonly photo: Buffer;
+  private readonly tripChecks: TripChecks;
+  private readonly vehicleIds: string[];
 
   constructor(
     private readonly sandbox: TestSandbox,
@@ -50,14 +59,18 @@ export class World implements Shop {
     ({ goods: this.goods, photo: this.photo } = scenery);
     this.street = new Street(sandbox.standIns.fleet.simulator, this.tally);
     this.stripe = sandbox.standIns.stripe.simulator;
+    const { platform, fleet } = sandbox.server;
+    this.tripChecks = new TripChecks(platform.db, found(scenery.city.tariffs.scooter), this.tally);
+    this.vehicleIds = fleet.inCityByPlate(scenery.city.id).map(({ id }) => id);
+    this.street.startNoise(this.vehicleIds, dice.for('noise'));
   }
 
   now(): Date {
     return this.sandbox.server.platform.clock.now();
   }
 
-  get minute(): number {
-    return this.now().getTime() / MINUTE_MS;
+  get nowMs(): number {
+    return this.now().getTime();
   }
 
   async turn(): Promise<void> {
@@ -66,7 +79,7 @@ export class World implements Shop {
     this.tally.add('rounds');
     this.street.repairSome(this.dice);
     this.changeStripesMood();
-    await this.sandbox.advance(this.roundMinutes() * 60);
+    await this.pass(this.roundMinutes());
     const query = { cityId: this.scenery.city.id };
     this.street.showMap((await this.scenery.onlooker.call('GET /vehicles', { query })).items);
   }
@@ -76,23 +89,45 @@ export class World implements Shop {
     const { platform, fleet } = this.sandbox.server;
     await this.check();
     this.street.repairAll();
+    this.street.stopNoise(this.vehicleIds);
     Object.assign(this.stripe.faults, NO_FAULTS);
-    for (const minutes of CALM_ROUNDS) await this.sandbox.advance(minutes * 60);
+    for (const minutes of CALM_ROUNDS) await this.pass(minutes);
+    checkDistances(this.tally);
     await auditAtRest(platform.db, this.stripe, this.promises);
-    const ids = fleet.inCity(this.scenery.city.id).map(({ id }) => id);
     requireNone(
       'nothing stuck',
-      ids.filter((id) => !this.street.isLocked(id) || !fleet.isRentable(id)),
+      this.vehicleIds.filter((id) => !this.street.isLocked(id) || !fleet.isRentable(id)),
     );
     this.tally.add('card charges', this.stripe.charges().length);
     this.tally.add('card refunds', this.stripe.refunds().length);
     for (const { kind } of this.promises.orders) this.tally.add(`orders: ${kind}`);
   }
 
+  /** The server hears each report at its own time, and must have caught up every other minute. */
+  private async pass(minutes: number): Promise<void> {
+    const { sandbox, street } = this;
+    const playedMinutes = Math.min(minutes, MAX_PLAYED_MINUTES);
+    street.traffic.setOff(playedMinutes * 60);
+    for (let minute = 0; minute < playedMinutes; minute++) {
+      for (let second = 0; second < 60; second += TICK_SECONDS) {
+        sandbox.clock.skip(TICK_SECONDS * 1000);
+        street.traffic.advance(TICK_SECONDS, this.nowMs);
+        await sandbox.standIns.fleet.keepUp();
+      }
+      if (minute % 2 === 1) continue;
+      await Promise.all(this.interruptions.splice(0).map((interrupt) => interrupt()));
+      await sandbox.server.fleet.idle();
+      await sandbox.server.platform.jobs.runDue();
+      await sandbox.standIns.fleet.simulator.drain();
+    }
+    await sandbox.advance((minutes - playedMinutes) * 60);
+    requireNone('no lock on a ridden vehicle', street.lockedUnderRiders);
+  }
+
   private async check(): Promise<void> {
     const { db } = this.sandbox.server.platform;
     await auditHolds(db);
-    await checkFares(db, this.diaries.splice(0), this.scenery.city.tariffs.scooter);
+    await this.tripChecks.check(this.diaries.splice(0));
     if (this.tally.of('rounds') % ROUNDS_PER_LEDGER_CHECK === 0) await auditLedger(db);
   }
 
