@@ -55,6 +55,17 @@ describe('the order of reports', () => {
     );
     expect(timing.skewMs).toBe(skewMs);
   });
+
+  it.each([20_000, -20_000])('dates a late burst in which the clock jumps by %i ms', (stepMs) => {
+    const riding = { ...report, locked: false, speedKmh: 30 };
+    let timing = timingOf(riding, null, NOW);
+    const datedMs = [5000, 10_000 + stepMs, 15_000 + stepMs].map((sentMs) => {
+      const late = { ...riding, seq: timing.seq + 1, sentAt: NOW + sentMs };
+      timing = timingOf(late, timing, NOW + 25_000);
+      return timing.sentAt - timing.skewMs - NOW;
+    });
+    expect(datedMs).toEqual([5000, 10_000, 15_000]);
+  });
 });
 
 describe('decoding a report', () => {

@@ -5,6 +5,9 @@ const MAX_REPORT_LEAD_MS = 30_000;
 /** Reports this far apart that arrive equally far apart were not held up together. */
 const PACED_GAP_MS = 2000;
 const PACED_JITTER_MS = 1000;
+const UNLOCKED_REPORT_MS = 5000;
+/** From as slow a clock as we accept to a right one. */
+const MAX_CLOCK_STEP_MS = MAX_REPORT_AGE_MS;
 
 /** Where a report stands among its vehicle's others. */
 export interface Stamp {
@@ -53,15 +56,28 @@ export function keptPace(timing: Timing, previous: Timing | null): boolean {
   );
 }
 
+/**
+ * How far an unlocked vehicle's clock has jumped, going by its regular pace. Arrival times cannot
+ * tell among late reports, and riding that is dated too late would void a rider's photo.
+ */
+function clockStepMs(timing: Timing, previous: Timing): number | null {
+  if (Math.abs(timing.offsetMs - previous.skewMs) <= PACED_JITTER_MS) return null;
+  const gapMs = timing.sentAt - previous.sentAt;
+  const stepMs = gapMs - (timing.seq - previous.seq) * UNLOCKED_REPORT_MS;
+  const hasJumped = gapMs < 0 || (stepMs > PACED_JITTER_MS && stepMs <= MAX_CLOCK_STEP_MS);
+  return hasJumped ? stepMs : null;
+}
+
 /** A report that seems older than the last is taken as delayed, until something shows a clock set back. */
 export function timingOf(
-  { boot, seq, sentAt, ack }: ReportMessage,
+  { boot, seq, sentAt, locked, ack }: ReportMessage,
   previous: Timing | null,
   nowMs: number,
 ): Timing {
   const offsetMs = sentAt - nowMs;
   const prompt = { boot, seq, sentAt, offsetMs, skewMs: offsetMs };
-  if (boot !== previous?.boot || ack || sentAt < previous.sentAt || keptPace(prompt, previous))
-    return prompt;
-  return { ...prompt, skewMs: Math.max(offsetMs, previous.skewMs) };
+  if (boot !== previous?.boot || ack || keptPace(prompt, previous)) return prompt;
+  if (locked && sentAt < previous.sentAt) return prompt;
+  const stepMs = locked ? 0 : (clockStepMs(prompt, previous) ?? 0);
+  return { ...prompt, skewMs: Math.max(offsetMs, previous.skewMs + stepMs) };
 }
