@@ -1,3 +1,4 @@
+import { CURRENCIES } from '@scooter/core';
 import type { Trip } from '@scooter/core/api';
 import { inThrowawayFolder } from '@scooter/sandbox/services';
 import { Client } from '@scooter/sandbox/testing/client';
@@ -106,6 +107,11 @@ export function testUpgrade(release: string, storage: Storage): void {
 
     expect(chargesOf('debtor')).toEqual([debtCents]);
     expect((await debtor.call('GET /wallet')).debtCents).toBe(0);
+  });
+
+  it('has best price off, until staff choose', async () => {
+    const { items } = await as('agent').call('GET /ops/best-price');
+    expect(items.map(({ isOn }) => isOn)).toEqual(CURRENCIES.map(() => false));
   });
 
   it('covers a new ride with the pass', async () => {

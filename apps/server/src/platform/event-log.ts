@@ -5,6 +5,7 @@ import { prepared } from './database/prepared';
 import { toPage, type Page, type PageQuery } from './database/rows';
 import type { Tx } from './database/transactions';
 import type { Db } from './database/types';
+import type { RiderDataHolder } from './rider-data';
 import { events } from './tables';
 
 /** What an event is about. These become columns, and its other fields become `data`. */
@@ -108,12 +109,26 @@ export class EventLog {
     );
   }
 
-  /** A vehicle keeps what happened to it, but not with whom or where. */
-  async forget(tx: Tx, userId: string): Promise<void> {
-    const theirs = eq(events.userId, userId);
-    await tx.delete(events).where(and(theirs, isNull(events.vehicleId)));
-    await tx.update(events).set({ userId: null, tripId: null, lat: null, lng: null }).where(theirs);
-  }
+  readonly riderData: RiderDataHolder = {
+    name: 'events',
+    export(tx, userId) {
+      const { kind, at, vehicleId, tripId, lat, lng, data } = events;
+      return tx
+        .select({ kind, at, vehicleId, tripId, lat, lng, data })
+        .from(events)
+        .where(eq(events.userId, userId))
+        .orderBy(events.id);
+    },
+    // A vehicle keeps what happened to it, but not with whom or where.
+    async erase(tx, userId) {
+      const theirs = eq(events.userId, userId);
+      await tx.delete(events).where(and(theirs, isNull(events.vehicleId)));
+      await tx
+        .update(events)
+        .set({ userId: null, tripId: null, lat: null, lng: null })
+        .where(theirs);
+    },
+  };
 
   private async write(db: Db, recorded: RecordedEvent[]): Promise<void> {
     const rows = recorded.map(({ name: kind, fields }) => {

@@ -97,7 +97,7 @@ export async function openPlatform(config: Config, clock: Clock): Promise<OpenPl
       metrics,
       riderData: new Set([
         { name: 'replays', erase: (tx, userId) => replays.forget(tx, userId) },
-        { name: 'events', erase: (tx, userId) => events.forget(tx, userId) },
+        events.riderData,
       ]),
       readiness: new Set(),
       onClose: (close) => void closers.unshift(close),

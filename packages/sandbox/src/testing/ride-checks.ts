@@ -1,5 +1,5 @@
 import type { AlertKind, Trip, Vehicle } from '@scooter/core/api';
-import type { Driver } from './driver';
+import type { Driver, Rider } from './driver';
 import type { Ride } from './ride';
 import type { TestSandbox } from './test-sandbox';
 
@@ -23,3 +23,21 @@ export async function openAlertsOf(driver: Driver, { trip }: Ride): Promise<Aler
   const { items } = await admin.call('GET /ops/alerts', { query: { limit: 100 } });
   return items.filter(({ tripId }) => tripId === trip.id).map(({ kind }) => kind);
 }
+
+/** The kinds of a vehicle's open alerts, with or without a trip. */
+export async function openAlertsOn(driver: Driver, { id }: Vehicle): Promise<AlertKind[]> {
+  const { items } = await (await driver.admin()).call('GET /ops/alerts', { query: { limit: 100 } });
+  return items.filter(({ vehicleId }) => vehicleId === id).map(({ kind }) => kind);
+}
+
+/** All the emails that a rider has been sent, as one text. */
+export async function messagesTo(driver: Driver, rider: Rider): Promise<string> {
+  const { email } = await rider.call('GET /me');
+  await driver.advance(0);
+  const { messages } = await driver.sandbox<{ messages: object[] }>(
+    `inbox?to=${encodeURIComponent(email ?? '')}`,
+  );
+  return JSON.stringify(messages);
+}
+
+export const stepsOf = ({ timeline }: Trip): string[] => timeline.map(({ kind }) => kind);

@@ -1,7 +1,15 @@
 import { offsetByM } from '@scooter/core';
-import type { City, LatLng, Position, Reservation, Trip, Vehicle } from '@scooter/core/api';
+import type {
+  City,
+  LatLng,
+  Position,
+  RequestOf,
+  Reservation,
+  Trip,
+  Vehicle,
+} from '@scooter/core/api';
 import sharp from 'sharp';
-import type { Client } from './client';
+import type { Client, Reply } from './client';
 import type { Driver, Rider } from './driver';
 
 /** One rider on one vehicle: what the steps below work on. */
@@ -72,6 +80,18 @@ export async function finishRide(driver: Driver, { rider, params }: Ride): Promi
   await rider.call('POST /trips/:id/park', { params, body: {} });
   const body = { helmetStored: true, photoTakenAt: (await driver.now()).toISOString() };
   return rider.call('POST /trips/:id/finish', { params, body });
+}
+
+/** The finish alone, for a photo taken earlier. */
+export function sendFinish(
+  { rider, params }: Ride,
+  photoAt: Date,
+  more: RequestOf<'POST /trips/:id/finish'>['body'] = {},
+): Promise<Reply<Trip>> {
+  return rider.send('POST /trips/:id/finish', {
+    params,
+    body: { helmetStored: true, photoTakenAt: photoAt.toISOString(), ...more },
+  });
 }
 
 export async function uploadPhoto({ rider, params }: Ride): Promise<void> {

@@ -56,6 +56,13 @@ it('names the member of staff behind a command, and says that it went unanswered
   ]);
 });
 
+it('names the member of staff who ended a trip', async () => {
+  const { vehicle, params } = await beginRide(sandbox);
+  await admin.call('POST /ops/trips/:id/end', { params, body: { reason: 'Stuck' } });
+  const ending = (await historyOf(vehicle)).find(({ data }) => data.from === 'in_trip');
+  expect(ending).toMatchObject({ by: 'staff', staffId: (await admin.call('GET /ops/me')).id });
+});
+
 it('times each point of a route', async () => {
   const { vehicle, trip } = await beginRide(sandbox);
   const movedAt = await sandbox.advance(60);
@@ -71,6 +78,7 @@ it('times each point of a route', async () => {
 it('forgets who a deleted rider was and where they went, and keeps what the vehicle did', async () => {
   const { rider, vehicle } = await wholeRide(sandbox);
   const before = await historyOf(vehicle);
+  expect(JSON.stringify(await rider.call('GET /me/export'))).toContain('vehicle.command');
   await rider.call('DELETE /me');
 
   const nobody = { userId: null, tripId: null, lat: null, lng: null };

@@ -1,7 +1,15 @@
 import type { Pause } from '@scooter/core';
 import { lt } from 'drizzle-orm';
 import type { VehicleLink } from '../../gateways/vehicles';
-import { addMs, coalesce, DAY_MS, onlyRow, SECOND_MS, type Platform } from '../../platform';
+import {
+  addMs,
+  coalesce,
+  DAY_MS,
+  onlyRow,
+  SECOND_MS,
+  type Platform,
+  type Tx,
+} from '../../platform';
 import { outages, servicePulse } from './tables';
 
 const TOPIC = 'outages';
@@ -43,8 +51,12 @@ export class Uptime {
 
   /** Oldest first. Free, unless this process has been interrupted since its last beat. Not for use in a transaction. */
   async outages(): Promise<Outage[]> {
-    if (this.wasAway() || this.linkSeen !== this.linkState()) await this.beat();
+    if (this.wasInterrupted()) await this.beat();
     return this.current ? [...this.past, this.current] : this.past;
+  }
+
+  private wasInterrupted(): boolean {
+    return this.wasAway() || this.linkSeen !== this.linkState();
   }
 
   private wasAway(): boolean {
@@ -56,44 +68,52 @@ export class Uptime {
   }
 
   private async beatNow(): Promise<void> {
-    const { db, clock, changes } = this.platform;
+    const beganAtMs = performance.now();
     const linkState = this.linkState();
-    const isListening = this.link.listeningSinceMs !== null;
-    let wasInterrupted = false;
-
-    const current = await db.transaction(async (tx) => {
-      const fresh = { id: 1, aliveAt: clock.now(), servedAt: clock.now(), awayMs: 0 };
-      const last = onlyRow(
-        await tx
-          .insert(servicePulse)
-          .values(fresh)
-          .onConflictDoUpdate({ target: servicePulse.id, set: { id: 1 } })
-          .returning(),
-      );
-      // Only now, since the database itself may have kept this beat waiting.
-      const now = clock.now();
-      const wasAway = this.wasAway();
-      wasInterrupted = wasAway || linkState !== this.linkSeen;
-      const awayMs = Math.max(last.awayMs, wasAway ? now.getTime() - last.aliveAt.getTime() : 0);
-      await tx
-        .update(servicePulse)
-        .set(isListening ? { aliveAt: now, servedAt: now, awayMs: 0 } : { aliveAt: now, awayMs });
-      if (!isListening) return { from: last.servedAt.getTime(), to: null, awayMs };
-      if (wasInterrupted && addMs(last.servedAt, SHORTEST_OUTAGE_MS) < now) {
-        await tx.delete(outages).where(lt(outages.endedAt, addMs(now, -KEPT_MS)));
-        await tx
-          .insert(outages)
-          .values({ beganAt: last.servedAt, endedAt: now, awayMs })
-          .onConflictDoNothing();
-        await changes.publish(tx, TOPIC, ['']);
-      }
-      return null;
-    });
-
-    if (wasInterrupted) await this.reload();
-    this.current = current;
+    if (this.current || this.wasInterrupted()) {
+      const current = await this.platform.db.transaction((tx) => this.lookForGap(tx));
+      await this.reload();
+      this.current = current;
+      this.beatAtMs = performance.now();
+    } else {
+      // One statement, so that a process which freezes holds no lock that the others need.
+      const now = this.platform.clock.now();
+      await this.platform.db.update(servicePulse).set({ aliveAt: now, servedAt: now, awayMs: 0 });
+      this.beatAtMs = beganAtMs;
+    }
     this.linkSeen = linkState;
-    this.beatAtMs = performance.now();
+  }
+
+  /** Stores the outage that this process has come back from, or gives the one that it is still in. */
+  private async lookForGap(tx: Tx): Promise<Outage | null> {
+    const { clock, changes } = this.platform;
+    const first = { id: 1, aliveAt: clock.now(), servedAt: clock.now() };
+    const last = onlyRow(
+      await tx
+        .insert(servicePulse)
+        .values(first)
+        .onConflictDoUpdate({ target: servicePulse.id, set: { id: 1 } })
+        .returning(),
+    );
+    const now = clock.now();
+    const awayMs = Math.max(
+      last.awayMs,
+      this.wasAway() ? now.getTime() - last.aliveAt.getTime() : 0,
+    );
+    if (this.link.listeningSinceMs === null) {
+      await tx.update(servicePulse).set({ aliveAt: now, awayMs });
+      return { from: last.servedAt.getTime(), to: null, awayMs };
+    }
+    await tx.update(servicePulse).set({ aliveAt: now, servedAt: now, awayMs: 0 });
+    if (addMs(last.servedAt, SHORTEST_OUTAGE_MS) < now) {
+      await tx.delete(outages).where(lt(outages.endedAt, addMs(now, -KEPT_MS)));
+      await tx
+        .insert(outages)
+        .values({ beganAt: last.servedAt, endedAt: now, awayMs })
+        .onConflictDoNothing();
+      await changes.publish(tx, TOPIC, ['']);
+    }
+    return null;
   }
 
   private async reload(): Promise<void> {

@@ -1,6 +1,5 @@
 import { distanceM, isLiveTrip, SAFETY_PARTS } from '@scooter/core';
 import { addMs, defineEvent, HOUR_MS } from '../../../platform';
-import { passesEndingAfter } from '../../billing';
 import { closeAlert, raiseAlert, whereabouts } from '../../fleet';
 import { lockRider } from '../../identity';
 import type { RideContext } from '../context';
@@ -12,7 +11,7 @@ import { noteOnce, type Surroundings } from '../lifecycle/surroundings';
 import { tripPoints, type TripEvent, type TripRow } from '../tables';
 import { settleEndedTrip } from './closing';
 import { noticeOf } from './notices';
-import { boughtCoverEnd } from './pricing';
+import { boughtCoverEnd, passesOf } from './pricing';
 import { liveTripOn, loadTrip, writeTrip } from './store';
 
 export const tripStepped = defineEvent<{ step: TripEvent['kind'] }>('trip.step');
@@ -29,13 +28,20 @@ export async function changeTrip(
   context: RideContext,
   stored: TripRow,
   step: Step = (trip) => trip,
+  staffId?: string,
 ): Promise<TripRow> {
   const around = await surroundingsOf(context, stored);
   const now = context.clock.now().getTime();
   const next = step(catchUp(stored, around, now), now);
   if (next === stored) return stored;
-  const saved = await save(context, stored, { ...next, dueAt: dueTime(next, around) }, around);
-  return saved ?? changeTrip(context, await loadTrip(context.db, stored.id), step);
+  const saved = await save(
+    context,
+    stored,
+    { ...next, dueAt: dueTime(next, around) },
+    around,
+    staffId,
+  );
+  return saved ?? changeTrip(context, await loadTrip(context.db, stored.id), step, staffId);
 }
 
 /** The vehicle's trip after catching up, if it had a live one before. */
@@ -51,7 +57,7 @@ async function surroundingsOf(
   { db, clock, cities, fleet }: RideContext,
   trip: TripRow,
 ): Promise<Surroundings> {
-  const { userId, currency, startAt, closedAt } = trip;
+  const { startAt, closedAt } = trip;
   const { settings } = cities.require(trip.cityId);
   const isOld =
     startAt && !closedAt && addMs(startAt, settings.maxTripHours * HOUR_MS) <= clock.now();
@@ -59,9 +65,7 @@ async function surroundingsOf(
     settings,
     parking: cities.parking(trip.cityId),
     vehicle: fleet.require(trip.vehicleId),
-    coveredUntil: isOld
-      ? boughtCoverEnd(await passesEndingAfter(db, userId, currency, startAt))
-      : 0,
+    coveredUntil: isOld ? boughtCoverEnd(await passesOf(db, trip)) : 0,
     outages: await fleet.uptime.outages(),
   };
 }
@@ -96,6 +100,7 @@ function save(
   before: TripRow,
   after: TripRow,
   around: Surroundings,
+  staffId?: string,
 ): Promise<TripRow | null> {
   const { db, clock, messaging } = context;
   const now = clock.now();
@@ -128,6 +133,6 @@ function save(
     }
     return before.closedAt || !written.closedAt
       ? written
-      : settleEndedTrip(context, { rider, trip: written }, before, around.outages);
+      : settleEndedTrip(context, { rider, trip: written }, before, around.outages, staffId);
   });
 }

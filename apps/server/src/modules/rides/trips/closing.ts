@@ -8,7 +8,7 @@ import { overlapsOutage } from '../lifecycle/outages';
 import { isFreeForFault, note } from '../lifecycle/steps';
 import { releaseHold } from '../reservations/holds';
 import type { EndReason, TripRow } from '../tables';
-import { priceUntil } from './pricing';
+import { passesOf, priceUntil } from './pricing';
 import { amendTrip, type LockedTrip } from './store';
 
 const PHOTO_WAIT_MS = DAY_MS;
@@ -37,7 +37,7 @@ export async function priceEndedTrip(tx: Tx, trip: TripRow, outages: Outage[]): 
   const awaitsPhoto = Boolean(trip.parking?.photoAt) && !trip.photoKey;
   return {
     ...trip,
-    ...(await priceUntil(tx, trip, found(trip.endAt), outages)),
+    ...priceUntil(trip, found(trip.endAt), await passesOf(tx, trip), outages),
     photoDueAt: awaitsPhoto ? addMs(found(trip.closedAt), PHOTO_WAIT_MS) : null,
   };
 }
@@ -48,6 +48,7 @@ export async function settleEndedTrip(
   locked: LockedTrip,
   before: TripRow,
   outages: Outage[],
+  staffId?: string,
 ): Promise<TripRow> {
   const { rider } = locked;
   const priced = await priceEndedTrip(rider.tx, locked.trip, outages);
@@ -56,7 +57,7 @@ export async function settleEndedTrip(
   await releaseHold(rider.tx, vehicleId, { unused: wasLeftUnused(before, ended, outages) });
   if (startAt && !fareReview)
     await context.billing.fares.bill(rider, { tripId, currency, costCents });
-  await letVehicleGo(context, rider.tx, before, ended);
+  await letVehicleGo(context, rider.tx, before, ended, staffId);
   return ended;
 }
 
@@ -82,17 +83,15 @@ async function letVehicleGo(
   tx: Tx,
   before: TripRow,
   ended: TripRow,
+  staffId?: string,
 ): Promise<void> {
   const { id: tripId, vehicleId } = ended;
   const endReason = found(ended.endReason);
   const needsLock = mayBeUnlocked(before, ended);
+  const by = BY_END_REASON[endReason] ?? 'server';
+  const cause = { ...causeOf(ended, by), staffId: by === 'staff' ? staffId : undefined };
   const to = needsLock ? AWAITING_LOCK : 'available';
-  await fleet.changeState(
-    tx,
-    vehicleId,
-    { from: 'in_trip', to },
-    causeOf(ended, BY_END_REASON[endReason] ?? 'server'),
-  );
+  await fleet.changeState(tx, vehicleId, { from: 'in_trip', to }, cause);
 
   const kind = ALERT_BY_END_REASON[endReason];
   if (kind) await raiseAlert(tx, { kind, vehicleId, tripId }, clock.now());

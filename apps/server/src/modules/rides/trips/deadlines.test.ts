@@ -1,6 +1,6 @@
-import { useSandbox, type Rider } from '@scooter/sandbox/testing';
+import { useSandbox } from '@scooter/sandbox/testing';
 import { beginRide, legalSpotNear, uploadPhoto, type Ride } from '@scooter/sandbox/testing/ride';
-import { isLocked, openAlertsOf, readTrip } from '@scooter/sandbox/testing/ride-checks';
+import { isLocked, messagesTo, openAlertsOf, readTrip } from '@scooter/sandbox/testing/ride-checks';
 import { describe, expect, it } from 'vitest';
 
 const sandbox = await useSandbox();
@@ -10,14 +10,6 @@ await (
 ).call('PUT /ops/best-price', { body: { currency: 'EUR', isOn: false } });
 const MINUTE = 60;
 const HOUR = 60 * MINUTE;
-
-async function messagesTo(rider: Rider): Promise<string> {
-  const { email } = await rider.call('GET /me');
-  const { messages } = await sandbox.sandbox<{ messages: object[] }>(
-    `inbox?to=${encodeURIComponent(email ?? '')}`,
-  );
-  return JSON.stringify(messages);
-}
 
 const finish = ({ rider, params }: Ride, photoAt: Date) =>
   rider.call('POST /trips/:id/finish', {
@@ -39,7 +31,7 @@ describe('a vehicle left standing', () => {
     await sandbox.advance(10 * MINUTE);
 
     expect(await readTrip(ride)).toMatchObject({ state: 'paused', pausedSeconds: 10 * MINUTE });
-    expect(await messagesTo(ride.rider)).toContain('We paused your trip');
+    expect(await messagesTo(sandbox, ride.rider)).toContain('We paused your trip');
     expect((await ride.rider.call('POST /trips/:id/resume', ride)).state).toBe('riding');
   });
 
@@ -58,7 +50,7 @@ describe('a vehicle left standing', () => {
       expect(await openAlertsOf(sandbox, ride)).toEqual(
         fault === 'silent' ? ['abandoned_trip', 'no_lock'] : ['abandoned_trip'],
       );
-      expect(await messagesTo(ride.rider)).toContain('We ended your trip');
+      expect(await messagesTo(sandbox, ride.rider)).toContain('We ended your trip');
     },
   );
 

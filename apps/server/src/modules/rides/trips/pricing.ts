@@ -33,23 +33,21 @@ const FREE: Price = {
   receipt: { costLines: [], passCoveredSeconds: 0, passes: [] },
 };
 
-/** What a trip costs if its meter stops at `endAt`. A vehicle that never unlocked costs nothing. */
-export async function priceUntil(
+/** The rider's passes that have any bearing on a trip. */
+export async function passesOf(
   db: Db,
-  trip: TripRow,
-  endAt: Date,
-  outages: Outage[],
-): Promise<Price> {
-  const { startAt, tariff, pauses } = trip;
+  { userId, currency, startAt }: TripRow,
+): Promise<HeldPass[]> {
+  return startAt ? passesEndingAfter(db, userId, currency, startAt) : [];
+}
+
+/** What a trip costs if its meter stops at `endAt`. A vehicle that never unlocked costs nothing. */
+export function priceUntil(trip: TripRow, endAt: Date, held: HeldPass[], outages: Outage[]): Price {
+  const { startAt, tariff, pauses, bestPrice } = trip;
   if (!startAt) return FREE;
   const period = { from: startAt.getTime(), to: endAt.getTime() };
   const freeTime = freeTimeOf(trip, outages, period);
-  const covering = await passesEndingAfter(db, trip.userId, trip.currency, startAt);
-  const passes = covering.map((pass) => ({
-    from: pass.startAt.getTime(),
-    to: pass.endAt.getTime(),
-  }));
-  const { bestPrice } = trip;
+  const passes = held.map((pass) => ({ from: pass.startAt.getTime(), to: pass.endAt.getTime() }));
   const metered = { tariff, pauses, passes, freeTime, bestPrice, waiver: waiverOf(trip) };
   const {
     costCents,
@@ -60,7 +58,7 @@ export async function priceUntil(
   return {
     costCents,
     pausedSeconds,
-    passId: covering.find((pass) => pass.startAt <= endAt)?.id ?? null,
+    passId: held.find((pass) => pass.startAt <= endAt)?.id ?? null,
     receipt: { ...receipt, passes, freeTime },
   };
 }

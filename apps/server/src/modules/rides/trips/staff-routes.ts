@@ -32,9 +32,12 @@ export function addStaffTripRoutes(context: RideContext): void {
 
   http.route(
     'POST /ops/trips/:id/end',
-    async ({ params }) => {
-      const ended = await changeTrip(context, await loadTrip(db, params.id), (trip, now) =>
-        isLiveTrip(trip.state) ? end(trip, 'staff', now) : trip,
+    async ({ params, staffId }) => {
+      const ended = await changeTrip(
+        context,
+        await loadTrip(db, params.id),
+        (trip, now) => (isLiveTrip(trip.state) ? end(trip, 'staff', now) : trip),
+        staffId,
       );
       return viewTripForStaff(context, ended);
     },

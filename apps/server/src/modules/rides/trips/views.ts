@@ -4,13 +4,13 @@ import type { trip as tripSchema, tripSummary } from '@scooter/core/api';
 import { and, asc, desc, gt, lt, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { SECOND_MS, toPage, type Page, type PageQuery } from '../../../platform';
-import { passesEndingAfter, type FareDescription } from '../../billing';
+import type { FareDescription, HeldPass } from '../../billing';
 import { describeVehicle, type Outage } from '../../fleet';
 import type { RideContext } from '../context';
 import { lapseTime, resumableUntil } from '../lifecycle/deadlines';
 import { whereIs } from '../lifecycle/surroundings';
 import { trips, type TripEvent, type TripRow } from '../tables';
-import { boughtCoverEnd, priceUntil, waiverOf } from './pricing';
+import { boughtCoverEnd, passesOf, priceUntil, waiverOf } from './pricing';
 
 export type TripView = z.output<typeof tripSchema>;
 export type TripSummaryView = z.output<typeof tripSummary>;
@@ -38,9 +38,10 @@ function summarise(trip: TripRow, fare: FareDescription | undefined): TripSummar
 export async function viewTrip(context: RideContext, trip: TripRow): Promise<TripView> {
   const { db, fleet, billing, config, clock } = context;
   const outages = await fleet.uptime.outages();
+  const held = trip.receipt ? [] : await passesOf(db, trip);
   const { receipt, ...price } = trip.receipt
     ? { ...trip, receipt: trip.receipt }
-    : await priceUntil(db, trip, clock.now(), outages);
+    : priceUntil(trip, clock.now(), held, outages);
   const { passes, freeTime = [], freeSeconds = { outage: 0, no_connection: 0 } } = receipt;
   const fare =
     trip.startAt && trip.closedAt
@@ -50,7 +51,7 @@ export async function viewTrip(context: RideContext, trip: TripRow): Promise<Tri
   return {
     ...trip,
     ...summarise({ ...trip, ...price }, fare),
-    ...(isLiveTrip(trip.state) ? await liveParts(context, trip, outages) : OVER),
+    ...(isLiveTrip(trip.state) ? liveParts(context, trip, held, outages) : OVER),
     costLines: receipt.costLines,
     passCoveredSeconds: receipt.passCoveredSeconds,
     passes: passes.map(({ from, to }) => ({ from: new Date(from), to: new Date(to) })),
@@ -78,19 +79,18 @@ const OVER = {
 };
 
 /** An outage that is not over has no length yet, so the deadlines shown leave it out. */
-async function liveParts(
-  { db, fleet, cities }: RideContext,
+function liveParts(
+  { fleet, cities }: RideContext,
   trip: TripRow,
+  held: HeldPass[],
   all: Outage[],
-): Promise<Pick<TripView, keyof typeof OVER>> {
-  const { userId, currency, startAt } = trip;
+): Pick<TripView, keyof typeof OVER> {
+  const { startAt } = trip;
   const { settings } = cities.require(trip.cityId);
   const outages = all.filter(({ to }) => to !== null);
   const vehicle = fleet.require(trip.vehicleId);
   const { vehicle: place, locatedAt } = whereIs(trip, vehicle);
-  const coveredUntil = startAt
-    ? boughtCoverEnd(await passesEndingAfter(db, userId, currency, startAt))
-    : 0;
+  const coveredUntil = boughtCoverEnd(held);
   return {
     vehicle: { ...describeVehicle(vehicle), ...place, state: 'in_trip' },
     locatedAt: toDate(locatedAt),
