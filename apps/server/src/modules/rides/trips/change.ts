@@ -14,7 +14,7 @@ import { noticeOf } from './notices';
 import { boughtCoverEnd, passesOf } from './pricing';
 import { liveTripOn, loadTrip, writeTrip } from './store';
 
-export const tripStepped = defineEvent<{ step: TripEvent['kind'] }>('trip.step');
+const tripStepped = defineEvent<{ step: TripEvent['kind'] }>('trip.step');
 
 /** May throw a refusal. It runs again on the newer row if another writer came first. */
 export type Step = (trip: TripRow, now: number) => TripRow;
