@@ -8,7 +8,7 @@ import { CONFIRMING_FIXES, type Reading, usableFix } from './motion/reading';
 import { emptyTrack, type Motion, type Track } from './motion/track';
 import { leastRidingMs, type Roll, rollWheels } from './motion/wheels';
 
-export { isSurelyParked, SURELY_PARKED_MS } from './motion/parked';
+export { isInTouch, isSurelyParked } from './motion/parked';
 export { CONFIRMING_FIXES, leastRidingMs, type Motion, type Reading, type Track };
 
 const WALKING_KMH = 7;
@@ -85,7 +85,7 @@ function followCarrying(next: Track, before: Track, fix: LatLng, { finding }: Si
   const { memory } = next;
   const { berth } = memory;
   const wasCarried = before.motion === 'carried' && memory.locked;
-  if (finding !== 'displaced' || !berth || !hasLeft(berth, fix)) {
+  if (finding !== 'displaced' || !berth || !hasLeft(berth, next.place ?? fix)) {
     memory.berth = sightBerth(berth, fix, next.at);
     if (wasCarried && before.place && distanceM(before.place, fix) > STAYED_PUT_M)
       next.motion = 'carried';

@@ -1,6 +1,7 @@
 import {
   distanceM,
   followVehicle,
+  isInTouch,
   isLiveTrip,
   leastRidingMs,
   LOW_RANGE_KM,
@@ -48,7 +49,9 @@ export function applyReport(stored: TripRow, report: Report, around: Surrounding
   const due = passDeadlines(ridden, around, at);
   if (!isLiveTrip(due.state)) return due;
 
-  const trip = followLock({ ...due, track, lastReport: report.timing }, report, at);
+  // A lock is held back while a vehicle is out of touch, and need not wait once it is heard again.
+  const relockAt = due.relockAt && !isInTouch(before, at) ? new Date(at) : due.relockAt;
+  const trip = followLock({ ...due, track, relockAt, lastReport: report.timing }, report, at);
   if (!trip.startAt || !isLiveTrip(trip.state)) return trip;
   const placed = followPlace(trip, track, before);
   if (

@@ -199,12 +199,13 @@ describe('staff are alerted, and the moped is off the map,', () => {
     const ride = await beginRide(sandbox);
     const { id, lat, lng } = ride.vehicle;
     await sandbox.setVehicle(id, trouble(ride.vehicle));
+    await sandbox.advance(3 * MINUTE);
     await admin.call('POST /ops/trips/:id/end', { params: ride.params, body: { reason: 'Stuck' } });
     await expect.poll(() => openAlertsOn(sandbox, ride.vehicle)).toEqual([kind]);
     expect(await isOnMap(sandbox, ride.vehicle)).toBe(false);
 
     await sandbox.setVehicle(id, { fault: 'none', lat, lng });
-    await sandbox.advance(0);
+    await sandbox.advance(3 * MINUTE);
     expect([
       await isOnMap(sandbox, ride.vehicle),
       await openAlertsOn(sandbox, ride.vehicle),
