@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import type { LatLng } from '../api';
-import { offsetByM } from '../geo';
+import { distanceM, offsetByM } from '../geo';
 import { followVehicle, isSurelyParked, leastRidingMs, type Reading, type Track } from './motion';
 
 const HOME = { lat: 41.3874, lng: 2.1686 };
@@ -56,6 +56,13 @@ describe.each([
   it.each([3, 150])('is moved %i m by three fixes, and was not carried', (metres) => {
     const track = follow({ ...fields, locked: true }, times(3), thrice(east(metres)));
     expect(track).toMatchObject({ ...NEVER_MOVED, place: east(metres), motion: 'standing' });
+  });
+
+  it('is put right by drifting fixes, when its place came from a bad one', () => {
+    const drift = [-15, 12, -8, 15].map((metres) => ({ fix: east(metres), afterS: 45 }));
+    const track = follow({ ...fields, locked: true, fix: east(70) }, drift);
+    expect(distanceM(track.place!, HOME)).toBeLessThan(2);
+    expect(track).toMatchObject({ motion: 'standing', carriedAt: null, distanceM: 0 });
   });
 
   it('is carried off when locked, dated from when it was last seen', () => {

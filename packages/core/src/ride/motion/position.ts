@@ -1,7 +1,7 @@
 import type { LatLng } from '../../api';
 import { distanceM } from '../../geo';
 import { STAYED_PUT_M } from '../fair-meter';
-import { CONFIRMING_FIXES, DRIFT_M } from './reading';
+import { BEYOND_DRIFT_M, CONFIRMING_FIXES, DRIFT_M } from './reading';
 
 /** Speed samples and worn tyres measure a little short. */
 const WHEEL_ERROR = 1.2;
@@ -9,9 +9,11 @@ const WHEEL_ERROR = 1.2;
 const AGREEING_M = 10;
 /** A truck on a motorway, between the reports of a locked vehicle. */
 const MAX_TOW_STEP_M = 3_000;
+/** So many drifting fixes in a row, all off the place, show that it came from a bad fix itself. */
+const CORRECTING_FIXES = 4;
 
 export interface Position {
-  /** Always a fix as it was given. */
+  /** A fix as it was given, unless `strays` have corrected it. */
   place: LatLng | null;
   /** How far the wheels have rolled since the vehicle was at `place`. */
   slackM: number;
@@ -20,6 +22,8 @@ export interface Position {
   lastFixAgeM: number;
   /** How many fixes in a row, up to `lastFix`, agree on somewhere other than `place`. */
   dissent: number;
+  /** The latest fixes in a row that were off `place`, but not by more than drift. */
+  strays: LatLng[];
   /** The receiver has been seen to drift, so it is suspect when it repeats itself. */
   drifts: boolean;
 }
@@ -45,6 +49,7 @@ export const NO_POSITION: Position = {
   lastFix: null,
   lastFixAgeM: 0,
   dissent: 0,
+  strays: [],
   drifts: false,
 };
 
@@ -68,8 +73,8 @@ export function judgeFix(
   const isRepeat = isSame(fix, lastFix);
   const awayM = place ? distanceM(place, fix) : 0;
   const unexplainedM = Math.max(0, awayM - slackM);
-  const believe = (finding: Finding): Sighting => ({
-    position: { ...NO_POSITION, place: fix, lastFix: fix, drifts: before.drifts },
+  const believe = (finding: Finding, at: LatLng = fix): Sighting => ({
+    position: { ...NO_POSITION, place: at, lastFix: fix, drifts: before.drifts },
     finding,
     unexplainedM,
     isRepeat,
@@ -82,14 +87,23 @@ export function judgeFix(
   const isBorneOut = before.dissent > 0 && lastFix !== null && bearsOut(place, lastFix, fix);
   const dissent = awayM === 0 ? 0 : isBorneOut ? before.dissent + 1 : 1;
   if (dissent >= CONFIRMING_FIXES) return believe('displaced');
+  const isStray = awayM > STAYED_PUT_M && awayM <= BEYOND_DRIFT_M;
+  const strays = isStray ? [...before.strays, fix] : [];
+  if (strays.length >= CORRECTING_FIXES) return believe('displaced', middleOf(strays));
   const lastFixAgeM = isRepeat ? rolled.lastFixAgeM : 0;
   const drifts = before.drifts || (!isRepeat && awayM > 0 && awayM <= DRIFT_M);
   return {
-    position: { place, slackM, lastFix: fix, lastFixAgeM, dissent, drifts },
+    position: { place, slackM, lastFix: fix, lastFixAgeM, dissent, strays, drifts },
     finding: awayM > DRIFT_M ? 'elsewhere' : 'here',
     unexplainedM,
     isRepeat,
   };
+}
+
+function middleOf(fixes: LatLng[]): LatLng {
+  const mean = (axis: keyof LatLng): number =>
+    fixes.reduce((sum, fix) => sum + fix[axis], 0) / fixes.length;
+  return { lat: mean('lat'), lng: mean('lng') };
 }
 
 function isFrozen(position: Position, fix: LatLng): boolean {
