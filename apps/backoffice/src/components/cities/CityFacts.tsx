@@ -21,7 +21,7 @@ export function TariffFacts({ city: { tariffs, currency } }: { city: City }): Re
 }
 
 export function SettingFacts({ city }: { city: CityWithSettings }): ReactNode {
-  const rows = SETTINGS.map(({ key, label, unit = 'an hour' }): [string, string] => [
+  const rows = SETTINGS.map(({ key, label, period, unit = period }): [string, string] => [
     label,
     `${city.settings[key]}${unit === '%' ? '' : ' '}${unit}`,
   ]);

@@ -8,7 +8,7 @@ import { FormDialog } from '../forms/FormDialog';
 import { WholeInput } from '../forms/inputs';
 import { isWhole } from '../forms/rules';
 import { PlaceFields, placeRules } from './PlaceFields';
-import { SETTINGS } from './settings';
+import { SETTING_GROUPS, SETTINGS } from './settings';
 
 type Values = Pick<CityWithSettings, 'name' | 'timeZone' | 'centre' | 'minAge' | 'settings'>;
 
@@ -44,19 +44,21 @@ export function SettingsDialog({ city, onSubmit }: Props): ReactNode {
       <PlaceFields form={form}>
         <WholeInput label="Minimum age" {...form.getInputProps('minAge')} />
       </PlaceFields>
-      <FieldGroup title="Limits">
-        <SimpleGrid cols={{ base: 1, sm: 3 }} spacing="sm">
-          {SETTINGS.map(({ key, label, unit, effect }) => (
-            <WholeInput
-              key={key}
-              label={label}
-              unit={unit}
-              description={effect}
-              {...form.getInputProps(`settings.${key}`)}
-            />
-          ))}
-        </SimpleGrid>
-      </FieldGroup>
+      {Object.entries(SETTING_GROUPS).map(([title, group]) => (
+        <FieldGroup key={title} title={title}>
+          <SimpleGrid cols={{ base: 1, sm: 3 }} spacing="sm">
+            {group.map(({ key, label, unit, effect }) => (
+              <WholeInput
+                key={key}
+                label={label}
+                unit={unit}
+                description={effect}
+                {...form.getInputProps(`settings.${key}`)}
+              />
+            ))}
+          </SimpleGrid>
+        </FieldGroup>
+      ))}
     </FormDialog>
   );
 }
