@@ -19,11 +19,15 @@ export function PassDialog({
     validate: { priceCents: isPositiveAmount },
     onSubmit,
   });
+  const bestPriceNote =
+    pass.durationHours === 24
+      ? ' Best price follows this price, and stops while the pass is off sale.'
+      : '';
   return (
     <FormDialog
       form={form}
       title={`${pass.durationHours}-hour pass`}
-      effect="Passes that riders already hold do not change."
+      effect={`Passes that riders already hold do not change.${bestPriceNote}`}
       submitLabel="Save pass"
     >
       <MoneyInput

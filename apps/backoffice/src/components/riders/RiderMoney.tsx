@@ -39,6 +39,12 @@ function Debt({
   );
 }
 
+/** An earned pass runs only for what is left of its day, so it has no length to show. */
+function passLabel(pass: Wallet['activePass']): string {
+  if (!pass) return 'None';
+  return pass.isEarned ? 'Earned' : `${pass.durationHours} h`;
+}
+
 function Balance({ riderId, wallet }: { riderId: string; wallet: Wallet }): ReactNode {
   const { currency, activePass, carriedCents } = wallet;
   return (
@@ -48,9 +54,14 @@ function Balance({ riderId, wallet }: { riderId: string; wallet: Wallet }): Reac
           Credit: formatMoney(wallet.creditCents, currency),
           Debt: formatMoney(wallet.debtCents, currency),
           Carried: carriedCents > 0 && formatMoney(carriedCents, currency),
-          Pass: activePass ? `${activePass.durationHours} h` : 'None',
+          Pass: passLabel(activePass),
         }}
       />
+      {activePass?.isEarned && (
+        <Notice tone="good" title="Their fares reached the best price">
+          They ride free until {formatInstant(activePass.endAt)}.
+        </Notice>
+      )}
       {wallet.debtCents > 0 && <Debt riderId={riderId} wallet={wallet} />}
     </>
   );

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { FilterSelect } from '../../components/forms/filters';
 import { Page } from '../../components/layout/Page';
 import { Split } from '../../components/layout/Split';
+import { BestPrice } from '../../components/offers/BestPrice';
 import { Packs } from '../../components/offers/Packs';
 import { Passes } from '../../components/offers/Passes';
 import { ReferralReward } from '../../components/offers/ReferralReward';
@@ -15,6 +16,12 @@ export default function PricingScreen(): ReactNode {
   const homeCurrency = useHomeCurrency();
   const [chosen, choose] = useFilter('currency');
   const currency = CURRENCIES.find((known) => known === chosen) ?? homeCurrency;
+  const aside = (
+    <>
+      <BestPrice currency={currency} />
+      <ReferralReward currency={currency} />
+    </>
+  );
   return (
     <Page
       title="Packs and passes"
@@ -23,7 +30,7 @@ export default function PricingScreen(): ReactNode {
         <FilterSelect label="Currency" choices={CHOICES} value={currency} onChange={choose} />
       }
     >
-      <Split aside={<ReferralReward currency={currency} />}>
+      <Split aside={aside}>
         <Packs currency={currency} />
         <Passes currency={currency} />
       </Split>
