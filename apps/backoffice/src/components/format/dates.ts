@@ -17,9 +17,13 @@ export const formatTime = (iso: string): string => timeFormat.format(new Date(is
 export const formatDate = (date: string): string => dateFormat.format(new Date(date));
 export const formatDay = (date: string): string => dayFormat.format(new Date(date));
 
+const twoDigits = (value: number): string => String(value).padStart(2, '0');
+
 export function formatDuration(seconds: number): string {
   const whole = Math.round(seconds);
-  return `${Math.floor(whole / 60)}:${String(whole % 60).padStart(2, '0')}`;
+  const [hours, minutes] = [Math.floor(whole / 3600), Math.floor(whole / 60) % 60];
+  const lead = hours > 0 ? `${hours}:${twoDigits(minutes)}` : minutes;
+  return `${lead}:${twoDigits(whole % 60)}`;
 }
 
 /** A dash until both ends are known. */

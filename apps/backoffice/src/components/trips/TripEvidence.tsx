@@ -7,13 +7,13 @@ import { useWorkspace } from '../../hooks/useContexts';
 import { Facts } from '../data/Facts';
 import { Photo } from '../data/Photo';
 import { formatInstant } from '../format/dates';
-import { riderName } from '../format/labels';
+import { riderName, sentence } from '../format/labels';
 import { Plate } from '../layout/Plate';
 import { Split } from '../layout/Split';
 import { TextLink } from '../navigation/links';
 import { paths } from '../navigation/paths';
-import { DisputeNotice } from './DisputeNotice';
 import { TripFare, TripReadouts } from './TripFare';
+import { TripNotices } from './TripNotices';
 import { TripRoute } from './TripRoute';
 import { TripTimeline } from './TripTimeline';
 
@@ -34,6 +34,8 @@ export function TripFacts({ trip, linked }: Props): ReactNode {
           Vehicle: <TextLink to={paths.vehicle(trip.vehicleId)}>{trip.plate}</TextLink>,
           City: cities.find(({ id }) => id === trip.cityId)?.name,
           Started: linked ? <TextLink to={paths.trip(trip.id)}>{started}</TextLink> : started,
+          'Faults reported':
+            trip.reportedParts.length > 0 && sentence(trip.reportedParts.join(', ')),
         }}
       />
     </Plate>
@@ -66,7 +68,7 @@ export function TripEvidence({ trip, linked }: Props): ReactNode {
   );
   return (
     <>
-      <DisputeNotice dispute={trip.dispute} />
+      <TripNotices trip={trip} />
       <Split aside={aside}>
         <TripReadouts trip={trip} />
         <SimpleGrid cols={{ base: 1, md: 2 }}>

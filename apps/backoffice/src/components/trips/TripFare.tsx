@@ -2,7 +2,6 @@ import type { CostLine, Trip } from '@scooter/core/api';
 import type { ReactNode } from 'react';
 import { Facts, Readouts } from '../data/Facts';
 import { formatDuration, formatTimeBetween } from '../format/dates';
-import { sentence } from '../format/labels';
 import { formatMoney, formatNumber } from '../format/numbers';
 import { Plate } from '../layout/Plate';
 
@@ -19,9 +18,19 @@ export function TripReadouts({ trip }: { trip: Trip }): ReactNode {
   );
 }
 
-function lineLabel({ kind, minutes, rateCents }: CostLine, currency: string): string {
-  if (minutes === null) return sentence(kind);
-  return `${sentence(kind)}, ${minutes} min × ${formatMoney(rateCents, currency)}`;
+const LINE_LABELS: Record<CostLine['kind'], string> = {
+  unlock: 'Unlock',
+  riding: 'Riding',
+  paused: 'Paused',
+  best_price: 'Best price',
+  fault: 'Faulty vehicle',
+  review: 'Taken off after review',
+};
+
+function lineLabel({ kind, minutes, rateCents }: CostLine, { currency, waiver }: Trip): string {
+  if (kind === 'review' && waiver === 'review') return 'Held for review';
+  if (minutes === null) return LINE_LABELS[kind];
+  return `${LINE_LABELS[kind]}, ${minutes} min × ${formatMoney(rateCents, currency)}`;
 }
 
 /** How the fare was made up, and how it was met. Parts that are zero are left out. */
@@ -30,7 +39,7 @@ export function TripFare({ trip }: { trip: Trip }): ReactNode {
   const money = (cents?: number): string | null => (cents ? formatMoney(cents, currency) : null);
   const time = (seconds: number): string | null => (seconds ? formatDuration(seconds) : null);
   const lines = trip.costLines.map((line): [string, string] => [
-    lineLabel(line, currency),
+    lineLabel(line, trip),
     formatMoney(line.amountCents, currency),
   ]);
   return (
@@ -39,6 +48,8 @@ export function TripFare({ trip }: { trip: Trip }): ReactNode {
         of={{
           ...Object.fromEntries(lines),
           'Time covered by a pass': time(trip.passCoveredSeconds),
+          'Free in our outage': time(trip.freeSeconds.outage),
+          'Free with no connection': time(trip.freeSeconds.no_connection),
           'Time not billed': time(trip.unbilledSeconds),
           Total: formatMoney(trip.costCents, currency),
           'Brought forward': money(payment?.broughtForwardCents),

@@ -18,6 +18,15 @@ const EVENT_LABELS: Record<Trip['timeline'][number]['kind'], string> = {
   disputed: 'Disputed',
   refunded: 'Fare lowered',
   upheld: 'Fare upheld',
+  outage: 'Our service was out, so the time is free',
+  no_connection: 'The phone had no connection, so the time is free',
+  fault_reported: 'Fault reported',
+  withdrawn: 'Vehicle withdrawn, and the rider asked to finish',
+  low_range: 'Warned of a low battery',
+  left_area: 'Warned of leaving the service area',
+  fare_held: 'Fare held for review',
+  fare_reviewed: 'Fare reviewed by staff',
+  pass_earned: 'Best price reached, and a pass earned',
 };
 
 const END_REASONS: Record<NonNullable<Trip['endReason']>, string> = {
@@ -30,6 +39,11 @@ const END_REASONS: Record<NonNullable<Trip['endReason']>, string> = {
   abandoned: 'Ended because the vehicle was left while finishing.',
   paused_too_long: 'Ended because the pause ran too long.',
   staff: 'Ended by staff.',
+  fault: 'Ended because the rider reported a fault before unlocking.',
+  withdrawn: 'Ended because the vehicle was withdrawn before it was unlocked.',
+  flat_battery: 'Ended because the battery ran flat.',
+  carried_off: 'Ended because the vehicle was carried off while locked.',
+  too_long: 'Ended at a pause, because the trip had run too long to be resumed.',
 };
 
 export function TripTimeline({ trip }: { trip: Trip }): ReactNode {

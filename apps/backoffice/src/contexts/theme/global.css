@@ -64,6 +64,7 @@ body {
 }
 
 .mantine-Checkbox-input:not(:checked, [data-error]),
+.mantine-Radio-radio:not(:checked, [data-error]),
 .mantine-Input-input:not(:focus, [data-error]) {
   border-color: color-mix(in srgb, var(--muted) 75%, var(--surface));
 }

@@ -68,6 +68,7 @@ export function createOfficeTheme(palette: Palette): MantineThemeOverride {
     components: {
       Button: { classNames: { root: 'cut-button' } },
       Checkbox: { defaultProps: { iconColor: 'var(--on-brand)' } },
+      Radio: { defaultProps: { iconColor: 'var(--on-brand)' } },
       InputWrapper: {
         defaultProps: { inputWrapperOrder: ['label', 'input', 'error', 'description'] },
       },
