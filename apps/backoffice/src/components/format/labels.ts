@@ -1,5 +1,5 @@
 import type { Language, StaffRole, TripState, VehicleState, VehicleType } from '@scooter/core';
-import type { Licence, RiderSummary, StaffRental } from '@scooter/core/api';
+import type { FleetVehicle, Licence, RiderSummary, StaffRental } from '@scooter/core/api';
 import type { Status } from '../../types/look';
 import type { ZoneRole } from '../../types/zones';
 
@@ -50,6 +50,13 @@ export const BOOKING_STATUSES: Record<StaffRental['status'], Status> = {
   returned: { label: 'Returned', tone: 'muted' },
   cancelled: { label: 'Cancelled', tone: 'muted' },
 };
+
+export function vehicleStatus({ state, isWithdrawn }: FleetVehicle): Status {
+  const status = VEHICLE_STATUSES[state];
+  return isWithdrawn && state !== 'maintenance'
+    ? { label: `${status.label}, withdrawn`, tone: 'warning' }
+    : status;
+}
 
 export function riderStatus(rider: RiderSummary): Status {
   if (rider.deletedAt) return { label: 'Deleted', tone: 'muted' };

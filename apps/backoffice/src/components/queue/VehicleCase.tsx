@@ -11,7 +11,7 @@ import { VehicleOverview } from '../vehicles/VehicleOverview';
 import { Decisions } from './Queue';
 
 interface Props {
-  subject: { vehicleId: string; plate: string; tripId: string | null };
+  subject: { vehicleId: string; plate: string; tripId: string | null; userId?: string };
   closeLabel: string;
   onClose: () => Promise<unknown>;
   /** What was reported. */
@@ -20,7 +20,7 @@ interface Props {
 
 /** A queue item about a vehicle: what was reported, how the vehicle is now, and what can be done. */
 export function VehicleCase({ subject, closeLabel, onClose, children }: Props): ReactNode {
-  const { vehicleId, plate, tripId } = subject;
+  const { vehicleId, plate, tripId, userId } = subject;
   const vehicle = useVehicle(vehicleId);
   return (
     <>
@@ -33,6 +33,7 @@ export function VehicleCase({ subject, closeLabel, onClose, children }: Props): 
                 of={{
                   Vehicle: <TextLink to={paths.vehicle(vehicleId)}>{plate}</TextLink>,
                   Trip: tripId && <TextLink to={paths.trip(tripId)}>Open the trip</TextLink>,
+                  Rider: userId && <TextLink to={paths.rider(userId)}>Open the rider</TextLink>,
                 }}
               />
             </Plate>

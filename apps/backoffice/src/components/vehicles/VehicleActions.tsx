@@ -3,19 +3,14 @@ import type { ReactNode } from 'react';
 import { useApiAction } from '../../hooks/api/useApiAction';
 import { ActionButton, DialogButton } from '../forms/buttons';
 import { ConfirmDialog } from '../forms/ConfirmDialog';
+import { ServiceButton } from './ServiceButton';
 
 const KEEPS_QUEUE = { keepsQueue: true };
 
 export function VehicleActions({ vehicle }: { vehicle: FleetVehicle }): ReactNode {
   const params = { id: vehicle.id };
-  const isInMaintenance = vehicle.state === 'maintenance';
   const horn = useApiAction('POST /ops/vehicles/:id/horn', 'Horn sounded', KEEPS_QUEUE);
   const lock = useApiAction('POST /ops/vehicles/:id/lock', 'Vehicle locked', KEEPS_QUEUE);
-  const setMaintenance = useApiAction(
-    'POST /ops/vehicles/:id/maintenance',
-    isInMaintenance ? 'Back in service' : 'Taken out of service',
-    KEEPS_QUEUE,
-  );
   return (
     <>
       <ActionButton label="Horn" hotkey="H" onRun={() => horn({ params })} />
@@ -27,11 +22,7 @@ export function VehicleActions({ vehicle }: { vehicle: FleetVehicle }): ReactNod
           onConfirm={() => lock({ params })}
         />
       </DialogButton>
-      <ActionButton
-        label={isInMaintenance ? 'Return to service' : 'Maintenance'}
-        hotkey="M"
-        onRun={() => setMaintenance({ params, body: { on: !isInMaintenance } })}
-      />
+      <ServiceButton vehicle={vehicle} />
     </>
   );
 }

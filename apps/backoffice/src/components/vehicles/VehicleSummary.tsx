@@ -4,7 +4,7 @@ import { BatteryGauge } from '../data/BatteryGauge';
 import { Facts, Readouts } from '../data/Facts';
 import { StatusTag } from '../data/StatusTag';
 import { formatInstant } from '../format/dates';
-import { VEHICLE_STATUSES, VEHICLE_TYPE_LABELS } from '../format/labels';
+import { VEHICLE_TYPE_LABELS, vehicleStatus } from '../format/labels';
 import { formatNumber } from '../format/numbers';
 import { FleetLayer } from '../map/FleetLayer';
 import { frameOf, toPosition } from '../map/geometry';
@@ -32,7 +32,7 @@ export function VehicleFacts({ vehicle }: { vehicle: FleetVehicle }): ReactNode 
   return (
     <Facts
       of={{
-        State: <StatusTag {...VEHICLE_STATUSES[vehicle.state]} />,
+        State: <StatusTag {...vehicleStatus(vehicle)} />,
         Type: VEHICLE_TYPE_LABELS[vehicle.type],
         Helmets: vehicle.helmetCount,
         Position: `${vehicle.lat.toFixed(5)}, ${vehicle.lng.toFixed(5)}`,

@@ -1,8 +1,7 @@
-import { Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { Notice } from '../../components/data/Notice';
 import { formatInstant } from '../../components/format/dates';
 import { sentence } from '../../components/format/labels';
+import { DamageEvidence } from '../../components/queue/DamageEvidence';
 import { Queue } from '../../components/queue/Queue';
 import { VehicleCase } from '../../components/queue/VehicleCase';
 import { useApiAction } from '../../hooks/api/useApiAction';
@@ -26,9 +25,7 @@ export default function DamageScreen(): ReactNode {
           closeLabel="Close report"
           onClose={() => resolve({ params: { id: report.id } })}
         >
-          <Notice tone="warning" title={`The rider reports: ${report.part}`}>
-            <Text>“{report.description}”</Text>
-          </Notice>
+          <DamageEvidence report={report} />
         </VehicleCase>
       )}
     </Queue>

@@ -4,7 +4,11 @@ import { BatteryGauge } from '../../components/data/BatteryGauge';
 import { DataTable, type Column } from '../../components/data/DataTable';
 import { StatusTag } from '../../components/data/StatusTag';
 import { formatInstant } from '../../components/format/dates';
-import { VEHICLE_STATUSES, VEHICLE_TYPE_LABELS } from '../../components/format/labels';
+import {
+  VEHICLE_STATUSES,
+  VEHICLE_TYPE_LABELS,
+  vehicleStatus,
+} from '../../components/format/labels';
 import { formatNumber } from '../../components/format/numbers';
 import { CitySelect, FilterSelect } from '../../components/forms/filters';
 import { SearchInput } from '../../components/forms/SearchInput';
@@ -20,7 +24,7 @@ import { NoCityScreen } from '../problems/NoCityScreen';
 const columns: Column<FleetVehicle>[] = [
   { header: 'Plate', cell: ({ id, plate }) => <RowLink to={paths.vehicle(id)}>{plate}</RowLink> },
   { header: 'Type', cell: ({ type }) => VEHICLE_TYPE_LABELS[type] },
-  { header: 'State', cell: ({ state }) => <StatusTag {...VEHICLE_STATUSES[state]} /> },
+  { header: 'State', cell: (vehicle) => <StatusTag {...vehicleStatus(vehicle)} /> },
   {
     header: 'Last report',
     cell: ({ reportedAt }) => (reportedAt ? formatInstant(reportedAt) : 'Never'),
