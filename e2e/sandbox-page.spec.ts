@@ -83,6 +83,29 @@ test('a ride stays in its city, and a broken vehicle shows as broken after a rel
   expect((await rider.call('GET /trips/:id', { params })).distanceKm).toBe(0);
 });
 
+test('the panel spoils a vehicle’s GPS and signals, and shows that after a reload', async ({
+  page,
+  sandbox,
+}) => {
+  const { rider, vehicle } = await beginRide(sandbox);
+  const twin = () => sandbox.sandbox(`vehicles/${vehicle.id}`, {});
+  const choice = (name: string) => page.getByRole('radio', { name });
+  await page.addInitScript((token) => localStorage.setItem('lampo.token', token), rider.token);
+  await page.goto('/');
+
+  await choice('No GPS fix').check();
+  await expect.poll(twin).toMatchObject({ fault: 'no_fix', street: false });
+  await choice('Frozen GPS').check();
+  await choice('As in the street').check();
+  await expect.poll(twin).toMatchObject({ fault: 'frozen_fix', street: true });
+
+  await page.reload();
+  await expect(choice('Frozen GPS')).toBeChecked();
+  await expect(choice('As in the street')).toBeChecked();
+  await choice('Clean').check();
+  await expect.poll(twin).toMatchObject({ fault: 'frozen_fix', street: false });
+});
+
 test('the page links straight into the back office', async ({ page, context }) => {
   await page.goto('/');
   const [office] = await Promise.all([

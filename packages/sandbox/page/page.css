@@ -151,9 +151,12 @@ button:focus-visible {
 }
 .choice {
   margin-bottom: 8px;
+  /* The name hangs in this space, so that options which wrap stay under one another. */
+  padding-left: 104px;
 }
 .choice > span {
   width: 96px;
+  margin-left: -104px;
   font-weight: 600;
 }
 .choice label {
