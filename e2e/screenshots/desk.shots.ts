@@ -1,5 +1,18 @@
+import type { Page } from '@playwright/test';
+import { offsetByM } from '@scooter/core';
+import { beginRide } from '@scooter/sandbox/testing/ride';
 import { DESK, PHONE } from '../support/browser';
-import { busyOffice, openOffice, OWN_DESK, settled } from '../support/office';
+import {
+  busyOffice,
+  click,
+  dialog,
+  faultyReservation,
+  openOffice,
+  OWN_DESK,
+  sandboxAfterOutage,
+  settled,
+  submit,
+} from '../support/office';
 import { test } from '../support/sandbox';
 import { capture, isWanted, SCHEMES, type Look } from './capture';
 
@@ -7,11 +20,20 @@ const looksOf = (device: string, { viewport }: typeof DESK): Look[] =>
   SCHEMES.map((colorScheme) => ({ name: `${device}-${colorScheme}`, colorScheme, viewport }));
 
 const DESK_LOOKS = looksOf('desk', DESK);
+const LAPTOP_LOOKS: Look[] = [
+  { name: 'desk-1280-light', colorScheme: 'light', viewport: { width: 1280, height: 800 } },
+  { name: 'desk-1024-dark', colorScheme: 'dark', viewport: { width: 1024, height: 768 } },
+];
+
+async function shoot(page: Page, name: string) {
+  await settled(page);
+  await capture(page, `office-${name}`, LAPTOP_LOOKS);
+}
 
 test.use(OWN_DESK);
-test.skip(!DESK_LOOKS.some(isWanted));
 
 test('back office', async ({ page, sandbox }) => {
+  test.skip(!DESK_LOOKS.some(isWanted));
   const screens = await busyOffice(sandbox);
   await page.goto('/office/');
   await page.getByRole('textbox').waitFor();
@@ -26,8 +48,72 @@ test('back office', async ({ page, sandbox }) => {
   }
 });
 
+test('trouble in the street', async ({ page, sandbox }) => {
+  test.skip(!LAPTOP_LOOKS.some(isWanted));
+  const visit = async (name: string, path: string, button?: string) => {
+    await page.goto(`/office/${path}`);
+    await shoot(page, name);
+    if (!button) return;
+    await click(page, button);
+    await dialog(page).waitFor();
+    await shoot(page, `${name}-dialog`);
+  };
+  const forgotten = await beginRide(sandbox);
+  await sandbox.advance(7 * 3600);
+  const [unlocked, flat, ridden] = [
+    await beginRide(sandbox),
+    await beginRide(sandbox),
+    await beginRide(sandbox),
+  ];
+  await sandbox.setVehicle(unlocked.vehicle.id, { fault: 'deaf' });
+  await sandbox.advance(25 * 60);
+  await sandbox.setVehicle(flat.vehicle.id, offsetByM(flat.vehicle, 0, 14_000));
+  await sandbox.setVehicle(flat.vehicle.id, { batteryPct: 0 });
+  await sandbox.advance(15 * 60);
+  const { vehicleId } = await faultyReservation(sandbox);
+
+  await openOffice(page, await sandbox.admin());
+  await visit('city-limits', `cities/${flat.vehicle.cityId}`, 'Edit settings');
+  await visit('best-price', 'pricing', 'Turn off');
+  await visit('best-price-no-pass', 'pricing?currency=GBP');
+  await visit('trip-best-price', `trips/${forgotten.trip.id}`);
+  await visit('rider-earned-pass', `riders/${forgotten.rider.userId}`);
+  await visit('trip-not-locked', `trips/${unlocked.trip.id}`);
+  await visit('trip-flat-battery', `trips/${flat.trip.id}`);
+  await visit('alert-outside', 'queues/alerts?kind=outside_area');
+  await visit('damage-photo', 'queues/damage');
+  await visit('vehicle-release', `vehicles/${vehicleId}`, 'Release');
+  await visit('vehicle-withdraw', `vehicles/${ridden.vehicle.id}`, 'Withdraw');
+  await submit(page, 'Withdraw vehicle');
+  await shoot(page, 'vehicle-withdrawn');
+});
+
+test('a held fare', async ({ page }) => {
+  test.skip(!LAPTOP_LOOKS.some(isWanted));
+  const { sandbox, stop } = await sandboxAfterOutage([], 1);
+  try {
+    const { token } = await sandbox.admin();
+    await page.goto(`${sandbox.url}/office/queues/alerts?kind=fare_review#token=${token}`);
+    await shoot(page, 'alert-held-fare');
+    await click(page, 'Open the trip');
+    await page.getByText('Timeline').waitFor();
+    await shoot(page, 'trip-held');
+    await click(page, 'End trip');
+    await submit(page, 'End trip', { Reason: 'The rider has left' });
+    await click(page, 'Review fare');
+    await dialog(page).getByLabel('A part').check();
+    await shoot(page, 'trip-held-dialog');
+    await submit(page, 'Settle fare', { Amount: '1.50' });
+    await shoot(page, 'trip-reviewed');
+    await page.goto('about:blank');
+  } finally {
+    await stop();
+  }
+});
+
 test('web pages', async ({ page }) => {
   const looks = [...DESK_LOOKS, ...looksOf('desk-narrow', PHONE)];
+  test.skip(!looks.some(isWanted));
   await page.goto('/');
   await page.frameLocator('iframe').getByText('Get started').waitFor();
   await capture(page, 'sandbox', looks);
