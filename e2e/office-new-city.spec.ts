@@ -1,5 +1,5 @@
+import type { Rider } from '@scooter/sandbox/testing/driver';
 import { cityNamed, freshVehicle } from '@scooter/sandbox/testing/ride';
-import { addCard } from '@scooter/sandbox/testing/money';
 import { PHONE } from './support/browser';
 import {
   applicant,
@@ -23,6 +23,13 @@ test.use(OWN_DESK);
 
 const SPREADSHEET =
   '\uFEFFFleet for Milan\nPlate;Type;Lat;Lng\nMI-001;scooter;45,4642;9,19\n\nMI-002;scooter;45,465;9,191\n';
+
+/** The sandbox's own helper imports the server, which Playwright's loader cannot read. */
+async function addCard(rider: Rider) {
+  const { setupIntentId, clientSecret } = await rider.call('POST /wallet/cards/setup');
+  await rider.sandbox('stripe/confirm-setup', { clientSecret, testCard: 'pm_card_visa' });
+  await rider.call('POST /wallet/cards', { body: { setupIntentId } });
+}
 
 test('staff open a city, approve a rider who rides there, review the photo and refund a dispute', async ({
   page,
@@ -77,7 +84,7 @@ test('staff open a city, approve a rider who rides there, review the photo and r
   const { id: cityId } = await cityNamed(sandbox, 'Milan');
   const vehicle = await freshVehicle(rider, { cityId });
   await test.step('ride in the app', async () => {
-    await addCard(rider, 'pm_card_visa');
+    await addCard(rider);
     const phone = await context.newPage();
     await phone.setViewportSize(PHONE.viewport);
     await openApp(phone, rider, { at: vehicle, cityId });
