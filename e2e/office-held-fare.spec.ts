@@ -10,9 +10,9 @@ import {
   OWN_DESK,
   queueEntry,
   row,
-  sandboxAfterOutage,
   submit,
 } from './support/office';
+import { sandboxAfterOutage } from './support/outage';
 import { expect, test as base } from './support/sandbox';
 
 const test = base.extend<object, { outage: Awaited<ReturnType<typeof sandboxAfterOutage>> }>({

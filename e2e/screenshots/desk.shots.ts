@@ -9,10 +9,10 @@ import {
   faultyReservation,
   openOffice,
   OWN_DESK,
-  sandboxAfterOutage,
   settled,
   submit,
 } from '../support/office';
+import { sandboxAfterOutage } from '../support/outage';
 import { test } from '../support/sandbox';
 import { capture, isWanted, SCHEMES, type Look } from './capture';
 

@@ -1,9 +1,6 @@
-import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { expect, type Locator, type Page } from '@playwright/test';
 import { addDays, offsetByM } from '@scooter/core';
-import type { LatLng, Trip } from '@scooter/core/api';
+import type { LatLng } from '@scooter/core/api';
 import { licenceForm, signIn } from '@scooter/sandbox/testing/accounts';
 import type { Driver } from '@scooter/sandbox/testing/driver';
 import {
@@ -15,7 +12,6 @@ import {
   uploadPhoto,
 } from '@scooter/sandbox/testing/ride';
 import { DESK } from './browser';
-import { spawnSandbox } from './sandbox-process';
 
 /**
  * Staff see what everyone has done, and change things for everyone. A flag of its own, though it
@@ -130,32 +126,6 @@ export async function faultyReservation(sandbox: Driver) {
     body: await parkingPhoto(),
   });
   return report;
-}
-
-const OUTAGE_MS = 7 * 3_600_000;
-
-/** A sandbox that was away for seven hours, ten minutes into some trips, whose fares are now held. */
-export async function sandboxAfterOutage(flags: string[], tripCount: number) {
-  const dataDir = await mkdtemp(join(tmpdir(), 'scooter-sharing-e2e-'));
-  const start = () => spawnSandbox([...flags, '--data', dataDir]);
-  const trips: Trip[] = [];
-  const before = await start();
-  try {
-    while (trips.length < tripCount) trips.push((await beginRide(before)).trip);
-    await before.advance(600);
-  } finally {
-    await before.stop();
-  }
-
-  const clockFile = join(dataDir, 'skipped-ms');
-  await writeFile(clockFile, String(Number(await readFile(clockFile, 'utf8')) + OUTAGE_MS));
-  const sandbox = await start();
-  await sandbox.advance(10);
-  async function stop() {
-    await sandbox.stop();
-    await rm(dataDir, { recursive: true, force: true, maxRetries: 3 });
-  }
-  return { sandbox, trips, stop };
 }
 
 /** A paid booking that starts tomorrow, since a point takes none for today once it has closed. */
