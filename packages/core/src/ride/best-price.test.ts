@@ -42,3 +42,12 @@ it('never charges more than the tariff, nor more than the cap for each day that 
   });
   fc.assert(property, { seed: 1, numRuns: 300 });
 });
+
+it.each([
+  ['review', 380],
+  ['fault', undefined],
+])('counts a fare that came off for %s as %s cents of the day', (waiver, spentCents) => {
+  const trip = { tariff, startAt: 0, endAt: 10 * MINUTE_MS, pauses: [], passes: [] };
+  const { costCents, day } = priceTrip({ ...trip, waiver, bestPrice: { capCents, day: null } });
+  expect([costCents, day?.spentCents]).toEqual([0, spentCents]);
+});

@@ -113,6 +113,7 @@ export function priceTrip(trip: MeteredTrip): Fare {
     bestPrice && capByDay(bestPrice, trip, (endAt) => totalOf(meter({ ...trip, endAt }).costLines));
   const lines = [...metered.costLines, ...takeOff('best_price', capped?.excessCents ?? 0)];
   const costLines = waiver ? [...lines, ...takeOff(waiver, totalOf(lines))] : lines;
-  const day = (waiver ? bestPrice?.day : capped?.day) ?? null;
+  // A held fare counts towards the day, since staff may yet charge it.
+  const day = (waiver === 'fault' ? bestPrice?.day : capped?.day) ?? null;
   return { ...metered, costLines, costCents: totalOf(costLines), day };
 }

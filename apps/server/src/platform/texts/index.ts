@@ -1,8 +1,8 @@
 import { BRAND_NAME, LANGUAGES, type Language } from '@scooter/core';
-import en from './en.json';
-import es from './es.json';
-import fr from './fr.json';
-import it from './it.json';
+import en from './en.json' with { type: 'json' };
+import es from './es.json' with { type: 'json' };
+import fr from './fr.json' with { type: 'json' };
+import it from './it.json' with { type: 'json' };
 
 export type Texts = typeof en;
 export type Translated<Value = string> = Record<Language, Value>;

@@ -65,7 +65,8 @@ export async function settleEndedTrip(
 async function grantEarnedPass(rider: LockedRider, trip: TripRow): Promise<TripRow> {
   const { id, currency, bestPrice, closedAt } = trip;
   const day = trip.receipt?.day;
-  if (!day || !bestPrice || !closedAt || day.spentCents < bestPrice.capCents) return trip;
+  if (!day || !bestPrice || !closedAt || trip.fareReview || day.spentCents < bestPrice.capCents)
+    return trip;
   const pass = { id, currency, startAt: closedAt, endAt: new Date(day.from + BEST_PRICE_DAY_MS) };
   return (await addEarnedPass(rider, pass)) ? note(trip, 'pass_earned', closedAt.getTime()) : trip;
 }
