@@ -129,6 +129,9 @@ test('the browser’s Back asks before it drops what was typed', async ({ page, 
   await goTo(page, 'Promotions');
   await click(page, 'New promotion');
   await fill(dialog(page), { Code: 'SPRING' });
+  // The guard is mounted a render after the typing, and takes hold of the router a render later.
+  await page.waitForFunction(() => !dispatchEvent(new Event('beforeunload', { cancelable: true })));
+  await page.evaluate(() => new Promise(requestIdleCallback));
   await page.evaluate(() => history.back());
   await click(dialog(page), 'Keep editing');
 
