@@ -3,7 +3,14 @@ import { addDays, offsetByM } from '@scooter/core';
 import type { LatLng } from '@scooter/core/api';
 import { licenceForm, signIn } from '@scooter/sandbox/testing/accounts';
 import type { Driver } from '@scooter/sandbox/testing/driver';
-import { beginRide, finishRide, legalSpotNear, uploadPhoto } from '@scooter/sandbox/testing/ride';
+import {
+  beginRide,
+  finishRide,
+  legalSpotNear,
+  parkingPhoto,
+  reserve,
+  uploadPhoto,
+} from '@scooter/sandbox/testing/ride';
 import { DESK } from './browser';
 
 /**
@@ -104,6 +111,21 @@ export async function troubledRide(sandbox: Driver, name: string, words: string)
     ...ride,
     trip: await rider.call('POST /trips/:id/dispute', { params, body: { reason: words } }),
   };
+}
+
+/** A report of bad brakes, made from a reservation with a photo and no words. */
+export async function faultyReservation(sandbox: Driver) {
+  const rider = await sandbox.rider();
+  const { id } = await reserve(rider);
+  const report = await rider.call('POST /reservations/:id/damage', {
+    params: { id },
+    body: { part: 'brakes' },
+  });
+  await rider.call('PUT /damage-reports/:id/photo', {
+    params: { id: report.id },
+    body: await parkingPhoto(),
+  });
+  return report;
 }
 
 /** A paid booking that starts tomorrow, since a point takes none for today once it has closed. */
