@@ -81,6 +81,21 @@ describe('pausing', () => {
     });
   });
 
+  it('keeps a second unanswered pause when the ride before it is heard of late', async () => {
+    const ride = await beginRide(sandbox);
+    await sandbox.setVehicle(ride.vehicle.id, { fault: 'silent' });
+    await ride.rider.send('POST /trips/:id/pause', ride);
+    await sandbox.setVehicle(ride.vehicle.id, await legalSpotNear(sandbox, ride.vehicle, 300));
+    await sandbox.advance(120);
+    await ride.rider.send('POST /trips/:id/pause', ride);
+    await sandbox.advance(30);
+
+    await sandbox.setVehicle(ride.vehicle.id, { fault: 'none' });
+    await sandbox.advance(450);
+
+    await expect.poll(() => readTrip(ride)).toMatchObject({ state: 'paused', pausedSeconds: 600 });
+  });
+
   it('ends the trip after two unanswered resumes, billed to the first', async () => {
     const ride = await beginRide(sandbox);
     await ride.rider.call('POST /trips/:id/pause', ride);

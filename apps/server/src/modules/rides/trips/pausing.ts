@@ -24,7 +24,9 @@ export async function pauseTrip(
     const trip = noteLostConnection(current, offlineSince, now);
     if (trip.locked) return trip;
     const from = trip === current ? now : found(trip.withoutConnection.at(-1)).from;
-    return askForLock(openPause(trip, from), 'pause', now);
+    // A vehicle that is out of touch may have been ridden since an earlier request, whose count of attempts still holds.
+    const request = trip.request && { ...trip.request, at: now };
+    return askForLock({ ...openPause(trip, from), request }, 'pause', now);
   });
   return awaitVehicle(context, asked, 'pause');
 }
