@@ -163,7 +163,8 @@ export const SABOTAGES: Sabotage[] = [
   {
     guard: 'One fix does not move a vehicle',
     edits: [inCore('ride/motion/position.ts', 'dissent >= CONFIRMING_FIXES', 'dissent >= 1')],
-    breaks: ['only a tow ends a trip as carried off', 'distances are true'],
+    // A rider whose vehicle has jumped out of town cannot finish.
+    breaks: ['only a tow ends a trip as carried off', 'distances are true', 'nothing stuck'],
   },
   {
     guard: 'A lost connection is free',

@@ -58,7 +58,7 @@ describe('a simulated vehicle', () => {
     await sandbox.setVehicle(id, { fault: 'late' });
     await sendUnlock(id);
     await sandbox.setVehicle(id, { fault: 'twice' });
-    expect(await fleet.command(id, 'lock')).toBe('confirmed');
+    expect(await fleet.command(id, 'lock', { by: 'server' })).toBe('confirmed');
     await sandbox.advance(30);
     expect(fleet.get(id)?.report?.locked).toBe(true);
   });
@@ -83,7 +83,7 @@ describe('a simulated vehicle', () => {
   it.each(['no_fix', 'frozen_fix'] as const)('opens its top case with %s', async (fault) => {
     const { id } = await openFleetOfOne(sandbox, inWorkshop);
     await sandbox.setVehicle(id, { fault });
-    expect(await fleet.command(id, 'open_top_case')).toBe('confirmed');
+    expect(await fleet.command(id, 'open_top_case', { by: 'server' })).toBe('confirmed');
     expect(await sandbox.sandbox(`vehicles/${id}`, {})).toMatchObject({ topCaseOpenings: 1 });
   });
 
