@@ -1,5 +1,6 @@
 export * from './account';
 export * from './common';
+export * from './fault';
 export * from './licence';
 export * from './map';
 export * from './rentals';

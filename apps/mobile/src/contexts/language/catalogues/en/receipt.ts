@@ -7,6 +7,10 @@ export const receipt = {
     unlock: 'Unlock',
     riding: 'Riding',
     paused: 'Paused',
+    best_price: 'Best price',
+    fault: 'Free for a fault',
+    review: 'Held for review',
+    reviewed: 'Taken off after review',
   },
   minutesAtRate: '{{minutes}} min × {{rate}}',
   pass: 'Covered by your pass',
@@ -38,6 +42,11 @@ export const receipt = {
     abandoned: 'The vehicle stood still for a long time, so we ended the trip.',
     paused_too_long: 'The pause reached its limit, so we ended the trip.',
     staff: 'Our team ended this trip.',
+    flat_battery:
+      'The battery ran flat, so we stopped the meter and ended the trip. Our crew will collect the vehicle.',
+    carried_off:
+      'The vehicle was taken away while it was locked, so we ended the trip. The meter stopped when it was last seen where you left it.',
+    too_long: 'The trip had run too long to be resumed, so it ended at this pause.',
   },
   dispute: {
     open: 'We’re looking into this trip.',
@@ -59,29 +68,23 @@ export const receipt = {
     disputed: 'Review requested',
     refunded: 'Fare lowered',
     upheld: 'Fare confirmed',
+    outage: 'Our outage began',
+    no_connection: 'Connection lost',
+    fault_reported: 'Fault reported',
+    withdrawn: 'Vehicle taken out of service',
+    low_range: 'Battery running low',
+    left_area: 'Left the service area',
+    fare_held: 'Fare held for review',
+    fare_reviewed: 'Fare reviewed',
+    pass_earned: 'Best price reached',
   },
   report: {
-    damage: {
-      title: 'Report damage',
-      field: 'What did you notice?',
-      sent: 'We’ll check the vehicle.',
-    },
     dispute: {
       title: 'This is wrong',
       field: 'What is wrong with this receipt?',
       sent: 'Our team will look into it, and the answer will show on the receipt.',
     },
     thanks: 'Thank you',
-    partLabel: 'Which part?',
-    part: {
-      brakes: 'Brakes',
-      tyres: 'Tyres',
-      lights: 'Lights',
-      mirrors: 'Mirrors',
-      bodywork: 'Bodywork',
-      helmet: 'Helmet',
-      other: 'Other',
-    },
     required: 'Tell us in a few words.',
     send: 'Send',
     back: 'Back to the receipt',
@@ -96,4 +99,17 @@ export const receipt = {
     live: 'Under way',
     older: 'Older trips',
   },
+  cap: 'At most {{cap}} in 24 hours',
+  freeTime: {
+    outage: 'Our outage',
+    no_connection: 'No connection',
+    detail: '{{time}} free of charge',
+  },
+  waiver: {
+    fault: 'You reported a fault, so this trip is free.',
+    review:
+      'Our service was down during this trip. Nothing is charged until our team has checked the fare, and then you can still contest it.',
+  },
+  passEarned:
+    'You reached the best price, and earned a pass for the rest of the day: free rides until {{time}}.',
 };

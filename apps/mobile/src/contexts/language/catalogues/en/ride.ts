@@ -25,11 +25,12 @@ export const ride = {
     endedTitle: 'Your reservation has ended',
     ended: 'The vehicle is free for others again. You paid nothing.',
     away: '{{distance}} away',
+    paidNothing: 'You paid nothing.',
   },
   start: {
     title: 'Before you ride',
     helmetTitle: 'Wear a helmet',
-    helmet: 'Sizes M and L are in the top case.',
+    helmet: 'We’ve opened the top case. Sizes M and L are inside.',
     bikeHelmet: 'Bikes carry none, so bring your own.',
     checkTitle: 'Check the vehicle',
     check: 'Try both brakes, and look at the tyres and lights.',
@@ -44,10 +45,12 @@ export const ride = {
     noUnlock: 'We tried twice, and it didn’t answer. You paid nothing. Please pick another one.',
     lapsedTitle: 'The trip didn’t start',
     lapsed: 'The vehicle was never unlocked, so you paid nothing.',
+    priceChangedTitle: 'The price has changed',
+    priceChanged: 'When you reserved, it was {{before}}.',
   },
   noConnection: {
     start: 'Offline. You need a connection to start.',
-    trip: 'Offline. The timer keeps running, and you need a connection to pause or finish.',
+    trip: 'Offline. You need a connection to pause or finish. The wait is free if you finish where you stand.',
   },
   trip: {
     riding: 'Riding',
@@ -61,6 +64,14 @@ export const ride = {
     mayPark: 'You can park here',
     noParking: 'No parking here',
     slide: 'Slide to finish',
+    pausedUnlocked: 'Paused, not locked',
+    notLocked:
+      'You’re on the paused rate, but the vehicle hasn’t confirmed that it’s locked. We keep trying.',
+    freeForFault: 'Finish here and you pay nothing. If you ride on, the usual fare applies.',
+    withdrawn: 'This vehicle is out of service. Park as soon as it’s safe, and finish.',
+    lowRange: 'Only {{range}} of range left. Park soon.',
+    leftArea: 'You’ve left the service area. Ride back into it to finish.',
+    wayBack: 'Your vehicle is {{distance}} away',
   },
   finish: {
     title: 'Finish your trip',
@@ -74,10 +85,48 @@ export const ride = {
     locking: 'You pay only until your photo at {{time}}, however long this takes.',
     keptTitle: 'Your trip ended at {{time}}',
     kept: 'You’re offline, so your photo and end time are saved on this phone. Once it reconnects we’ll lock the vehicle and show your receipt. Leave the vehicle where it is, and you pay nothing more.',
+    outageTitle: 'We can’t lock it just yet',
+    outage:
+      'Our service is down, and we keep trying. Leave the vehicle where it is, and you pay only until your photo at {{time}}.',
   },
   browserSettings: {
     title: 'Your browser’s settings',
     camera: 'Press the icon beside the address, allow the camera for this site, then try again.',
     location: 'Press the icon beside the address, allow location for this site, then try again.',
+  },
+  outage:
+    'Our service is down. That try doesn’t count, and you don’t pay while the vehicle stands. Try again shortly.',
+  topCase: {
+    label: 'Top case',
+    open: 'Open the top case',
+  },
+  calledOff: {
+    faultTitle: 'You reported a fault',
+    fault: 'Thank you. You paid nothing. Please pick another vehicle.',
+    withdrawnTitle: 'This vehicle is out of service',
+    withdrawn: 'We had to withdraw it. You paid nothing. Please pick another one.',
+  },
+  meter: {
+    fault: 'Free, for the fault you reported',
+    review: 'No charge until our team has checked this fare',
+    outage: '{{time}} not billed: our outage',
+    no_connection: '{{time}} not billed: no connection',
+    cap: 'Best price: at most {{cap}} in 24 hours',
+    capReached: 'Best price reached. Free for the rest of the day: {{time}} left',
+  },
+  lastPause: {
+    endsTitle: 'Pausing ends this trip',
+    ends: 'It has run too long to be resumed. Park inside the service area and slide to finish instead.',
+    soonTitle: 'This trip is near its limit',
+    soon: 'If the trip is still paused at {{time}}, it ends there.',
+    confirm: 'Pause anyway',
+  },
+  farResume: {
+    title: 'Unlock from here?',
+    far: 'You are {{distance}} from the vehicle. Once it’s unlocked, anyone can ride it away.',
+    unknown:
+      'We can’t tell whether you’re at the vehicle. Once it’s unlocked, anyone can ride it away.',
+    confirm: 'Unlock anyway',
+    showWay: 'Show the way back',
   },
 };

@@ -9,6 +9,10 @@ export const receipt: typeof english = {
     unlock: 'Desbloqueo',
     riding: 'En marcha',
     paused: 'En pausa',
+    best_price: 'Mejor precio',
+    fault: 'Gratis por avería',
+    review: 'Pendiente de revisión',
+    reviewed: 'Descontado tras la revisión',
   },
   minutesAtRate: '{{minutes}} min × {{rate}}',
   pass: 'Cubierto por tu pase',
@@ -42,6 +46,11 @@ export const receipt: typeof english = {
     abandoned: 'El vehículo estuvo parado mucho tiempo, así que terminamos el viaje.',
     paused_too_long: 'La pausa llegó a su límite, así que terminamos el viaje.',
     staff: 'Nuestro equipo terminó este viaje.',
+    flat_battery:
+      'La batería se agotó, así que paramos el contador y terminamos el viaje. Recogeremos el vehículo.',
+    carried_off:
+      'Se llevaron el vehículo mientras estaba bloqueado, así que terminamos el viaje. El contador se paró la última vez que lo vimos donde lo dejaste.',
+    too_long: 'El viaje había durado demasiado para reanudarlo, así que terminó en esta pausa.',
   },
   dispute: {
     open: 'Estamos revisando este viaje.',
@@ -63,29 +72,23 @@ export const receipt: typeof english = {
     disputed: 'Revisión solicitada',
     refunded: 'Precio rebajado',
     upheld: 'Importe confirmado',
+    outage: 'Empezó nuestro fallo',
+    no_connection: 'Conexión perdida',
+    fault_reported: 'Avería avisada',
+    withdrawn: 'Vehículo retirado del servicio',
+    low_range: 'Batería baja',
+    left_area: 'Salida del área de servicio',
+    fare_held: 'Importe pendiente de revisión',
+    fare_reviewed: 'Importe revisado',
+    pass_earned: 'Mejor precio alcanzado',
   },
   report: {
-    damage: {
-      title: 'Informar de daños',
-      field: '¿Qué has notado?',
-      sent: 'Revisaremos el vehículo.',
-    },
     dispute: {
       title: 'Esto no es correcto',
       field: '¿Qué está mal en este recibo?',
       sent: 'Nuestro equipo lo revisará y verás la respuesta en el recibo.',
     },
     thanks: 'Gracias',
-    partLabel: '¿Qué parte?',
-    part: {
-      brakes: 'Frenos',
-      tyres: 'Neumáticos',
-      lights: 'Luces',
-      mirrors: 'Retrovisores',
-      bodywork: 'Carrocería',
-      helmet: 'Casco',
-      other: 'Otra',
-    },
     required: 'Cuéntanoslo en pocas palabras.',
     send: 'Enviar',
     back: 'Volver al recibo',
@@ -100,4 +103,17 @@ export const receipt: typeof english = {
     live: 'En curso',
     older: 'Viajes anteriores',
   },
+  cap: '{{cap}} como máximo en 24 horas',
+  freeTime: {
+    outage: 'Fallo nuestro',
+    no_connection: 'Sin conexión',
+    detail: '{{time}} sin coste',
+  },
+  waiver: {
+    fault: 'Avisaste de una avería, así que este viaje es gratis.',
+    review:
+      'Nuestro servicio falló durante este viaje. No cobramos nada hasta revisar el importe, y después aún podrás reclamar.',
+  },
+  passEarned:
+    'Alcanzaste el mejor precio y ganaste un pase para el resto del día: viajes gratis hasta el {{time}}.',
 };

@@ -27,11 +27,12 @@ export const ride: typeof english = {
     endedTitle: 'Tu reserva ha terminado',
     ended: 'El vehículo vuelve a estar libre. No has pagado nada.',
     away: 'A {{distance}}',
+    paidNothing: 'No has pagado nada.',
   },
   start: {
     title: 'Antes de salir',
     helmetTitle: 'Ponte el casco',
-    helmet: 'Hay tallas M y L en el baúl.',
+    helmet: 'Hemos abierto el baúl. Dentro hay tallas M y L.',
     bikeHelmet: 'Las bicis no llevan, así que trae el tuyo.',
     checkTitle: 'Revisa el vehículo',
     check: 'Prueba los dos frenos y mira los neumáticos y las luces.',
@@ -46,10 +47,12 @@ export const ride: typeof english = {
     noUnlock: 'Lo intentamos dos veces y no respondió. No has pagado nada. Elige otro, por favor.',
     lapsedTitle: 'El viaje no ha empezado',
     lapsed: 'El vehículo no llegó a desbloquearse, así que no has pagado nada.',
+    priceChangedTitle: 'El precio ha cambiado',
+    priceChanged: 'Cuando reservaste era de {{before}}.',
   },
   noConnection: {
     start: 'Sin conexión. La necesitas para empezar.',
-    trip: 'Sin conexión. El tiempo sigue contando y necesitas conexión para pausar o terminar.',
+    trip: 'Sin conexión. La necesitas para pausar o terminar. La espera es gratis si terminas donde estás.',
   },
   trip: {
     riding: 'En marcha',
@@ -63,6 +66,14 @@ export const ride: typeof english = {
     mayPark: 'Puedes aparcar aquí',
     noParking: 'Prohibido aparcar',
     slide: 'Desliza para terminar',
+    pausedUnlocked: 'En pausa, sin bloquear',
+    notLocked:
+      'Tienes la tarifa de pausa, pero el vehículo no ha confirmado el bloqueo. Seguimos intentándolo.',
+    freeForFault: 'Termina aquí y no pagas nada. Si sigues, se aplica la tarifa normal.',
+    withdrawn: 'Este vehículo está fuera de servicio. Aparca en cuanto sea seguro y termina.',
+    lowRange: 'Solo quedan {{range}} de autonomía. Aparca pronto.',
+    leftArea: 'Has salido del área de servicio. Vuelve a ella para terminar.',
+    wayBack: 'Tu vehículo está a {{distance}}',
   },
   finish: {
     title: 'Termina tu viaje',
@@ -76,11 +87,49 @@ export const ride: typeof english = {
     locking: 'Solo pagas hasta tu foto de las {{time}}, tarde lo que tarde.',
     keptTitle: 'Tu viaje terminó a las {{time}}',
     kept: 'Estás sin conexión: la foto y la hora de fin están guardadas en este teléfono. Al reconectar bloquearemos el vehículo y verás tu recibo. Déjalo donde está y no pagarás nada más.',
+    outageTitle: 'Aún no podemos bloquearlo',
+    outage:
+      'Nuestro servicio está caído y seguimos intentándolo. Deja el vehículo donde está y solo pagas hasta tu foto de las {{time}}.',
   },
   browserSettings: {
     title: 'Los ajustes de tu navegador',
     camera: 'Pulsa el icono junto a la dirección, permite la cámara para este sitio y reinténtalo.',
     location:
       'Pulsa el icono junto a la dirección, permite la ubicación para este sitio y reinténtalo.',
+  },
+  outage:
+    'Nuestro servicio está caído. Este intento no cuenta y no pagas mientras el vehículo esté parado. Reinténtalo en un momento.',
+  topCase: {
+    label: 'Baúl',
+    open: 'Abrir el baúl',
+  },
+  calledOff: {
+    faultTitle: 'Has avisado de una avería',
+    fault: 'Gracias. No has pagado nada. Elige otro vehículo.',
+    withdrawnTitle: 'Este vehículo está fuera de servicio',
+    withdrawn: 'Hemos tenido que retirarlo. No has pagado nada. Elige otro.',
+  },
+  meter: {
+    fault: 'Gratis por la avería que avisaste',
+    review: 'Sin cargo hasta que revisemos este importe',
+    outage: '{{time}} sin cobrar: fallo nuestro',
+    no_connection: '{{time}} sin cobrar: sin conexión',
+    cap: 'Mejor precio: {{cap}} como máximo en 24 horas',
+    capReached: 'Mejor precio alcanzado. Gratis el resto del día: quedan {{time}}',
+  },
+  lastPause: {
+    endsTitle: 'Si pausas, el viaje termina',
+    ends: 'Ha durado demasiado para reanudarlo. Mejor aparca dentro del área de servicio y desliza para terminar.',
+    soonTitle: 'Este viaje se acerca a su límite',
+    soon: 'Si el viaje sigue en pausa a las {{time}}, termina ahí.',
+    confirm: 'Pausar de todos modos',
+  },
+  farResume: {
+    title: '¿Desbloquear desde aquí?',
+    far: 'Estás a {{distance}} del vehículo. Una vez desbloqueado, cualquiera puede llevárselo.',
+    unknown:
+      'No sabemos si estás junto al vehículo. Una vez desbloqueado, cualquiera puede llevárselo.',
+    confirm: 'Desbloquear de todos modos',
+    showWay: 'Ver el camino de vuelta',
   },
 };

@@ -9,6 +9,10 @@ export const receipt: typeof english = {
     unlock: 'Déverrouillage',
     riding: 'Trajet',
     paused: 'Pause',
+    best_price: 'Meilleur prix',
+    fault: 'Offert pour un défaut',
+    review: 'En attente de vérification',
+    reviewed: 'Déduit après vérification',
   },
   minutesAtRate: '{{minutes}} min × {{rate}}',
   pass: 'Couvert par votre pass',
@@ -41,6 +45,12 @@ export const receipt: typeof english = {
     abandoned: 'Le véhicule est resté longtemps à l’arrêt : nous avons terminé le trajet.',
     paused_too_long: 'La pause a atteint sa limite : nous avons terminé le trajet.',
     staff: 'Notre équipe a terminé ce trajet.',
+    flat_battery:
+      'La batterie est à plat : nous avons arrêté le compteur et terminé le trajet. Nous récupérerons le véhicule.',
+    carried_off:
+      'Le véhicule a été déplacé alors qu’il était verrouillé : nous avons terminé le trajet. Le compteur s’est arrêté à son dernier signal là où vous l’aviez laissé.',
+    too_long:
+      'Le trajet avait duré trop longtemps pour être repris : il s’est terminé à cette pause.',
   },
   dispute: {
     open: 'Nous examinons ce trajet.',
@@ -62,29 +72,23 @@ export const receipt: typeof english = {
     disputed: 'Examen demandé',
     refunded: 'Prix réduit',
     upheld: 'Montant confirmé',
+    outage: 'Début de notre panne',
+    no_connection: 'Connexion perdue',
+    fault_reported: 'Défaut signalé',
+    withdrawn: 'Véhicule retiré du service',
+    low_range: 'Batterie faible',
+    left_area: 'Sortie de la zone de service',
+    fare_held: 'Prix mis en attente',
+    fare_reviewed: 'Prix vérifié',
+    pass_earned: 'Meilleur prix atteint',
   },
   report: {
-    damage: {
-      title: 'Signaler un dommage',
-      field: 'Qu’avez-vous remarqué ?',
-      sent: 'Nous allons vérifier le véhicule.',
-    },
     dispute: {
       title: 'Il y a une erreur',
       field: 'Quelle est l’erreur sur ce reçu ?',
       sent: 'Notre équipe va l’examiner ; la réponse figurera sur le reçu.',
     },
     thanks: 'Merci',
-    partLabel: 'Quelle partie ?',
-    part: {
-      brakes: 'Freins',
-      tyres: 'Pneus',
-      lights: 'Feux',
-      mirrors: 'Rétroviseurs',
-      bodywork: 'Carrosserie',
-      helmet: 'Casque',
-      other: 'Autre',
-    },
     required: 'Dites-le-nous en quelques mots.',
     send: 'Envoyer',
     back: 'Retour au reçu',
@@ -99,4 +103,17 @@ export const receipt: typeof english = {
     live: 'En cours',
     older: 'Trajets plus anciens',
   },
+  cap: '{{cap}} au plus en 24 heures',
+  freeTime: {
+    outage: 'Panne chez nous',
+    no_connection: 'Pas de connexion',
+    detail: '{{time}} sans frais',
+  },
+  waiver: {
+    fault: 'Vous avez signalé un défaut : ce trajet est gratuit.',
+    review:
+      'Notre service a été en panne pendant ce trajet. Rien n’est débité avant notre vérification du prix, que vous pourrez ensuite contester.',
+  },
+  passEarned:
+    'Meilleur prix atteint : vous gagnez un pass pour le reste de la journée. Trajets gratuits jusqu’au {{time}}.',
 };

@@ -27,11 +27,12 @@ export const ride: typeof english = {
     endedTitle: 'Votre réservation est terminée',
     ended: 'Le véhicule est de nouveau disponible. Vous n’avez rien payé.',
     away: 'À {{distance}}',
+    paidNothing: 'Vous n’avez rien payé.',
   },
   start: {
     title: 'Avant de partir',
     helmetTitle: 'Portez un casque',
-    helmet: 'Les tailles M et L sont dans le top-case.',
+    helmet: 'Nous avons ouvert le top-case. Les tailles M et L y sont.',
     bikeHelmet: 'Les vélos n’en ont pas : prenez le vôtre.',
     checkTitle: 'Vérifiez le véhicule',
     check: 'Testez les deux freins, regardez les pneus et les feux.',
@@ -47,10 +48,12 @@ export const ride: typeof english = {
       'Nous avons essayé deux fois, sans réponse. Vous n’avez rien payé. Choisissez-en un autre.',
     lapsedTitle: 'Le trajet n’a pas commencé',
     lapsed: 'Le véhicule n’a pas été déverrouillé : vous n’avez rien payé.',
+    priceChangedTitle: 'Le prix a changé',
+    priceChanged: 'À la réservation, il était de {{before}}.',
   },
   noConnection: {
     start: 'Hors ligne. Il faut une connexion pour démarrer.',
-    trip: 'Hors ligne. Le compteur tourne ; il faut une connexion pour faire une pause ou terminer.',
+    trip: 'Hors ligne : ni pause ni fin possibles. L’attente est gratuite si vous terminez sur place.',
   },
   trip: {
     riding: 'En route',
@@ -64,6 +67,14 @@ export const ride: typeof english = {
     mayPark: 'Stationnement autorisé',
     noParking: 'Stationnement interdit',
     slide: 'Glisser pour terminer',
+    pausedUnlocked: 'En pause, non verrouillé',
+    notLocked:
+      'Vous êtes au tarif pause, mais le véhicule n’a pas confirmé son verrouillage. Nous réessayons.',
+    freeForFault: 'Terminez ici et vous ne payez rien. Si vous roulez, le tarif normal s’applique.',
+    withdrawn: 'Ce véhicule est hors service. Garez-vous dès que possible, puis terminez.',
+    lowRange: 'Plus que {{range}} d’autonomie. Garez-vous bientôt.',
+    leftArea: 'Vous avez quitté la zone de service. Revenez-y pour terminer.',
+    wayBack: 'Votre véhicule est à {{distance}}',
   },
   finish: {
     title: 'Terminez votre trajet',
@@ -77,6 +88,9 @@ export const ride: typeof english = {
     locking: 'Vous ne payez que jusqu’à votre photo de {{time}}, quel que soit le délai.',
     keptTitle: 'Votre trajet s’est terminé à {{time}}',
     kept: 'Vous êtes hors ligne : la photo et l’heure de fin sont gardées sur ce téléphone. Au retour du réseau, nous verrouillerons le véhicule et afficherons votre reçu. Laissez-le sur place et vous ne paierez rien de plus.',
+    outageTitle: 'Verrouillage impossible pour l’instant',
+    outage:
+      'Notre service est en panne et nous réessayons. Laissez le véhicule sur place : vous ne payez que jusqu’à votre photo de {{time}}.',
   },
   browserSettings: {
     title: 'Les réglages du navigateur',
@@ -84,5 +98,40 @@ export const ride: typeof english = {
       'Appuyez sur l’icône près de l’adresse, autorisez la caméra pour ce site, puis réessayez.',
     location:
       'Appuyez sur l’icône près de l’adresse, autorisez la localisation pour ce site, puis réessayez.',
+  },
+  outage:
+    'Notre service est en panne. Cet essai ne compte pas, et vous ne payez rien à l’arrêt. Réessayez bientôt.',
+  topCase: {
+    label: 'Top-case',
+    open: 'Ouvrir le top-case',
+  },
+  calledOff: {
+    faultTitle: 'Vous avez signalé un défaut',
+    fault: 'Merci. Vous n’avez rien payé. Choisissez un autre véhicule.',
+    withdrawnTitle: 'Ce véhicule est hors service',
+    withdrawn: 'Nous avons dû le retirer. Vous n’avez rien payé. Choisissez-en un autre.',
+  },
+  meter: {
+    fault: 'Gratuit, pour le défaut signalé',
+    review: 'Aucun débit avant notre vérification du prix',
+    outage: '{{time}} sans frais : panne chez nous',
+    no_connection: '{{time}} sans frais : pas de connexion',
+    cap: 'Meilleur prix : {{cap}} au plus en 24 heures',
+    capReached: 'Meilleur prix atteint. Gratuit le reste de la journée : encore {{time}}',
+  },
+  lastPause: {
+    endsTitle: 'Une pause termine ce trajet',
+    ends: 'Il a duré trop longtemps pour être repris. Garez-vous plutôt dans la zone de service et glissez pour terminer.',
+    soonTitle: 'Ce trajet approche de sa limite',
+    soon: 'Si le trajet est encore en pause à {{time}}, il se termine sur place.',
+    confirm: 'Mettre en pause quand même',
+  },
+  farResume: {
+    title: 'Déverrouiller d’ici ?',
+    far: 'Vous êtes à {{distance}} du véhicule. Une fois déverrouillé, n’importe qui peut partir avec.',
+    unknown:
+      'Nous ne savons pas si vous êtes près du véhicule. Une fois déverrouillé, n’importe qui peut partir avec.',
+    confirm: 'Déverrouiller quand même',
+    showWay: 'Voir le chemin du retour',
   },
 };

@@ -9,6 +9,10 @@ export const receipt: typeof english = {
     unlock: 'Sblocco',
     riding: 'In corsa',
     paused: 'In pausa',
+    best_price: 'Miglior prezzo',
+    fault: 'Gratis per guasto',
+    review: 'In attesa di verifica',
+    reviewed: 'Tolto dopo la verifica',
   },
   minutesAtRate: '{{minutes}} min × {{rate}}',
   pass: 'Coperto dal tuo pass',
@@ -40,6 +44,11 @@ export const receipt: typeof english = {
     abandoned: 'Il veicolo è rimasto fermo a lungo, quindi abbiamo terminato la corsa.',
     paused_too_long: 'La pausa ha raggiunto il limite, quindi abbiamo terminato la corsa.',
     staff: 'Il nostro team ha terminato questa corsa.',
+    flat_battery:
+      'La batteria si è esaurita: abbiamo fermato il contatore e terminato la corsa. Ritireremo il veicolo.',
+    carried_off:
+      'Il veicolo è stato portato via mentre era bloccato, quindi abbiamo terminato la corsa. Il contatore si è fermato all’ultimo segnale da dove l’avevi lasciato.',
+    too_long: 'La corsa era durata troppo per essere ripresa, quindi è terminata a questa pausa.',
   },
   dispute: {
     open: 'Stiamo verificando questa corsa.',
@@ -61,29 +70,23 @@ export const receipt: typeof english = {
     disputed: 'Verifica richiesta',
     refunded: 'Prezzo ridotto',
     upheld: 'Importo confermato',
+    outage: 'Inizio del nostro disservizio',
+    no_connection: 'Connessione persa',
+    fault_reported: 'Guasto segnalato',
+    withdrawn: 'Veicolo ritirato dal servizio',
+    low_range: 'Batteria quasi scarica',
+    left_area: 'Uscita dall’area di servizio',
+    fare_held: 'Importo sospeso per verifica',
+    fare_reviewed: 'Importo verificato',
+    pass_earned: 'Miglior prezzo raggiunto',
   },
   report: {
-    damage: {
-      title: 'Segnala un danno',
-      field: 'Che cosa hai notato?',
-      sent: 'Controlleremo il veicolo.',
-    },
     dispute: {
       title: 'C’è un errore',
       field: 'Che cosa non va in questa ricevuta?',
       sent: 'Il nostro team verificherà e la risposta comparirà sulla ricevuta.',
     },
     thanks: 'Grazie',
-    partLabel: 'Quale parte?',
-    part: {
-      brakes: 'Freni',
-      tyres: 'Gomme',
-      lights: 'Luci',
-      mirrors: 'Specchietti',
-      bodywork: 'Carrozzeria',
-      helmet: 'Casco',
-      other: 'Altro',
-    },
     required: 'Raccontacelo in poche parole.',
     send: 'Invia',
     back: 'Torna alla ricevuta',
@@ -98,4 +101,17 @@ export const receipt: typeof english = {
     live: 'In corso',
     older: 'Corse precedenti',
   },
+  cap: 'Al massimo {{cap}} in 24 ore',
+  freeTime: {
+    outage: 'Nostro disservizio',
+    no_connection: 'Senza connessione',
+    detail: '{{time}} senza costi',
+  },
+  waiver: {
+    fault: 'Hai segnalato un guasto, quindi la corsa è gratis.',
+    review:
+      'Il nostro servizio si è fermato durante questa corsa. Non addebitiamo nulla prima di verificare l’importo, che poi potrai contestare.',
+  },
+  passEarned:
+    'Hai raggiunto il miglior prezzo e ottenuto un pass per il resto del giorno: corse gratis fino al {{time}}.',
 };

@@ -27,11 +27,12 @@ export const ride: typeof english = {
     endedTitle: 'La prenotazione è terminata',
     ended: 'Il veicolo è di nuovo libero. Non hai pagato nulla.',
     away: 'A {{distance}}',
+    paidNothing: 'Non hai pagato nulla.',
   },
   start: {
     title: 'Prima di partire',
     helmetTitle: 'Indossa il casco',
-    helmet: 'Le taglie M e L sono nel bauletto.',
+    helmet: 'Abbiamo aperto il bauletto. Dentro ci sono le taglie M e L.',
     bikeHelmet: 'Le bici non ne hanno: porta il tuo.',
     checkTitle: 'Controlla il veicolo',
     check: 'Prova entrambi i freni e guarda gomme e luci.',
@@ -46,10 +47,12 @@ export const ride: typeof english = {
     noUnlock: 'Abbiamo provato due volte senza risposta. Non hai pagato nulla. Scegline un altro.',
     lapsedTitle: 'La corsa non è iniziata',
     lapsed: 'Il veicolo non è stato sbloccato, quindi non hai pagato nulla.',
+    priceChangedTitle: 'Il prezzo è cambiato',
+    priceChanged: 'Alla prenotazione era di {{before}}.',
   },
   noConnection: {
     start: 'Offline. Serve una connessione per iniziare.',
-    trip: 'Offline. Il tempo continua a scorrere e serve una connessione per la pausa o per terminare.',
+    trip: 'Offline. Serve una connessione per la pausa o per terminare. L’attesa è gratis se termini dove sei.',
   },
   trip: {
     riding: 'In corsa',
@@ -63,6 +66,14 @@ export const ride: typeof english = {
     mayPark: 'Puoi parcheggiare qui',
     noParking: 'Sosta vietata qui',
     slide: 'Scorri per terminare',
+    pausedUnlocked: 'In pausa, non bloccato',
+    notLocked:
+      'Hai la tariffa di pausa, ma il veicolo non ha confermato il blocco. Continuiamo a provare.',
+    freeForFault: 'Termina qui e non paghi nulla. Se prosegui, vale la tariffa normale.',
+    withdrawn: 'Questo veicolo è fuori servizio. Parcheggia appena è sicuro e termina.',
+    lowRange: 'Restano solo {{range}} di autonomia. Parcheggia presto.',
+    leftArea: 'Sei fuori dall’area di servizio. Rientra per terminare.',
+    wayBack: 'Il tuo veicolo è a {{distance}}',
   },
   finish: {
     title: 'Termina la corsa',
@@ -75,7 +86,10 @@ export const ride: typeof english = {
     lockingTitle: 'Blocco del veicolo…',
     locking: 'Paghi solo fino alla foto delle {{time}}, per quanto ci voglia.',
     keptTitle: 'La corsa è terminata alle {{time}}',
-    kept: 'Sei noConnection: foto e ora di fine sono salvate su questo telefono. Al ritorno della rete bloccheremo il veicolo e mostreremo la ricevuta. Lascialo dov’è e non pagherai altro.',
+    kept: 'Sei offline: foto e ora di fine sono salvate su questo telefono. Al ritorno della rete bloccheremo il veicolo e mostreremo la ricevuta. Lascialo dov’è e non pagherai altro.',
+    outageTitle: 'Non possiamo ancora bloccarlo',
+    outage:
+      'Il nostro servizio è fermo e continuiamo a provare. Lascia il veicolo dov’è e paghi solo fino alla foto delle {{time}}.',
   },
   browserSettings: {
     title: 'Le impostazioni del browser',
@@ -83,5 +97,40 @@ export const ride: typeof english = {
       'Premi l’icona accanto all’indirizzo, consenti la fotocamera per questo sito e riprova.',
     location:
       'Premi l’icona accanto all’indirizzo, consenti la posizione per questo sito e riprova.',
+  },
+  outage:
+    'Il nostro servizio è fermo. Questo tentativo non conta e non paghi finché il veicolo è fermo. Riprova tra poco.',
+  topCase: {
+    label: 'Bauletto',
+    open: 'Apri il bauletto',
+  },
+  calledOff: {
+    faultTitle: 'Hai segnalato un guasto',
+    fault: 'Grazie. Non hai pagato nulla. Scegli un altro veicolo.',
+    withdrawnTitle: 'Questo veicolo è fuori servizio',
+    withdrawn: 'Abbiamo dovuto ritirarlo. Non hai pagato nulla. Scegline un altro.',
+  },
+  meter: {
+    fault: 'Gratis per il guasto segnalato',
+    review: 'Nessun addebito finché non verifichiamo l’importo',
+    outage: '{{time}} senza addebito: nostro disservizio',
+    no_connection: '{{time}} senza addebito: senza connessione',
+    cap: 'Miglior prezzo: al massimo {{cap}} in 24 ore',
+    capReached: 'Miglior prezzo raggiunto. Gratis per il resto del giorno: ancora {{time}}',
+  },
+  lastPause: {
+    endsTitle: 'La pausa termina questa corsa',
+    ends: 'È durata troppo per essere ripresa. Meglio parcheggiare nell’area di servizio e scorrere per terminare.',
+    soonTitle: 'Questa corsa è vicina al limite',
+    soon: 'Se la corsa è ancora in pausa alle {{time}}, termina lì.',
+    confirm: 'Metti comunque in pausa',
+  },
+  farResume: {
+    title: 'Sbloccare da qui?',
+    far: 'Sei a {{distance}} dal veicolo. Una volta sbloccato, chiunque può portarlo via.',
+    unknown:
+      'Non sappiamo se sei accanto al veicolo. Una volta sbloccato, chiunque può portarlo via.',
+    confirm: 'Sblocca comunque',
+    showWay: 'Mostra la via del ritorno',
   },
 };

@@ -1,0 +1,41 @@
+export const fault = {
+  damageTitle: 'Report damage',
+  partLabel: 'Which part?',
+  part: {
+    brakes: 'Brakes',
+    tyres: 'Tyres',
+    lights: 'Lights',
+    mirrors: 'Mirrors',
+    bodywork: 'Bodywork',
+    helmet: 'Helmet',
+    other: 'Other',
+  },
+  willCheck: 'We’ll check the vehicle.',
+  title: 'Report a fault',
+  intro: {
+    reservation: 'Sending this cancels your reservation, at no cost.',
+    checklist: 'Sending this cancels the trip, at no cost.',
+    trip: 'Stop somewhere safe first. A fault reported right after the unlock can make the trip free.',
+  },
+  partRequired: 'Choose the part.',
+  words: 'What did you notice? (optional)',
+  photo: {
+    add: 'Add a photo (optional)',
+    title: 'Photo of the fault',
+    hint: 'Show the faulty part up close.',
+    remove: 'Remove the photo',
+    queued: 'Your photo is saved, and uploads by itself.',
+  },
+  withdrawn: 'We’ve taken the vehicle out of service.',
+  outcome: {
+    cancelledFree: 'You pay nothing, and it doesn’t count as an unused reservation.',
+    cancelled:
+      'You pay nothing. You’ve used today’s free reports, so it counts as an unused reservation.',
+    free: 'This trip is free as long as you don’t ride on, so finish it here.',
+    billed: 'The usual fare applies to this trip.',
+    mustPark: 'Park as soon as it’s safe, and finish. The usual fare applies.',
+    refunded: 'This trip is now free, and anything you paid goes back to you.',
+  },
+  findAnother: 'Find another vehicle',
+  backToTrip: 'Back to the trip',
+};
