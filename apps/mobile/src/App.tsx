@@ -9,6 +9,7 @@ import { CrashBoundary } from './components/ui/CrashBoundary';
 import { ToastHost } from './components/ui/ToastHost';
 import { ApiProvider } from './contexts/api/ApiContext';
 import { CityProvider } from './contexts/city/CityContext';
+import { LostConnectionProvider } from './contexts/connection/LostConnectionContext';
 import { LanguageProvider } from './contexts/language/LanguageContext';
 import { FinishProvider } from './contexts/outbox/FinishContext';
 import { PhotoQueueProvider } from './contexts/outbox/PhotoQueueContext';
@@ -34,6 +35,7 @@ const PROVIDERS = [
   PhotoQueueProvider,
   CrashBoundary,
   QueryProvider,
+  LostConnectionProvider,
   FinishProvider,
   SandboxHost,
 ];

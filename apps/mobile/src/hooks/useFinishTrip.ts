@@ -8,6 +8,7 @@ interface ParkingPhoto {
   uri: string;
   takenAt: number;
   position: Position | null;
+  helmetStored: boolean;
 }
 
 /** Stores the photo and the finish, which then send themselves. It fails only if storing does. */
@@ -16,12 +17,17 @@ export function useFinishTrip(trip: Trip): UseMutationResult<void, Error, Parkin
   const finishes = useFinishes();
   const vehicle = useSimulatedVehicle(trip);
   return useMutation({
-    async mutationFn({ uri, takenAt, position }) {
-      await photos.add({ tripId: trip.id, uploadToken: trip.photoUploadToken }, uri);
+    async mutationFn({ uri, takenAt, position, helmetStored }) {
+      const photoTakenAt = new Date(takenAt).toISOString();
+      await photos.add(
+        { tripId: trip.id, uploadToken: trip.photoUploadToken, takenAt: photoTakenAt },
+        uri,
+      );
       await vehicle.bringTo(position);
       await finishes.send({
         tripId: trip.id,
-        photoTakenAt: new Date(takenAt).toISOString(),
+        photoTakenAt,
+        helmetStored,
         position: position ?? undefined,
       });
     },

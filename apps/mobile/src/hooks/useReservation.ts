@@ -53,6 +53,16 @@ export function useCancelReservation(
   });
 }
 
+/** A reservation that is no longer the live one, to learn how it ended. */
+export function usePastReservation(id: string): Reservation | undefined {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['reservation', id],
+    queryFn: () => api.call('GET /reservations/:id', { params: { id } }),
+    gcTime: 0,
+  }).data;
+}
+
 export function useHorn(id: string): UseMutationResult<unknown, ApiError, void> {
   const api = useApi();
   return useMutation({

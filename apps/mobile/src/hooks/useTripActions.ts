@@ -6,8 +6,10 @@ import { RIDE_KEY, storeTrip } from '../contexts/query/rideCache';
 import { useSimulatedVehicle } from './sandbox/useSimulatedVehicle';
 import { useApi } from './useApi';
 import { useIntent } from './useIntent';
+import { useLostConnection } from './useLostConnection';
 
 export type TripAction<Input = void> = UseMutationResult<Trip, ApiError, Input>;
+export type TopCaseAction = UseMutationResult<unknown, ApiError, void>;
 
 /** Any call that answers with the changed trip. */
 export function useTripAction<Input = void>(
@@ -37,17 +39,33 @@ export function useCancelTrip(id: string): TripAction {
 
 export function useVehicleCommand(id: string): TripAction<'start' | 'pause' | 'resume'> {
   const api = useApi();
+  const lostConnection = useLostConnection();
+  const params = { id };
   return useTripAction((command) =>
-    askVehicle(() => api.call(`POST /trips/:id/${command}`, { params: { id } })),
+    command === 'pause'
+      ? lostConnection.tell(id, (offlineSince) =>
+          askVehicle(() => api.call('POST /trips/:id/pause', { params, body: { offlineSince } })),
+        )
+      : askVehicle(() => api.call(`POST /trips/:id/${command}`, { params })),
   );
 }
 
 export function usePark(trip: Trip): TripAction<Position | null> {
   const api = useApi();
+  const lostConnection = useLostConnection();
   const vehicle = useSimulatedVehicle(trip);
   return useTripAction(async (position) => {
     await vehicle.bringTo(position);
-    const body = { position: position ?? undefined };
-    return api.call('POST /trips/:id/park', { params: { id: trip.id }, body });
+    return lostConnection.tell(trip.id, (offlineSince) => {
+      const body = { position: position ?? undefined, offlineSince };
+      return api.call('POST /trips/:id/park', { params: { id: trip.id }, body });
+    });
+  });
+}
+
+export function useTopCase(id: string): TopCaseAction {
+  const api = useApi();
+  return useMutation({
+    mutationFn: () => api.call('POST /trips/:id/top-case', { params: { id } }),
   });
 }

@@ -1,12 +1,6 @@
 import { isLiveTrip } from '@scooter/core';
-import type { DamageReport, RequestOf, Trip, TripSummary } from '@scooter/core/api';
-import type { ApiError } from '@scooter/core/client';
-import {
-  useMutation,
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import type { Trip, TripSummary } from '@scooter/core/api';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { tripKey, TRIPS_KEY } from '../contexts/query/rideCache';
 import { useApi } from './useApi';
 import { useIntent } from './useIntent';
@@ -14,8 +8,6 @@ import { usePagedList, type PagedList } from './usePagedList';
 import { useTripAction, type TripAction } from './useTripActions';
 
 const UNSETTLED_POLL_MS = 3000;
-
-export type Damage = RequestOf<'POST /trips/:id/damage'>['body'];
 
 function isUnsettled(trip: Trip | undefined): boolean {
   return trip !== undefined && (isLiveTrip(trip.state) || trip.payment?.status === 'pending');
@@ -33,14 +25,6 @@ export function useTrip(id: string): UseQueryResult<Trip> {
 export function useTripHistory(): PagedList<TripSummary> {
   const api = useApi();
   return usePagedList(TRIPS_KEY, (query) => api.call('GET /trips', { query }));
-}
-
-export function useReportDamage(id: string): UseMutationResult<DamageReport, ApiError, Damage> {
-  const api = useApi();
-  const intent = useIntent();
-  return useMutation({
-    mutationFn: (body) => api.call('POST /trips/:id/damage', { params: { id }, body }, { intent }),
-  });
 }
 
 export function useDispute(id: string): TripAction<string> {

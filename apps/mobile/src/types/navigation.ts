@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Currency } from '@scooter/core';
 import type { Contact } from './accountForms';
+import type { FaultSubject } from './fault';
 
 type AccountParams = {
   Welcome: undefined;
@@ -22,7 +23,8 @@ type RideParams = {
   Map: undefined;
   Ride: undefined;
   Receipt: { tripId: string };
-  TripReport: { tripId: string; kind: 'damage' | 'dispute' };
+  FaultReport: FaultSubject;
+  Dispute: { tripId: string };
   TripHistory: undefined;
 };
 

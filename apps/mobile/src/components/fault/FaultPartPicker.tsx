@@ -1,32 +1,32 @@
+import { DAMAGE_PARTS, type VehicleType } from '@scooter/core';
 import type { ReactElement } from 'react';
+import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { Damage } from '../../hooks/useTrips';
+import type { FaultValues } from '../../types/fault';
 import { Chip } from '../ui/Chip';
 import { ChipGroup } from '../ui/ChipGroup';
 import { FieldFrame } from '../ui/FieldFrame';
 
-type Part = Damage['part'];
+interface FaultPartPickerProps {
+  control: Control<FaultValues>;
+  vehicleType: VehicleType;
+}
 
-const PARTS: Part[] = ['brakes', 'tyres', 'lights', 'mirrors', 'bodywork', 'helmet', 'other'];
-
-export function DamagePartPicker({
-  value,
-  onChange,
-}: {
-  value: Part;
-  onChange: (part: Part) => void;
-}): ReactElement {
+export function FaultPartPicker({ control, vehicleType }: FaultPartPickerProps): ReactElement {
   const { t } = useTranslation();
-  const label = t('receipt.report.partLabel');
+  const { field, fieldState } = useController({ control, name: 'part' });
+  const label = t('fault.partLabel');
+  // A bike carries no helmet, and a report of a missing one would withdraw it.
+  const parts = DAMAGE_PARTS.filter((part) => part !== 'helmet' || vehicleType === 'scooter');
   return (
-    <FieldFrame label={label}>
+    <FieldFrame label={label} error={fieldState.error?.message}>
       <ChipGroup label={label}>
-        {PARTS.map((part) => (
+        {parts.map((part) => (
           <Chip
             key={part}
-            label={t(`receipt.report.part.${part}`)}
-            selected={part === value}
-            onPress={() => onChange(part)}
+            label={t(`fault.part.${part}`)}
+            selected={part === field.value}
+            onPress={() => field.onChange(part)}
           />
         ))}
       </ChipGroup>

@@ -1,12 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Modal, StyleSheet, View } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { deviceFiles } from '../../contexts/files/deviceFiles';
 import { space } from '../../contexts/theme/tokens';
 import type { LicenceSide, LicenceValues } from '../../types/accountForms';
-import { PhotoCapture } from '../camera/PhotoCapture';
-import { Screen } from '../ui/Screen';
+import { CameraModal } from '../camera/CameraModal';
 import { LicenceSideTile } from './LicenceSideTile';
 
 const SIDES: LicenceSide[] = ['front', 'back'];
@@ -45,21 +44,14 @@ export function LicencePhotos({ control }: { control: Control<LicenceValues> }):
         />
       ))}
       {shooting && (
-        <Modal
-          statusBarTranslucent
-          navigationBarTranslucent
-          aria-label={t(`licence.${shooting}.title`)}
-          onRequestClose={close}
-        >
-          <Screen title={t(`licence.${shooting}.title`)} onClose={close} scroll={false}>
-            <PhotoCapture
-              frame="card"
-              hint={t('licence.cameraHint')}
-              shutterLabel={t(`licence.${shooting}.take`)}
-              onCapture={(uri) => keep(shooting, uri)}
-            />
-          </Screen>
-        </Modal>
+        <CameraModal
+          title={t(`licence.${shooting}.title`)}
+          frame="card"
+          hint={t('licence.cameraHint')}
+          shutterLabel={t(`licence.${shooting}.take`)}
+          onCapture={(uri) => keep(shooting, uri)}
+          onClose={close}
+        />
       )}
     </View>
   );

@@ -1,4 +1,5 @@
-import type { Trip } from '@scooter/core/api';
+import { FREE_TIME_REASONS } from '@scooter/core';
+import type { CostLine, Trip } from '@scooter/core/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -14,18 +15,35 @@ export function FareLines({ trip }: { trip: Trip }): ReactElement {
   const money = (cents: number): string => format.money(cents, trip.currency);
   const free = { value: money(0), valueColor: 'good' } as const;
 
+  function titleOf({ kind }: CostLine): string {
+    // Staff have been through the fare, and what is left of the line is what they let go.
+    return t(`receipt.line.${kind === 'review' && trip.waiver !== 'review' ? 'reviewed' : kind}`);
+  }
+
+  function detailOf({ kind, minutes, rateCents }: CostLine): string | undefined {
+    if (kind === 'best_price' && trip.bestPrice)
+      return t('receipt.cap', { cap: money(trip.bestPrice.capCents) });
+    if (minutes !== null) return t('receipt.minutesAtRate', { minutes, rate: money(rateCents) });
+    return undefined;
+  }
+
   return (
     <Section title={t('receipt.fare')}>
-      {trip.costLines.map(({ kind, minutes, rateCents, amountCents }) => (
+      {trip.costLines.map((line) => (
         <ListRow
-          key={kind}
-          title={t(`receipt.line.${kind}`)}
-          detail={
-            minutes === null
-              ? undefined
-              : t('receipt.minutesAtRate', { minutes, rate: money(rateCents) })
-          }
-          value={money(amountCents)}
+          key={line.kind}
+          title={titleOf(line)}
+          detail={detailOf(line)}
+          value={money(line.amountCents)}
+          valueColor={line.amountCents < 0 ? 'good' : undefined}
+        />
+      ))}
+      {FREE_TIME_REASONS.filter((reason) => trip.freeSeconds[reason] > 0).map((reason) => (
+        <ListRow
+          key={reason}
+          title={t(`receipt.freeTime.${reason}`)}
+          detail={t('receipt.freeTime.detail', { time: format.duration(trip.freeSeconds[reason]) })}
+          {...free}
         />
       ))}
       {trip.passCoveredSeconds > 0 && (

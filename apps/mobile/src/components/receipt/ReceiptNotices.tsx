@@ -1,8 +1,10 @@
+import { BEST_PRICE_DAY_MS } from '@scooter/core';
 import type { Trip } from '@scooter/core/api';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useSupport } from '../../hooks/useSupport';
+import { fareAt } from '../ride/fareAt';
 import { Notice } from '../ui/Notice';
 
 interface ReceiptNoticesProps {
@@ -21,10 +23,23 @@ function EndingNotice({ trip: { endReason } }: { trip: Trip }): ReactNode {
     case 'abandoned':
     case 'paused_too_long':
     case 'staff':
+    case 'flat_battery':
+    case 'carried_off':
+    case 'too_long':
       return <Notice tone="info" message={t(`receipt.ending.${endReason}`)} />;
     default:
       return null;
   }
+}
+
+function EarnedPassNotice({ trip }: { trip: Trip }): ReactNode {
+  const { t } = useTranslation();
+  const format = useFormat();
+  if (!trip.endAt || !trip.timeline.some(({ kind }) => kind === 'pass_earned')) return null;
+  const { day } = fareAt(trip, Date.parse(trip.endAt));
+  if (!day) return null;
+  const time = format.dateTime(day.from + BEST_PRICE_DAY_MS);
+  return <Notice tone="good" message={t('receipt.passEarned', { time })} />;
 }
 
 function PaymentNotice({
@@ -59,11 +74,18 @@ export function ReceiptNotices({
   onSettle,
 }: ReceiptNoticesProps): ReactElement {
   const { t } = useTranslation();
-  const { dispute } = trip;
+  const { dispute, waiver } = trip;
   const verdict = dispute && t(`receipt.dispute.${dispute.status}`);
   return (
     <>
       <EndingNotice trip={trip} />
+      {waiver && (
+        <Notice
+          tone={waiver === 'fault' ? 'good' : 'info'}
+          message={t(`receipt.waiver.${waiver}`)}
+        />
+      )}
+      <EarnedPassNotice trip={trip} />
       <PaymentNotice trip={trip} onSettle={onSettle} />
       {verdict && (
         <Notice

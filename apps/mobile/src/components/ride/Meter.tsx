@@ -1,4 +1,3 @@
-import { priceTrip } from '@scooter/core';
 import type { Trip } from '@scooter/core/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,24 +7,11 @@ import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { Readout } from '../ui/Readout';
 import { Text } from '../ui/Text';
+import { fareAt } from './fareAt';
+import { MeterNotes } from './MeterNotes';
 
 const HOUR_SECONDS = 3600;
 const NARROW_SCREEN_PT = 350;
-
-function readMeter(trip: Trip, at: number): { seconds: number; costCents: number } {
-  const startAt = trip.startAt ? Date.parse(trip.startAt) : at;
-  const { costCents } = priceTrip({
-    tariff: trip.tariff,
-    startAt,
-    endAt: at,
-    pauses: trip.pauses.map(({ from, to }) => ({
-      from: Date.parse(from),
-      to: to ? Date.parse(to) : null,
-    })),
-    passes: trip.passes.map(({ from, to }) => ({ from: Date.parse(from), to: Date.parse(to) })),
-  });
-  return { seconds: (at - startAt) / 1000, costCents };
-}
 
 interface MeterProps {
   trip: Trip;
@@ -40,29 +26,35 @@ export function Meter({ trip, stoppedAt, compact }: MeterProps): ReactElement {
   const format = useFormat();
   const now = useNow();
   const { width } = useWindowDimensions();
-  const { seconds, costCents } = readMeter(trip, stoppedAt ? Date.parse(stoppedAt) : now);
+  const at = stoppedAt ? Date.parse(stoppedAt) : now;
+  const fare = fareAt(trip, at);
+  const seconds = trip.startAt ? (at - Date.parse(trip.startAt)) / 1000 : 0;
   const clock = format.clock(seconds);
   // With hours in it, or on a narrow screen, the large clock would leave the cost no room.
   const isLarge = !compact && seconds < HOUR_SECONDS && width >= NARROW_SCREEN_PT;
 
   return (
-    <View style={styles.meter}>
-      <View accessible role="timer" aria-label={`${t('ride.trip.time')}: ${clock}`}>
-        <Text variant={isLarge ? 'display' : 'title'}>{clock}</Text>
+    <View style={styles.stack}>
+      <View style={styles.meter}>
+        <View accessible role="timer" aria-label={`${t('ride.trip.time')}: ${clock}`}>
+          <Text variant={isLarge ? 'display' : 'title'}>{clock}</Text>
+        </View>
+        <Readout
+          label={t('ride.trip.cost')}
+          value={format.money(fare.costCents, trip.currency)}
+          size={compact ? 'heading' : 'title'}
+          color="brand"
+          align="right"
+          style={styles.cost}
+        />
       </View>
-      <Readout
-        label={t('ride.trip.cost')}
-        value={format.money(costCents, trip.currency)}
-        size={compact ? 'heading' : 'title'}
-        color="brand"
-        align="right"
-        style={styles.cost}
-      />
+      <MeterNotes trip={trip} fare={fare} at={at} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
+  stack: { gap: space.xs },
   meter: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
   cost: { marginLeft: 'auto' },
 });

@@ -26,7 +26,7 @@ export function TripPanel({
         <FocusedHeading>
           <Text variant="label" color={isPaused ? 'warning' : 'muted'}>
             {isPaused
-              ? t('ride.trip.paused')
+              ? t(trip.locked ? 'ride.trip.paused' : 'ride.trip.pausedUnlocked')
               : `${t('ride.trip.riding')} · ${wholePlate(trip.plate)}`}
           </Text>
         </FocusedHeading>

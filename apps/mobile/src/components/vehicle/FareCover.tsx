@@ -24,7 +24,9 @@ export function FareCover({ wallet }: { wallet: Wallet }): ReactNode {
 
   if (passLeftMs > 0) {
     const time = format.duration(passLeftMs / 1000);
-    return <Fact icon={faTicket} color="good" text={t('map.pass', { time })} />;
+    const isEarned = wallet.activePass?.isEarned === true && wallet.queuedPasses.length === 0;
+    const text = t(isEarned ? 'ride.meter.capReached' : 'map.pass', { time });
+    return <Fact icon={faTicket} color="good" text={text} />;
   }
   if (wallet.creditCents === 0) return null;
   const amount = format.money(wallet.creditCents, wallet.currency);

@@ -8,10 +8,10 @@ import { space } from '../../contexts/theme/tokens';
 import { useFormat } from '../../hooks/useFormat';
 import { Panel } from '../ui/Panel';
 import { Readout } from '../ui/Readout';
-import { Text } from '../ui/Text';
 import { VehicleDrawing } from '../ui/VehicleDrawing';
 import { Fact } from './Fact';
 import { FareCover } from './FareCover';
+import { Price } from './Price';
 import { HELMET_ICON } from './vehicleIcons';
 
 /** On a narrower screen the price needs the whole line. */
@@ -33,23 +33,14 @@ export function VehicleDetails({
   const { t } = useTranslation();
   const format = useFormat();
   const { width, fontScale } = useWindowDimensions();
-  const tariff = city.tariffs[vehicle.type] ?? city.tariffs.scooter;
-  const money = (cents: number): string => format.money(cents, city.currency);
+  const tariff = city.tariffs[vehicle.type];
 
   return (
     <>
       <Panel>
         <View style={styles.price}>
           <View style={styles.priceWords}>
-            <Text variant="title">
-              {t('map.perMinute', { price: money(tariff.perMinuteCents) })}
-            </Text>
-            <Text variant="caption" color="muted">
-              {t('map.otherPrices', {
-                unlock: money(tariff.unlockFeeCents),
-                paused: money(tariff.pausedPerMinuteCents),
-              })}
-            </Text>
+            {tariff && <Price tariff={tariff} currency={city.currency} />}
           </View>
           {width / fontScale >= DRAWING_MIN_SCREEN_PT && (
             <VehicleDrawing type={vehicle.type} width={92} />

@@ -10,7 +10,11 @@ const READ_TIMEOUT_MS = 8_000;
 export const WRITE_TIMEOUT_MS = 25_000;
 const UPLOAD_TIMEOUT_MS = 90_000;
 
-const UPLOADS: EndpointKey[] = ['POST /me/licence', 'PUT /trips/:id/photo'];
+const UPLOADS: EndpointKey[] = [
+  'POST /me/licence',
+  'PUT /trips/:id/photo',
+  'PUT /damage-reports/:id/photo',
+];
 
 interface Dependencies extends ServerSettings {
   token: string | null;

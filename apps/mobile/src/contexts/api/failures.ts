@@ -5,6 +5,11 @@ export function toApiError(cause: unknown): ApiError {
   return cause instanceof ApiError ? cause : ApiError.unanswered(i18n.t('common.noAnswer'));
 }
 
+/** Our own service could not serve the call, which then counts as no attempt. */
+export function isOutage(error: unknown): boolean {
+  return error instanceof ApiError && error.status === 503;
+}
+
 /** For a purchase that failed. A plain "try again" could lead the rider to pay twice. */
 export function warnIfUnanswered(error: ApiError): never {
   throw error.isUnanswered ? ApiError.unanswered(i18n.t('wallet.mayHavePaid')) : error;

@@ -3,6 +3,7 @@ import { DurableQueue } from './DurableQueue';
 
 const KEY = 'queue';
 const job = { tripId: 'trip-1' };
+const idOf = ({ tripId }: typeof job) => tripId;
 
 beforeEach(async () => {
   jest.useFakeTimers();
@@ -11,7 +12,7 @@ beforeEach(async () => {
 afterEach(() => jest.useRealTimers());
 
 test('a job is in storage by the time it is first sent', async () => {
-  const queue = new DurableQueue(KEY);
+  const queue = new DurableQueue(KEY, idOf);
   const seen: unknown[] = [];
   queue.run(async () => void seen.push(await AsyncStorage.getItem(KEY)));
   await queue.add(job);
@@ -22,7 +23,7 @@ test('a job is in storage by the time it is first sent', async () => {
 });
 
 test('a failing job is retried ever more slowly, but never less than once a minute', async () => {
-  const queue = new DurableQueue(KEY);
+  const queue = new DurableQueue(KEY, idOf);
   await queue.add(job);
   const start = Date.now();
   const triedAtSeconds: number[] = [];
@@ -36,8 +37,8 @@ test('a failing job is retried ever more slowly, but never less than once a minu
 });
 
 test('jobs outlive a restart, and one that fails holds up no other', async () => {
-  await new DurableQueue(KEY).add(job);
-  const restarted = new DurableQueue(KEY);
+  await new DurableQueue(KEY, idOf).add(job);
+  const restarted = new DurableQueue(KEY, idOf);
   await restarted.add({ tripId: 'trip-2' });
   const stop = restarted.run(async ({ tripId }) => {
     if (tripId === job.tripId) throw new Error('No network');
@@ -49,7 +50,7 @@ test('jobs outlive a restart, and one that fails holds up no other', async () =>
 });
 
 test('a newer job for the same trip survives the delivery of the one that it replaced', async () => {
-  const queue = new DurableQueue<{ tripId: string; take: number }>(KEY);
+  const queue = new DurableQueue<{ tripId: string; take: number }>(KEY, idOf);
   const finishers: (() => void)[] = [];
   queue.run(() => new Promise((resolve) => finishers.push(resolve)));
   await queue.add({ ...job, take: 1 });

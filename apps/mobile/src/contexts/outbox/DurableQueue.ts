@@ -12,10 +12,10 @@ export function isFinalRefusal(error: unknown): error is ApiError {
 }
 
 /**
- * At most one job a trip, written to storage before it is sent and retried until `deliver`
+ * At most one job an id, written to storage before it is sent and retried until `deliver`
  * resolves. A job that can never succeed must therefore resolve too.
  */
-export class DurableQueue<Job extends { tripId: string }> {
+export class DurableQueue<Job> {
   private jobs: readonly Job[] = [];
   private readonly listeners = new Set<() => void>();
   private readonly sending = new Set<Job>();
@@ -24,7 +24,10 @@ export class DurableQueue<Job extends { tripId: string }> {
   private retryMs = FIRST_RETRY_MS;
   private retryTimer?: ReturnType<typeof setTimeout>;
 
-  constructor(private readonly storageKey: string) {
+  constructor(
+    private readonly storageKey: string,
+    private readonly idOf: (job: Job) => string,
+  ) {
     this.loading = AsyncStorage.getItem(storageKey).then((stored) => {
       if (stored) this.publish(JSON.parse(stored) as Job[]);
     });
@@ -50,9 +53,16 @@ export class DurableQueue<Job extends { tripId: string }> {
 
   /** Resolves once the job is stored. */
   async add(job: Job): Promise<void> {
-    await this.update((jobs) => [...jobs.filter(({ tripId }) => tripId !== job.tripId), job]);
+    await this.update((jobs) => [
+      ...jobs.filter((other) => this.idOf(other) !== this.idOf(job)),
+      job,
+    ]);
     this.retryMs = FIRST_RETRY_MS;
     this.sendAll();
+  }
+
+  remove(id: string): Promise<void> {
+    return this.update((jobs) => jobs.filter((job) => this.idOf(job) !== id));
   }
 
   clear(): Promise<void> {

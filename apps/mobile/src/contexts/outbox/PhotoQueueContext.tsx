@@ -1,6 +1,6 @@
-import type { ApiClient } from '@scooter/core/client';
 import {
   createContext,
+  useCallback,
   useEffect,
   useMemo,
   useState,
@@ -10,69 +10,66 @@ import {
 import type { ProviderProps } from '../../types/ui';
 import { ApiContext } from '../api/ApiContext';
 import { ConnectionContext } from '../connection/ConnectionContext';
+import { SessionContext } from '../session/SessionContext';
 import { useRequired } from '../useRequired';
-import { DurableQueue, isFinalRefusal } from './DurableQueue';
+import { DurableQueue } from './DurableQueue';
 import { photoStore } from './photoStore';
-
-interface QueuedPhoto {
-  tripId: string;
-  /** Good for this trip's photo alone, so the upload needs no sign-in. */
-  uploadToken: string | null;
-  name: string;
-}
+import { sendPhoto, subjectId, type PhotoSubject, type QueuedPhoto } from './sendPhoto';
 
 export interface PhotoQueue {
-  waitingTripIds: string[];
+  /** The trips and reports whose photo has not arrived yet. */
+  waitingIds: string[];
   /** Resolves once the photo is safe on this device. */
-  add: (trip: Omit<QueuedPhoto, 'name'>, cameraUri: string) => Promise<void>;
+  add: (subject: PhotoSubject, cameraUri: string) => Promise<void>;
+  drop: (id: string) => Promise<void>;
   clear: () => Promise<void>;
 }
 
 export const PhotoQueueContext = createContext<PhotoQueue | undefined>(undefined);
 
-async function upload(api: ApiClient, { tripId, uploadToken, name }: QueuedPhoto): Promise<void> {
-  const body = await photoStore.read(name);
-  if (!body) return;
-  const options = { token: uploadToken ?? undefined, contentType: 'image/jpeg' };
-  try {
-    await api.call('PUT /trips/:id/photo', { params: { id: tripId }, body }, options);
-  } catch (error) {
-    if (!isFinalRefusal(error)) throw error;
-  }
-  await photoStore.remove(name);
-}
-
 async function discard(photos: readonly QueuedPhoto[]): Promise<void> {
   await Promise.all(photos.map(({ name }) => photoStore.remove(name)));
 }
 
-/** Parking photos on their way to the server. They outlive a restart and a sign-out. */
+/** Photos on their way to the server. They outlive a restart and a sign-out. */
 export function PhotoQueueProvider({ children }: ProviderProps): ReactElement {
   const api = useRequired(ApiContext);
   const hasConnection = useRequired(ConnectionContext);
-  const [queue] = useState(() => new DurableQueue<QueuedPhoto>('lampo.photoQueue'));
+  const isSignedIn = Boolean(useRequired(SessionContext).token);
+  const [queue] = useState(() => new DurableQueue<QueuedPhoto>('lampo.photoQueue', subjectId));
   const photos = useSyncExternalStore(queue.subscribe, queue.getJobs);
 
   useEffect(() => {
-    if (hasConnection) return queue.run((photo) => upload(api, photo));
-  }, [queue, api, hasConnection]);
+    if (hasConnection) return queue.run((photo) => sendPhoto(api, photo, isSignedIn));
+  }, [queue, api, hasConnection, isSignedIn]);
+
+  const drop = useCallback(
+    async (id: string) => {
+      const dropped = queue.getJobs().filter((photo) => subjectId(photo) === id);
+      await queue.remove(id);
+      await discard(dropped);
+    },
+    [queue],
+  );
 
   const photoQueue = useMemo<PhotoQueue>(
     () => ({
-      waitingTripIds: photos.map(({ tripId }) => tripId),
-      async add(trip, cameraUri) {
-        const replaced = photos.filter(({ tripId }) => tripId === trip.tripId);
-        const name = `parking-${trip.tripId}-${Date.now()}.jpg`;
+      waitingIds: photos.map(subjectId),
+      async add(subject, cameraUri) {
+        const id = subjectId(subject);
+        const replaced = photos.filter((photo) => subjectId(photo) === id);
+        const name = `photo-${id}-${Date.now()}.jpg`;
         await photoStore.save(name, cameraUri);
-        await queue.add({ ...trip, name });
+        await queue.add({ ...subject, name });
         await discard(replaced);
       },
+      drop,
       async clear() {
         await queue.clear();
         await discard(photos);
       },
     }),
-    [queue, photos],
+    [queue, photos, drop],
   );
   return <PhotoQueueContext value={photoQueue}>{children}</PhotoQueueContext>;
 }

@@ -8,6 +8,7 @@ import type {
 } from '@tanstack/react-query-persist-client';
 import Constants from 'expo-constants';
 import { PERSISTED_KEYS } from './persistedKeys';
+import { upgradeCache } from './upgradeCache';
 
 const STORAGE_KEY = 'lampo.cache';
 const KEEP_MS = 7 * 24 * 60 * 60 * 1000;
@@ -37,10 +38,12 @@ export function createQueryClient(): QueryClient {
 }
 
 export function createAccountCache(token: string): AccountCache {
+  const release = String(Constants.expoConfig?.version);
   let isOpen = false;
   const persister = createAsyncStoragePersister({
     key: STORAGE_KEY,
     serialize: serializeLastGoodData,
+    deserialize: (saved) => upgradeCache(JSON.parse(saved) as PersistedClient, release),
     storage: {
       getItem: (key) => AsyncStorage.getItem(key),
       setItem: (key, value) => (isOpen ? AsyncStorage.setItem(key, value) : undefined),
@@ -53,8 +56,8 @@ export function createAccountCache(token: string): AccountCache {
     persistOptions: {
       persister: skipUnchanged(persister),
       maxAge: KEEP_MS,
-      // What another release or another sign-in saved is thrown away.
-      buster: `${Constants.expoConfig?.version} ${token.slice(-TOKEN_TAG_LENGTH)}`,
+      // What another sign-in saved is thrown away, as is another release's unless it was upgraded.
+      buster: `${release} ${token.slice(-TOKEN_TAG_LENGTH)}`,
       dehydrateOptions: {
         shouldDehydrateQuery: ({ queryKey, state }) =>
           state.data !== undefined && PERSISTED_KEYS.includes(queryKey[0]),

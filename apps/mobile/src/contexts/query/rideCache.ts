@@ -11,6 +11,10 @@ export const NO_RIDE: Ride = { reservation: null, trip: null };
 
 export const tripKey = (tripId: string): string[] => ['trip', tripId];
 
+export function cachedTrip(queryClient: QueryClient): Trip | undefined {
+  return queryClient.getQueryData<Ride>(RIDE_KEY)?.trip ?? undefined;
+}
+
 export async function storeRide(queryClient: QueryClient, ride: Ride): Promise<void> {
   // A poll that began before the change must not undo it.
   await queryClient.cancelQueries({ queryKey: RIDE_KEY });
@@ -22,7 +26,7 @@ export async function storeTrip(queryClient: QueryClient, trip: Trip): Promise<v
   if (isLiveTrip(trip.state)) return storeRide(queryClient, { reservation: null, trip });
   await queryClient.cancelQueries({ queryKey: tripKey(trip.id) });
   queryClient.setQueryData(tripKey(trip.id), trip);
-  if (queryClient.getQueryData<Ride>(RIDE_KEY)?.trip?.id === trip.id) {
+  if (cachedTrip(queryClient)?.id === trip.id) {
     await storeRide(queryClient, NO_RIDE);
   }
   void queryClient.invalidateQueries({ queryKey: TRIPS_KEY });

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { TripHistoryScreen } from '../history/TripHistoryScreen';
 import { MapScreen } from '../map/MapScreen';
+import { DisputeScreen } from '../ride/DisputeScreen';
+import { FaultReportScreen } from '../ride/FaultReportScreen';
 import { ReceiptScreen } from '../ride/ReceiptScreen';
 import { RideScreen } from '../ride/RideScreen';
-import { TripReportScreen } from '../ride/TripReportScreen';
 import { Stack } from './Stack';
 
 export function rideScreens(): ReactElement {
@@ -14,7 +15,8 @@ export function rideScreens(): ReactElement {
       <Stack.Group screenOptions={{ presentation: 'fullScreenModal', gestureEnabled: false }}>
         <Stack.Screen name="Ride" component={RideScreen} />
         <Stack.Screen name="Receipt" component={ReceiptScreen} />
-        <Stack.Screen name="TripReport" component={TripReportScreen} />
+        <Stack.Screen name="FaultReport" component={FaultReportScreen} />
+        <Stack.Screen name="Dispute" component={DisputeScreen} />
       </Stack.Group>
     </>
   );

@@ -1,34 +1,46 @@
-import { faLock } from '@fortawesome/free-solid-svg-icons/faLock';
+import { faPersonWalking } from '@fortawesome/free-solid-svg-icons/faPersonWalking';
 import type { Trip } from '@scooter/core/api';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ReportFaultButton } from '../../components/fault/ReportFaultButton';
 import { Dock } from '../../components/map/Dock';
 import { MapLayout } from '../../components/map/MapLayout';
+import { awayFromVehicle } from '../../components/ride/awayFromVehicle';
+import { ParkingBadge } from '../../components/ride/ParkingBadge';
+import { PauseSwitch } from '../../components/ride/PauseSwitch';
 import { RideFailure } from '../../components/ride/RideFailure';
 import { RideMap } from '../../components/ride/RideMap';
 import { Slider } from '../../components/ride/Slider';
+import { TopCaseButton } from '../../components/ride/TopCaseButton';
+import { TripNotices } from '../../components/ride/TripNotices';
 import { TripPanel } from '../../components/ride/TripPanel';
 import { TripToolbar } from '../../components/ride/TripToolbar';
+import { ButtonRow } from '../../components/ui/ButtonRow';
 import { DoubleTapShield } from '../../components/ui/DoubleTapShield';
 import { Notice } from '../../components/ui/Notice';
-import { SwitchRow } from '../../components/ui/SwitchRow';
+import { Fact } from '../../components/vehicle/Fact';
 import { useVehicleFollowingRider } from '../../hooks/sandbox/useSimulatedVehicle';
 import { useAppConfig } from '../../hooks/useAppConfig';
 import { useFinishes } from '../../hooks/useFinishes';
 import { useFormat } from '../../hooks/useFormat';
 import { useHasConnection } from '../../hooks/useHasConnection';
-import { useMayPark } from '../../hooks/useMayPark';
+import { useParkingIndex } from '../../hooks/useParking';
 import { usePosition } from '../../hooks/usePosition';
-import { usePark, useVehicleCommand } from '../../hooks/useTripActions';
+import { usePark, useTopCase, useVehicleCommand } from '../../hooks/useTripActions';
 import { useWallet } from '../../hooks/useWallet';
 import { useZones } from '../../hooks/useZones';
 
 interface ActiveTripScreenProps {
   trip: Trip;
   onMenu: () => void;
+  onReportFault: () => void;
 }
 
-export function ActiveTripScreen({ trip, onMenu }: ActiveTripScreenProps): ReactElement {
+export function ActiveTripScreen({
+  trip,
+  onMenu,
+  onReportFault,
+}: ActiveTripScreenProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const hasConnection = useHasConnection();
@@ -36,17 +48,14 @@ export function ActiveTripScreen({ trip, onMenu }: ActiveTripScreenProps): React
   const zones = useZones(trip.cityId);
   const styleUrl = useAppConfig().data?.mapStyleUrl;
   const { data: wallet } = useWallet(trip.currency);
-  const mayPark = useMayPark(zones, { vehicle: trip.vehicle, phone: position });
+  const parking = { index: useParkingIndex(zones), trip, phone: position };
   const command = useVehicleCommand(trip.id);
   const park = usePark(trip);
+  const topCase = useTopCase(trip.id);
   const { refusal, forgetRefusal } = useFinishes();
   useVehicleFollowingRider(trip, position);
 
   const isPaused = trip.state === 'paused';
-  const lastPause = trip.timeline.findLast(
-    ({ kind }) => kind === 'paused' || kind === 'auto_paused',
-  );
-  const wasAutoPaused = isPaused && lastPause?.kind === 'auto_paused';
   // While it is ridden the vehicle is where the phone is, which is known sooner, and with no connection.
   const rider = isPaused ? null : position;
   const vehicle = useMemo(
@@ -54,7 +63,12 @@ export function ActiveTripScreen({ trip, onMenu }: ActiveTripScreenProps): React
       trip.vehicle && (rider ? { ...trip.vehicle, lat: rider.lat, lng: rider.lng } : trip.vehicle),
     [trip.vehicle, rider],
   );
-  const pausedRate = format.money(trip.tariff.pausedPerMinuteCents, trip.currency);
+  const away = awayFromVehicle(trip, position);
+  const awayM = away?.distanceM;
+  const walk = useMemo(
+    () => (awayM && position && vehicle ? [position, vehicle] : undefined),
+    [awayM, position, vehicle],
+  );
 
   const slider = (
     <Slider
@@ -71,32 +85,41 @@ export function ActiveTripScreen({ trip, onMenu }: ActiveTripScreenProps): React
 
   return (
     <MapLayout
-      map={(inset) => vehicle && <RideMap {...{ vehicle, position, zones, inset, styleUrl }} />}
+      map={(inset) =>
+        vehicle && <RideMap {...{ vehicle, position, zones, walk, inset, styleUrl }} />
+      }
       top={
         <>
           <TripPanel trip={trip} wallet={wallet} />
-          <TripToolbar mayPark={mayPark} onMenu={onMenu} />
+          <TripToolbar onMenu={onMenu}>
+            <ParkingBadge {...parking} />
+          </TripToolbar>
         </>
       }
       bottom={
         <Dock action={slider}>
-          <RideFailure actions={[park, command]} />
+          <RideFailure actions={[park, command, topCase]} />
           {refusal !== undefined && <Notice message={refusal} />}
-          {wasAutoPaused && <Notice tone="info" message={t('ride.trip.autoPaused')} />}
-          <SwitchRow
-            icon={faLock}
-            title={t('ride.trip.pause')}
-            detail={
-              command.isPending
-                ? t('ride.waitingForVehicle')
-                : t('ride.trip.pauseRate', { price: pausedRate })
-            }
-            value={isPaused}
-            disabled={!hasConnection}
-            onChange={(pause) => {
-              if (!command.isPending && !park.isPending) command.mutate(pause ? 'pause' : 'resume');
+          <TripNotices {...parking} />
+          {awayM ? (
+            <Fact
+              icon={faPersonWalking}
+              color="text"
+              text={t('ride.trip.wayBack', { distance: format.distance(awayM) })}
+            />
+          ) : null}
+          <PauseSwitch
+            trip={trip}
+            away={away}
+            isWaiting={command.isPending}
+            onCommand={(asked) => {
+              if (!park.isPending) command.mutate(asked);
             }}
           />
+          <ButtonRow>
+            {trip.vehicleType === 'scooter' && <TopCaseButton topCase={topCase} />}
+            <ReportFaultButton onPress={onReportFault} />
+          </ButtonRow>
           <DoubleTapShield />
         </Dock>
       }

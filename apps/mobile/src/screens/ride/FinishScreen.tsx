@@ -3,9 +3,13 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PhotoCapture } from '../../components/camera/PhotoCapture';
+import { awayFromVehicle } from '../../components/ride/awayFromVehicle';
+import { FarResumeDialog } from '../../components/ride/FarResumeDialog';
 import { Meter } from '../../components/ride/Meter';
 import { RideFailure } from '../../components/ride/RideFailure';
+import { TopCaseButton } from '../../components/ride/TopCaseButton';
 import { Button } from '../../components/ui/Button';
+import { ButtonRow } from '../../components/ui/ButtonRow';
 import { Checkbox } from '../../components/ui/Checkbox';
 import { Notice } from '../../components/ui/Notice';
 import { Panel } from '../../components/ui/Panel';
@@ -16,7 +20,7 @@ import { useFinishes } from '../../hooks/useFinishes';
 import { useFinishTrip } from '../../hooks/useFinishTrip';
 import { useHasConnection } from '../../hooks/useHasConnection';
 import { usePosition } from '../../hooks/usePosition';
-import { useVehicleCommand } from '../../hooks/useTripActions';
+import { useTopCase, useVehicleCommand } from '../../hooks/useTripActions';
 
 /** The shutter needs no connection: the spot has been checked, and the photo stops the meter. */
 export function FinishScreen({ trip }: { trip: Trip }): ReactElement {
@@ -26,9 +30,19 @@ export function FinishScreen({ trip }: { trip: Trip }): ReactElement {
   const { refusal } = useFinishes();
   const finish = useFinishTrip(trip);
   const command = useVehicleCommand(trip.id);
-  const carriesHelmets = trip.vehicleType === 'scooter';
-  const [areHelmetsStored, setHelmetsStored] = useState(!carriesHelmets);
+  const topCase = useTopCase(trip.id);
+  const hasTopCase = trip.vehicleType === 'scooter';
+  const asksForHelmets = hasTopCase && !trip.reportedParts.includes('helmet');
+  const [areHelmetsStored, setHelmetsStored] = useState(false);
+  const [isAskingToResume, setAskingToResume] = useState(false);
+  const away = awayFromVehicle(trip, position);
+  if (isAskingToResume && !away) setAskingToResume(false);
   useVehicleFollowingRider(trip, position);
+
+  function resume(): void {
+    setAskingToResume(false);
+    command.mutate('resume');
+  }
 
   return (
     <Screen title={t('ride.finish.title')} scroll={false}>
@@ -36,17 +50,21 @@ export function FinishScreen({ trip }: { trip: Trip }): ReactElement {
         <Panel style={styles.meter}>
           <Meter trip={trip} compact />
         </Panel>
-        <RideFailure actions={[command]} />
+        <RideFailure actions={[command, topCase]} />
         {refusal !== undefined && <Notice message={refusal} />}
       </View>
       <PhotoCapture
         frame="vehicle"
         hint={t('ride.finish.hint')}
         shutterLabel={t('ride.finish.shutter')}
-        disabledReason={areHelmetsStored ? undefined : t('ride.finish.helmetFirst')}
-        onCapture={(uri, takenAt) => finish.mutateAsync({ uri, takenAt, position })}
+        disabledReason={
+          asksForHelmets && !areHelmetsStored ? t('ride.finish.helmetFirst') : undefined
+        }
+        onCapture={(uri, takenAt) =>
+          finish.mutateAsync({ uri, takenAt, position, helmetStored: areHelmetsStored })
+        }
       >
-        {carriesHelmets && (
+        {asksForHelmets && (
           <Checkbox
             label={t('ride.finish.helmet')}
             checked={areHelmetsStored}
@@ -54,14 +72,21 @@ export function FinishScreen({ trip }: { trip: Trip }): ReactElement {
           />
         )}
       </PhotoCapture>
-      <Button
-        variant="quiet"
-        label={t('ride.finish.back')}
-        busy={command.isPending}
-        disabled={!hasConnection || finish.isPending}
-        onPress={() => command.mutate('resume')}
-        style={styles.back}
-      />
+      <View style={styles.actions}>
+        <ButtonRow>
+          {hasTopCase && <TopCaseButton topCase={topCase} variant="quiet" />}
+          <Button
+            variant="quiet"
+            label={t('ride.finish.back')}
+            busy={command.isPending}
+            disabled={!hasConnection || finish.isPending}
+            onPress={away ? () => setAskingToResume(true) : resume}
+          />
+        </ButtonRow>
+      </View>
+      {isAskingToResume && away && (
+        <FarResumeDialog away={away} onConfirm={resume} onCancel={() => setAskingToResume(false)} />
+      )}
     </Screen>
   );
 }
@@ -69,5 +94,5 @@ export function FinishScreen({ trip }: { trip: Trip }): ReactElement {
 const styles = StyleSheet.create({
   status: { paddingHorizontal: space.lg, gap: space.sm },
   meter: { paddingVertical: space.sm },
-  back: { marginTop: -space.sm, marginBottom: space.sm },
+  actions: { paddingHorizontal: space.lg, marginTop: -space.sm, marginBottom: space.sm },
 });

@@ -8,6 +8,7 @@ import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Panel } from '../../components/ui/Panel';
 import { Screen } from '../../components/ui/Screen';
+import { useFinishes } from '../../hooks/useFinishes';
 import { useFormat } from '../../hooks/useFormat';
 import { useHasConnection } from '../../hooks/useHasConnection';
 import { useSupport } from '../../hooks/useSupport';
@@ -23,7 +24,8 @@ export function LockingScreen({ trip, photoTakenAt }: LockingScreenProps): React
   const hasConnection = useHasConnection();
   const support = useSupport();
   const time = useFormat().time(photoTakenAt);
-  const stage = hasConnection ? 'locking' : 'kept';
+  const stageOnline = useFinishes().isHeldUp ? 'outage' : 'locking';
+  const stage = hasConnection ? stageOnline : 'kept';
 
   return (
     <Screen

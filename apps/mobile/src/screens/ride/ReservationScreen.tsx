@@ -4,7 +4,7 @@ import { distanceM } from '@scooter/core';
 import type { Reservation } from '@scooter/core/api';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ReportFaultButton } from '../../components/fault/ReportFaultButton';
 import { Dock } from '../../components/map/Dock';
 import { MapLayout } from '../../components/map/MapLayout';
 import { ReservationPanel } from '../../components/ride/ReservationPanel';
@@ -14,9 +14,9 @@ import { Slider } from '../../components/ride/Slider';
 import { TripToolbar } from '../../components/ride/TripToolbar';
 import { Walk } from '../../components/ride/Walk';
 import { Button } from '../../components/ui/Button';
+import { ButtonRow } from '../../components/ui/ButtonRow';
 import { DoubleTapShield } from '../../components/ui/DoubleTapShield';
 import { SettingsOpener } from '../../components/ui/SettingsOpener';
-import { space } from '../../contexts/theme/tokens';
 import { useAppConfig } from '../../hooks/useAppConfig';
 import { useHasConnection } from '../../hooks/useHasConnection';
 import { usePosition } from '../../hooks/usePosition';
@@ -28,12 +28,14 @@ import { useZones } from '../../hooks/useZones';
 interface ReservationScreenProps {
   reservation: Reservation;
   onMenu: () => void;
+  onReportFault: () => void;
   onCancelled: () => void;
 }
 
 export function ReservationScreen({
   reservation,
   onMenu,
+  onReportFault,
   onCancelled,
 }: ReservationScreenProps): ReactElement {
   const { id, vehicle } = reservation;
@@ -82,7 +84,7 @@ export function ReservationScreen({
               )}
             </SettingsOpener>
           )}
-          <View style={styles.actions}>
+          <ButtonRow>
             <Button
               variant="secondary"
               icon={horn.isSuccess ? faCheck : faBullhorn}
@@ -90,7 +92,6 @@ export function ReservationScreen({
               busy={horn.isPending}
               disabled={!hasConnection}
               onPress={() => horn.mutate()}
-              style={styles.action}
             />
             <Button
               variant="secondary"
@@ -99,17 +100,12 @@ export function ReservationScreen({
               busy={cancel.isPending}
               disabled={!hasConnection || begin.isPending}
               onPress={() => cancel.mutate()}
-              style={styles.action}
             />
-          </View>
+            <ReportFaultButton disabled={begin.isPending} onPress={onReportFault} />
+          </ButtonRow>
           <DoubleTapShield />
         </Dock>
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
-  action: { flexGrow: 1 },
-});

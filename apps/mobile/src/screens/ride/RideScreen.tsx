@@ -1,3 +1,4 @@
+import type { VehicleType } from '@scooter/core';
 import type { Trip } from '@scooter/core/api';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { BackHandler, StyleSheet } from 'react-native';
@@ -6,6 +7,7 @@ import { NO_RIDE } from '../../contexts/query/rideCache';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useFinishes } from '../../hooks/useFinishes';
 import { isUnderWay, useRide } from '../../hooks/useRide';
+import type { FaultSource } from '../../types/fault';
 import type { ScreenProps } from '../../types/navigation';
 import { ActiveTripScreen } from './ActiveTripScreen';
 import { FinishScreen } from './FinishScreen';
@@ -35,14 +37,24 @@ export function RideScreen({ navigation }: ScreenProps<'Ride'>): ReactElement {
   useAndroidBack(isLive ? () => BackHandler.exitApp() : undefined);
   const openMenu = (): void => navigation.navigate('Drawer');
   const close = (): void => navigation.popTo('Map');
+  const reporter = (from: FaultSource, id: string, vehicleType: VehicleType) => (): void =>
+    navigation.navigate('FaultReport', { from, id, vehicleType });
 
   function tripScreen(trip: Trip): ReactNode {
+    const { id, vehicleType } = trip;
     const finish = kept.find(({ tripId }) => tripId === trip.id);
     if (finish) return <LockingScreen trip={trip} photoTakenAt={finish.photoTakenAt} />;
     if (!isLive) return <TripEndedScreen tripId={trip.id} onDone={close} />;
-    if (trip.state === 'starting') return <TripStartScreen trip={trip} />;
+    if (trip.state === 'starting')
+      return <TripStartScreen trip={trip} onReportFault={reporter('checklist', id, vehicleType)} />;
     if (trip.state === 'finishing') return <FinishScreen trip={trip} />;
-    return <ActiveTripScreen trip={trip} onMenu={openMenu} />;
+    return (
+      <ActiveTripScreen
+        trip={trip}
+        onMenu={openMenu}
+        onReportFault={reporter('trip', id, vehicleType)}
+      />
+    );
   }
 
   function screen(): ReactNode {
@@ -50,7 +62,14 @@ export function RideScreen({ navigation }: ScreenProps<'Ride'>): ReactElement {
     if (trip) return tripScreen(trip);
     if (!reservation) return null;
     if (isLive)
-      return <ReservationScreen reservation={reservation} onMenu={openMenu} onCancelled={close} />;
+      return (
+        <ReservationScreen
+          reservation={reservation}
+          onMenu={openMenu}
+          onReportFault={reporter('reservation', reservation.id, reservation.vehicle.type)}
+          onCancelled={close}
+        />
+      );
     return <ReservationOverScreen reservation={reservation} onDone={close} />;
   }
 

@@ -10,6 +10,7 @@ import { PaymentLines } from '../../components/receipt/PaymentLines';
 import { ReceiptNotices } from '../../components/receipt/ReceiptNotices';
 import { ReceiptPanel } from '../../components/receipt/ReceiptPanel';
 import { Timeline } from '../../components/receipt/Timeline';
+import { CalledOff } from '../../components/ride/CalledOff';
 import { Outcome } from '../../components/ride/Outcome';
 import { Button } from '../../components/ui/Button';
 import { ListRow } from '../../components/ui/ListRow';
@@ -35,10 +36,14 @@ export function TripEndedScreen({ tripId, onDone }: TripEndedScreenProps): React
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
   if (trip && !trip.startAt) {
-    const cause = trip.endReason === 'no_unlock' ? 'noUnlock' : 'lapsed';
+    const { endReason } = trip;
+    const vehicle = { type: trip.vehicleType, plate: trip.plate };
+    if (endReason === 'fault' || endReason === 'withdrawn')
+      return <CalledOff vehicle={vehicle} reason={endReason} onDone={onDone} />;
+    const cause = endReason === 'no_unlock' ? 'noUnlock' : 'lapsed';
     return (
       <Outcome
-        vehicle={{ type: trip.vehicleType, plate: trip.plate }}
+        vehicle={vehicle}
         title={t(`ride.start.${cause}Title`)}
         message={t(`ride.start.${cause}`)}
         action={cause === 'noUnlock' ? support : undefined}
@@ -59,9 +64,8 @@ export function TripEndedScreen({ tripId, onDone }: TripEndedScreenProps): React
 function ReceiptBody({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation<ScreenProps<'Receipt'>['navigation']>();
-  const isPhotoQueued = usePhotoQueue().waitingTripIds.includes(trip.id);
-  const report = (kind: 'damage' | 'dispute'): void =>
-    navigation.navigate('TripReport', { tripId: trip.id, kind });
+  const isPhotoQueued = usePhotoQueue().waitingIds.includes(trip.id);
+  const { id, vehicleType } = trip;
 
   return (
     <>
@@ -77,14 +81,14 @@ function ReceiptBody({ trip }: { trip: Trip }): ReactElement {
       <View>
         <ListRow
           icon={faScrewdriverWrench}
-          title={t('receipt.report.damage.title')}
-          onPress={() => report('damage')}
+          title={t('fault.damageTitle')}
+          onPress={() => navigation.navigate('FaultReport', { from: 'receipt', id, vehicleType })}
         />
-        {!trip.dispute && (
+        {!trip.dispute && trip.waiver !== 'review' && (
           <ListRow
             icon={faScaleBalanced}
             title={t('receipt.report.dispute.title')}
-            onPress={() => report('dispute')}
+            onPress={() => navigation.navigate('Dispute', { tripId: id })}
           />
         )}
       </View>
