@@ -1,23 +1,25 @@
 import { LOW_RANGE_KM } from '@scooter/core';
-import type { Trip } from '@scooter/core/api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { useParkingVerdict, type ParkingQuestion } from '../../hooks/useParking';
 import { Notice } from '../ui/Notice';
+import { awayFromVehicle } from './awayFromVehicle';
 import { pauseLimit } from './pauseLimit';
 
-function PauseNotices({ trip }: { trip: Trip }): ReactNode {
+function PauseNotices({ trip, phone }: ParkingQuestion): ReactNode {
   const { t } = useTranslation();
   const format = useFormat();
   const { locked, resumableUntil, timeline } = trip;
   const isNearLimit = pauseLimit(trip, useNow()) !== undefined;
   const lastPause = timeline.findLast(({ kind }) => kind === 'paused' || kind === 'auto_paused');
+  // On a small phone the way back needs the room more than the reason for the pause does.
+  const showsWayBack = Boolean(awayFromVehicle(trip, phone)?.distanceM);
   return (
     <>
       {!locked && <Notice tone="warning" message={t('ride.trip.notLocked')} />}
-      {locked && lastPause?.kind === 'auto_paused' && (
+      {locked && lastPause?.kind === 'auto_paused' && !showsWayBack && (
         <Notice tone="info" message={t('ride.trip.autoPaused')} />
       )}
       {isNearLimit && resumableUntil && (
@@ -51,7 +53,7 @@ export function TripNotices(question: ParkingQuestion): ReactNode {
         />
       )}
       {hasLeftArea && <Notice tone="warning" message={t('ride.trip.leftArea')} />}
-      {trip.state === 'paused' && <PauseNotices trip={trip} />}
+      {trip.state === 'paused' && <PauseNotices {...question} />}
     </>
   );
 }
