@@ -44,7 +44,11 @@ test('a lock that never answers stops the meter at the photo and leads to suppor
   await expect(page.getByRole('alert')).toContainText('The meter has stopped', TWO_SILENCES);
   await expect(button(page, 'Contact support')).toBeVisible();
   await expect(page.getByText('Not billed')).toBeVisible();
-  expect((await readTrip(ride)).unbilledSeconds).toBeGreaterThanOrEqual(39);
+  const { endReason, endAt, unbilledSeconds, timeline } = await readTrip(ride);
+  const timeOf = (step: string) => timeline.find(({ kind }) => kind === step)!.at;
+  expect({ endReason, endAt }).toEqual({ endReason: 'no_lock', endAt: timeOf('photo_taken') });
+  const waitedMs = Date.parse(timeOf('lock_unanswered')) - Date.parse(endAt!);
+  expect(unbilledSeconds).toBe(Math.floor(waitedMs / 1000));
 });
 
 test('a trip that the server pauses and then ends says so', async ({ page, sandbox }) => {

@@ -1,4 +1,3 @@
-import type { Page } from '@playwright/test';
 import { offsetByM } from '@scooter/core';
 import { beginRide, cityNamed, freshVehicle, reserve } from '@scooter/sandbox/testing/ride';
 import { isOnMap, readTrip } from '@scooter/sandbox/testing/ride-checks';
@@ -20,15 +19,15 @@ import {
   takeParkingPhoto,
 } from './support/rider';
 import { expect, test } from './support/sandbox';
-
-const timer = (page: Page) => page.getByRole('timer');
+import { expectServersCost } from './support/street';
+import { expectTimerAgainst, timerSeconds } from './support/timer';
 
 test('reserving starts a 15:00 countdown and takes the pin off other riders’ maps', async ({
   page,
   browser,
   sandbox,
 }) => {
-  const { vehicle } = await openBesideVehicle(page, sandbox);
+  const { rider, vehicle } = await openBesideVehicle(page, sandbox);
   const onlooker = await browser.newPage();
   await openApp(onlooker, await sandbox.rider(), { at: vehicle });
   await openVehicle(onlooker, vehicle);
@@ -41,7 +40,10 @@ test('reserving starts a 15:00 countdown and takes the pin off other riders’ m
   await expectAccessible(page);
   await button(page, 'Reserve').click();
 
-  await expect(timer(page)).toHaveText(/15:00|14:[45]\d/);
+  await expect(page.getByRole('timer')).toBeVisible();
+  const { createdAt, expiresAt } = (await rider.call('GET /me/ride')).reservation!;
+  expect(Date.parse(expiresAt) - Date.parse(createdAt)).toBe(15 * 60_000);
+  await expectTimerAgainst(page, sandbox, expiresAt);
   await expect(pinOf(onlooker, vehicle)).toBeHidden();
   await expect(onlooker.getByText('This vehicle is no longer available.')).toBeVisible();
   await expect(button(onlooker, 'Reserve')).toBeDisabled();
@@ -133,11 +135,13 @@ test('a ride runs on the server’s clock, and its receipt is the unlock plus th
   await startTrip(page);
   const { trip } = await rider.call('GET /me/ride');
   expect(trip?.state).toBe('riding');
-  await expect(timer(page)).toHaveText(/00:(0[2-9]|[1-5]\d)/);
+  await expectTimerAgainst(page, sandbox, trip!.startAt!);
+  const shownSeconds = await timerSeconds(page);
+  await expect.poll(() => timerSeconds(page)).toBeGreaterThan(shownSeconds);
 
   await sandbox.advance(240);
-  await expect(timer(page)).toHaveText(/04:\d\d/);
-  await expect(page.getByRole('group', { name: 'Cost: €2.15' })).toBeVisible();
+  await expectTimerAgainst(page, sandbox, trip!.startAt!);
+  await expectServersCost(page, { rider, vehicle, trip: trip!, params: { id: trip!.id } });
   await expectAccessible(page);
   await slideToFinish(page);
   await expect(button(page, 'Take the parking photo')).toBeDisabled();
