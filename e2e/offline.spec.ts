@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { beginRide, reserve, standingAt } from '@scooter/sandbox/testing/ride';
 import { readTrip } from '@scooter/sandbox/testing/ride-checks';
 import { expectAccessible } from './support/accessibility';
-import { cutServer } from './support/network';
+import { cutServer, expectStored } from './support/network';
 import {
   button,
   expectReceipt,
@@ -16,9 +16,6 @@ import {
 import { expect, test } from './support/sandbox';
 
 const setOffline = (page: Page, isOffline: boolean) => page.context().setOffline(isOffline);
-
-const expectStored = (page: Page, key: string, text: string) =>
-  expect.poll(() => page.evaluate((name) => localStorage.getItem(name), key)).toContain(text);
 
 test('offline, the map greys the vehicles it knows, also after a restart, and reserves nothing', async ({
   page,

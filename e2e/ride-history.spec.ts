@@ -23,8 +23,6 @@ test('a receipt opens from the history, takes a damage report and can be dispute
 
   await button(page, 'Report damage').click();
   await page.getByRole('radio', { name: 'Mirrors' }).click();
-  await button(page, 'Send').click();
-  await expect(page.getByText('Tell us in a few words.')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('textbox').fill('The left one is loose');
   await button(page, 'Send').click();
@@ -35,6 +33,8 @@ test('a receipt opens from the history, takes a damage report and can be dispute
   expect(items).toContainEqual(expect.objectContaining({ tripId: ride.trip.id, part: 'mirrors' }));
 
   await button(page, 'This is wrong').click();
+  await button(page, 'Send').click();
+  await expect(page.getByText('Tell us in a few words.')).toBeVisible();
   await page.getByRole('textbox').fill('I rode for less');
   await button(page, 'Send').click();
   await button(page, 'Back to the receipt').click();

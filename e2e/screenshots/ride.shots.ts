@@ -51,8 +51,8 @@ tour('ride', async ({ app, page, sandbox }) => {
   await app.press('ride.finish.shutter');
   await app.shot('receipt', 'receipt.total');
 
-  await app.press('receipt.report.damage.title');
-  await app.shot('receipt-damage', 'receipt.report.partLabel');
+  await app.press('fault.damageTitle');
+  await app.shot('receipt-damage', 'fault.partLabel');
   await app.press('common.close');
   await app.press('receipt.report.dispute.title');
   await page.getByRole('textbox').fill('I rode for less');

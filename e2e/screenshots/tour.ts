@@ -13,7 +13,7 @@ const { i18n }: { i18n: I18n } = load('../../apps/mobile/src/contexts/language/i
 load('../../apps/mobile/src/contexts/sandbox/texts.ts').addSandboxTexts();
 
 const LOCALES = { en: 'en-GB', fr: 'fr-FR' };
-const VIEWPORTS = [PHONE.viewport, { width: 320, height: 568 }];
+const VIEWPORTS = [PHONE.viewport, { width: 375, height: 667 }, { width: 320, height: 568 }];
 
 function phoneLooks(language: string): Look[] {
   const plain = SCHEMES.flatMap((colorScheme) =>

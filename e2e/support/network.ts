@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 /** A phone has the app installed, so only the server is out of reach when it starts offline. */
 export const cutServer = (page: Page) =>
@@ -6,6 +6,9 @@ export const cutServer = (page: Page) =>
     (url) => !url.pathname.startsWith('/app/'),
     (route) => route.abort(),
   );
+
+export const expectStored = (page: Page, key: string, text: string) =>
+  expect.poll(() => page.evaluate((name) => localStorage.getItem(name), key)).toContain(text);
 
 export const STREET_CREDIT = 'Street makers';
 
