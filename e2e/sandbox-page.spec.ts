@@ -36,6 +36,7 @@ test('a newcomer with no GPS and no webcam rides from sign-up to receipt', async
   await press(phone, 'Add card');
   await press(phone, 'Save this card');
 
+  await phone.getByRole('radio', { name: 'Scooters' }).click();
   await press(phone, 'Nearest vehicles');
   await phone.getByRole('listitem').getByRole('button').last().click();
   await press(phone, 'Reserve');
