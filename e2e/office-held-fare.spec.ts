@@ -12,20 +12,8 @@ import {
   row,
   submit,
 } from './support/office';
-import { sandboxAfterOutage } from './support/outage';
-import { expect, test as base } from './support/sandbox';
-
-const test = base.extend<object, { outage: Awaited<ReturnType<typeof sandboxAfterOutage>> }>({
-  outage: [
-    async ({ sandboxFlags }, provide) => {
-      const outage = await sandboxAfterOutage(sandboxFlags, 3);
-      await provide(outage);
-      await outage.stop();
-    },
-    { scope: 'worker', timeout: 240_000 },
-  ],
-  sandbox: [({ outage }, provide) => provide(outage.sandbox), { scope: 'worker' }],
-});
+import { test } from './support/outage';
+import { expect } from './support/sandbox';
 
 test.use(OWN_DESK);
 
@@ -43,7 +31,7 @@ test('an alert leads to a held fare, of which staff charge a part', async ({
   sandbox,
   outage,
 }) => {
-  const { plate, id } = outage.trips[0];
+  const { plate, id } = outage.rides[0].trip;
   const admin = await sandbox.admin();
   await openOffice(page, admin, 'queues/alerts?kind=fare_review');
   await queueEntry(page, plate).click();
@@ -75,7 +63,7 @@ test('an alert leads to a held fare, of which staff charge a part', async ({
 });
 
 test('a held fare is charged in full', async ({ page, sandbox, outage }) => {
-  await openOffice(page, await sandbox.admin(), `trips/${outage.trips[1].id}`);
+  await openOffice(page, await sandbox.admin(), `trips/${outage.rides[1].trip.id}`);
   await endAndReview(page);
   const held = await fact(page, 'Held for review').innerText();
   await choose(page, 'All of it');
@@ -85,7 +73,7 @@ test('a held fare is charged in full', async ({ page, sandbox, outage }) => {
 });
 
 test('a held fare that was already paid is not charged', async ({ page, sandbox, outage }) => {
-  await openOffice(page, await sandbox.admin(), `trips/${outage.trips[2].id}`);
+  await openOffice(page, await sandbox.admin(), `trips/${outage.rides[2].trip.id}`);
   await endAndReview(page);
   await choose(page, 'Nothing');
   await submit(page, 'Settle fare');

@@ -21,10 +21,8 @@ import {
   answerWithOutage,
   euros,
   expectServersCost,
-  heldForReview,
   ONE_HOUR_TRIPS,
   RAISED_TARIFF,
-  rewriteTrip,
   withCity,
 } from './support/street';
 
@@ -110,24 +108,6 @@ test.describe('our outage', () => {
     await page.unrouteAll();
     await expectReceipt(page);
     expect((await readTrip(ride)).endReason).toBe('finished');
-  });
-
-  test('a fare held for review charges nothing, and cannot be disputed yet', async ({
-    page,
-    sandbox,
-  }) => {
-    await rewriteTrip(page, heldForReview);
-    await openTrip(page, await beginRide(sandbox));
-    await expect(page.getByText('No charge until our team has checked this fare')).toBeVisible();
-    await expect(page.getByRole('group', { name: 'Cost: €0.00' })).toBeVisible();
-
-    await finishTrip(page);
-    await expect(page.getByText(/Nothing is charged until our team/)).toBeVisible();
-    await expect(shown(page, 'Held for review')).toBeVisible();
-    await expect(shown(page, '7 h free of charge')).toBeVisible();
-    await expect(button(page, 'Report damage')).toBeVisible();
-    await expect(button(page, 'This is wrong')).toBeHidden();
-    await page.unrouteAll({ behavior: 'ignoreErrors' });
   });
 });
 

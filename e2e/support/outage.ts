@@ -1,8 +1,8 @@
 import { mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import type { Trip } from '@scooter/core/api';
-import { beginRide } from '@scooter/sandbox/testing/ride';
+import { beginRide, type Ride } from '@scooter/sandbox/testing/ride';
+import { test as base } from './sandbox';
 import { spawnSandbox } from './sandbox-process';
 
 const OUTAGE_MS = 7 * 3_600_000;
@@ -11,10 +11,10 @@ const OUTAGE_MS = 7 * 3_600_000;
 export async function sandboxAfterOutage(flags: string[], tripCount: number) {
   const dataDir = await mkdtemp(join(tmpdir(), 'scooter-sharing-e2e-'));
   const start = () => spawnSandbox([...flags, '--data', dataDir]);
-  const trips: Trip[] = [];
+  const rides: Ride[] = [];
   const before = await start();
   try {
-    while (trips.length < tripCount) trips.push((await beginRide(before)).trip);
+    while (rides.length < tripCount) rides.push(await beginRide(before));
     await before.advance(600);
   } finally {
     await before.stop();
@@ -28,5 +28,20 @@ export async function sandboxAfterOutage(flags: string[], tripCount: number) {
     await sandbox.stop();
     await rm(dataDir, { recursive: true, force: true, maxRetries: 3 });
   }
-  return { sandbox, trips, stop };
+  return { sandbox, rides, stop };
 }
+
+/** Runs on such a sandbox. Each test takes a ride of its own. */
+export const test = base.extend<object, { outage: Awaited<ReturnType<typeof sandboxAfterOutage>> }>(
+  {
+    outage: [
+      async ({ sandboxFlags }, provide) => {
+        const outage = await sandboxAfterOutage(sandboxFlags, 4);
+        await provide(outage);
+        await outage.stop();
+      },
+      { scope: 'worker', timeout: 240_000 },
+    ],
+    sandbox: [({ outage }, provide) => provide(outage.sandbox), { scope: 'worker' }],
+  },
+);

@@ -43,8 +43,8 @@ export function useVehicleCommand(id: string): TripAction<'start' | 'pause' | 'r
   const params = { id };
   return useTripAction((command) =>
     command === 'pause'
-      ? lostConnection.tell(id, (offlineSince) =>
-          askVehicle(() => api.call('POST /trips/:id/pause', { params, body: { offlineSince } })),
+      ? lostConnection.tell(id, (offline) =>
+          askVehicle(() => api.call('POST /trips/:id/pause', { params, body: offline })),
         )
       : askVehicle(() => api.call(`POST /trips/:id/${command}`, { params })),
   );
@@ -56,8 +56,8 @@ export function usePark(trip: Trip): TripAction<Position | null> {
   const vehicle = useSimulatedVehicle(trip);
   return useTripAction(async (position) => {
     await vehicle.bringTo(position);
-    return lostConnection.tell(trip.id, (offlineSince) => {
-      const body = { position: position ?? undefined, offlineSince };
+    return lostConnection.tell(trip.id, (offline) => {
+      const body = { position: position ?? undefined, ...offline };
       return api.call('POST /trips/:id/park', { params: { id: trip.id }, body });
     });
   });

@@ -8,8 +8,15 @@ interface Loss {
   tripId: string;
   /** On the server's clock. */
   since: string;
+  /** When the server was next heard. */
+  until?: string;
   /** The trip's distance when the server was next heard. Riding before that is the server's to judge. */
   distanceKm?: number;
+}
+
+export interface TimeOffline {
+  offlineSince?: string;
+  offlineUntil?: string;
 }
 
 type Progress = Pick<Trip, 'id' | 'distanceKm' | 'timeline'>;
@@ -27,29 +34,35 @@ export class LostConnection {
     .then((stored) => JSON.parse(stored ?? 'null') as Loss | null)
     .catch(() => null);
 
-  /** A connection that comes and goes counts from the first time that it went. */
+  /** The server takes one stretch, so a connection that comes and goes adds up into its last loss. */
   begin(tripId: string, at: number): void {
-    this.update((loss) => ({
-      tripId,
-      since: loss?.tripId === tripId ? loss.since : new Date(at).toISOString(),
-    }));
+    this.update((loss) => {
+      if (loss?.tripId !== tripId) return { tripId, since: new Date(at).toISOString() };
+      if (!loss.until) return loss;
+      const lostMs = Date.parse(loss.until) - Date.parse(loss.since);
+      return { tripId, since: new Date(at - lostMs).toISOString() };
+    });
   }
 
   /** Takes in what the server has just said of the live trip. */
-  follow(trip: Progress): void {
+  follow(trip: Progress, at: number): void {
     this.update((loss) => {
       if (loss?.tripId !== trip.id || hasRiddenOn(trip, loss)) return null;
-      return loss.distanceKm === undefined ? { ...loss, distanceKm: trip.distanceKm } : loss;
+      return loss.until
+        ? loss
+        : { ...loss, until: new Date(at).toISOString(), distanceKm: trip.distanceKm };
     });
   }
 
   /** Hands the time to a pause, park or finish, and forgets it once that call has succeeded. */
   async tell<Answer>(
     tripId: string,
-    call: (offlineSince: string | undefined) => Promise<Answer>,
+    call: (offline: TimeOffline) => Promise<Answer>,
   ): Promise<Answer> {
     const told = await this.loss;
-    const answer = await call(told?.tripId === tripId ? told.since : undefined);
+    const answer = await call(
+      told?.tripId === tripId ? { offlineSince: told.since, offlineUntil: told.until } : {},
+    );
     this.update((loss) => (loss?.tripId === tripId ? null : loss));
     return answer;
   }

@@ -29,9 +29,9 @@ export function LostConnectionProvider({ children }: ProviderProps): ReactElemen
         const isAnswer = event.type === 'updated' && event.action.type === 'success';
         if (!isAnswer || !matchQuery({ queryKey: RIDE_KEY }, event.query)) return;
         const trip = cachedTrip(queryClient);
-        if (trip) lostConnection.follow(trip);
+        if (trip) lostConnection.follow(trip, clock.now());
       }),
-    [queryClient, lostConnection],
+    [queryClient, lostConnection, clock],
   );
 
   return <LostConnectionContext value={lostConnection}>{children}</LostConnectionContext>;

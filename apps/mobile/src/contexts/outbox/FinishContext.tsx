@@ -14,6 +14,7 @@ import { ApiContext } from '../api/ApiContext';
 import { askVehicle, isVehicleSilent } from '../api/askVehicle';
 import { isOutage } from '../api/failures';
 import { ConnectionContext } from '../connection/ConnectionContext';
+import type { TimeOffline } from '../connection/LostConnection';
 import { LostConnectionContext } from '../connection/LostConnectionContext';
 import { cachedTrip, RIDE_KEY, storeTrip } from '../query/rideCache';
 import { SessionContext } from '../session/SessionContext';
@@ -48,10 +49,10 @@ export const FinishContext = createContext<Finishes | undefined>(undefined);
 async function finishTrip(
   api: ApiClient,
   { tripId, helmetStored = true, ...rest }: KeptFinish,
-  offlineSince: string | undefined,
+  offline: TimeOffline,
 ): Promise<Trip> {
   const params = { id: tripId };
-  const body = { ...rest, helmetStored, offlineSince };
+  const body = { ...rest, helmetStored, ...offline };
   try {
     return await askVehicle(() => api.call('POST /trips/:id/finish', { params, body }));
   } catch (error) {

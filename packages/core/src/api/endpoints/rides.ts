@@ -21,8 +21,8 @@ import {
 } from '../schemas/rides';
 import type { EndpointTable } from '../endpoint';
 
-/** Since when the app had been unable to reach the server. */
-const offlineSince = instant.nullish();
+/** When the app was unable to reach the server. Without an end, that lasted until this request. */
+const lostConnection = { offlineSince: instant.nullish(), offlineUntil: instant.nullish() };
 
 export const rideEndpoints = {
   'GET /me/ride': {
@@ -81,7 +81,7 @@ export const rideEndpoints = {
   'POST /trips/:id/pause': {
     access: 'rider',
     summary: 'Lock, at the paused rate',
-    body: z.object({ offlineSince }),
+    body: z.object(lostConnection),
     response: trip,
   },
   'POST /trips/:id/top-case': {
@@ -96,7 +96,7 @@ export const rideEndpoints = {
   'POST /trips/:id/park': {
     access: 'rider',
     summary: 'Check the spot and open the top case',
-    body: z.object({ position: position.optional(), offlineSince }),
+    body: z.object({ position: position.optional(), ...lostConnection }),
     response: trip,
   },
   'POST /trips/:id/finish': {
@@ -106,7 +106,7 @@ export const rideEndpoints = {
       position: position.optional(),
       helmetStored: z.boolean().optional(),
       photoTakenAt: instant.nullish(),
-      offlineSince,
+      ...lostConnection,
     }),
     response: trip,
   },

@@ -25,21 +25,27 @@ export function holdFareIfAbandoned(
   now: number,
 ): TripRow {
   const isInDoubt = outages.some(
-    ({ to, awayMs }) =>
-      awayMs > settings.idlePauseMinutes * MINUTE_MS && (to ?? Infinity) > trip.createdAt.getTime(),
+    ({ from, awayMs }) =>
+      awayMs > settings.idlePauseMinutes * MINUTE_MS && trip.createdAt.getTime() < from + awayMs,
   );
   return isInDoubt && trip.startAt && !trip.fareReview
     ? note({ ...trip, fareReview: 'pending' }, 'fare_held', now)
     : trip;
 }
 
-/** Takes the app's word for since when it could not reach us, but for no time before we last saw the rider act. */
+export interface LostConnection {
+  offlineSince?: Date | null;
+  offlineUntil?: Date | null;
+}
+
+/** Takes the app's word for when it could not reach us, but for no time before we last saw the rider act. */
 export function noteLostConnection(
   trip: TripRow,
-  since: Date | null | undefined,
+  { offlineSince: since, offlineUntil }: LostConnection,
   now: number,
 ): TripRow {
   if (!since) return trip;
+  const to = Math.min(offlineUntil?.getTime() ?? now, now);
   const pausedAt = trip.timeline.findLast(({ kind }) => kind === 'paused')?.at ?? 0;
   const from = Math.max(
     since.getTime(),
@@ -47,8 +53,8 @@ export function noteLostConnection(
     pausedAt,
     trip.withoutConnection.at(-1)?.to ?? 0,
   );
-  return from < now
-    ? { ...trip, withoutConnection: [...trip.withoutConnection, { from, to: now }] }
+  return from < to
+    ? { ...trip, withoutConnection: [...trip.withoutConnection, { from, to }] }
     : trip;
 }
 

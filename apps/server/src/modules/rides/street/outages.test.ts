@@ -122,6 +122,17 @@ describe('a phone with no network', () => {
     expect((await finishRide(sandbox, ride)).costCents).toBe(50 + 2 * 33 + 10 * 15);
   });
 
+  it('pays again from when its network came back', async () => {
+    const ride = await beginRide(sandbox);
+    const offlineSince = (await sandbox.advance(MINUTE)).toISOString();
+    const offlineUntil = (await sandbox.advance(2 * MINUTE)).toISOString();
+    const { body: trip } = await sendFinish(ride, await sandbox.advance(4 * MINUTE), {
+      offlineSince,
+      offlineUntil,
+    });
+    expect(trip).toMatchObject({ costCents: 215, freeSeconds: { no_connection: 2 * MINUTE } });
+  });
+
   it('gains nothing by a claim from before the rider was last seen, or from the future', async () => {
     const ride = await beginRide(sandbox);
     await sandbox.advance(5 * MINUTE);

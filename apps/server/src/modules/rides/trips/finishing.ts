@@ -2,7 +2,7 @@ import { clampPhotoTime, isLiveTrip, judgeParking } from '@scooter/core';
 import type { LatLng } from '@scooter/core/api';
 import { refuse } from '../../../platform';
 import type { RideContext } from '../context';
-import { noteLostConnection } from '../lifecycle/outages';
+import { noteLostConnection, type LostConnection } from '../lifecycle/outages';
 import {
   askForLock,
   closePause,
@@ -20,9 +20,8 @@ import { awaitVehicle, openTopCase } from './commands';
 import { repriceLateFinish } from './late-finish';
 import { requireUnderWay } from './pausing';
 
-export interface FinishRequest {
+export interface FinishRequest extends LostConnection {
   position?: LatLng;
-  offlineSince?: Date | null;
   helmetStored?: boolean;
   photoTakenAt?: Date | null;
 }
@@ -66,15 +65,13 @@ function isOfEarlierStop({ timeline }: TripRow, photoTakenAt: Date | null | unde
 export async function parkTrip(
   context: RideContext,
   stored: TripRow,
-  { position, offlineSince }: FinishRequest,
+  { position, ...lost }: FinishRequest,
 ): Promise<TripRow> {
   const parked = await changeTrip(context, stored, (trip, now) => {
     requireUnderWay(trip);
     if (isAwaitingLock(trip)) return trip;
     const spot = legalSpot(context, trip, position, now);
-    return spot
-      ? slide(noteLostConnection(trip, offlineSince, now), spot, now)
-      : turnAway(trip, now);
+    return spot ? slide(noteLostConnection(trip, lost, now), spot, now) : turnAway(trip, now);
   });
   if (parked.state !== 'finishing') throw refuse.parking_not_allowed();
   openTopCase(context, parked);
@@ -93,7 +90,7 @@ export async function finishTrip(
     if (isAwaitingLock(current)) return current;
     const spot = legalSpot(context, current, request.position, now);
     if (!spot) return turnAway(current, now);
-    const trip = noteLostConnection(current, request.offlineSince, now);
+    const trip = noteLostConnection(current, request, now);
     return askToFinish(isFinishing(trip) ? trip : slide(trip, spot, now), request, now);
   });
   if (!isLiveTrip(asked.state)) return repriceLateFinish(context, asked, request.photoTakenAt);

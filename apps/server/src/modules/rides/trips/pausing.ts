@@ -1,7 +1,7 @@
 import { isLiveTrip } from '@scooter/core';
 import { found, refuse } from '../../../platform';
 import { causeOf, type RideContext } from '../context';
-import { noteLostConnection } from '../lifecycle/outages';
+import { noteLostConnection, type LostConnection } from '../lifecycle/outages';
 import { ask, askForLock, leaveFinishing, openPause, rideOn } from '../lifecycle/steps';
 import type { TripRow } from '../tables';
 import { changeTrip } from './change';
@@ -16,12 +16,12 @@ export function requireUnderWay({ state }: TripRow): void {
 export async function pauseTrip(
   context: RideContext,
   stored: TripRow,
-  offlineSince?: Date | null,
+  lost: LostConnection,
 ): Promise<TripRow> {
   const asked = await changeTrip(context, stored, (current, now) => {
     requireUnderWay(current);
     if (current.state === 'finishing') throw refuse.trip_finishing();
-    const trip = noteLostConnection(current, offlineSince, now);
+    const trip = noteLostConnection(current, lost, now);
     if (trip.locked) return trip;
     const from = trip === current ? now : found(trip.withoutConnection.at(-1)).from;
     return askForLock(openPause(trip, from), 'pause', now);

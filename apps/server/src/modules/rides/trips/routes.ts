@@ -49,7 +49,7 @@ export function addTripRoutes(context: RideContext): void {
   http.route('POST /trips/:id/cancel', (call) => act(call, cancelTrip), REPEATABLE);
   http.route('POST /trips/:id/start', (call) => act(call, startTrip), REPEATABLE);
   http.route('POST /trips/:id/pause', (call) =>
-    act(call, (_, trip) => pauseTrip(context, trip, call.body.offlineSince)),
+    act(call, (_, trip) => pauseTrip(context, trip, call.body)),
   );
   http.route('POST /trips/:id/resume', (call) => act(call, resumeTrip));
   http.route('POST /trips/:id/park', (call) =>
