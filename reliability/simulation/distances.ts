@@ -14,7 +14,7 @@ export function countDistance(tally: Tally, diary: Diary, billedM: number): void
   if (isOff) tally.add(`${groupOf(diary)}: off`);
 }
 
-/** No server can measure a ride that it never heard of, so those are only counted. */
+/** With no odometer, no server can measure a ride that it never heard of, so unheard ones are only counted. */
 export function checkDistances(tally: Tally): void {
   const groups = [true, false].map((hasOdometer) => {
     const group = groupOf({ hasOdometer, wasUnheard: false });

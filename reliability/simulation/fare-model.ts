@@ -21,7 +21,7 @@ export interface Diary {
   stoppedAt: number;
   riddenM: number;
   hasOdometer: boolean;
-  /** The vehicle said nothing while it was ridden, or the trip was ended under its rider. */
+  /** The vehicle said nothing while it was ridden. */
   wasUnheard: boolean;
   wasTowed: boolean;
   /** A fault or a deadline played a part, which may make the ride cheaper. Street noise is neither. */

@@ -88,11 +88,17 @@ export class Ride {
       dice,
     );
     const isEndedByStaff = dice.chance(0.005);
-    if (isEndedByStaff) world.interruptions.push(() => this.haveStaffEndIt());
+    // What is ridden after staff have ended the trip is no part of it.
+    let riddenUntilEndM: number | undefined;
+    if (isEndedByStaff)
+      world.interruptions.push(() => {
+        riddenUntilEndM = move.riddenM;
+        return this.haveStaffEndIt();
+      });
     const from = world.nowMs;
-    diary.wasUnheard ||= isEndedByStaff || world.street.isSilent(vehicleId);
+    diary.wasUnheard ||= world.street.isSilent(vehicleId);
     await this.wait();
-    diary.riddenM += move.riddenM;
+    diary.riddenM += riddenUntilEndM ?? move.riddenM;
     // A pause that the rider never called off lasts until they ride away.
     const open = diary.pauses.find(({ to }) => to === Infinity);
     if (open) open.to = move.leftAtMs ?? Infinity;

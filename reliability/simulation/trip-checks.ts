@@ -22,6 +22,7 @@ type Billed = {
 
 /** Holds the bills of rides that are over against their riders' diaries. */
 export class TripChecks {
+  private readonly ridden: Diary[] = [];
   private readonly daysByRider = new Map<string, Day>();
 
   constructor(
@@ -29,6 +30,13 @@ export class TripChecks {
     private readonly tariff: Tariff,
     private readonly tally: Tally,
   ) {}
+
+  /** Last of all, since a vehicle that was silent has by then said how far it went. */
+  async countDistances(): Promise<void> {
+    const billed = await this.readBills(this.ridden);
+    for (const diary of this.ridden)
+      countDistance(this.tally, diary, billed.get(diary.tripId)?.distanceM ?? 0);
+  }
 
   async check(diaries: Diary[]): Promise<void> {
     const billed = await this.readBills(diaries);
@@ -38,7 +46,7 @@ export class TripChecks {
       const terms = { tariff: this.tariff, passes: trip.passes, dayPassCents: DAY_PASS_CENTS };
       const trueCents = trueFareCents(diary, terms, this.daysByRider.get(trip.userId));
       this.noteSpending(trip);
-      if (trip.startAt !== null) countDistance(this.tally, diary, trip.distanceM);
+      if (trip.startAt !== null) this.ridden.push(diary);
       if (!diary.isDisturbed && trueCents > 0) this.tally.add('fares that had to be exact');
       return { ...trip, diary, trueCents };
     });

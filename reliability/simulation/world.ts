@@ -92,6 +92,7 @@ export class World implements Shop {
     this.street.stopNoise(this.vehicleIds);
     Object.assign(this.stripe.faults, NO_FAULTS);
     for (const minutes of CALM_ROUNDS) await this.pass(minutes);
+    await this.tripChecks.countDistances();
     checkDistances(this.tally);
     await auditAtRest(platform.db, this.stripe, this.promises);
     requireNone(

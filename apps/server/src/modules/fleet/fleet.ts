@@ -124,13 +124,14 @@ export class Fleet {
   }
 
   /**
-   * Names a vehicle whenever it reports while in use. An unlocked one always counts, because this
+   * Names a vehicle whenever it reports while in use, or still unlocked from it. An unlocked one always counts, because this
    * process may not have heard yet that it is in a trip.
    */
   reportsInUse(): AsyncIterable<[vehicleId: string]> {
     const heard = new EventEmitter();
     this.onReport(
-      ({ id, state }, { locked }) => (state === 'in_trip' || !locked) && heard.emit('report', id),
+      ({ id, state }, { locked }) =>
+        (state === 'in_trip' || state === AWAITING_LOCK || !locked) && heard.emit('report', id),
     );
     return on(heard, 'report') as AsyncIterable<[string]>;
   }

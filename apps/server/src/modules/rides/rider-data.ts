@@ -134,6 +134,7 @@ async function anonymiseTrips(tx: Tx, userId: string): Promise<void> {
       version: sql`${trips.version} + 1`,
       state: 'ended',
       spot: null,
+      track: null,
       startLat: null,
       startLng: null,
       photoKey: null,

@@ -150,7 +150,7 @@ export const trips = pgTable(
     reportOrdinal: bigint({ mode: 'number' }).notNull().default(0),
     /** The fields from here to `distanceM` follow the vehicle's reports, up to and including this one. */
     lastReport: jsonb().$type<Timing>(),
-    /** The trip's own, so that it survives a restart and is the same on every process. Null once over. */
+    /** The trip's own, so that it survives a restart and is the same on every process. Null once measured. */
     track: jsonb().$type<Track>(),
     locked: boolean().notNull().default(true),
     /** Where the vehicle stands, and in the end where it was left. */

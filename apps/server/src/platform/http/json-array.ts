@@ -17,7 +17,10 @@ export async function withJsonArray<Item>(
   const chunks = [Buffer.from(opening)];
   for (let start = 0; start < items.length; start += BATCH_SIZE) {
     if (start > 0) await setImmediate();
-    const batch = items.slice(start, start + BATCH_SIZE).flatMap((item) => toJson(item) ?? []);
+    const batch = items
+      .slice(start, start + BATCH_SIZE)
+      .map(toJson)
+      .filter((json) => json !== null);
     if (batch.length > 0)
       chunks.push(Buffer.from((chunks.length > 1 ? ',' : '') + batch.join(',')));
   }

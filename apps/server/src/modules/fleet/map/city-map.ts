@@ -14,7 +14,7 @@ export interface Pin extends Linked<Pin> {
   /** When riders' maps last had to change for it. */
   stamp: number;
   /** The vehicle as they then got it. Null while it is off the map. */
-  shown: { as: Vehicle; entry: Entry<LiveVehicle> } | null;
+  shown: { as: Vehicle; entry: Entry<Pin> } | null;
   json: string | null;
 }
 
@@ -31,7 +31,7 @@ export const jsonIfShown = (pin: Pin): string | null =>
 export class CityMap {
   /** By the vehicle's `indexInCity`. */
   private readonly pins: Pin[] = [];
-  private readonly places = new PlaceIndex<LiveVehicle>(NOTICEABLE_MOVE_M);
+  private readonly places = new PlaceIndex<Pin>(NOTICEABLE_MOVE_M);
   private readonly changed = new RecencyList<Pin>();
 
   constructor(private readonly timeline: Timeline) {}
@@ -47,19 +47,19 @@ export class CityMap {
     });
     const as = isShown ? describeVehicle(vehicle) : null;
     pin.json = null;
+
     const isUnchanged = as && pin.shown ? looksTheSame(as, pin.shown.as) : !as && !pin.shown;
     // A new pin is stamped even if hidden: a cursor from before this process began may still show it.
+    if (pin.shown) Object.assign(pin.shown.entry, { lat: vehicle.lat, lng: vehicle.lng });
     if (isUnchanged && pin.stamp > 0) return;
     if (pin.shown) this.places.remove(pin.shown.entry);
-    pin.shown = as && { as, entry: this.places.add(vehicle) };
+    pin.shown = as && { as, entry: this.places.add(pin, as) };
     pin.stamp = this.timeline.nextStamp();
     this.changed.touch(pin);
   }
 
   nearest(from: LatLng, limit: number, type?: VehicleType): Pin[] {
-    return this.places
-      .nearest(from, limit, (vehicle) => !type || vehicle.type === type)
-      .map(({ indexInCity }) => this.pins[indexInCity] as Pin);
+    return this.places.nearest(from, limit, (pin) => !type || pin.vehicle.type === type);
   }
 
   shown(type?: VehicleType): Pin[] {

@@ -23,13 +23,13 @@ it('finds what a sort by true distance finds, after any additions, strays and re
     fc.integer({ min: 1, max: 120 }),
     (staying, leaving, from, limit) => {
       const index = new PlaceIndex(5);
-      const gone = leaving.map((spot) => index.add({ ...spot }));
-      const items = staying.map((spot) => index.add({ ...spot }).item);
+      const gone = leaving.map((spot) => index.add(null, spot));
+      const items = staying.map((spot, at) => index.add(at, spot));
       gone.forEach((entry) => index.remove(entry));
       items.forEach((item) => (item.lat -= Math.sign(item.lat) * 0.00004));
 
       const away = (item) => distanceM(from, item);
-      expect(index.nearest(from, limit, () => true).map(away)).toEqual(
+      expect(index.nearest(from, limit, () => true).map((at) => away(items[at]))).toEqual(
         items
           .map(away)
           .sort((a, b) => a - b)

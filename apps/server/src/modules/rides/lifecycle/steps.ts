@@ -1,4 +1,5 @@
-import { distanceM, FRESH_REPORT_MS, meterStop, type Pause } from '@scooter/core';
+import { distanceM, followVehicle, FRESH_REPORT_MS, meterStop, type Pause } from '@scooter/core';
+import type { Report } from '../../fleet';
 import type { EndReason, TripEvent, TripRow, VehicleRequest } from '../tables';
 
 // A trip's life is a series of pure steps from one row to the next, with times in epoch
@@ -77,11 +78,35 @@ export function end(trip: TripRow, endReason: EndReason, at: number, stoppedAt =
   const endAt = meterStopAt(trip, stoppedAt);
   const closed = dropRequest(closePause(trip, endAt.getTime()));
   const distanceM = trip.distanceM + unreportedM(trip);
+  // Kept for `completeDistance`. A waiver rests on the distance as it is now.
+  const isUnmeasured =
+    !trip.locked && trip.freeWithinM === null && (trip.track?.at ?? at) < at - FRESH_REPORT_MS;
   return note(
-    { ...closed, state: 'ended', endReason, endAt, closedAt: new Date(at), distanceM, track: null },
+    {
+      ...closed,
+      state: 'ended',
+      endReason,
+      endAt,
+      closedAt: new Date(at),
+      distanceM,
+      track: isUnmeasured ? trip.track : null,
+    },
     'ended',
     at,
   );
+}
+
+/** A trip that ended with its vehicle out of touch learns how far it went when that is heard again. */
+export function completeDistance(ended: TripRow, { reading }: Report): TripRow {
+  if (!ended.track) return ended;
+  const riddenM =
+    followVehicle(ended.track, { ...reading, at: Math.max(reading.at, ended.track.at) }).distanceM -
+    ended.track.distanceM;
+  return {
+    ...ended,
+    track: null,
+    distanceM: ended.distanceM + Math.max(0, riddenM - unreportedM(ended)),
+  };
 }
 
 /** The least that a vehicle which has said nothing since before the slide went, to get to the rider's phone. */

@@ -132,6 +132,23 @@ it.each(['no_fix', 'frozen_fix'])(
   },
 );
 
+it('completes the distance of a trip that ended in silence, once the moped is heard again', async () => {
+  const ride = await beginRide(sandbox);
+  const { id, lat, lng } = ride.vehicle;
+  await sandbox.setVehicle(id, { fault: 'silent' });
+  await sandbox.setVehicle(id, offsetByM(ride.vehicle, 600, 0));
+  await sandbox.setVehicle(id, { lat, lng });
+  const photoAt = await sandbox.advance(5 * MINUTE);
+  for (let tries = 0; tries < 2; tries++)
+    await sendFinish(ride, photoAt, { position: standingAt(ride.vehicle) });
+  expect(await readTrip(ride)).toMatchObject({ endReason: 'no_lock', distanceKm: 0 });
+
+  await sandbox.setVehicle(id, { fault: 'none' });
+  expect((await ride.rider.call('GET /trips')).items).toMatchObject([
+    { distanceKm: 1.2, costCents: 215 },
+  ]);
+});
+
 describe('a vehicle’s clock', () => {
   it('that was fast, and is corrected before the unlock, starts the trip', async () => {
     const rider = await sandbox.rider();

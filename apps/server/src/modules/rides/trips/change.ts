@@ -6,13 +6,13 @@ import type { RideContext } from '../context';
 import { nextDeadline, passDeadlines } from '../lifecycle/deadlines';
 import { holdFareIfAbandoned } from '../lifecycle/outages';
 import { applyReport, unseenReports } from '../lifecycle/reports';
-import { end, isLockOverdue } from '../lifecycle/steps';
+import { completeDistance, end, isLockOverdue } from '../lifecycle/steps';
 import { noteOnce, type Surroundings } from '../lifecycle/surroundings';
 import { tripPoints, type TripEvent, type TripRow } from '../tables';
 import { settleEndedTrip } from './closing';
 import { noticeOf } from './notices';
 import { boughtCoverEnd, passesOf } from './pricing';
-import { liveTripOn, loadTrip, writeTrip } from './store';
+import { lastTripOn, liveTripOn, loadTrip, writeTrip } from './store';
 
 const tripStepped = defineEvent<{ step: TripEvent['kind'] }>('trip.step');
 
@@ -50,7 +50,10 @@ export async function refreshTripOn(
   vehicleId: string,
 ): Promise<TripRow | undefined> {
   const trip = await liveTripOn(context.db, vehicleId);
-  return trip && changeTrip(context, trip);
+  if (trip) return changeTrip(context, trip);
+  const last = await lastTripOn(context.db, vehicleId);
+  if (last?.closedAt && last.track) await changeTrip(context, last);
+  return undefined;
 }
 
 async function surroundingsOf(
@@ -71,8 +74,9 @@ async function surroundingsOf(
 }
 
 function catchUp(stored: TripRow, around: Surroundings, now: number): TripRow {
-  if (!isLiveTrip(stored.state)) return stored;
-  const reported = unseenReports(stored, around.vehicle).reduce(
+  const unseen = unseenReports(stored, around.vehicle);
+  if (!isLiveTrip(stored.state)) return unseen[0] ? completeDistance(stored, unseen[0]) : stored;
+  const reported = unseen.reduce(
     (trip, report) => applyReport(trip, report, around),
     holdFareIfAbandoned(stored, around, now),
   );

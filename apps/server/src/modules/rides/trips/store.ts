@@ -1,4 +1,4 @@
-import { and, eq, isNull, sql } from 'drizzle-orm';
+import { and, desc, eq, isNull, sql } from 'drizzle-orm';
 import { found, placeholdersFor, prepared, valuesOf, type Db, type Tx } from '../../../platform';
 import { lockRider, type LockedRider } from '../../identity';
 import { trips, type TripRow } from '../tables';
@@ -11,6 +11,10 @@ const selectLive = prepared('live_trip', (db) =>
     .from(trips)
     .where(and(eq(trips.vehicleId, givenId), isNull(trips.closedAt))),
 );
+const selectLast = prepared('last_trip', (db) =>
+  db.select().from(trips).where(eq(trips.vehicleId, givenId)).orderBy(desc(trips.id)).limit(1),
+);
+
 const selectOwner = prepared('trip_owner', (db) =>
   db.select({ userId: trips.userId }).from(trips).where(eq(trips.id, givenId)),
 );
@@ -36,6 +40,11 @@ export async function loadOwnTrip(db: Db, userId: string, id: string): Promise<T
 
 export async function liveTripOn(db: Db, vehicleId: string): Promise<TripRow | undefined> {
   const [trip] = await selectLive(db).execute({ id: vehicleId });
+  return trip;
+}
+
+export async function lastTripOn(db: Db, vehicleId: string): Promise<TripRow | undefined> {
+  const [trip] = await selectLast(db).execute({ id: vehicleId });
   return trip;
 }
 
