@@ -124,8 +124,8 @@ export class Fleet {
   }
 
   /**
-   * Names a vehicle whenever it reports while in use, or still unlocked from it. An unlocked one always counts, because this
-   * process may not have heard yet that it is in a trip.
+   * Names a vehicle whenever it reports in a trip, or awaits its lock after one. An unlocked one
+   * always counts, because this process may not have heard yet that it is in a trip.
    */
   reportsInUse(): AsyncIterable<[vehicleId: string]> {
     const heard = new EventEmitter();
