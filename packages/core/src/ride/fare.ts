@@ -7,16 +7,21 @@ export interface Interval {
   to: number;
 }
 
-/** A pause that is still running has no end. */
-export interface Pause {
+/** One that is still running has no end. */
+export interface Stretch {
   from: number;
   to: number | null;
+}
+
+export interface Pause extends Stretch {
+  /** How long, at its end, the rider waited for the vehicle to unlock. That time is not billed. */
+  waitedMs?: number;
 }
 
 export const FREE_TIME_REASONS = ['outage', 'no_connection'] as const;
 
 /** Time in which the vehicle stood and the rider could not reach us. It may still be running. */
-export interface FreeTime extends Pause {
+export interface FreeTime extends Stretch {
   reason: (typeof FREE_TIME_REASONS)[number];
 }
 
@@ -46,12 +51,18 @@ export interface Fare {
   day: BestPriceDay | null;
 }
 
-const contains = ({ from, to }: Pause, at: number): boolean => from <= at && at < (to ?? Infinity);
+const contains = ({ from, to }: Stretch, at: number): boolean =>
+  from <= at && at < (to ?? Infinity);
 
-/** Cuts the trip wherever a pause, a pass or free time begins or ends, so that each piece has one rate. */
+const waitsIn = (pauses: readonly Pause[]): Interval[] =>
+  pauses.flatMap(({ to, waitedMs }) =>
+    to !== null && waitedMs ? [{ from: to - waitedMs, to }] : [],
+  );
+
+/** Cuts the trip wherever a pause, a wait, a pass or free time begins or ends, so that each piece has one rate. */
 function cutIntoPieces({ startAt, endAt, pauses, passes, freeTime = [] }: MeteredTrip): Interval[] {
   if (endAt <= startAt) return [];
-  const cuts = [...pauses, ...passes, ...freeTime]
+  const cuts = [...pauses, ...waitsIn(pauses), ...passes, ...freeTime]
     .flatMap(({ from, to }) => [from, to ?? endAt])
     .filter((at) => startAt < at && at < endAt)
     .sort((a, b) => a - b);
@@ -72,7 +83,6 @@ function unlockLines({ tariff, startAt, passes }: MeteredTrip): CostLine[] {
   return [{ kind: 'unlock', minutes: null, rateCents: feeCents, amountCents: feeCents }];
 }
 
-/** The one fare function, behind both the live meter and the receipt. */
 const totalOf = (lines: CostLine[]): number =>
   lines.reduce((sum, line) => sum + line.amountCents, 0);
 
@@ -88,8 +98,13 @@ function meter(trip: MeteredTrip): Omit<Fare, 'costCents' | 'day'> {
   const whyFree = ({ from }: Interval): FreeTime['reason'] | undefined =>
     trip.freeTime?.find((free) => contains(free, from))?.reason;
 
+  const waits = waitsIn(trip.pauses);
+  const isWaiting = ({ from }: Interval): boolean => waits.some((wait) => contains(wait, from));
+
   const pieces = cutIntoPieces(trip);
-  const billed = pieces.filter((piece) => !isCovered(piece) && !whyFree(piece));
+  const billed = pieces.filter(
+    (piece) => !isCovered(piece) && !isWaiting(piece) && !whyFree(piece),
+  );
   const freeFor = (reason: FreeTime['reason']): number =>
     secondsIn(pieces.filter((piece) => whyFree(piece) === reason));
   return {

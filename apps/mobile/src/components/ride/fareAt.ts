@@ -1,9 +1,12 @@
-import { priceTrip, type Fare, type Pause } from '@scooter/core';
+import { priceTrip, type Fare, type Stretch } from '@scooter/core';
 import type { Trip } from '@scooter/core/api';
 
-const toPause = ({ from, to }: Trip['pauses'][number]): Pause => ({
-  from: Date.parse(from),
-  to: to ? Date.parse(to) : null,
+const inMs = <T extends { from: string; to: string | null }>(
+  stretch: T,
+): Omit<T, keyof Stretch> & Stretch => ({
+  ...stretch,
+  from: Date.parse(stretch.from),
+  to: stretch.to ? Date.parse(stretch.to) : null,
 });
 
 /** What the server would bill if the meter stopped at this moment. */
@@ -14,9 +17,9 @@ export function fareAt(trip: Trip, at: number): Fare {
     waiver,
     startAt: trip.startAt ? Date.parse(trip.startAt) : at,
     endAt: at,
-    pauses: trip.pauses.map(toPause),
+    pauses: trip.pauses.map(inMs),
     passes: trip.passes.map(({ from, to }) => ({ from: Date.parse(from), to: Date.parse(to) })),
-    freeTime: trip.freeTime.map((stretch) => ({ ...stretch, ...toPause(stretch) })),
+    freeTime: trip.freeTime.map(inMs),
     bestPrice: bestPrice && {
       ...bestPrice,
       day: bestPrice.day && { ...bestPrice.day, from: Date.parse(bestPrice.day.from) },

@@ -1,4 +1,4 @@
-import type { Pause } from '@scooter/core';
+import type { Stretch } from '@scooter/core';
 import { lt } from 'drizzle-orm';
 import type { VehicleLink } from '../../gateways/vehicles';
 import {
@@ -20,7 +20,7 @@ const SHORTEST_OUTAGE_MS = 3 * PULSE_MS;
 const KEPT_MS = 60 * DAY_MS;
 
 /** A time in which no process could both answer riders and hear vehicles. It may not be over. */
-export interface Outage extends Pause {
+export interface Outage extends Stretch {
   /** How long, at a stretch, no process ran at all. */
   awayMs: number;
 }

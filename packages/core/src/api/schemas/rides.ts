@@ -105,7 +105,9 @@ export const trip = tripSummary.extend({
   /** What the vehicle cost when it was reserved, if the tariff has changed since. */
   reservedTariff: tariff.nullable(),
   /** With the tariff, these five are all that `priceTrip` needs for the live meter. */
-  pauses: z.array(z.object({ from: instant, to: instant.nullable() })),
+  pauses: z.array(
+    z.object({ from: instant, to: instant.nullable(), waitedMs: z.number().optional() }),
+  ),
   passes: z.array(z.object({ from: instant, to: instant })),
   freeTime: z.array(
     z.object({ from: instant, to: instant.nullable(), reason: z.enum(FREE_TIME_REASONS) }),

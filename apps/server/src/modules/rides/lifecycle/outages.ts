@@ -1,4 +1,4 @@
-import type { FreeTime, Interval, Pause } from '@scooter/core';
+import type { FreeTime, Interval, Stretch } from '@scooter/core';
 import { MINUTE_MS } from '../../../platform';
 import type { Outage } from '../../fleet';
 import type { TripRow } from '../tables';
@@ -64,7 +64,7 @@ export function freeTimeOf(
   outages: Outage[],
   { from: startAt, to: endAt }: Interval,
 ): FreeTime[] {
-  const stoodInOutages = trip.riddenUnseen.reduce<Pause[]>(
+  const stoodInOutages = trip.riddenUnseen.reduce<Stretch[]>(
     (pieces, ridden) => pieces.flatMap((piece) => without(piece, ridden)),
     outages,
   );
@@ -83,7 +83,7 @@ export function freeTimeOf(
   return stretches.filter(({ from, to }) => from < Math.min(to ?? Infinity, endAt));
 }
 
-function without(piece: Pause, cut: Interval): Pause[] {
+function without(piece: Stretch, cut: Interval): Stretch[] {
   const before = { from: piece.from, to: Math.min(piece.to ?? Infinity, cut.from) };
   const after = { from: Math.max(piece.from, cut.to), to: piece.to };
   return [before, after].filter(({ from, to }) => from < (to ?? Infinity));

@@ -21,7 +21,12 @@ export function openPause(trip: TripRow, at: number): TripRow {
 }
 
 export function closePause(trip: TripRow, at: number): TripRow {
-  const pauses = trip.pauses.map(({ from, to }) => ({ from, to: to ?? Math.max(from, at) }));
+  const askedAt = trip.request?.kind === 'resume' ? trip.request.at : at;
+  const pauses = trip.pauses.map((pause) => {
+    if (pause.to !== null) return pause;
+    const to = Math.max(pause.from, at);
+    return { ...pause, to, waitedMs: Math.max(0, to - Math.max(pause.from, askedAt)) };
+  });
   return { ...trip, pauses };
 }
 

@@ -96,6 +96,25 @@ describe('pausing', () => {
     await expect.poll(() => readTrip(ride)).toMatchObject({ state: 'paused', pausedSeconds: 600 });
   });
 
+  it('does not bill the wait for a vehicle that is slow to unlock again', async () => {
+    const ride = await beginRide(sandbox);
+    await sandbox.advance(30);
+    await ride.rider.call('POST /trips/:id/pause', ride);
+    await sandbox.advance(50);
+    await sandbox.setVehicle(ride.vehicle.id, { fault: 'deaf' });
+
+    expect((await ride.rider.send('POST /trips/:id/resume', ride)).status).toBe(504);
+    await sandbox.advance(20);
+    await sandbox.setVehicle(ride.vehicle.id, { fault: 'none' });
+    await ride.rider.call('POST /trips/:id/resume', ride);
+    await sandbox.advance(30);
+
+    expect(await finishRide(sandbox, ride)).toMatchObject({
+      costCents: 50 + 33 + 15,
+      pauses: [{ waitedMs: 20_000 }],
+    });
+  });
+
   it('ends the trip after two unanswered resumes, billed to the first', async () => {
     const ride = await beginRide(sandbox);
     await ride.rider.call('POST /trips/:id/pause', ride);

@@ -1,5 +1,5 @@
 import { createHmac } from 'node:crypto';
-import { isLiveTrip, type FreeTime, type Pause } from '@scooter/core';
+import { isLiveTrip, type FreeTime, type Stretch } from '@scooter/core';
 import type { trip as tripSchema, tripSummary } from '@scooter/core/api';
 import { and, asc, desc, gt, lt, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
@@ -56,7 +56,7 @@ export async function viewTrip(context: RideContext, trip: TripRow): Promise<Tri
     passCoveredSeconds: receipt.passCoveredSeconds,
     passes: passes.map(({ from, to }) => ({ from: new Date(from), to: new Date(to) })),
     pauses: trip.pauses.map(withDates),
-    freeTime: freeTime.map((stretch) => ({ ...stretch, ...withDates(stretch) })),
+    freeTime: freeTime.map(withDates),
     freeSeconds,
     bestPrice: bestPrice && {
       ...bestPrice,
@@ -102,9 +102,12 @@ function liveParts(
 }
 
 const toDate = (at: number | null): Date | null => (at === null ? null : new Date(at));
-const withDates = ({ from, to }: Pause): { from: Date; to: Date | null } => ({
-  from: new Date(from),
-  to: toDate(to),
+const withDates = <T extends Stretch>(
+  stretch: T,
+): Omit<T, keyof Stretch> & { from: Date; to: Date | null } => ({
+  ...stretch,
+  from: new Date(stretch.from),
+  to: toDate(stretch.to),
 });
 
 /** The photo's time and the free time can be revised until the finish, so they join the stored steps only here. */
