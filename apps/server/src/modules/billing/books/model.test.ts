@@ -61,7 +61,8 @@ function liveMeter({ tariff, startAt, pauses, passes }: Trip, now: number): numb
     tariff,
     startAt: Date.parse(startAt!),
     endAt: now * 1000,
-    pauses: pauses.map(({ from, to }) => ({
+    pauses: pauses.map(({ from, to, waitedMs }) => ({
+      waitedMs,
       from: Date.parse(from),
       to: to ? Date.parse(to) : null,
     })),
