@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, type Page } from '@playwright/test';
 import type { Driver } from '@scooter/sandbox/testing/driver';
+import { t } from './languages';
 import { button } from './rider';
 
 export const newEmail = () => `rider-${randomUUID().slice(0, 8)}@example.com`;
@@ -14,44 +15,44 @@ export const field = (page: Page, label: string) =>
 export const press = (page: Page, name: string | RegExp) => button(page, name).click();
 
 export async function openFromMenu(page: Page, destination: string | RegExp) {
-  await press(page, 'Menu');
+  await press(page, t('map.menu'));
   await page.getByRole('dialog').getByRole('button', { name: destination }).click();
 }
 
 /** From Welcome to whatever follows the one-time code. */
 export async function signIn(page: Page, sandbox: Driver, email: string) {
-  await press(page, 'Get started');
-  await field(page, 'Email address').fill(email);
-  await press(page, 'Continue');
-  await expect(field(page, '6-digit code')).toBeVisible();
-  await field(page, '6-digit code').fill(await sandbox.codeSentTo(email));
-  await press(page, 'Continue');
+  await press(page, t('signUp.welcome.start'));
+  await field(page, t('signUp.contact.email')).fill(email);
+  await press(page, t('common.continue'));
+  await expect(field(page, t('signUp.code.label'))).toBeVisible();
+  await field(page, t('signUp.code.label')).fill(await sandbox.codeSentTo(email));
+  await press(page, t('common.continue'));
 }
 
 export async function fillDetails(page: Page, name = 'Ada Riera') {
-  await field(page, 'Full name').fill(name);
-  await field(page, 'Date of birth').fill('1994-03-01');
-  await page.getByRole('checkbox', { name: 'I accept the terms of use' }).check();
+  await field(page, t('signUp.details.name')).fill(name);
+  await field(page, t('signUp.details.birthDate')).fill('1994-03-01');
+  await page.getByRole('checkbox', { name: t('signUp.details.accept') }).check();
 }
 
 export async function photographLicence(page: Page) {
-  await press(page, 'Photograph the front');
+  await press(page, t('licence.front.take'));
   const camera = page.getByRole('dialog');
-  await camera.getByRole('button', { name: 'Photograph the front' }).click();
-  await camera.getByRole('button', { name: 'Photograph the back' }).click();
+  await camera.getByRole('button', { name: t('licence.front.take') }).click();
+  await camera.getByRole('button', { name: t('licence.back.take') }).click();
   await expect(camera).toBeHidden();
 }
 
 export async function fillLicence(page: Page) {
   await photographLicence(page);
-  await field(page, 'Licence number').fill(newLicenceNumber());
-  await field(page, 'Expiry date').fill('2099-06-30');
+  await field(page, t('licence.number')).fill(newLicenceNumber());
+  await field(page, t('licence.expiry')).fill('2099-06-30');
   await page.getByRole('checkbox', { name: 'B', exact: true }).check();
 }
 
 export async function sendLicence(page: Page) {
   await fillLicence(page);
-  await press(page, 'Send for review');
+  await press(page, t('licence.send'));
 }
 
 export const storedText = (page: Page) =>

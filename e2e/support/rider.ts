@@ -2,6 +2,7 @@ import { expect, type Locator, type Page } from '@playwright/test';
 import type { LatLng, Vehicle } from '@scooter/core/api';
 import type { Driver, Rider } from '@scooter/sandbox/testing/driver';
 import { freshVehicle } from '@scooter/sandbox/testing/ride';
+import { t } from './languages';
 
 // The page's own, for the script that runs in it.
 declare const location: { protocol: string };
@@ -74,37 +75,39 @@ export async function slide(page: Page, label: string, share = 1) {
 
 /** Opens the sheet of a vehicle that the rider stands near. */
 export async function openVehicle(page: Page, { plate }: Vehicle) {
-  await button(page, 'Nearest vehicles').click();
+  await button(page, t('map.nearest')).click();
   await page.getByRole('listitem').getByRole('button', { name: plate }).click();
-  await expect(button(page, 'Reserve')).toBeVisible();
+  await expect(button(page, t('map.reserve'))).toBeVisible();
 }
 
 export async function reserveVehicle(page: Page, vehicle: Vehicle) {
   await openVehicle(page, vehicle);
-  await button(page, 'Reserve').click();
-  await expect(button(page, 'Slide to start')).toBeVisible();
+  await button(page, t('map.reserve')).click();
+  await expect(button(page, t('ride.reservation.slide'))).toBeVisible();
 }
 
 export async function startTrip(page: Page) {
-  await expect(button(page, 'Slide to start')).toBeEnabled();
-  await slide(page, 'Slide to start');
-  await button(page, 'START').click();
-  await expect(button(page, 'Slide to finish')).toBeVisible();
+  await expect(button(page, t('ride.reservation.slide'))).toBeEnabled();
+  await slide(page, t('ride.reservation.slide'));
+  await button(page, t('ride.start.action')).click();
+  await expect(button(page, t('ride.trip.slide'))).toBeVisible();
 }
 
 export async function slideToFinish(page: Page) {
-  await expect(button(page, 'Slide to finish')).toBeEnabled();
-  await slide(page, 'Slide to finish');
+  await expect(button(page, t('ride.trip.slide'))).toBeEnabled();
+  await slide(page, t('ride.trip.slide'));
 }
 
 export async function takeParkingPhoto(page: Page) {
-  await page.getByRole('checkbox', { name: /helmets/ }).check();
-  await button(page, 'Take the parking photo').click();
+  await page.getByRole('checkbox', { name: t('ride.finish.helmet') }).check();
+  await button(page, t('ride.finish.shutter')).click();
 }
 
 export async function expectReceipt(page: Page, total?: string) {
-  await expect(page.getByRole('heading', { name: 'Receipt' })).toBeVisible();
-  await expect(page.getByRole('group', { name: `Total: ${total ?? ''}` })).toBeVisible();
+  await expect(page.getByRole('heading', { name: t('receipt.title') })).toBeVisible();
+  await expect(
+    page.getByRole('group', { name: `${t('receipt.total')}: ${total ?? ''}` }),
+  ).toBeVisible();
 }
 
 /** From the active trip to its receipt. */
