@@ -32,7 +32,14 @@ export const vehicles = pgTable(
     plate: text().notNull(),
     plateKey: text().notNull(),
     type: text().$type<VehicleType>().notNull(),
-
+    model: text(),
+    vin: text(),
+    /** Of its Teltonika box. Null, as `profile` is, for a vehicle that speaks MQTT. */
+    imei: text(),
+    profile: text(),
+    /** It has a box that has not passed the check on this vehicle. */
+    needsCheck: boolean().notNull().default(false),
+    retiredAt: instantColumn(),
     state: text().$type<VehicleState>().notNull(),
     /** Out of service until staff release it, or as soon as its rider lets it go. */
     isWithdrawn: boolean().notNull().default(false),
@@ -41,7 +48,10 @@ export const vehicles = pgTable(
     placedLng: doublePrecision().notNull(),
     placedBatteryPct: integer().notNull(),
   },
-  (table) => [unique('vehicles_city_plate').on(table.cityId, table.plateKey)],
+  (table) => [
+    unique('vehicles_city_plate').on(table.cityId, table.plateKey),
+    unique('vehicles_imei').on(table.imei),
+  ],
 );
 
 /**

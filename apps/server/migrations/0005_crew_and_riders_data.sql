@@ -1,0 +1,1 @@
+-- Fills what 0004 added, for data that is already stored.
