@@ -69,7 +69,7 @@ export const heldForReview = ({ costLines, costCents, timeline, startAt }: Trip)
       ...costLines,
       { kind: 'review', minutes: null, rateCents: -costCents, amountCents: -costCents },
     ],
-    freeSeconds: { outage: 7 * 3600, no_connection: 0 },
+    freeSeconds: { outage: 7 * 3600, no_connection: 0, slow_unlock: 0 },
     timeline: timeline.toSpliced(
       1,
       0,

@@ -1,12 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { offsetByM } from '@scooter/core';
+import { offsetByM, fareAt } from '@scooter/core';
 import type { Trip } from '@scooter/core/api';
 import { beginRide, freshVehicle, type Ride } from '@scooter/sandbox/testing/ride';
 import { readTrip } from '@scooter/sandbox/testing/ride-checks';
 import { render, screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import { App } from '../src/App';
-import { fareAt } from '../src/components/ride/fareAt';
 import { openApp, press, sandbox } from './support/app';
 import { phone } from './support/phone';
 

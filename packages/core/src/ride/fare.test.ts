@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { priceTrip, type Interval, type MeteredTrip, type Pause } from './fare';
+import { priceTrip, type Interval, type MeteredTrip, type Stretch } from './fare';
 
 const tariff = { unlockFeeCents: 50, perMinuteCents: 33, pausedPerMinuteCents: 15 };
 const span = (fromS: number, toS: number): Interval => ({ from: fromS * 1000, to: toS * 1000 });
@@ -32,7 +32,7 @@ describe('priceTrip', () => {
       ridingSeconds: 60,
       pausedSeconds: 30,
       passCoveredSeconds: 0,
-      freeSeconds: { outage: 0, no_connection: 0 },
+      freeSeconds: { outage: 0, no_connection: 0, slow_unlock: 0 },
       day: null,
     });
   });
@@ -78,7 +78,7 @@ describe('priceTrip, on random trips', () => {
     .map(({ seconds, ...more }) => lasting(seconds, more));
 
   function priceSecondBySecond({ endAt, pauses, passes }: MeteredTrip): number {
-    const during = (list: readonly Pause[], at: number): boolean =>
+    const during = (list: readonly Stretch[], at: number): boolean =>
       list.some(({ from, to }) => at >= from && at < (to ?? Infinity));
     const seconds = { riding: 0, paused: 0 };
     for (let at = 0; at < endAt; at += 1000) {

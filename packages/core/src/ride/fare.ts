@@ -13,24 +13,29 @@ export interface Stretch {
   to: number | null;
 }
 
-export interface Pause extends Stretch {
-  /** How long, at its end, the rider waited for the vehicle to unlock. That time is not billed. */
-  waitedMs?: number;
-}
+export const FREE_TIME_REASONS = ['outage', 'no_connection', 'slow_unlock'] as const;
 
-export const FREE_TIME_REASONS = ['outage', 'no_connection'] as const;
-
-/** Time in which the vehicle stood and the rider could not reach us. It may still be running. */
+/** Time in which the vehicle stood and the rider could not reach us or it. It may still be running. */
 export interface FreeTime extends Stretch {
   reason: (typeof FREE_TIME_REASONS)[number];
 }
+
+export type FreeSeconds = Record<FreeTime['reason'], number>;
+
+export const NO_FREE_SECONDS: FreeSeconds = { outage: 0, no_connection: 0, slow_unlock: 0 };
+
+/** Every unlock takes a moment. Free time below this is as free, but no screen mentions it. */
+export const NOTICEABLE_SECONDS = 5;
+
+export const noticeableFreeTime = (freeSeconds: FreeSeconds): FreeTime['reason'][] =>
+  FREE_TIME_REASONS.filter((reason) => freeSeconds[reason] >= NOTICEABLE_SECONDS);
 
 export interface MeteredTrip {
   tariff: Tariff;
   startAt: number;
   /** Where the meter stopped, or the present moment for a live meter. */
   endAt: number;
-  pauses: readonly Pause[];
+  pauses: readonly Stretch[];
   passes: readonly Interval[];
   freeTime?: readonly FreeTime[];
   bestPrice?: BestPrice | null;
@@ -46,7 +51,7 @@ export interface Fare {
   ridingSeconds: number;
   pausedSeconds: number;
   passCoveredSeconds: number;
-  freeSeconds: Record<FreeTime['reason'], number>;
+  freeSeconds: FreeSeconds;
   /** The rider's best-price day as this fare leaves it. */
   day: BestPriceDay | null;
 }
@@ -54,15 +59,10 @@ export interface Fare {
 const contains = ({ from, to }: Stretch, at: number): boolean =>
   from <= at && at < (to ?? Infinity);
 
-const waitsIn = (pauses: readonly Pause[]): Interval[] =>
-  pauses.flatMap(({ to, waitedMs }) =>
-    to !== null && waitedMs ? [{ from: to - waitedMs, to }] : [],
-  );
-
-/** Cuts the trip wherever a pause, a wait, a pass or free time begins or ends, so that each piece has one rate. */
+/** Cuts the trip wherever a pause, a pass or free time begins or ends, so that each piece has one rate. */
 function cutIntoPieces({ startAt, endAt, pauses, passes, freeTime = [] }: MeteredTrip): Interval[] {
   if (endAt <= startAt) return [];
-  const cuts = [...pauses, ...waitsIn(pauses), ...passes, ...freeTime]
+  const cuts = [...pauses, ...passes, ...freeTime]
     .flatMap(({ from, to }) => [from, to ?? endAt])
     .filter((at) => startAt < at && at < endAt)
     .sort((a, b) => a - b);
@@ -98,13 +98,8 @@ function meter(trip: MeteredTrip): Omit<Fare, 'costCents' | 'day'> {
   const whyFree = ({ from }: Interval): FreeTime['reason'] | undefined =>
     trip.freeTime?.find((free) => contains(free, from))?.reason;
 
-  const waits = waitsIn(trip.pauses);
-  const isWaiting = ({ from }: Interval): boolean => waits.some((wait) => contains(wait, from));
-
   const pieces = cutIntoPieces(trip);
-  const billed = pieces.filter(
-    (piece) => !isCovered(piece) && !isWaiting(piece) && !whyFree(piece),
-  );
+  const billed = pieces.filter((piece) => !isCovered(piece) && !whyFree(piece));
   const freeFor = (reason: FreeTime['reason']): number =>
     secondsIn(pieces.filter((piece) => whyFree(piece) === reason));
   return {
@@ -116,7 +111,11 @@ function meter(trip: MeteredTrip): Omit<Fare, 'costCents' | 'day'> {
     ridingSeconds: secondsIn(pieces.filter(isRiding)),
     pausedSeconds: secondsIn(pieces.filter(isPaused)),
     passCoveredSeconds: secondsIn(pieces.filter(isCovered)),
-    freeSeconds: { outage: freeFor('outage'), no_connection: freeFor('no_connection') },
+    freeSeconds: {
+      outage: freeFor('outage'),
+      no_connection: freeFor('no_connection'),
+      slow_unlock: freeFor('slow_unlock'),
+    },
   };
 }
 

@@ -1,6 +1,7 @@
 export * from './best-price';
 export * from './fair-meter';
 export * from './fare';
+export * from './fare-at';
 export * from './limits';
 export * from './live-trip';
 export * from './motion';

@@ -50,6 +50,7 @@ export function TripFare({ trip }: { trip: Trip }): ReactNode {
           'Time covered by a pass': time(trip.passCoveredSeconds),
           'Free in our outage': time(trip.freeSeconds.outage),
           'Free with no connection': time(trip.freeSeconds.no_connection),
+          'Free while unlocking': time(trip.freeSeconds.slow_unlock),
           'Time not billed': time(trip.unbilledSeconds),
           Total: formatMoney(trip.costCents, currency),
           'Brought forward': money(payment?.broughtForwardCents),

@@ -19,6 +19,7 @@ const EVENT_LABELS: Record<Trip['timeline'][number]['kind'], string> = {
   refunded: 'Fare lowered',
   upheld: 'Fare upheld',
   outage: 'Our service was out, so the time is free',
+  slow_unlock: 'The vehicle was slow to unlock, so the wait is free',
   no_connection: 'The phone had no connection, so the time is free',
   fault_reported: 'Fault reported',
   withdrawn: 'Vehicle withdrawn, and the rider asked to finish',

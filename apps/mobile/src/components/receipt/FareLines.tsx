@@ -1,4 +1,4 @@
-import { FREE_TIME_REASONS } from '@scooter/core';
+import { noticeableFreeTime } from '@scooter/core';
 import type { CostLine, Trip } from '@scooter/core/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -38,7 +38,7 @@ export function FareLines({ trip }: { trip: Trip }): ReactElement {
           valueColor={line.amountCents < 0 ? 'good' : undefined}
         />
       ))}
-      {FREE_TIME_REASONS.filter((reason) => trip.freeSeconds[reason] > 0).map((reason) => (
+      {noticeableFreeTime(trip.freeSeconds).map((reason) => (
         <ListRow
           key={reason}
           title={t(`receipt.freeTime.${reason}`)}

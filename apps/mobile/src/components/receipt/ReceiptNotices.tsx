@@ -1,10 +1,9 @@
-import { BEST_PRICE_DAY_MS } from '@scooter/core';
+import { BEST_PRICE_DAY_MS, fareAt } from '@scooter/core';
 import type { Trip } from '@scooter/core/api';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useSupport } from '../../hooks/useSupport';
-import { fareAt } from '../ride/fareAt';
 import { Notice } from '../ui/Notice';
 
 interface ReceiptNoticesProps {

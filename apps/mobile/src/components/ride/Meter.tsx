@@ -1,3 +1,4 @@
+import { fareAt } from '@scooter/core';
 import type { Trip } from '@scooter/core/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -7,7 +8,6 @@ import { useFormat } from '../../hooks/useFormat';
 import { useNow } from '../../hooks/useNow';
 import { Readout } from '../ui/Readout';
 import { Text } from '../ui/Text';
-import { fareAt } from './fareAt';
 import { MeterNotes } from './MeterNotes';
 
 const HOUR_SECONDS = 3600;

@@ -1,7 +1,7 @@
 import { faCircleCheck } from '@fortawesome/free-solid-svg-icons/faCircleCheck';
 import { faScaleBalanced } from '@fortawesome/free-solid-svg-icons/faScaleBalanced';
 import { faTicket } from '@fortawesome/free-solid-svg-icons/faTicket';
-import { BEST_PRICE_DAY_MS, FREE_TIME_REASONS, type Fare } from '@scooter/core';
+import { BEST_PRICE_DAY_MS, noticeableFreeTime, type Fare } from '@scooter/core';
 import type { Trip } from '@scooter/core/api';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -44,7 +44,7 @@ export function MeterNotes(props: MeterNotesProps): ReactNode {
   }
   return (
     <>
-      {FREE_TIME_REASONS.filter((reason) => freeSeconds[reason] > 0).map((reason) => (
+      {noticeableFreeTime(freeSeconds).map((reason) => (
         <Fact
           key={reason}
           icon={faCircleCheck}

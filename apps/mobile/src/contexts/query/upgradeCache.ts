@@ -1,3 +1,4 @@
+import { NO_FREE_SECONDS } from '@scooter/core';
 import type { Trip } from '@scooter/core/api';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import type { Ride } from './rideCache';
@@ -9,7 +10,7 @@ function upgradeTrip(trip: Trip): Trip {
   const added: Partial<Trip> = {
     reservedTariff: null,
     freeTime: [],
-    freeSeconds: { outage: 0, no_connection: 0 },
+    freeSeconds: NO_FREE_SECONDS,
     bestPrice: null,
     waiver: null,
     locked: trip.state !== 'riding' && trip.state !== 'finishing',

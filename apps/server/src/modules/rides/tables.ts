@@ -5,7 +5,7 @@ import type {
   Fare,
   FreeTime,
   Interval,
-  Pause,
+  Stretch,
   Track,
   TripState,
   VehicleType,
@@ -91,6 +91,11 @@ export interface VehicleRequest {
   kind: 'start' | 'pause' | 'resume' | 'finish';
   at: number;
   unanswered: number;
+}
+
+export interface Pause extends Stretch {
+  /** How long, at its end, the rider waited for the vehicle to unlock. */
+  waitedMs?: number;
 }
 
 /** The latest slide to finish, and the photo taken after it. */

@@ -42,6 +42,7 @@ export const tripEventKind = z.enum([
   'upheld',
   'outage',
   'no_connection',
+  'slow_unlock',
   'fault_reported',
   'withdrawn',
   'low_range',
@@ -105,9 +106,7 @@ export const trip = tripSummary.extend({
   /** What the vehicle cost when it was reserved, if the tariff has changed since. */
   reservedTariff: tariff.nullable(),
   /** With the tariff, these five are all that `priceTrip` needs for the live meter. */
-  pauses: z.array(
-    z.object({ from: instant, to: instant.nullable(), waitedMs: z.number().optional() }),
-  ),
+  pauses: z.array(z.object({ from: instant, to: instant.nullable() })),
   passes: z.array(z.object({ from: instant, to: instant })),
   freeTime: z.array(
     z.object({ from: instant, to: instant.nullable(), reason: z.enum(FREE_TIME_REASONS) }),

@@ -1,5 +1,4 @@
-import { priceTrip } from '@scooter/core';
-import type { Trip } from '@scooter/core/api';
+import { fareAt } from '@scooter/core';
 import { useSandbox, type Reply, type Rider } from '@scooter/sandbox/testing';
 import { checkBooks } from '@scooter/sandbox/testing/books';
 import {
@@ -56,20 +55,6 @@ function expectAnswer({ status }: Reply<unknown>, isAccepted: boolean): void {
 }
 
 /** What the app's meter shows at this moment. */
-function liveMeter({ tariff, startAt, pauses, passes }: Trip, now: number): number {
-  return priceTrip({
-    tariff,
-    startAt: Date.parse(startAt!),
-    endAt: now * 1000,
-    pauses: pauses.map(({ from, to, waitedMs }) => ({
-      waitedMs,
-      from: Date.parse(from),
-      to: to ? Date.parse(to) : null,
-    })),
-    passes: passes.map(({ from, to }) => ({ from: Date.parse(from), to: Date.parse(to) })),
-  }).costCents;
-}
-
 async function ride({ rider, model, fares }: World, legs: number[], fault: object): Promise<void> {
   if (model.debt > 0) {
     const body = { vehicleId: (await freshVehicle(rider)).id };
@@ -84,7 +69,8 @@ async function ride({ rider, model, fares }: World, legs: number[], fault: objec
     await sandbox.advance(seconds);
     if (isPause) await rider.call('POST /trips/:id/resume', { params });
   }
-  expect(liveMeter(await rider.call('GET /trips/:id', { params }), await nowSeconds())).toBe(cost);
+  const live = await rider.call('GET /trips/:id', { params });
+  expect(fareAt(live, (await nowSeconds()) * 1000).costCents).toBe(cost);
 
   Object.assign(stripe.faults, fault);
   expect((await finishRide(sandbox, started)).costCents).toBe(cost);

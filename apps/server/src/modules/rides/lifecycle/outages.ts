@@ -58,7 +58,10 @@ export function noteLostConnection(
     : trip;
 }
 
-/** The time in which the vehicle stood while we were out, or while the phone was and where the trip then ends. */
+/**
+ * The time in which the vehicle stood while we were out, or while the phone was and where the trip
+ * then ends, or while the rider waited for it to unlock again.
+ */
 export function freeTimeOf(
   trip: TripRow,
   outages: Outage[],
@@ -79,6 +82,9 @@ export function freeTimeOf(
       to,
       reason: 'no_connection' as const,
     })),
+    ...trip.pauses.flatMap(({ to, waitedMs }) =>
+      to !== null && waitedMs ? [{ from: to - waitedMs, to, reason: 'slow_unlock' as const }] : [],
+    ),
   ];
   return stretches.filter(({ from, to }) => from < Math.min(to ?? Infinity, endAt));
 }

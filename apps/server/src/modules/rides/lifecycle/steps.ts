@@ -1,6 +1,6 @@
-import { distanceM, followVehicle, FRESH_REPORT_MS, meterStop, type Pause } from '@scooter/core';
+import { distanceM, followVehicle, FRESH_REPORT_MS, meterStop } from '@scooter/core';
 import type { Report } from '../../fleet';
-import type { EndReason, TripEvent, TripRow, VehicleRequest } from '../tables';
+import type { Pause, EndReason, TripEvent, TripRow, VehicleRequest } from '../tables';
 
 // A trip's life is a series of pure steps from one row to the next, with times in epoch
 // milliseconds. A step that has nothing to do returns the row it was given, which saves the write.

@@ -111,7 +111,8 @@ describe('pausing', () => {
 
     expect(await finishRide(sandbox, ride)).toMatchObject({
       costCents: 50 + 33 + 15,
-      pauses: [{ waitedMs: 20_000 }],
+      freeSeconds: { slow_unlock: 20 },
+      timeline: expect.arrayContaining([expect.objectContaining({ kind: 'slow_unlock' })]),
     });
   });
 

@@ -1,5 +1,11 @@
 import { createHmac } from 'node:crypto';
-import { isLiveTrip, type FreeTime, type Stretch } from '@scooter/core';
+import {
+  isLiveTrip,
+  NO_FREE_SECONDS,
+  NOTICEABLE_SECONDS,
+  type FreeTime,
+  type Stretch,
+} from '@scooter/core';
 import type { trip as tripSchema, tripSummary } from '@scooter/core/api';
 import { and, asc, desc, gt, lt, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
@@ -42,7 +48,7 @@ export async function viewTrip(context: RideContext, trip: TripRow): Promise<Tri
   const { receipt, ...price } = trip.receipt
     ? { ...trip, receipt: trip.receipt }
     : priceUntil(trip, clock.now(), held, outages);
-  const { passes, freeTime = [], freeSeconds = { outage: 0, no_connection: 0 } } = receipt;
+  const { passes, freeTime = [] } = receipt;
   const fare =
     trip.startAt && trip.closedAt
       ? (await billing.fares.describe(db, [trip.id])).get(trip.id)
@@ -57,7 +63,7 @@ export async function viewTrip(context: RideContext, trip: TripRow): Promise<Tri
     passes: passes.map(({ from, to }) => ({ from: new Date(from), to: new Date(to) })),
     pauses: trip.pauses.map(withDates),
     freeTime: freeTime.map(withDates),
-    freeSeconds,
+    freeSeconds: { ...NO_FREE_SECONDS, ...receipt.freeSeconds },
     bestPrice: bestPrice && {
       ...bestPrice,
       day: bestPrice.day && { ...bestPrice.day, from: new Date(bestPrice.day.from) },
@@ -114,9 +120,12 @@ const withDates = <T extends Stretch>(
 function timelineOf({ timeline, parking }: TripRow, freeTime: FreeTime[]): TripView['timeline'] {
   const photo: TripEvent[] = parking?.photoAt ? [{ kind: 'photo_taken', at: parking.photoAt }] : [];
   const afterSlide = timeline.findLastIndex(({ kind }) => kind === 'parked') + 1;
+  const noticeable = freeTime.filter(
+    ({ from, to }) => (to ?? Infinity) - from >= NOTICEABLE_SECONDS * 1000,
+  );
   return timeline
     .toSpliced(afterSlide, 0, ...photo)
-    .concat(freeTime.map(({ reason, from }) => ({ kind: reason, at: from })))
+    .concat(noticeable.map(({ reason, from }) => ({ kind: reason, at: from })))
     .sort((a, b) => a.at - b.at)
     .map(({ kind, at }) => ({ kind, at: new Date(at) }));
 }

@@ -70,6 +70,7 @@ export const receipt = {
     upheld: 'Fare confirmed',
     outage: 'Our outage began',
     no_connection: 'Connection lost',
+    slow_unlock: 'Waiting for the unlock',
     fault_reported: 'Fault reported',
     withdrawn: 'Vehicle taken out of service',
     low_range: 'Battery running low',
@@ -103,6 +104,7 @@ export const receipt = {
   freeTime: {
     outage: 'Our outage',
     no_connection: 'No connection',
+    slow_unlock: 'Waiting for the unlock',
     detail: '{{time}} free of charge',
   },
   waiver: {

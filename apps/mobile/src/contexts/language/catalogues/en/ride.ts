@@ -111,6 +111,7 @@ export const ride = {
     review: 'No charge until our team has checked this fare',
     outage: '{{time}} not billed: our outage',
     no_connection: '{{time}} not billed: no connection',
+    slow_unlock: '{{time}} not billed: slow unlock',
     cap: 'Best price: at most {{cap}} in 24 hours',
     capReached: 'Best price reached. Free for the rest of the day: {{time}} left',
   },

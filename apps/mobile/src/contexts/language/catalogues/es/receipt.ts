@@ -74,6 +74,7 @@ export const receipt: typeof english = {
     upheld: 'Importe confirmado',
     outage: 'Empezó nuestro fallo',
     no_connection: 'Conexión perdida',
+    slow_unlock: 'Espera del desbloqueo',
     fault_reported: 'Avería avisada',
     withdrawn: 'Vehículo retirado del servicio',
     low_range: 'Batería baja',
@@ -107,6 +108,7 @@ export const receipt: typeof english = {
   freeTime: {
     outage: 'Fallo nuestro',
     no_connection: 'Sin conexión',
+    slow_unlock: 'Espera del desbloqueo',
     detail: '{{time}} sin coste',
   },
   waiver: {

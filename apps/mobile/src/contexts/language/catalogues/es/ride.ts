@@ -114,6 +114,7 @@ export const ride: typeof english = {
     review: 'Sin cargo hasta que revisemos este importe',
     outage: '{{time}} sin cobrar: fallo nuestro',
     no_connection: '{{time}} sin cobrar: sin conexión',
+    slow_unlock: '{{time}} sin cobrar: desbloqueo lento',
     cap: 'Mejor precio: {{cap}} como máximo en 24 horas',
     capReached: 'Mejor precio alcanzado. Gratis el resto del día: quedan {{time}}',
   },

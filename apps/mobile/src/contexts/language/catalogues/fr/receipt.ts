@@ -74,6 +74,7 @@ export const receipt: typeof english = {
     upheld: 'Montant confirmé',
     outage: 'Début de notre panne',
     no_connection: 'Connexion perdue',
+    slow_unlock: 'Attente du déverrouillage',
     fault_reported: 'Défaut signalé',
     withdrawn: 'Véhicule retiré du service',
     low_range: 'Batterie faible',
@@ -107,6 +108,7 @@ export const receipt: typeof english = {
   freeTime: {
     outage: 'Panne chez nous',
     no_connection: 'Pas de connexion',
+    slow_unlock: 'Attente du déverrouillage',
     detail: '{{time}} sans frais',
   },
   waiver: {

@@ -116,6 +116,7 @@ export const ride: typeof english = {
     review: 'Aucun débit avant notre vérification du prix',
     outage: '{{time}} sans frais : panne chez nous',
     no_connection: '{{time}} sans frais : pas de connexion',
+    slow_unlock: '{{time}} sans frais : déverrouillage lent',
     cap: 'Meilleur prix : {{cap}} au plus en 24 heures',
     capReached: 'Meilleur prix atteint. Gratuit le reste de la journée : encore {{time}}',
   },

@@ -72,6 +72,7 @@ export const receipt: typeof english = {
     upheld: 'Importo confermato',
     outage: 'Inizio del nostro disservizio',
     no_connection: 'Connessione persa',
+    slow_unlock: 'Attesa dello sblocco',
     fault_reported: 'Guasto segnalato',
     withdrawn: 'Veicolo ritirato dal servizio',
     low_range: 'Batteria quasi scarica',
@@ -105,6 +106,7 @@ export const receipt: typeof english = {
   freeTime: {
     outage: 'Nostro disservizio',
     no_connection: 'Senza connessione',
+    slow_unlock: 'Attesa dello sblocco',
     detail: '{{time}} senza costi',
   },
   waiver: {

@@ -115,6 +115,7 @@ export const ride: typeof english = {
     review: 'Nessun addebito finché non verifichiamo l’importo',
     outage: '{{time}} senza addebito: nostro disservizio',
     no_connection: '{{time}} senza addebito: senza connessione',
+    slow_unlock: '{{time}} senza addebito: sblocco lento',
     cap: 'Miglior prezzo: al massimo {{cap}} in 24 ore',
     capReached: 'Miglior prezzo raggiunto. Gratis per il resto del giorno: ancora {{time}}',
   },

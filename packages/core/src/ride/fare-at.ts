@@ -1,5 +1,5 @@
-import { priceTrip, type Fare, type Stretch } from '@scooter/core';
-import type { Trip } from '@scooter/core/api';
+import type { Trip } from '../api';
+import { priceTrip, type Fare, type Stretch } from './fare';
 
 const inMs = <T extends { from: string; to: string | null }>(
   stretch: T,
