@@ -1,7 +1,12 @@
+ALTER TABLE "alerts" ALTER COLUMN "vehicle_id" DROP NOT NULL;--> statement-breakpoint
+ALTER TABLE "alerts" ADD COLUMN "user_id" uuid;--> statement-breakpoint
+ALTER TABLE "alerts" ADD COLUMN "ref_id" uuid;--> statement-breakpoint
+ALTER TABLE "alerts" ADD COLUMN "summary" text;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD COLUMN "model" text;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD COLUMN "vin" text;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD COLUMN "imei" text;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD COLUMN "profile" text;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD COLUMN "needs_check" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD COLUMN "retired_at" timestamp (3) with time zone;--> statement-breakpoint
+CREATE UNIQUE INDEX "alerts_once_per_record" ON "alerts" USING btree ("ref_id","kind") WHERE "alerts"."ref_id" is not null;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_imei" UNIQUE("imei");

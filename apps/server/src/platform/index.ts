@@ -40,4 +40,5 @@ export {
   type Texts,
   type Translated,
 } from './texts';
+export { dayText, instantText, moneyText } from './texts/figures';
 export { within } from './within';

@@ -61,4 +61,14 @@ export const ALERT_KINDS: Record<AlertKind, { label: string; advice: string }> =
     advice:
       'The service was away during this trip, or a backup was restored. Nothing is charged until you review the fare.',
   },
+  rental_overdue: {
+    label: 'Overdue rental',
+    advice:
+      'The motorcycle was not brought back, and is out of stock until it is. Call the rider, and check who has booked that model next.',
+  },
+  refund_failed: {
+    label: 'Failed refund',
+    advice:
+      'The bank would not take a refund, and the account has been deleted. The money is still owed: find the payment at Stripe, and repay it another way.',
+  },
 };

@@ -6,6 +6,7 @@ import { FilterSelect } from '../../components/forms/filters';
 import { ALERT_KINDS } from '../../components/queue/alertKinds';
 import { HeldFareCase } from '../../components/queue/HeldFareCase';
 import { Queue } from '../../components/queue/Queue';
+import { RiderCase } from '../../components/queue/RiderCase';
 import { VehicleCase } from '../../components/queue/VehicleCase';
 import { useApiAction } from '../../hooks/api/useApiAction';
 import { useApiList } from '../../hooks/api/useApiList';
@@ -32,7 +33,7 @@ export default function AlertsScreen(): ReactNode {
         hint: 'Vehicles in trouble, trips that were ended for their riders and held fares appear here.',
       }}
       describe={(alert) => ({
-        title: `${ALERT_KINDS[alert.kind].label}, ${alert.plate}`,
+        title: `${ALERT_KINDS[alert.kind].label}, ${alert.plate ?? alert.summary}`,
         detail: formatInstant(alert.createdAt),
       })}
     >
@@ -44,12 +45,23 @@ export default function AlertsScreen(): ReactNode {
             <Text>{advice}</Text>
           </Notice>
         );
-        return alert.kind === 'fare_review' && alert.tripId ? (
-          <HeldFareCase tripId={alert.tripId} onClose={close}>
+        const { vehicleId, plate, tripId } = alert;
+        if (vehicleId === null || plate === null)
+          return (
+            <RiderCase alert={alert} onClose={close}>
+              {notice}
+            </RiderCase>
+          );
+        return alert.kind === 'fare_review' && tripId ? (
+          <HeldFareCase tripId={tripId} onClose={close}>
             {notice}
           </HeldFareCase>
         ) : (
-          <VehicleCase subject={alert} closeLabel="Close alert" onClose={close}>
+          <VehicleCase
+            subject={{ vehicleId, plate, tripId }}
+            closeLabel="Close alert"
+            onClose={close}
+          >
             {notice}
           </VehicleCase>
         );

@@ -11,6 +11,7 @@ export type RiderAccount = 'credit' | OwedAccount;
 export type CompanyAccount =
   | 'card'
   | 'refunds_due'
+  | 'refunds_unpaid'
   | 'fares'
   | 'passes'
   | 'bookings'

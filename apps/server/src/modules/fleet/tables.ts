@@ -87,9 +87,11 @@ export const alerts = pgTable(
   {
     id: idColumn(),
     kind: text().$type<AlertKind>().notNull(),
-    vehicleId: uuid()
-      .notNull()
-      .references(() => vehicles.id),
+    /** Null for an alert about a rider's booking or refund, which has the next three instead. */
+    vehicleId: uuid().references(() => vehicles.id),
+    userId: uuid(),
+    refId: uuid(),
+    summary: text(),
     /** Null for an alert about the vehicle's own condition. */
     tripId: uuid(),
     createdAt: instantColumn().notNull(),
@@ -102,6 +104,9 @@ export const alerts = pgTable(
     uniqueIndex('alerts_once_per_trip')
       .on(table.tripId, table.kind)
       .where(sql`${table.tripId} is not null`),
+    uniqueIndex('alerts_once_per_record')
+      .on(table.refId, table.kind)
+      .where(sql`${table.refId} is not null`),
     uniqueIndex('alerts_once_per_condition')
       .on(table.kind, table.vehicleId)
       .where(sql`${table.tripId} is null and ${table.curedAt} is null`),

@@ -61,12 +61,18 @@ export const alertKind = z.enum([
   'flat_battery',
   'long_trip',
   'fare_review',
+  'rental_overdue',
+  'refund_failed',
 ]);
 export const alert = z.object({
   id,
   kind: alertKind,
-  vehicleId: id,
-  plate: z.string(),
+  /** Null for an alert about a rider's booking or refund, which `refId` then names. */
+  vehicleId: id.nullable(),
+  plate: z.string().nullable(),
+  userId: id.nullable(),
+  refId: id.nullable(),
+  summary: z.string().nullable(),
   tripId: id.nullable(),
   createdAt: instant,
 });

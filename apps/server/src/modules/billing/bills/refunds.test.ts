@@ -135,6 +135,29 @@ describe('a card refund', () => {
     },
   );
 
+  it('that fails after its account was deleted goes to staff, and not to that account', async () => {
+    const { rider, tripId } = await splitFare();
+    stripe.faults.outage = true;
+    await refundFare(sandbox, tripId, 300);
+    await rider.call('DELETE /me');
+    Object.assign(stripe.faults, { outage: false, refundStatus: 'failed' });
+    await sandbox.advance(60);
+
+    const admin = await sandbox.admin();
+    const params = { id: rider.userId };
+    expect((await admin.call('GET /ops/riders/:id/wallets', { params })).items).toMatchObject([
+      { creditCents: 0 },
+    ]);
+    const query = { kind: 'refund_failed' } as const;
+    expect((await admin.call('GET /ops/alerts', { query })).items).toMatchObject([
+      {
+        userId: rider.userId,
+        vehicleId: null,
+        summary: expect.stringMatching(/^€3.00 of Stripe payment pi_/),
+      },
+    ]);
+  });
+
   it('that is pending is looked at again when no webhook comes', async () => {
     const { rider, tripId } = await splitFare();
     Object.assign(stripe.faults, { refundStatus: 'pending', webhookDropRate: 1 });

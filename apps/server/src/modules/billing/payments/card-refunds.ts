@@ -4,7 +4,8 @@ import {
   type RefundState,
   type StripeGateway,
 } from '../../../gateways/stripe';
-import { addMs, HOUR_MS, type Platform, type Tx } from '../../../platform';
+import { addMs, HOUR_MS, moneyText, type Platform, type Tx } from '../../../platform';
+import { raiseAlert } from '../../fleet';
 import { lockRider } from '../../identity';
 import type { Bills } from '../bills/bills';
 import { cardRefunds, payments, walletTransactions } from '../tables';
@@ -16,7 +17,10 @@ type CardRefund = typeof cardRefunds.$inferSelect;
 /** A refund can rest at the bank for days. A webhook normally ends the wait. */
 const RECHECK_MS = HOUR_MS;
 
-/** Sends refunds to Stripe. One that fails, even after succeeding, becomes credit instead. */
+/**
+ * Sends refunds to Stripe. One that fails, even after succeeding, becomes credit instead. Nobody can
+ * spend a deleted account's credit, so that one goes to staff.
+ */
 export class CardRefunds {
   readonly sweep: () => Promise<unknown>;
 
@@ -65,11 +69,23 @@ export class CardRefunds {
     if (state.status === 'pending') return;
 
     const from = before.status === 'pending' ? 'refunds_due' : 'card';
-    const to = state.status === 'succeeded' ? 'card' : 'credit';
+    const instead = rider.deletedAt ? 'refunds_unpaid' : 'credit';
+    const to = state.status === 'succeeded' ? 'card' : instead;
     await this.bills.withPurse(rider, payment.currency, (purse) =>
       purse.move(from, to, before.amountCents, id),
     );
     if (to === 'credit') await this.showAsCredit(tx, before, payment);
+    if (to === 'refunds_unpaid') await this.alertStaff(tx, before, payment);
+  }
+
+  private alertStaff(
+    tx: Tx,
+    { id: refId, amountCents }: CardRefund,
+    { userId, currency, intentId }: Payment,
+  ): Promise<void> {
+    const summary = `${moneyText(amountCents, currency).en} of Stripe payment ${intentId}`;
+    const alert = { kind: 'refund_failed', userId, refId, summary } as const;
+    return raiseAlert(tx, alert, this.platform.clock.now());
   }
 
   /** The refund's own row says where it went. Money that was charged in excess has no row yet. */

@@ -1,5 +1,5 @@
 import type { AlertKind } from '@scooter/core/api';
-import { and, eq, gt, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, gt, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
 import { found, toPage, type Db, type Platform, type Tx } from '../../../platform';
 import { stateChanged } from '../history';
 import { AWAITING_LOCK } from '../states';
@@ -7,20 +7,35 @@ import { alerts, vehicles } from '../tables';
 import type { ConditionKind } from './conditions';
 
 export interface TripAlert {
-  kind: Exclude<AlertKind, ConditionKind>;
+  kind: Exclude<AlertKind, ConditionKind | RiderAlert['kind']>;
   vehicleId: string;
   tripId: string;
 }
 
-/** Once for each trip and kind, however often it is called, unless its cause has gone and come back. */
-export async function raiseAlert(tx: Tx, alert: TripAlert, createdAt: Date): Promise<void> {
+/** Work for the desk, which concerns no shared vehicle. */
+export interface RiderAlert {
+  kind: 'rental_overdue' | 'refund_failed';
+  userId: string;
+  /** The booking or the refund. */
+  refId: string;
+  /** Names no person, since it outlives their account. */
+  summary: string;
+}
+
+/** Once for each subject and kind, however often it is called, unless its cause has gone and come back. */
+export async function raiseAlert(
+  tx: Tx,
+  alert: TripAlert | RiderAlert,
+  createdAt: Date,
+): Promise<void> {
+  const subject = 'tripId' in alert ? alerts.tripId : alerts.refId;
   await tx
     .insert(alerts)
     .values({ ...alert, createdAt })
     .onConflictDoUpdate({
-      target: [alerts.tripId, alerts.kind],
-      targetWhere: isNotNull(alerts.tripId),
-      set: { createdAt, closedAt: null, curedAt: null },
+      target: [subject, alerts.kind],
+      targetWhere: isNotNull(subject),
+      set: { ...alert, createdAt, closedAt: null, curedAt: null },
       setWhere: isNotNull(alerts.curedAt),
     });
 }
@@ -28,10 +43,12 @@ export async function raiseAlert(tx: Tx, alert: TripAlert, createdAt: Date): Pro
 /** For when the cause has gone, such as a photo that arrives late. */
 export async function closeAlert(
   tx: Tx,
-  { kind, tripId }: Omit<TripAlert, 'vehicleId'>,
+  alert: Omit<TripAlert, 'vehicleId'> | Pick<RiderAlert, 'kind' | 'refId'>,
   now: Date,
 ): Promise<void> {
-  await cureAlerts(tx, and(eq(alerts.tripId, tripId), eq(alerts.kind, kind)), now);
+  const subject =
+    'tripId' in alert ? eq(alerts.tripId, alert.tripId) : eq(alerts.refId, alert.refId);
+  await cureAlerts(tx, and(subject, eq(alerts.kind, alert.kind)), now);
 }
 
 export async function cureAlerts(db: Db, which: SQL | undefined, now: Date): Promise<void> {
@@ -52,11 +69,11 @@ export function addAlertRoutes({ http, db, clock, events }: Platform): void {
     );
   });
   http.route('GET /ops/alerts', async ({ query }) => {
-    const { id, kind, vehicleId, tripId, createdAt } = alerts;
+    const { id, kind, vehicleId } = alerts;
     const rows = await db
-      .select({ id, kind, vehicleId, tripId, createdAt, plate: vehicles.plate })
+      .select({ ...getTableColumns(alerts), plate: vehicles.plate })
       .from(alerts)
-      .innerJoin(vehicles, eq(vehicles.id, vehicleId))
+      .leftJoin(vehicles, eq(vehicles.id, vehicleId))
       .where(
         and(
           isNull(alerts.closedAt),

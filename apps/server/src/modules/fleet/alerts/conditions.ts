@@ -68,7 +68,7 @@ export class ConditionWatch {
   /** True if there was more than one batch to raise. */
   private async reconcile(kind: ConditionKind): Promise<boolean> {
     const standing = await this.platform.db
-      .select({ id: alerts.id, vehicleId: alerts.vehicleId })
+      .select({ id: alerts.id, vehicleId: sql<string>`${alerts.vehicleId}` })
       .from(alerts)
       .where(and(eq(alerts.kind, kind), isNull(alerts.tripId), isNull(alerts.curedAt)));
     const alertedIds = new Set(standing.map((alert) => alert.vehicleId));

@@ -6,7 +6,7 @@ import {
   type Standing,
 } from '@scooter/core';
 import { sql } from 'drizzle-orm';
-import { found, inEveryLanguage, onlyRow, prepared, refuse, type Refusal } from '../../../platform';
+import { found, moneyText, onlyRow, prepared, refuse, type Refusal } from '../../../platform';
 import { licences } from '../tables';
 import { currentTermsVersion } from '../terms';
 import type { LockedRider } from './lock';
@@ -50,14 +50,8 @@ export function refusalFor(obstacle: Obstacle): Refusal {
       return refuse.too_young({ age: obstacle.minAge });
     case 'licence_category':
       return refuse.licence_category({ categories: obstacle.categories.join(', ') });
-    case 'debt': {
-      const style = { style: 'currency', currency: obstacle.currency } as const;
-      return refuse.debt({
-        amount: inEveryLanguage((language) =>
-          (obstacle.debtCents / 100).toLocaleString(language, style),
-        ),
-      });
-    }
+    case 'debt':
+      return refuse.debt({ amount: moneyText(obstacle.debtCents, obstacle.currency) });
     default:
       return refuse[obstacle.code]();
   }

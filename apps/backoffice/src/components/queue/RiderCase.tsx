@@ -1,0 +1,36 @@
+import type { Alert } from '@scooter/core/api';
+import type { ReactNode } from 'react';
+import { Facts } from '../data/Facts';
+import { ActionButton } from '../forms/buttons';
+import { Plate } from '../layout/Plate';
+import { TextLink } from '../navigation/links';
+import { paths } from '../navigation/paths';
+import { Decisions } from './Queue';
+
+interface Props {
+  alert: Alert;
+  onClose: () => Promise<unknown>;
+  /** What was reported. */
+  children: ReactNode;
+}
+
+/** An alert about a rider's booking or refund. */
+export function RiderCase({ alert, onClose, children }: Props): ReactNode {
+  const { summary, userId } = alert;
+  return (
+    <>
+      {children}
+      <Plate title="Records">
+        <Facts
+          of={{
+            Concerns: summary,
+            Rider: userId && <TextLink to={paths.rider(userId)}>Open the rider</TextLink>,
+          }}
+        />
+      </Plate>
+      <Decisions hint="Close it once it is dealt with.">
+        <ActionButton label="Close alert" hotkey="C" primary onRun={onClose} />
+      </Decisions>
+    </>
+  );
+}
