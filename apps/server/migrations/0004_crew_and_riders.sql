@@ -8,5 +8,9 @@ ALTER TABLE "vehicles" ADD COLUMN "imei" text;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD COLUMN "profile" text;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD COLUMN "needs_check" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD COLUMN "retired_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "vehicles" ADD COLUMN "handled_by" uuid;--> statement-breakpoint
+ALTER TABLE "vehicles" ADD COLUMN "handled_until" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "vehicles" ADD COLUMN "unlocked_until" timestamp (3) with time zone;--> statement-breakpoint
 CREATE UNIQUE INDEX "alerts_once_per_record" ON "alerts" USING btree ("ref_id","kind") WHERE "alerts"."ref_id" is not null;--> statement-breakpoint
+CREATE INDEX "vehicles_in_hand" ON "vehicles" USING btree ("handled_until") WHERE "vehicles"."handled_by" is not null;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_imei" UNIQUE("imei");

@@ -6,6 +6,7 @@ import { found, type Tx } from '../../platform';
 import type { FleetNeeds } from '.';
 import { ConditionWatch } from './alerts/conditions';
 import { Commands } from './commands';
+import { Handling } from './crew/handling';
 import { vehicleReleased, vehicleWithdrawn, whereabouts, type Cause } from './history';
 import { Importer } from './imports/importer';
 import { VEHICLE_TOPIC } from './registry/loader';
@@ -20,6 +21,7 @@ import { isRentable } from './vehicle';
 /** What other modules may know of vehicles, and do to them. Reads come from memory. */
 export class Fleet {
   readonly importer: Importer;
+  readonly handling: Handling;
   readonly uptime: Uptime;
   /** Raises and closes the alerts about vehicles' own condition now. It never rejects. */
   readonly checkConditions: () => Promise<unknown>;
@@ -32,6 +34,7 @@ export class Fleet {
     private readonly link: VehicleLink,
   ) {
     this.importer = new Importer(needs);
+    this.handling = new Handling(needs, registry);
     this.uptime = new Uptime(needs, link);
     this.checkConditions = new ConditionWatch(needs, registry, link).start();
     this.commands = new Commands(needs, link);

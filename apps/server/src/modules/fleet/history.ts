@@ -20,6 +20,8 @@ export const commandFailed = defineEvent<{ action: Action; outcome: CommandOutco
 
 export const vehicleWithdrawn = defineEvent<{ vehicleId: string }>('vehicle.withdrawn');
 export const vehicleReleased = defineEvent('vehicle.released');
+export const takenInHand = defineEvent('vehicle.taken_in_hand');
+export const handedBack = defineEvent('vehicle.handed_back');
 
 /** Which vehicle an event is about, and where it is. */
 export function whereabouts({ id, cityId, lat, lng }: LiveVehicle): EventSubject {

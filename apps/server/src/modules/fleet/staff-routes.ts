@@ -1,11 +1,10 @@
 import type { Action, VehicleLink } from '../../gateways/vehicles';
 import { CONFIDENTIAL, refuse, staffRefusal, withJsonArray, type Refusal } from '../../platform';
 import type { FleetNeeds } from '.';
+import { vehicleHeld } from './crew/handling';
 import type { Fleet } from './fleet';
 import { describeForStaff, searchVehicles, staffStateOf } from './staff-view';
 
-const vehicleHeld = (): Refusal =>
-  staffRefusal(409, 'vehicle_held', 'A rider holds this vehicle. Wait, or end their trip first');
 const brokerDown = (): Refusal =>
   staffRefusal(
     503,

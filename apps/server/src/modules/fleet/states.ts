@@ -20,6 +20,7 @@ export interface StateChange {
 const updateState = prepared('change_vehicle_state', (db) => {
   const { id, state } = vehicles;
   const to = sql`${sql.placeholder('to')}::text`;
+  const isKeptOut = sql`(${vehicles.isWithdrawn} or ${vehicles.handledBy} is not null)`;
   const before = db
     .select({ id, state })
     .from(vehicles)
@@ -29,14 +30,17 @@ const updateState = prepared('change_vehicle_state', (db) => {
   return db
     .update(vehicles)
     .set({
-      state: sql`case when ${vehicles.isWithdrawn} and ${to} = 'available' then 'maintenance' else ${to} end`,
+      state: sql`case when ${isKeptOut} and ${to} = 'available' then 'maintenance' else ${to} end`,
     })
     .from(before)
     .where(eq(id, before.id))
     .returning({ from: before.state, to: state });
 });
 
-/** False means that the vehicle was in none of the `from` states. A withdrawn one never becomes available. */
+/**
+ * False means that the vehicle was in none of the `from` states. One that is withdrawn, or in the
+ * hands of staff, never becomes available.
+ */
 export async function changeState(
   tx: Tx,
   vehicle: LiveVehicle,
@@ -50,10 +54,12 @@ export async function changeState(
   return true;
 }
 
-export async function readState(db: Db, id: string): Promise<VehicleState | undefined> {
+export type Custody = Pick<LiveVehicle, 'state' | 'unlockedUntil'>;
+
+export async function readCustody(db: Db, id: string): Promise<Custody | undefined> {
   const [row] = await db
-    .select({ state: vehicles.state })
+    .select({ state: vehicles.state, unlockedUntil: vehicles.unlockedUntil })
     .from(vehicles)
     .where(eq(vehicles.id, id));
-  return row?.state;
+  return row;
 }

@@ -43,6 +43,12 @@ export const vehicles = pgTable(
     state: text().$type<VehicleState>().notNull(),
     /** Out of service until staff release it, or as soon as its rider lets it go. */
     isWithdrawn: boolean().notNull().default(false),
+    /** The member of staff who has it in hand. */
+    handledBy: uuid(),
+    /** When that lapses, or when it last ended. */
+    handledUntil: instantColumn(),
+    /** While it is in hand, the server leaves it unlocked until then. */
+    unlockedUntil: instantColumn(),
     fullRangeKm: doublePrecision().notNull(),
     placedLat: doublePrecision().notNull(),
     placedLng: doublePrecision().notNull(),
@@ -51,6 +57,9 @@ export const vehicles = pgTable(
   (table) => [
     unique('vehicles_city_plate').on(table.cityId, table.plateKey),
     unique('vehicles_imei').on(table.imei),
+    index('vehicles_in_hand')
+      .on(table.handledUntil)
+      .where(sql`${table.handledBy} is not null`),
   ],
 );
 

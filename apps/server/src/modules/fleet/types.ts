@@ -40,6 +40,10 @@ export interface LiveVehicle {
   /** As stored, which may lag another process by a moment. Guarded updates decide races. */
   readonly state: VehicleState;
   readonly isWithdrawn: boolean;
+  /** The member of staff who has it in hand. */
+  readonly handledBy: string | null;
+  /** Set once they have unlocked it: after this, it is locked again. */
+  readonly unlockedUntil: Date | null;
   readonly fullRangeKm: number;
   /** From the last report, or from the import until there is one. */
   readonly lat: number;

@@ -53,6 +53,12 @@ export class TrackedVehicle implements LiveVehicle, Linked<TrackedVehicle> {
   get isWithdrawn(): boolean {
     return this.stored.isWithdrawn;
   }
+  get handledBy(): string | null {
+    return this.stored.handledBy;
+  }
+  get unlockedUntil(): Date | null {
+    return this.stored.unlockedUntil;
+  }
 
   get fullRangeKm(): number {
     return this.stored.fullRangeKm;

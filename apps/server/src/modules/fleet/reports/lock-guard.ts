@@ -1,13 +1,17 @@
-import type { VehicleState } from '@scooter/core';
 import type { ReportMessage } from '../../../gateways/vehicles';
-import type { Platform } from '../../../platform';
+import type { Clock, Platform } from '../../../platform';
 import { showsLockTurned, type Commands } from '../commands';
 import { BY_SERVER } from '../history';
-import { AWAITING_LOCK, changeState, readState } from '../states';
+import { AWAITING_LOCK, changeState, readCustody, type Custody } from '../states';
 import type { LiveVehicle, Report } from '../types';
 
-const needsLock = (state: VehicleState | undefined, locked: boolean): boolean =>
-  state === AWAITING_LOCK || (!locked && (state === 'available' || state === 'reserved'));
+function needsLock({ state, unlockedUntil }: Custody, locked: boolean, clock: Clock): boolean {
+  if (state === AWAITING_LOCK) return true;
+  if (locked) return false;
+  return unlockedUntil
+    ? unlockedUntil <= clock.now()
+    : state === 'available' || state === 'reserved';
+}
 
 /**
  * Locks vehicles that nobody is riding, and returns a held one to service once it confirms. Each
@@ -24,7 +28,7 @@ export class LockGuard {
     message: ReportMessage,
     previous: Report | null,
   ): Promise<void> | undefined {
-    if (!needsLock(vehicle.state, message.locked)) return undefined;
+    if (!needsLock(vehicle, message.locked, this.platform.clock)) return undefined;
     const answersLock = message.ack?.action === 'lock';
     if (message.locked && (answersLock || showsLockTurned(true, message, previous)))
       return this.release(vehicle);
@@ -35,8 +39,8 @@ export class LockGuard {
 
   private async lock(vehicle: LiveVehicle): Promise<void> {
     // Memory may lag a trip that another process has just begun, and that rider must not be locked out.
-    const state = await readState(this.platform.db, vehicle.id);
-    if (needsLock(state, vehicle.report?.locked ?? false))
+    const custody = await readCustody(this.platform.db, vehicle.id);
+    if (custody && needsLock(custody, vehicle.report?.locked ?? false, this.platform.clock))
       this.commands.lockIfParked(vehicle, BY_SERVER);
   }
 
