@@ -106,8 +106,8 @@ test('changes to the name, notifications and language are saved and shown', asyn
   await press(page, 'Save');
   await expect(shown(page, 'Núria Puig')).toBeVisible();
 
-  await page.getByRole('switch', { name: 'Notifications' }).press('Space');
-  await expect(page.getByRole('switch', { name: 'Notifications' })).toBeChecked();
+  await page.getByRole('switch', { name: 'Offers' }).press('Space');
+  await expect(page.getByRole('switch', { name: 'Offers' })).toBeChecked();
   await expect(shown(page, 'Your details are saved.')).toBeHidden();
   await expectAccessible(page);
   await press(page, 'Language English');
@@ -172,7 +172,7 @@ test('with the server out of reach the saved profile shows, and nothing tapped i
 }) => {
   const rider = await sandbox.rider();
   const { name } = await rider.call('GET /me');
-  const notifications = page.getByRole('switch', { name: 'Notifications' });
+  const notifications = page.getByRole('switch', { name: 'Offers' });
   await openApp(page, rider);
   await expect.poll(() => storedText(page)).toContain(rider.userId);
   await cutServer(page);

@@ -2,8 +2,9 @@ import { screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import { openFromMenu, press, sandbox } from './support/app';
+import { openApp, openFromMenu, press, sandbox } from './support/app';
 import { poseAsDeployment } from './support/deployment';
+import { expoTapCalls, tapPush } from './support/pushTaps';
 
 poseAsDeployment();
 
@@ -20,11 +21,22 @@ beforeEach(() => {
   jest.clearAllMocks();
 });
 
-it('asks for permission only when notifications are switched on, and registers the token', async () => {
-  await openFromMenu(await sandbox.rider(), 'Profile');
-  await screen.findByRole('switch', { name: /Notifications/ });
+async function riderWithoutPushes() {
+  const rider = await sandbox.rider();
+  await rider.call('PATCH /me', { body: { tripAlertsOn: false } });
+  return rider;
+}
+
+it('registers the phone for trip alerts, without consent to offers', async () => {
+  await openApp(await sandbox.rider());
+  await waitFor(() => expect(registered).toEqual([{ token: 'ExponentPushToken[test]' }]));
+});
+
+it('asks for permission only when a switch is on, and registers the token', async () => {
+  await openFromMenu(await riderWithoutPushes(), 'Profile');
+  await screen.findByRole('switch', { name: 'Offers' });
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled();
-  await press(/Notifications/, 'switch');
+  await press('Offers', 'switch');
 
   await waitFor(() => expect(registered).toEqual([{ token: 'ExponentPushToken[test]' }]));
   expect(Notifications.setNotificationChannelAsync).toHaveBeenCalledTimes(
@@ -36,9 +48,31 @@ it('points to the phone’s settings when permission is refused', async () => {
   jest
     .mocked(Notifications.requestPermissionsAsync)
     .mockResolvedValueOnce({ granted: false } as never);
-  await openFromMenu(await sandbox.rider(), 'Profile');
-  await press(/Notifications/, 'switch');
+  await openFromMenu(await riderWithoutPushes(), 'Profile');
+  await press('Trip alerts', 'switch');
 
   expect(await screen.findByText(/^Allow notifications for Lampo/)).toBeOnTheScreen();
   expect(registered).toEqual([]);
+});
+
+const heading = (name: string) => screen.findByRole('heading', { name });
+
+it('opens the screen of the push that started the app, once', async () => {
+  tapPush({ screen: 'licence' });
+  await openApp(await sandbox.rider());
+
+  expect(await heading('Licence')).toBeOnTheScreen();
+  expect(expoTapCalls.getLastNotificationResponse()).toBeNull();
+  await press('Back');
+  expect(await screen.findByRole('button', { name: 'Menu' })).toBeOnTheScreen();
+});
+
+it('opens the screen of each push that is tapped while the app runs', async () => {
+  await openFromMenu(await sandbox.rider(), 'Profile');
+
+  tapPush({ screen: 'from a newer server' });
+  tapPush({ screen: 'offers' });
+  expect(await heading('Promotions')).toBeOnTheScreen();
+  tapPush({ screen: 'wallet', currency: 'EUR' });
+  expect(await heading('Wallet')).toBeOnTheScreen();
 });

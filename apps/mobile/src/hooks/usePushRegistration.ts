@@ -8,7 +8,7 @@ import { useAppConfig } from './useAppConfig';
 import { useHasConnection } from './useHasConnection';
 import { useToast } from './useToast';
 
-/** Tells the server where to push, while the rider has notifications on. It never holds up the app. */
+/** Tells the server where to push, while the rider has a switch on. It never holds up the app. */
 export function usePushRegistration(rider: User | undefined): void {
   const { t } = useTranslation();
   const api = useApi();
@@ -16,12 +16,12 @@ export function usePushRegistration(rider: User | undefined): void {
   const hasConnection = useHasConnection();
   const simulated = useAppConfig().data?.simulated;
   const standIns = use(StandInsContext);
-  const isOn = rider?.notificationsOn;
-  const wasSwitchedOff = useRef(false);
+  // Trip alerts start on. The phone asks once a licence is sent, as there is nothing to tell before.
+  const switchesOn =
+    rider && Number(rider.notificationsOn) + Number(rider.tripAlertsOn && rider.licence !== null);
+  const switchesOnBefore = useRef(switchesOn);
 
-  const register = useEffectEvent(async () => {
-    const justSwitchedOn = wasSwitchedOff.current;
-    wasSwitchedOff.current = false;
+  const register = useEffectEvent(async (justSwitchedOn: boolean) => {
     const phone =
       simulated && standIns && rider
         ? { token: standIns.pushTokenOf(rider.id) }
@@ -31,8 +31,10 @@ export function usePushRegistration(rider: User | undefined): void {
   });
 
   useEffect(() => {
-    if (isOn === false) wasSwitchedOff.current = true;
+    const before = switchesOnBefore.current;
+    switchesOnBefore.current = switchesOn;
+    if (!switchesOn || !hasConnection || simulated === undefined) return;
     // A failure is tried again at the next start or reconnection.
-    if (isOn && hasConnection && simulated !== undefined) register().catch(() => undefined);
-  }, [isOn, hasConnection, simulated]);
+    register(before !== undefined && switchesOn > before).catch(() => undefined);
+  }, [switchesOn, hasConnection, simulated]);
 }

@@ -40,6 +40,7 @@ jest.mock('expo-constants', () => ({
 }));
 
 jest.mock('expo-notifications', () => ({
+  ...require('./pushTaps').expoTapCalls,
   AndroidImportance: {},
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),

@@ -3,3 +3,4 @@ export * from './contact';
 export * from './eligibility';
 export * from './licence';
 export * from './name';
+export * from './push';

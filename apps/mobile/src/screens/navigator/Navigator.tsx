@@ -6,6 +6,7 @@ import { useLanguageSync } from '../../hooks/useLanguageSync';
 import { useMe } from '../../hooks/useMe';
 import { useNavigationTheme } from '../../hooks/useNavigationTheme';
 import { usePushRegistration } from '../../hooks/usePushRegistration';
+import { usePushTaps } from '../../hooks/usePushTaps';
 import { useSession } from '../../hooks/useSession';
 import { AwaitingAccountScreen } from '../signUp/AwaitingAccountScreen';
 import { accountScreens } from './accountScreens';
@@ -38,6 +39,7 @@ function RiderStack(): ReactElement {
   const me = useMe();
   useLanguageSync();
   usePushRegistration(me.data);
+  usePushTaps(me.data !== undefined);
   if (!me.data) return <AwaitingAccountScreen query={me} />;
 
   const { name, birthDate, acceptedTermsVersion } = me.data;

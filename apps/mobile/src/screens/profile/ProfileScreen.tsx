@@ -1,4 +1,3 @@
-import { faBell } from '@fortawesome/free-solid-svg-icons/faBell';
 import { faDownload } from '@fortawesome/free-solid-svg-icons/faDownload';
 import { faFileLines } from '@fortawesome/free-solid-svg-icons/faFileLines';
 import { faGlobe } from '@fortawesome/free-solid-svg-icons/faGlobe';
@@ -10,6 +9,7 @@ import { ApiError } from '@scooter/core/client';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { PushSwitchRow } from '../../components/account/PushSwitchRow';
 import { RiderPanel } from '../../components/account/RiderPanel';
 import { SignOutDialog } from '../../components/account/SignOutDialog';
 import { LicenceRow } from '../../components/licence/LicenceRow';
@@ -18,12 +18,11 @@ import { ListRow } from '../../components/ui/ListRow';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
-import { SwitchRow } from '../../components/ui/SwitchRow';
 import { LANGUAGE_NAMES } from '../../contexts/language/languageNames';
 import { useDataDownload } from '../../hooks/useDataDownload';
 import { useHasConnection } from '../../hooks/useHasConnection';
 import { useLanguage } from '../../hooks/useLanguage';
-import { useMe, useUpdateMe } from '../../hooks/useMe';
+import { useMe } from '../../hooks/useMe';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -46,7 +45,6 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
                 onPress={() => navigation.navigate('PersonalData')}
               />
               <LicenceRow licence={rider.licence} onPress={() => navigation.navigate('Licence')} />
-              <NotificationsRow rider={rider} />
               <ListRow
                 icon={faGlobe}
                 title={t('account.profile.language')}
@@ -55,6 +53,10 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
                 onPress={() => navigation.navigate('Language')}
               />
             </View>
+            <Section title={t('account.profile.notifications')}>
+              <PushSwitchRow rider={rider} setting="tripAlertsOn" />
+              <PushSwitchRow rider={rider} setting="notificationsOn" />
+            </Section>
             <Section title={t('account.profile.privacy')}>
               <TermsRow rider={rider} open={navigation.navigate} />
               <DownloadRow />
@@ -76,27 +78,6 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
       />
       <SignOutDialog visible={isAskingToSignOut} onCancel={() => setAskingToSignOut(false)} />
     </Screen>
-  );
-}
-
-function NotificationsRow({ rider }: { rider: User }): ReactElement {
-  const { t } = useTranslation();
-  const toast = useToast();
-  const hasConnection = useHasConnection();
-  const update = useUpdateMe();
-  const wanted = update.isPending ? update.variables.notificationsOn : undefined;
-
-  return (
-    <SwitchRow
-      icon={faBell}
-      title={t('account.profile.notifications')}
-      detail={t(hasConnection ? 'account.profile.notificationsDetail' : 'common.needsConnection')}
-      value={wanted ?? rider.notificationsOn}
-      disabled={!hasConnection}
-      onChange={(notificationsOn) =>
-        update.mutate({ notificationsOn }, { onError: ({ message }) => toast.fail(message) })
-      }
-    />
   );
 }
 

@@ -10,6 +10,8 @@ export interface PushMessage {
   to: string;
   title: string;
   body: string;
+  /** What the app is handed when the rider taps. */
+  data: Record<string, string>;
 }
 
 export interface PushOutcome {

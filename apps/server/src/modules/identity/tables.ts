@@ -28,6 +28,7 @@ export const users = pgTable(
     referralCode: text().notNull().unique(),
     referredBy: uuid().references((): AnyPgColumn => users.id),
     notificationsOn: boolean().notNull().default(false),
+    tripAlertsOn: boolean().notNull().default(true),
     acceptedTermsVersion: integer(),
     blockedReason: text(),
     searchTerms: text().array().notNull().default([]),
@@ -49,7 +50,7 @@ export const consents = pgTable(
     userId: uuid()
       .notNull()
       .references(() => users.id),
-    subject: text().$type<'terms' | 'notifications'>().notNull(),
+    subject: text().$type<'terms' | 'notifications' | 'trip_alerts'>().notNull(),
     termsVersion: integer(),
     given: boolean().notNull(),
     createdAt: instantColumn().notNull(),

@@ -22,7 +22,7 @@ export async function sendBroadcastPage(platform: Platform, push: Push): Promise
   await pushTo(
     platform,
     push,
-    phones.map((phone) => ({ phone, text: broadcast.text })),
+    phones.map((phone) => ({ phone, text: broadcast.text, target: { screen: 'offers' } })),
   );
   const lastToken = phones.at(-1)?.token;
   if (lastToken)

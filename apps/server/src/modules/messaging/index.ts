@@ -20,7 +20,7 @@ export type { Notice } from './notices';
 /** Both stage their work in `tx`, so nothing goes out unless it commits. */
 export interface Messaging {
   send(tx: Tx, userId: string, notice: Notice): Promise<void>;
-  /** A push to every rider who has notifications on. */
+  /** An offer, pushed to every rider who has agreed to them. */
   broadcast(tx: Tx, text: NoticeText): Promise<void>;
 }
 
@@ -42,7 +42,7 @@ export function startMessaging(platform: Platform): Messaging {
   events.on(licenceReviewed, (tx, { userId, rejectReason: reason }) => {
     const text =
       reason === null ? noticeText('licence_approved') : noticeText('licence_rejected', { reason });
-    return send(tx, userId, { push: true, message: true, text });
+    return send(tx, userId, { push: { screen: 'licence' }, message: true, text });
   });
 
   return {

@@ -1,3 +1,4 @@
+import type { PushTarget } from '@scooter/core';
 import { eq, inArray } from 'drizzle-orm';
 import type { Messenger } from '../../gateways/messenger';
 import type { Push } from '../../gateways/push';
@@ -7,9 +8,9 @@ import { pushTo, selectPhones } from './pushes';
 import { notices, pushTokens } from './tables';
 
 export interface Notice {
-  /** Reaches only a rider who has notifications on. */
-  push?: boolean;
-  /** An email or SMS, whatever the rider's notification setting. */
+  /** A push that opens this screen. It reaches only a rider who has that screen's switch on. */
+  push?: PushTarget;
+  /** An email or SMS, whatever the rider's switches. */
   message?: boolean;
   text: NoticeText;
 }
@@ -18,6 +19,9 @@ type Staged = typeof notices.$inferSelect;
 type Channel = Staged['channel'];
 
 export const BACK_OFF = { firstWaitSeconds: 60, longestWaitSeconds: 256 * 60 };
+
+/** For a push that an earlier release queued. Nearly all of those were about a ride. */
+const UNNAMED_TARGET: PushTarget = { screen: 'trip' };
 
 const CHANNELS = {
   // Tried for 3 minutes: a push is about this moment.
@@ -34,9 +38,10 @@ export async function stageNotice(
 ): Promise<void> {
   const channels = (['push', 'message'] as const).filter((channel) => notice[channel]);
   if (channels.length === 0) return;
+  const { text, push: target } = notice;
   await tx
     .insert(notices)
-    .values(channels.map((channel) => ({ userId, channel, text: notice.text, dueAt })));
+    .values(channels.map((channel) => ({ userId, channel, text, target, dueAt })));
 }
 
 export async function sendMessages(platform: Platform, messenger: Messenger): Promise<boolean> {
@@ -64,8 +69,10 @@ export async function sendPushes(platform: Platform, push: Push): Promise<boolea
         due.map(({ userId }) => userId),
       ),
     );
-    const deliveries = due.flatMap(({ userId, text }) =>
-      phones.filter((phone) => phone.userId === userId).map((phone) => ({ phone, text })),
+    const deliveries = due.flatMap(({ userId, text, target }) =>
+      phones
+        .filter((phone) => phone.userId === userId)
+        .map((phone) => ({ phone, text, target: target ?? UNNAMED_TARGET })),
     );
     await pushTo(platform, push, deliveries);
   });

@@ -23,16 +23,16 @@ const titlesSentTo = (address: string) =>
 const isRegistered = async (token: string) =>
   (await db.$count(pushTokens, eq(pushTokens.token, token))) > 0;
 
-async function riderWithPhone(notificationsOn = true): Promise<{ rider: Rider; token: string }> {
+async function riderWithPhone(switches = {}): Promise<{ rider: Rider; token: string }> {
   const rider = await signIn(sandbox);
   const token = `ExponentPushToken[${rider.userId}]`;
-  await rider.call('PATCH /me', { body: { notificationsOn, language: 'es' } });
+  await rider.call('PATCH /me', { body: { ...switches, language: 'es' } });
   await rider.call('PUT /me/push-token', { body: { token } });
   return { rider, token };
 }
 
 async function push({ userId }: Rider, title: string): Promise<void> {
-  await notifications.send(db, userId, { push: true, text: titled(title) });
+  await notifications.send(db, userId, { push: { screen: 'trip' }, text: titled(title) });
   await sandbox.advance(0);
 }
 
@@ -73,12 +73,22 @@ describe('a message', () => {
 });
 
 describe('a push', () => {
-  it('reaches only a rider with notifications on, in their language', async () => {
-    const [on, off] = [await riderWithPhone(true), await riderWithPhone(false)];
+  it('reaches only a rider with trip alerts on, whatever they say to offers, in their language', async () => {
+    const on = await riderWithPhone({ notificationsOn: false });
+    const off = await riderWithPhone({ notificationsOn: true, tripAlertsOn: false });
     await push(on.rider, 'Soon');
     await push(off.rider, 'Soon');
 
     expect([titlesPushedTo(on.token), titlesPushedTo(off.token)]).toEqual([['Soon es'], []]);
+  });
+
+  it('names the screen that it opens', async () => {
+    const { rider, token } = await riderWithPhone();
+    const target = { screen: 'wallet', currency: 'EUR' } as const;
+    await notifications.send(db, rider.userId, { push: target, text: titled('Paid') });
+    await sandbox.advance(0);
+
+    expect(expo.delivered.find(({ to }) => to === token)?.data).toEqual(target);
   });
 
   it('is dropped after three failures', async () => {
@@ -134,7 +144,8 @@ describe('a token', () => {
 
 describe('a broadcast', () => {
   it('reaches each consenting phone once, in requests that Expo takes, across an outage', async () => {
-    const [on, off] = [await riderWithPhone(true), await riderWithPhone(false)];
+    const on = await riderWithPhone({ notificationsOn: true, tripAlertsOn: false });
+    const off = await riderWithPhone();
     const { userId } = on.rider;
     const [{ id: signInId } = { id: '' }] = await db
       .select()
@@ -151,5 +162,6 @@ describe('a broadcast', () => {
 
     expect(tokens.map(titlesPushedTo)).toEqual(tokens.map(() => ['Offer es']));
     expect(titlesPushedTo(off.token)).toEqual([]);
+    expect(expo.delivered[0]?.data).toEqual({ screen: 'offers' });
   });
 });

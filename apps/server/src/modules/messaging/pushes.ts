@@ -1,4 +1,4 @@
-import type { Language } from '@scooter/core';
+import { switchFor, type Language, type PushSwitch, type PushTarget } from '@scooter/core';
 import { and, eq, inArray, isNull, lte, sql, type SQL } from 'drizzle-orm';
 import {
   MAX_PUSHES_PER_SEND,
@@ -10,11 +10,10 @@ import { addMs, MINUTE_MS, type Db, type NoticeText, type Platform } from '../..
 import { users } from '../identity';
 import { pushTokens } from './tables';
 
-export interface Phone {
+export interface Phone extends Record<PushSwitch, boolean> {
   token: string;
   userId: string;
   language: Language;
-  notificationsOn: boolean;
 }
 
 // How long Expo asks senders to wait before reading a receipt.
@@ -24,8 +23,9 @@ const MAX_PHONES = 1000;
 /** In token order. */
 export function selectPhones(db: Db, which: SQL, limit = MAX_PHONES): Promise<Phone[]> {
   const { token, userId } = pushTokens;
+  const { language, notificationsOn, tripAlertsOn } = users;
   return db
-    .select({ token, userId, language: users.language, notificationsOn: users.notificationsOn })
+    .select({ token, userId, language, notificationsOn, tripAlertsOn })
     .from(pushTokens)
     .innerJoin(users, eq(users.id, userId))
     .where(which)
@@ -37,11 +37,11 @@ export function selectPhones(db: Db, which: SQL, limit = MAX_PHONES): Promise<Ph
 export async function pushTo(
   platform: Platform,
   push: Push,
-  deliveries: { phone: Phone; text: NoticeText }[],
+  deliveries: { phone: Phone; text: NoticeText; target: PushTarget }[],
 ): Promise<void> {
   const messages = deliveries
-    .filter(({ phone }) => phone.notificationsOn)
-    .map(({ phone, text }) => ({ to: phone.token, ...text[phone.language] }));
+    .filter(({ phone, target }) => phone[switchFor(target)])
+    .map(({ phone, text, target }) => ({ to: phone.token, ...text[phone.language], data: target }));
   while (messages.length > 0) {
     await recordOutcomes(platform, await push.send(messages.splice(0, MAX_PUSHES_PER_SEND)));
   }

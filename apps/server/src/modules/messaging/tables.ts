@@ -1,3 +1,4 @@
+import type { PushTarget } from '@scooter/core';
 import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { NoticeText } from '../../platform';
 import { idColumn, instantColumn } from '../../platform/database/columns';
@@ -37,6 +38,8 @@ export const notices = pgTable(
       .notNull()
       .references(() => users.id),
     channel: text().$type<'push' | 'message'>().notNull(),
+    /** What a push opens. */
+    target: jsonb().$type<PushTarget>(),
   },
   (table) => [index().on(table.channel, table.dueAt), index().on(table.userId)],
 );

@@ -39,7 +39,7 @@ async function cancelReservationOn(
     )
       return;
     const text = noticeText('reservation_withdrawn', { plate: fleet.require(vehicleId).plate });
-    await messaging.send(tx, held.userId, { push: true, message: true, text });
+    await messaging.send(tx, held.userId, { push: { screen: 'trip' }, message: true, text });
     tx.afterCommit(changes.catchUp);
   });
 }

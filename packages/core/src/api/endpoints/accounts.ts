@@ -38,6 +38,7 @@ export const accountEndpoints = {
         acceptTerms: z.boolean(),
         referredByCode: optionalText(40),
         notificationsOn: z.boolean(),
+        tripAlertsOn: z.boolean(),
       })
       .partial(),
     response: user,

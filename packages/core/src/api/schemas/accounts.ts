@@ -38,7 +38,10 @@ export const user = z.object({
   referredBy: id.nullable(),
   /** The balance in the default currency. `GET /wallet` has the others. */
   creditCents: cents,
+  /** Pushes about offers. */
   notificationsOn: z.boolean(),
+  /** Pushes about the rider's own rides, payments, bookings and licence. */
+  tripAlertsOn: z.boolean(),
   createdAt: instant,
   deletedAt: instant.nullable(),
   acceptedTermsVersion: z.int().nullable(),

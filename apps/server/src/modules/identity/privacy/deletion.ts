@@ -52,6 +52,7 @@ const NO_PERSONAL_FIELDS = {
   birthDate: null,
   blockedReason: null,
   notificationsOn: false,
+  tripAlertsOn: false,
   searchTerms: [],
 };
 

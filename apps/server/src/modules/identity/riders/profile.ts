@@ -17,11 +17,17 @@ import type { LockedRider } from './lock';
 import { chooseReferrer } from './referrer';
 import { searchTermsOf } from './search';
 
+const SWITCH_CONSENTS = [
+  ['notificationsOn', 'notifications'],
+  ['tripAlertsOn', 'trip_alerts'],
+] as const;
+
 export interface RiderChanges {
   name?: string;
   birthDate?: string;
   language?: Language;
   notificationsOn?: boolean;
+  tripAlertsOn?: boolean;
   /** True accepts the current version. False withdraws nothing. */
   acceptTerms?: boolean;
   referredByCode?: string;
@@ -34,7 +40,7 @@ export async function updateRider(
   now: Date,
 ): Promise<Rider> {
   const { tx } = rider;
-  const { language, notificationsOn, referredByCode } = changes;
+  const { language, notificationsOn, tripAlertsOn, referredByCode } = changes;
   const acceptedTermsVersion = changes.acceptTerms ? currentTermsVersion : undefined;
   const name = changes.name ? readName(changes.name) : rider.name;
   const birthDate = changes.birthDate && readBirthDate(changes.birthDate, now);
@@ -48,6 +54,7 @@ export async function updateRider(
         birthDate,
         language,
         notificationsOn,
+        tripAlertsOn,
         acceptedTermsVersion,
         referredBy,
         searchTerms,
@@ -95,9 +102,8 @@ async function recordConsents(tx: Tx, before: Rider, after: Rider, createdAt: Da
       given: true,
     });
   }
-  if (after.notificationsOn !== before.notificationsOn) {
-    await tx
-      .insert(consents)
-      .values({ ...entry, subject: 'notifications', given: after.notificationsOn });
+  for (const [setting, subject] of SWITCH_CONSENTS) {
+    if (after[setting] !== before[setting])
+      await tx.insert(consents).values({ ...entry, subject, given: after[setting] });
   }
 }
