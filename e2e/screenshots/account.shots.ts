@@ -53,7 +53,7 @@ tour('profile', async ({ app, page, sandbox }) => {
   await openApp(page, await sandbox.rider());
   await app.shot('map-location-denied', 'map.block.location');
   await app.press('map.menu');
-  await app.shot('menu', 'account.menu.wallet');
+  await app.shot('menu', 'wallet.title');
   await app.open('account.city.title');
   await app.shot('menu-city', 'account.city.title');
   await app.press('common.back');
@@ -95,13 +95,13 @@ tour('lists', async ({ app, page, sandbox }) => {
   await admin.call('POST /ops/riders/:id/goodwill', { params: { id: rider.userId }, body });
   await openApp(page, rider);
   await page.route(isHistory, () => undefined);
-  await app.goTo('account.menu.history');
+  await app.goTo('receipt.history.title');
   await app.shot('list-loading', 'receipt.history.title');
   await page.route(isHistory, (route) =>
     route.fulfill({ status: 429, json: { code: 'rate_limited', message: 'Too many requests.' } }),
   );
   await page.reload();
-  await app.goTo('account.menu.history');
+  await app.goTo('receipt.history.title');
   await app.shot('list-error', 'common.couldNotLoad');
   await page.unrouteAll();
   await app.press('common.retry');
@@ -110,9 +110,9 @@ tour('lists', async ({ app, page, sandbox }) => {
 
   await cutServer(page);
   await app.shot('map-offline', 'map.noConnectionHint');
-  await app.goTo('account.menu.bookings');
+  await app.goTo('rentals.bookings');
   await app.shot('list-offline', 'common.noConnection');
   await app.press('common.back');
-  await app.goTo('account.menu.wallet');
+  await app.goTo('wallet.title');
   await app.shot('wallet-offline', 'common.loadsWhenOnline');
 });

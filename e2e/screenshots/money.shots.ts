@@ -5,7 +5,7 @@ import { tour } from './tour';
 
 tour('wallet', async ({ app, page, sandbox }) => {
   await openApp(page, await sandbox.rider());
-  await app.goTo('account.menu.wallet');
+  await app.goTo('wallet.title');
   await app.shot('wallet', 'wallet.packs.note');
   await press(page, /^€?20[.,]00/);
   await app.shot('wallet-pack', 'wallet.packs.terms');
@@ -34,7 +34,7 @@ tour('wallet', async ({ app, page, sandbox }) => {
 
 tour('3-D Secure', async ({ app, page, sandbox }) => {
   await openApp(page, await sandbox.rider({ testCard: 'pm_card_authenticationRequired' }));
-  await app.goTo('account.menu.wallet');
+  await app.goTo('wallet.title');
   await press(page, /^€?10[.,]00/);
   await app.confirm('wallet.pay');
   await app.shot('wallet-bank-check', 'testBank.secureTitle');
@@ -52,14 +52,14 @@ tour('debt', async ({ app, page, sandbox }) => {
   await page.getByRole('alert').waitFor();
   await app.shot('wallet-debt');
   await app.press('common.back');
-  await app.goTo('account.menu.history');
+  await app.goTo('receipt.history.title');
   await press(page, new RegExp(vehicle.plate));
   await app.shot('receipt-debt', 'receipt.status.debt');
 });
 
 tour('promotions', async ({ app, page, sandbox }) => {
   await openApp(page, await sandbox.rider());
-  await app.goTo('account.menu.promotions');
+  await app.goTo('wallet.offers.title');
   await app.shot('promotions', 'wallet.offers.yourCode');
   await app.fill('wallet.offers.code', 'NOSUCHCODE');
   await app.press('wallet.offers.redeem');
@@ -69,7 +69,7 @@ tour('promotions', async ({ app, page, sandbox }) => {
 
 tour('rentals', async ({ app, page, sandbox }) => {
   await openApp(page, await sandbox.rider());
-  await app.goTo('account.menu.bookings');
+  await app.goTo('rentals.bookings');
   await app.shot('rentals-no-bookings', 'rentals.noBookingsTitle');
   await app.press('rentals.findPoint');
   await app.shot('rentals-points', 'rentals.list');

@@ -62,7 +62,7 @@ tour('ride', async ({ app, page, sandbox }) => {
   await app.press('receipt.report.back');
   await app.shot('receipt-disputed', 'receipt.dispute.open');
   await app.press('common.done');
-  await app.goTo('account.menu.history');
+  await app.goTo('receipt.history.title');
   await button(page, new RegExp(`${vehicle.plate} ·`)).waitFor();
   await app.shot('history');
 });

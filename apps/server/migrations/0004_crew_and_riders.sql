@@ -11,6 +11,8 @@ ALTER TABLE "vehicles" ADD COLUMN "retired_at" timestamp (3) with time zone;--> 
 ALTER TABLE "vehicles" ADD COLUMN "handled_by" uuid;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD COLUMN "handled_until" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD COLUMN "unlocked_until" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "trip_alerts_on" boolean DEFAULT true NOT NULL;--> statement-breakpoint
+ALTER TABLE "notices" ADD COLUMN "target" jsonb;--> statement-breakpoint
 CREATE UNIQUE INDEX "alerts_once_per_record" ON "alerts" USING btree ("ref_id","kind") WHERE "alerts"."ref_id" is not null;--> statement-breakpoint
 CREATE INDEX "vehicles_in_hand" ON "vehicles" USING btree ("handled_until") WHERE "vehicles"."handled_by" is not null;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_imei" UNIQUE("imei");

@@ -14,7 +14,12 @@ const NOT_REGISTERED = {
   details: { error: 'DeviceNotRegistered' },
 };
 
-const message = z.object({ to: z.string(), title: z.string(), body: z.string(), data: z.looseObject({}).optional() });
+const message = z.object({
+  to: z.string(),
+  title: z.string(),
+  body: z.string(),
+  data: z.looseObject({}).optional(),
+});
 const sendRequest = z.array(message).min(1).max(100);
 const receiptsRequest = z.object({ ids: z.array(z.string()).max(1000) });
 

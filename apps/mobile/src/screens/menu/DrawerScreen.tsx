@@ -21,12 +21,13 @@ import { useCity } from '../../hooks/useCity';
 import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../types/navigation';
 
+/** Each label is the key of its screen's own title, so no translation can name the two apart. */
 const DESTINATIONS = [
-  { screen: 'Wallet', label: 'account.menu.wallet', icon: faWallet },
-  { screen: 'TripHistory', label: 'account.menu.history', icon: faClockRotateLeft },
-  { screen: 'Promotions', label: 'account.menu.promotions', icon: faGift },
-  { screen: 'RentalPoints', label: 'account.menu.rentalPoints', icon: faMotorcycle },
-  { screen: 'Bookings', label: 'account.menu.bookings', icon: faCalendarCheck },
+  { screen: 'Wallet', label: 'wallet.title', icon: faWallet },
+  { screen: 'TripHistory', label: 'receipt.history.title', icon: faClockRotateLeft },
+  { screen: 'Promotions', label: 'wallet.offers.title', icon: faGift },
+  { screen: 'RentalPoints', label: 'rentals.title', icon: faMotorcycle },
+  { screen: 'Bookings', label: 'rentals.bookings', icon: faCalendarCheck },
   { screen: 'Profile', label: 'account.profile.title', icon: faUser },
 ] as const;
 

@@ -41,7 +41,10 @@ function remind(
       .where(and(eq(reservations.id, id), isActive, eq(reservations.reminded, false)))
       .returning({ id: reservations.id });
     if (claimed.length > 0 && clock.now() < expiresAt) {
-      await messaging.send(tx, userId, { push: { screen: 'trip' }, text: noticeText('reservation_ending') });
+      await messaging.send(tx, userId, {
+        push: { screen: 'trip' },
+        text: noticeText('reservation_ending'),
+      });
     }
   });
 }

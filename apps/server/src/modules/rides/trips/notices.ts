@@ -28,10 +28,14 @@ const NOTICE_BY_STEP: Partial<Record<TripEvent['kind'], NoticeName>> = {
 const WARNINGS: NoticeName[] = ['low_range', 'left_area'];
 
 /** What the rider must be told about a step that they did not take. */
-export function noticeOf(step: TripEvent['kind'], { id, endReason, plate }: TripRow): Notice | null {
+export function noticeOf(
+  step: TripEvent['kind'],
+  { id, endReason, plate }: TripRow,
+): Notice | null {
   const name =
     step === 'ended' ? endReason && NOTICE_BY_END_REASON[endReason] : NOTICE_BY_STEP[step];
   if (!name) return null;
-  const push: PushTarget = step === 'ended' ? { screen: 'receipt', tripId: id } : { screen: 'trip' };
+  const push: PushTarget =
+    step === 'ended' ? { screen: 'receipt', tripId: id } : { screen: 'trip' };
   return { push, message: !WARNINGS.includes(name), text: noticeText(name, { plate }) };
 }
