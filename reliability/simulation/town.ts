@@ -1,5 +1,6 @@
 import type { City, LatLng } from '@scooter/core/api';
 import type { Client } from '@scooter/sandbox/testing/client';
+import { newPlate } from '@scooter/sandbox/testing/fleet';
 import { box, openCity, pointAt, polygon, TEST_CENTRE } from '@scooter/sandbox/testing/zones';
 import type { Dice } from '../shared/dice';
 
@@ -40,9 +41,9 @@ export async function openTown(admin: Client, vehicles: number, dice: Dice): Pro
 }
 
 function fleetFile(vehicles: number, dice: Dice): string {
-  const rows = Array.from({ length: vehicles }, (_, index) => {
+  const rows = Array.from({ length: vehicles }, () => {
     const { lat, lng } = legalSpot(dice);
-    return `SIM${index},scooter,${lat},${lng}`;
+    return `${newPlate()},scooter,${lat},${lng}`;
   });
   return ['plate,type,lat,lng', ...rows].join('\n');
 }

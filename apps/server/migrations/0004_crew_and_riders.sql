@@ -1,18 +1,24 @@
+ALTER TABLE "vehicles" DROP CONSTRAINT "vehicles_city_plate";--> statement-breakpoint
 ALTER TABLE "alerts" ALTER COLUMN "vehicle_id" DROP NOT NULL;--> statement-breakpoint
 ALTER TABLE "alerts" ADD COLUMN "user_id" uuid;--> statement-breakpoint
 ALTER TABLE "alerts" ADD COLUMN "ref_id" uuid;--> statement-breakpoint
 ALTER TABLE "alerts" ADD COLUMN "summary" text;--> statement-breakpoint
+ALTER TABLE "vehicle_import_batches" ADD COLUMN "staff_id" uuid;--> statement-breakpoint
+ALTER TABLE "vehicles" ADD COLUMN "is_duplicate" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD COLUMN "model" text;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD COLUMN "vin" text;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD COLUMN "imei" text;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD COLUMN "profile" text;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD COLUMN "needs_check" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD COLUMN "retired_at" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "vehicles" ADD COLUMN "idle_since" timestamp (3) with time zone DEFAULT now() NOT NULL;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD COLUMN "handled_by" uuid;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD COLUMN "handled_until" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD COLUMN "unlocked_until" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "trip_alerts_on" boolean DEFAULT true NOT NULL;--> statement-breakpoint
 ALTER TABLE "notices" ADD COLUMN "target" jsonb;--> statement-breakpoint
 CREATE UNIQUE INDEX "alerts_once_per_record" ON "alerts" USING btree ("ref_id","kind") WHERE "alerts"."ref_id" is not null;--> statement-breakpoint
+CREATE INDEX "vehicles_plate" ON "vehicles" USING btree ("plate_key");--> statement-breakpoint
+CREATE UNIQUE INDEX "vehicles_vin" ON "vehicles" USING btree ("vin") WHERE "vehicles"."retired_at" is null;--> statement-breakpoint
 CREATE INDEX "vehicles_in_hand" ON "vehicles" USING btree ("handled_until") WHERE "vehicles"."handled_by" is not null;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_imei" UNIQUE("imei");

@@ -6,4 +6,5 @@ export * from './palette';
 export * from './photo';
 export * from './rental';
 export * from './ride';
+export * from './vehicle-identity';
 export * from './vocabulary';

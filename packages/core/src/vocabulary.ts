@@ -15,6 +15,30 @@ export const VEHICLE_STATES = [
 ] as const;
 export type VehicleState = (typeof VEHICLE_STATES)[number];
 
+/** Why a vehicle is not on the riders' map, the weightiest first. */
+export const OFF_MAP_REASONS = [
+  'retired',
+  'in_trip',
+  'reserved',
+  'maintenance',
+  'duplicate_plate',
+  'needs_check',
+  'awaiting_lock',
+  'wrong_clock',
+  'never_reported',
+  'low_battery',
+  'silent',
+  'unlocked',
+  'outside_area',
+  'no_fix',
+  'no_tariff',
+] as const;
+export type OffMapReason = (typeof OFF_MAP_REASONS)[number];
+
+/** The ways in which a Teltonika box can be wired to a vehicle. */
+export const BOX_PROFILES = ['askoll', 'govecs', 'outputs'] as const;
+export type BoxProfile = (typeof BOX_PROFILES)[number];
+
 export const TRIP_STATES = [
   'starting',
   'riding',

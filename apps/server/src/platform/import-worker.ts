@@ -8,7 +8,9 @@ const TIME_LIMIT_MS = MINUTE_MS;
 const MEMORY_LIMIT_MB = 1024;
 const MAX_WAITING_FILES = 16;
 
-type ValueRead<Task> = Task extends (input: never) => ReadOutcome<infer Value> ? Value : never;
+type ValueRead<Task> = Task extends (input: never) => Promise<ReadOutcome<infer Value>>
+  ? Value
+  : never;
 
 /** Reads files in another thread, so that riders' requests never wait for one. */
 export class ImportWorker {
@@ -22,7 +24,7 @@ export class ImportWorker {
   });
 
   /** `name` is one of the exports of `import-tasks.ts`, and `Task` its type. */
-  async run<Task extends (input: never) => ReadOutcome<unknown>>(
+  async run<Task extends (input: never) => Promise<ReadOutcome<unknown>>>(
     name: string,
     input: Parameters<Task>[0],
   ): Promise<ValueRead<Task>> {

@@ -2,7 +2,7 @@ import type { Vehicle } from '@scooter/core/api';
 import type { Server } from '@scooter/server';
 import type { Simulator } from '../fleet/simulator';
 import type { Client } from '../testing/client';
-import { rowAt } from '../testing/fleet';
+import { newPlate, rowAt } from '../testing/fleet';
 import { box, openCity, pointAt, polygon } from '../testing/zones';
 import type { ServeProcess } from './serve-process';
 import { waitUntil } from './wait';
@@ -35,7 +35,7 @@ export async function openClusterCity(parts: Parts, vehicleCount: number): Promi
   await backstage.platform.changes.catchUp();
   const rows = Array.from({ length: vehicleCount }, (_, index) => {
     const place = pointAt((index % side) * SPACING_M, Math.floor(index / side) * SPACING_M);
-    return rowAt(`T${String(index).padStart(6, '0')}`, place, { batteryPct: 100 });
+    return rowAt(newPlate(), place, { batteryPct: 100 });
   });
   await backstage.fleet.importer.run(cityId, rows);
   for (const { id, fullRangeKm, lat, lng, batteryPct } of backstage.fleet.inCity(cityId))

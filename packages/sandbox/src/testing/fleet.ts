@@ -16,6 +16,11 @@ export interface TestFleet {
   ids: string[];
 }
 
+let platesIssued = 0;
+
+/** No two vehicles share a plate, even in different cities. These sort in the order of issue. */
+export const newPlate = (): string => `T${String(platesIssued++).padStart(6, '0')}`;
+
 export const rowAt = (
   plate: string,
   place: LatLng,
@@ -31,9 +36,7 @@ export async function openFleet(
   const { id: cityId } = await openCity(await sandbox.admin());
   await fleet.importer.run(
     cityId,
-    rows.map((row, index) =>
-      rowAt(`T${String(index).padStart(5, '0')}`, pointAt(index * 100, 0), row),
-    ),
+    rows.map((row, index) => rowAt(newPlate(), pointAt(index * 100, 0), row)),
   );
   return { cityId, ids: fleet.inCityByPlate(cityId).map(({ id }) => id) };
 }

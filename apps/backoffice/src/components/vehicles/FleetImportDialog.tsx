@@ -18,8 +18,8 @@ const PREVIEW_ROWS = 5;
 const columns: Column<Preview['vehicles'][number]>[] = [
   { header: 'Plate', cell: (row) => row.plate },
   { header: 'Type', cell: (row) => VEHICLE_TYPE_LABELS[row.type] },
-  { header: 'Latitude', kind: 'figure', cell: (row) => row.lat.toFixed(5) },
-  { header: 'Longitude', kind: 'figure', cell: (row) => row.lng.toFixed(5) },
+  { header: 'Latitude', kind: 'figure', cell: (row) => row.lat?.toFixed(5) },
+  { header: 'Longitude', kind: 'figure', cell: (row) => row.lng?.toFixed(5) },
 ];
 
 function ImportPreview({ preview }: { preview: Preview }): ReactNode {

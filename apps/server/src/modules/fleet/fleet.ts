@@ -1,5 +1,5 @@
 import { EventEmitter, on } from 'node:events';
-import type { VehicleState } from '@scooter/core';
+import type { OffMapReason, VehicleState } from '@scooter/core';
 import { and, eq } from 'drizzle-orm';
 import type { Action, VehicleLink } from '../../gateways/vehicles';
 import { found, type Tx } from '../../platform';
@@ -9,14 +9,14 @@ import { Commands } from './commands';
 import { Handling } from './crew/handling';
 import { vehicleReleased, vehicleWithdrawn, whereabouts, type Cause } from './history';
 import { Importer } from './imports/importer';
+import { isRentable, offMapReasons } from './off-map';
 import { VEHICLE_TOPIC } from './registry/loader';
 import type { Registry } from './registry/registry';
 import { Intake } from './reports/intake';
 import { AWAITING_LOCK, changeState, type StateChange } from './states';
 import { vehicles } from './tables';
-import type { CommandOutcome, LiveVehicle, ReportListener } from './types';
+import type { CommandOutcome, LiveVehicle, MapRules, ReportListener } from './types';
 import { Uptime } from './uptime';
-import { isRentable } from './vehicle';
 
 /** What other modules may know of vehicles, and do to them. Reads come from memory. */
 export class Fleet {
@@ -66,20 +66,26 @@ export class Fleet {
     return this.registry.roster(cityId).vehicles;
   }
 
+  /** Of every city, and the retired too. */
+  byPlate(): readonly LiveVehicle[] {
+    return this.registry.byPlate();
+  }
+
   inCityByPlate(cityId: string): readonly LiveVehicle[] {
-    return this.registry.roster(cityId).byPlate();
+    return this.byPlate().filter((vehicle) => vehicle.cityId === cityId && !vehicle.retiredAt);
   }
 
   inCityByPublicId(cityId: string): readonly LiveVehicle[] {
     return this.registry.roster(cityId).byPublicId();
   }
 
-  /** Whether it is on the map now: available, locked, priced, charged, in the area and heard from lately. */
+  /** Whether it is on the riders' map now. */
   isRentable(id: string): boolean {
-    const vehicle = found(this.registry.get(id));
-    const rules = this.needs.cities.get(vehicle.cityId);
-    if (rules) vehicle.judgeArea(rules, this.needs.cities);
-    return rules !== undefined && isRentable(vehicle, rules, this.needs.clock.now().getTime());
+    return this.judge(id, isRentable) ?? false;
+  }
+
+  offMapReasons(id: string): OffMapReason[] {
+    return this.judge(id, offMapReasons) ?? ['no_tariff'];
   }
 
   /** False means that the vehicle was in none of the `from` states. */
@@ -148,6 +154,19 @@ export class Fleet {
   async idle(): Promise<void> {
     await this.needs.jobs.idle();
     await this.link.drain();
+  }
+
+  /** Undefined until this process has heard of the vehicle's city. */
+  private judge<Verdict>(
+    id: string,
+    rule: (vehicle: LiveVehicle, rules: MapRules, nowMs: number) => Verdict,
+  ): Verdict | undefined {
+    const { cities, clock } = this.needs;
+    const vehicle = found(this.registry.get(id));
+    const rules = cities.get(vehicle.cityId);
+    if (!rules) return undefined;
+    vehicle.judgeArea(rules, cities);
+    return rule(vehicle, rules, clock.now().getTime());
   }
 
   /** False if it was so already. */

@@ -4,6 +4,7 @@ import type { Action } from '../../gateways/vehicles';
 import { addMs, DAY_MS, defineEvent, type EventSubject } from '../../platform';
 import { DEFAULT_SETTINGS } from '../cities';
 import type { FleetNeeds } from '.';
+import type { Changes } from './life/changes';
 import type { CommandOutcome, LiveVehicle } from './types';
 
 /** Who did something to a vehicle, and on whose ride. */
@@ -22,6 +23,12 @@ export const vehicleWithdrawn = defineEvent<{ vehicleId: string }>('vehicle.with
 export const vehicleReleased = defineEvent('vehicle.released');
 export const takenInHand = defineEvent('vehicle.taken_in_hand');
 export const handedBack = defineEvent('vehicle.handed_back');
+export const vehicleEdited = defineEvent<{ vehicleId: string; changes: Changes }>('vehicle.edited');
+export const vehicleRetired = defineEvent<{
+  vehicleId: string;
+  plate: string;
+  imei: string | null;
+}>('vehicle.retired');
 
 /** Which vehicle an event is about, and where it is. */
 export function whereabouts({ id, cityId, lat, lng }: LiveVehicle): EventSubject {

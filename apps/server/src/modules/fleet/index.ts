@@ -6,6 +6,7 @@ import { addAlertRoutes } from './alerts/alerts';
 import { Fleet } from './fleet';
 import { pruneEvents } from './history';
 import { addImportRoute } from './imports/routes';
+import { followIdleness } from './life/idleness';
 import { addMapRoutes } from './map/routes';
 import { followDatabase } from './registry/loader';
 import { Registry } from './registry/registry';
@@ -33,6 +34,7 @@ export async function startFleet(needs: FleetNeeds): Promise<Fleet> {
   addMapRoutes(needs, registry);
   addStaffVehicleRoutes(needs, fleet, link);
   addImportRoute(needs, fleet);
+  followIdleness(needs);
   addAlertRoutes(needs);
 
   needs.jobs.sweep('prune events', HOUR_MS, () => pruneEvents(needs));

@@ -15,11 +15,19 @@ export function staffStateOf(fleet: Fleet, { id, state }: LiveVehicle): VehicleS
 }
 
 export function describeForStaff(fleet: Fleet, vehicle: LiveVehicle): StaffVehicle {
-  const { report } = vehicle;
+  const { report, model, vin, imei, profile, needsCheck, retiredAt, idleSince } = vehicle;
   return {
     ...describeVehicle(vehicle),
     state: staffStateOf(fleet, vehicle),
     isWithdrawn: vehicle.isWithdrawn,
+    model,
+    vin,
+    imei,
+    profile,
+    needsCheck,
+    retiredAt,
+    idleSince,
+    offMapReasons: fleet.offMapReasons(vehicle.id),
     locked: report?.locked ?? null,
     reportedAt: report && new Date(report.reportedAtMs),
   };

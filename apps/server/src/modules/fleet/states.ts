@@ -1,5 +1,5 @@
 import type { VehicleState } from '@scooter/core';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq, isNull, sql } from 'drizzle-orm';
 import { prepared, type Db, type Tx } from '../../platform';
 import { stateChanged, whereabouts, type Cause } from './history';
 import { vehicles } from './tables';
@@ -9,7 +9,7 @@ import type { LiveVehicle } from './types';
 
 /** Stored: held back after a trip, until the vehicle confirms a lock. */
 export const AWAITING_LOCK = 'offline' satisfies VehicleState;
-/** Shown to staff: available, but silent, flat, unlocked or unpriced. */
+/** Shown to staff: available, but for some reason not on the map. */
 export const OFF_THE_MAP = 'offline' satisfies VehicleState;
 
 export interface StateChange {
@@ -21,10 +21,19 @@ const updateState = prepared('change_vehicle_state', (db) => {
   const { id, state } = vehicles;
   const to = sql`${sql.placeholder('to')}::text`;
   const isKeptOut = sql`(${vehicles.isWithdrawn} or ${vehicles.handledBy} is not null)`;
+  // The caller's memory may lag an edit on another process, and would quote the old city's tariff.
+  const isAsOffered = sql`not ${vehicles.needsCheck} and not ${vehicles.isDuplicate} and ${vehicles.cityId} = ${sql.placeholder('cityId')}`;
   const before = db
     .select({ id, state })
     .from(vehicles)
-    .where(and(eq(id, sql.placeholder('id')), sql`${state} = any(${sql.placeholder('from')})`))
+    .where(
+      and(
+        eq(id, sql.placeholder('id')),
+        sql`${state} = any(${sql.placeholder('from')})`,
+        isNull(vehicles.retiredAt),
+        sql`(${to} <> 'reserved' or ${isAsOffered})`,
+      ),
+    )
     .for('no key update')
     .as('before');
   return db
@@ -47,7 +56,8 @@ export async function changeState(
   { from, to }: StateChange,
   cause: Cause,
 ): Promise<boolean> {
-  const [changed] = await updateState(tx).execute({ id: vehicle.id, from: [from].flat(), to });
+  const { id, cityId } = vehicle;
+  const [changed] = await updateState(tx).execute({ id, cityId, from: [from].flat(), to });
   if (!changed) return false;
   if (changed.from !== changed.to)
     tx.record(stateChanged, { ...whereabouts(vehicle), ...cause, ...changed });

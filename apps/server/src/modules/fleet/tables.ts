@@ -1,4 +1,4 @@
-import type { VehicleState, VehicleType } from '@scooter/core';
+import type { BoxProfile, VehicleState, VehicleType } from '@scooter/core';
 import type { AlertKind } from '@scooter/core/api';
 import { sql } from 'drizzle-orm';
 import {
@@ -30,16 +30,21 @@ export const vehicles = pgTable(
       .notNull()
       .references(() => cities.id),
     plate: text().notNull(),
+    /** Unique among vehicles that are neither retired nor duplicates, by a hand-written index. */
     plateKey: text().notNull(),
+    /** It was stored when plates could repeat, and another vehicle is rented under this one. */
+    isDuplicate: boolean().notNull().default(false),
     type: text().$type<VehicleType>().notNull(),
     model: text(),
     vin: text(),
     /** Of its Teltonika box. Null, as `profile` is, for a vehicle that speaks MQTT. */
     imei: text(),
-    profile: text(),
+    profile: text().$type<BoxProfile>(),
     /** It has a box that has not passed the check on this vehicle. */
     needsCheck: boolean().notNull().default(false),
+    /** A retired vehicle stays in maintenance. */
     retiredAt: instantColumn(),
+    idleSince: instantColumn().notNull().defaultNow(),
     state: text().$type<VehicleState>().notNull(),
     /** Out of service until staff release it, or as soon as its rider lets it go. */
     isWithdrawn: boolean().notNull().default(false),
@@ -55,7 +60,10 @@ export const vehicles = pgTable(
     placedBatteryPct: integer().notNull(),
   },
   (table) => [
-    unique('vehicles_city_plate').on(table.cityId, table.plateKey),
+    index('vehicles_plate').on(table.plateKey),
+    uniqueIndex('vehicles_vin')
+      .on(table.vin)
+      .where(sql`${table.retiredAt} is null`),
     unique('vehicles_imei').on(table.imei),
     index('vehicles_in_hand')
       .on(table.handledUntil)
@@ -88,6 +96,7 @@ export const vehicleImportBatches = pgTable('vehicle_import_batches', {
   cityId: uuid()
     .notNull()
     .references(() => cities.id),
+  staffId: uuid(),
   rows: json().$type<VehicleRow[]>().notNull(),
 });
 

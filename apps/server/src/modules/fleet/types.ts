@@ -1,5 +1,12 @@
-import type { ParkingIndex, Reading, Track, VehicleState, VehicleType } from '@scooter/core';
-import type { CityWithSettings } from '@scooter/core/api';
+import type {
+  BoxProfile,
+  ParkingIndex,
+  Reading,
+  Track,
+  VehicleState,
+  VehicleType,
+} from '@scooter/core';
+import type { CityWithSettings, FleetImport } from '@scooter/core/api';
 import type { ReportMessage, Timing } from '../../gateways/vehicles';
 
 export type MapRules = Pick<CityWithSettings, 'settings' | 'tariffs' | 'zonesVersion'>;
@@ -31,12 +38,23 @@ export interface Report {
 export interface LiveVehicle {
   readonly id: string;
   readonly cityId: string;
-  /** Its place in `inCity` on this process, so that others can keep an array beside that. */
-  readonly indexInCity: number;
   /** For open data feeds. It is replaced whenever the vehicle leaves a trip. */
   readonly publicId: string;
   readonly type: VehicleType;
   readonly plate: string;
+  readonly plateKey: string;
+  /** Another vehicle is rented under its plate. */
+  readonly isDuplicate: boolean;
+  readonly model: string | null;
+  readonly vin: string | null;
+  /** Null, as `profile` is, for a vehicle that speaks MQTT. */
+  readonly imei: string | null;
+  readonly profile: BoxProfile | null;
+  readonly needsCheck: boolean;
+  /** A retired vehicle is in no city's list, and its reports are dropped. */
+  readonly retiredAt: Date | null;
+  /** The end of its last trip, or when it last entered service. */
+  readonly idleSince: Date;
   /** As stored, which may lag another process by a moment. Guarded updates decide races. */
   readonly state: VehicleState;
   readonly isWithdrawn: boolean;
@@ -71,26 +89,28 @@ export type ReportListener = (vehicle: LiveVehicle, message: ReportMessage) => v
 export interface VehicleRow {
   plate: string;
   type: VehicleType;
-  lat: number;
-  lng: number;
+  /** Both or neither. A known vehicle keeps whatever its row leaves out. */
+  lat?: number;
+  lng?: number;
+  model?: string;
+  vin?: string;
+  imei?: string;
+  profile?: BoxProfile;
+  /** For a new vehicle of the sandbox, whose simulated box needs no check. */
+  isChecked?: boolean;
   batteryPct?: number;
   fullRangeKm?: number;
   /** The state that a new vehicle starts in. A known one keeps its own. */
   state?: 'available' | 'maintenance';
 }
 
-export interface ImportCounts {
-  added: number;
-  updated: number;
-  /** Known, but held by a rider or waiting to lock. */
-  skipped: number;
-}
+export type ImportPlan = Omit<FleetImport, 'vehicles' | 'ignoredColumns' | 'ignoredSheets'>;
 
 /** Where an import put a vehicle. */
 export interface Placement {
   id: string;
-  lat: number;
-  lng: number;
+  lat?: number;
+  lng?: number;
   batteryPct?: number;
 }
 

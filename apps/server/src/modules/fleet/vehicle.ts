@@ -1,4 +1,4 @@
-import type { VehicleState, VehicleType } from '@scooter/core';
+import type { BoxProfile, VehicleState, VehicleType } from '@scooter/core';
 import type { LatLng, Vehicle } from '@scooter/core/api';
 import type { Timing } from '../../gateways/vehicles';
 import { MINUTE_MS } from '../../platform';
@@ -27,8 +27,7 @@ export class TrackedVehicle implements LiveVehicle, Linked<TrackedVehicle> {
   private judged: (LatLng & { rules: MapRules }) | null = null;
 
   constructor(
-    readonly cityId: string,
-    readonly indexInCity: number,
+    public cityId: string,
     public stored: StoredVehicle,
     public report: Report | null,
   ) {
@@ -46,6 +45,33 @@ export class TrackedVehicle implements LiveVehicle, Linked<TrackedVehicle> {
   }
   get plate(): string {
     return this.stored.plate;
+  }
+  get plateKey(): string {
+    return this.stored.plateKey;
+  }
+  get isDuplicate(): boolean {
+    return this.stored.isDuplicate;
+  }
+  get model(): string | null {
+    return this.stored.model;
+  }
+  get vin(): string | null {
+    return this.stored.vin;
+  }
+  get imei(): string | null {
+    return this.stored.imei;
+  }
+  get profile(): BoxProfile | null {
+    return this.stored.profile;
+  }
+  get needsCheck(): boolean {
+    return this.stored.needsCheck;
+  }
+  get retiredAt(): Date | null {
+    return this.stored.retiredAt;
+  }
+  get idleSince(): Date {
+    return this.stored.idleSince;
   }
   get state(): VehicleState {
     return this.stored.state;
@@ -106,16 +132,6 @@ export const isLowOnBattery = (vehicle: LiveVehicle, rules: MapRules): boolean =
 
 /** It has never had a believable fix, or has been ridden away from its last. */
 export const isLost = ({ report }: LiveVehicle): boolean => report?.track.locatedAt === null;
-
-export const isRentable = (vehicle: LiveVehicle, rules: MapRules, nowMs: number): boolean =>
-  vehicle.state === 'available' &&
-  vehicle.report?.locked === true &&
-  rules.tariffs[vehicle.type] !== undefined &&
-  !vehicle.isOutsideArea &&
-  !vehicle.hasWrongClock &&
-  !isLost(vehicle) &&
-  !isLowOnBattery(vehicle, rules) &&
-  !isSilent(vehicle, rules, nowMs);
 
 /** The vehicle as riders see it. */
 export function describeVehicle(vehicle: LiveVehicle): Vehicle {

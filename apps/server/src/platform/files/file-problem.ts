@@ -18,9 +18,11 @@ export class FileProblem extends Error {
 export type ReadOutcome<Value> = { value: Value } | { problem: FileProblemDetails };
 
 /** An error loses its class between threads, so a refusal travels as a value. */
-export function outcomeOfReading<Value>(read: () => Value): ReadOutcome<Value> {
+export async function outcomeOfReading<Value>(
+  read: () => Value | Promise<Value>,
+): Promise<ReadOutcome<Value>> {
   try {
-    return { value: read() };
+    return { value: await read() };
   } catch (error) {
     if (error instanceof FileProblem) return { problem: error.details };
     throw error;

@@ -6,3 +6,4 @@ export {
 } from './file-problem';
 export { describeFarPoint, isWithinReach } from './reach';
 export { decodeText, isRecord, isZip, parseJson } from './text';
+export { isWorkbook, readWorkbook } from './workbook';

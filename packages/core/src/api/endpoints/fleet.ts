@@ -12,6 +12,7 @@ import {
 import {
   alert,
   alertKind,
+  fleetImport,
   fleetVehicle,
   vehicle,
   vehicleChanges,
@@ -84,15 +85,10 @@ export const fleetEndpoints = {
   },
   'POST /ops/cities/:id/vehicles': {
     access: 'admin',
-    summary: 'Add or update vehicles from CSV, all or nothing',
+    summary: 'Add or update vehicles from CSV or .xlsx, all or nothing',
     query: dryRunQuery,
     upload: { as: 'bytes', maxBytes: MAX_IMPORT_BYTES },
-    response: z.object({
-      vehicles: z.array(vehicle.pick({ plate: true, type: true, lat: true, lng: true })),
-      added: z.int(),
-      updated: z.int(),
-      skipped: z.int(),
-    }),
+    response: fleetImport,
   },
   'GET /ops/alerts': {
     access: 'agent',

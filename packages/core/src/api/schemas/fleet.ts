@@ -1,10 +1,12 @@
 import { z } from 'zod';
-import { VEHICLE_STATES } from '../../vocabulary';
+import { BOX_PROFILES, OFF_MAP_REASONS, VEHICLE_STATES } from '../../vocabulary';
 import { id, instant, vehicleType } from './common';
 
 export const MAX_NEAREST_VEHICLES = 1000;
 
 export const vehicleState = z.enum(VEHICLE_STATES);
+
+export const boxProfile = z.enum(BOX_PROFILES);
 
 export const vehicle = z.object({
   id,
@@ -23,6 +25,41 @@ export const fleetVehicle = vehicle.extend({
   reportedAt: instant.nullable(),
   /** It goes into maintenance, and not back on the map, once its rider lets it go. */
   isWithdrawn: z.boolean(),
+  model: z.string().nullable(),
+  vin: z.string().nullable(),
+  /** Null, as `profile` is, for a vehicle that speaks MQTT. */
+  imei: z.string().nullable(),
+  profile: boxProfile.nullable(),
+  needsCheck: z.boolean(),
+  retiredAt: instant.nullable(),
+  /** The end of its last trip, or when it last entered service. */
+  idleSince: instant,
+  /** Empty while it is on the riders' map. */
+  offMapReasons: z.array(z.enum(OFF_MAP_REASONS)),
+});
+
+/** What a fleet file holds, and what importing it does. */
+export const fleetImport = z.object({
+  vehicles: z.array(
+    vehicle.pick({ plate: true, type: true }).extend({
+      lat: z.number().optional(),
+      lng: z.number().optional(),
+      model: z.string().optional(),
+      vin: z.string().optional(),
+      imei: z.string().optional(),
+      profile: boxProfile.optional(),
+    }),
+  ),
+  ignoredColumns: z.array(z.string()),
+  ignoredSheets: z.array(z.string()),
+  added: z.int(),
+  updated: z.int(),
+  /** Known, but held by a rider or waiting to lock. */
+  skipped: z.int(),
+  /** Those with a new box, which stay off the map until they have passed the check. */
+  toCheck: z.int(),
+  /** Vehicles that were known by their VIN or IMEI, under another plate. */
+  correctedPlates: z.array(z.object({ from: z.string(), to: z.string() })),
 });
 
 /** With `reset`, `vehicles` is the whole city. Otherwise it is what changed since the cursor. */
@@ -79,6 +116,7 @@ export const alert = z.object({
 
 export type Vehicle = z.input<typeof vehicle>;
 export type FleetVehicle = z.input<typeof fleetVehicle>;
+export type FleetImport = z.input<typeof fleetImport>;
 export type VehicleChanges = z.input<typeof vehicleChanges>;
 export type Alert = z.input<typeof alert>;
 export type AlertKind = z.input<typeof alertKind>;

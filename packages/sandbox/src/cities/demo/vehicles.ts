@@ -1,7 +1,7 @@
 import { distanceM, offsetByM, type ParkingIndex, type VehicleType } from '@scooter/core';
 import type { LatLng } from '@scooter/core/api';
-import type { VehicleRow } from '@scooter/server';
 import { type Random, seededRandom } from '../../seeded-random';
+import type { PlacedRow } from '../city-seed';
 import type { DemoCity } from './demo-city';
 
 const PLATE_LETTERS = 'BCDFGHJKLMNPRSTVWXYZ';
@@ -14,9 +14,9 @@ const CITY_RADIUS_M = 6000;
 const CLEARANCE_M = 30;
 
 /** The same fleet on every run: densest at the centre, and all of it on legal ground. */
-export function scatterVehicles(city: DemoCity, parking: ParkingIndex): VehicleRow[] {
+export function scatterVehicles(city: DemoCity, parking: ParkingIndex): PlacedRow[] {
   const random = seededRandom(city.vehicleCounts.scooter);
-  const vehicles: VehicleRow[] = [];
+  const vehicles: PlacedRow[] = [];
   for (const type of ['scooter', 'bike'] satisfies VehicleType[]) {
     for (let placed = 0; placed < city.vehicleCounts[type];) {
       const radiusM = placed < NEAR_CENTRE_COUNT ? SHORT_WALK_M : CITY_RADIUS_M;
@@ -35,7 +35,7 @@ export function scatterVehicles(city: DemoCity, parking: ParkingIndex): VehicleR
   return vehicles;
 }
 
-function clash(a: VehicleRow, b: VehicleRow): boolean {
+function clash(a: PlacedRow, b: PlacedRow): boolean {
   return a.plate === b.plate || distanceM(a, b) < CLEARANCE_M;
 }
 

@@ -1,18 +1,15 @@
-import { createHash } from 'node:crypto';
-import type { VehicleRow } from '@scooter/server';
+import type { PlacedRow } from '../city-seed';
+import { plateIssuer } from '../plates';
 import type { FeedVehicle, FeedVehicleType } from './schemas';
 
-export interface PricedVehicle extends VehicleRow {
+export interface PricedVehicle extends PlacedRow {
   planId: string | undefined;
 }
-
-const PLATE_LIKE = /^[A-Z\d][A-Z\d -]{0,11}$/;
-const MADE_UP_PLATE_LENGTH = 6;
 
 /** The vehicles that have a position. GBFS gives none to one that stands at a station. */
 export function toVehicles(listed: FeedVehicle[], types: FeedVehicleType[]): PricedVehicle[] {
   const typesById = new Map(types.map((type) => [type.vehicle_type_id, type]));
-  const plates = new Set<string>();
+  const issuePlate = plateIssuer();
   return listed.flatMap((vehicle) => {
     const { lat, lon: lng, vehicle_type_id: typeId } = vehicle;
     if (typeof lat !== 'number' || typeof lng !== 'number') return [];
@@ -22,10 +19,8 @@ export function toVehicles(listed: FeedVehicle[], types: FeedVehicleType[]): Pri
         `Vehicle ${vehicle.vehicle_id} has the type ${typeId}, which vehicle_types.json does not list.`,
       );
     }
-    const plate = unusedPlate(vehicle.vehicle_id, plates);
-    plates.add(plate);
     return {
-      plate,
+      plate: issuePlate(vehicle.vehicle_id),
       type: type?.form_factor.includes('bicycle') ? 'bike' : 'scooter',
       lat,
       lng,
@@ -45,14 +40,4 @@ function batteryPctOf(vehicle: FeedVehicle, type: FeedVehicleType | undefined): 
       ? Math.floor((rangeM * 100) / type.max_range_meters)
       : Math.round((fuelFraction ?? 1) * 100);
   return Math.min(100, pct);
-}
-
-/** An id that could be a plate is kept. A long one gives a short code that a rider can read. */
-function unusedPlate(id: string, taken: Set<string>): string {
-  let plate = id.toUpperCase();
-  while (!PLATE_LIKE.test(plate) || taken.has(plate)) {
-    const digest = createHash('sha256').update(`${plate} ${taken.size}`).digest('hex');
-    plate = digest.slice(0, MADE_UP_PLATE_LENGTH).toUpperCase();
-  }
-  return plate;
 }

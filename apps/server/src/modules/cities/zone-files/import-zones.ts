@@ -16,7 +16,7 @@ export function importZones({
   role,
   centre,
   currentJson,
-}: ZoneUpload): ReadOutcome<{ zonesJson: string; answerJson: string }> {
+}: ZoneUpload): Promise<ReadOutcome<{ zonesJson: string; answerJson: string }>> {
   return outcomeOfReading(() => {
     const current = JSON.parse(currentJson) as Zones;
     const result = applyZoneFile(readZoneFile(bytes), { role, centre, current });

@@ -1,14 +1,13 @@
 import { describe, expect, it } from 'vitest';
 import { FileProblem, type FileProblemDetails } from '../../../platform/files';
 import { readFleetFile } from './read-fleet-file';
-import type { FleetRow } from './row';
 
-const read = (file: string | Buffer): FleetRow[] =>
-  readFleetFile(Buffer.from(file), { lat: 40.42, lng: -3.7 });
+const readFile = (file) => readFleetFile(Buffer.from(file), { lat: 40.42, lng: -3.7 });
+const read = async (file) => (await readFile(file)).vehicles;
 
-function problemWith(file: string | Buffer): FileProblemDetails {
+async function problemWith(file: string | Buffer): Promise<FileProblemDetails> {
   try {
-    read(file);
+    await read(file);
   } catch (error) {
     if (error instanceof FileProblem) return error.details;
   }
@@ -41,13 +40,13 @@ describe('a fleet file as spreadsheets save it', () => {
       'more columns, in another order',
       'lng,note,lat,type,plate\n-3.71,"a\nb",40.41,scooter,0012 MÖB\n-3.69,,40.43,bike,B7',
     ],
-  ])('is read with %s', (_, file) => {
-    expect(read(file)).toEqual(VEHICLES);
+  ])('is read with %s', async (_, file) => {
+    expect(await read(file)).toEqual(VEHICLES);
   });
 });
 
 describe('a refused fleet file', () => {
-  it('names each bad row by its number in the spreadsheet', () => {
+  it('names each bad row by its number in the spreadsheet', async () => {
     const rows = [
       'A,car,40.4,-3.7',
       '',
@@ -58,7 +57,7 @@ describe('a refused fleet file', () => {
       'E,bike,40,4,-3,7',
       ',bike,0x28,-3.7',
     ];
-    const { message, fields } = problemWith(`My fleet\n${HEADER}${rows.join('\n')}`);
+    const { message, fields } = await problemWith(`My fleet\n${HEADER}${rows.join('\n')}`);
     expect(fields).toEqual({
       'row 3': 'type "car" is not scooter, moped, bike or bicycle',
       'row 5': 'lat is missing',
@@ -73,7 +72,7 @@ describe('a refused fleet file', () => {
   it.each([
     ['a missing column', 'plate;type;lat\nA;bike;40', /Missing: lng/],
     ['a repeated column', 'plate,type,lat,lng,lon\n', /more than one lng/],
-    ['a workbook', 'PK\u0003\u0004plate,type,lat,lng', /workbook.*CSV UTF-8/],
+    ['a broken workbook', 'PK\u0003\u0004plate,type,lat,lng', /workbook.*CSV UTF-8/],
     ['a row by its number under a hidden sep= line', `sep=,\n${HEADER}A,car,40.4,-3.7`, /row 2,/],
     ['a legacy degree sign', Buffer.from(`${HEADER}A,bike,40.4°,-3.7`, 'latin1'), /lat.*CSV UTF-8/],
     ['nothing but a sep= line', 'sep=;\n', /needs a header row/],
@@ -85,15 +84,15 @@ describe('a refused fleet file', () => {
       `${HEADER}1.23E+11,bike,40.4,-3.7`,
       /format the column as text/,
     ],
-  ])('names %s', (_, file, cause) => {
-    expect(problemWith(file).message).toMatch(cause);
+  ])('names %s', async (_, file, cause) => {
+    expect((await problemWith(file)).message).toMatch(cause);
   });
 
-  it('has more than 50,000 rows', () => {
+  it('has more than 50,000 rows', async () => {
     const rows = Array.from({ length: 50_000 }, (_, number) => `P${number},bike,40.4,-3.7\n`).join(
       '',
     );
-    expect(read(HEADER + rows)).toHaveLength(50_000);
-    expect(problemWith(`${HEADER}${rows}X,bike,40.4,-3.7`).code).toBe('too_large');
+    expect(await read(HEADER + rows)).toHaveLength(50_000);
+    expect((await problemWith(`${HEADER}${rows}X,bike,40.4,-3.7`)).code).toBe('too_large');
   });
 });

@@ -1,63 +1,65 @@
-import Papa from 'papaparse';
+import { tidyText } from '@scooter/core';
 import { FileProblem } from '../../../platform/files';
-
-export type Column = 'plate' | 'type' | 'lat' | 'lng';
+import { columnHeaded, type Column } from './words';
 
 export interface Header {
-  delimiter: string;
   /** Counted from 1, as a spreadsheet shows it. */
   rowNumber: number;
-  width: number;
-  positions: Record<Column, number>;
+  headings: string[];
+  positions: Partial<Record<Column, number>>;
 }
 
-const NAMES: Record<Column, string[]> = {
-  plate: ['plate', 'numberplate', 'licenceplate', 'licenseplate'],
-  type: ['type', 'vehicletype'],
-  lat: ['lat', 'latitude'],
-  lng: ['lng', 'lon', 'long', 'longitude'],
-};
-export const COLUMNS: Column[] = ['plate', 'type', 'lat', 'lng'];
-const DELIMITERS = [',', ';', '\t', '|'];
-const MAX_ROWS_ABOVE_HEADER = 50;
-const MAX_CHARACTERS_TO_HEADER = 100_000;
+/** The top rows of a table, or of one way to read it. */
+interface Top {
+  rows: string[][];
+}
 
-/** The header also settles the delimiter, which decimal commas and title rows make hard to guess. */
-export function findHeader(text: string): Header {
-  const top = text.slice(0, MAX_CHARACTERS_TO_HEADER);
-  const candidates = DELIMITERS.flatMap((delimiter) =>
-    Papa.parse<string[]>(top, { delimiter, preview: MAX_ROWS_ABOVE_HEADER + 1 }).data.map(
-      (cells, index) => {
-        const names = cells.map((cell) => cell.toLowerCase().replace(/[^\p{L}\d]/gu, ''));
-        const missing = COLUMNS.filter((column) => positionsOf(column, names).length === 0);
-        return { delimiter, rowNumber: index + 1, names, missing };
-      },
-    ),
+export const ROWS_TO_HEADER = 51;
+
+function missingFrom(columns: (Column | undefined)[]): Column[] {
+  const place: Column[] = columns.includes('imei') ? [] : ['lat', 'lng'];
+  return (['plate', 'type', ...place] as const).filter((column) => !columns.includes(column));
+}
+
+/** The first row that lacks the fewest columns, and the table that it is in. */
+export function findHeader<Table extends Top>(tables: Table[]): { table: Table; header: Header } {
+  const candidates = tables.flatMap((table) =>
+    table.rows.slice(0, ROWS_TO_HEADER).map((cells, index) => {
+      const columns = cells.map(columnHeaded);
+      return { table, rowNumber: index + 1, cells, columns, missing: missingFrom(columns) };
+    }),
   );
-  const { delimiter, rowNumber, names, missing } = candidates.reduce((best, candidate) =>
-    candidate.missing.length < best.missing.length ? candidate : best,
-  );
-  if (missing.length > 0) {
-    throw new FileProblem(
-      'missing_columns',
-      `The file needs a header row with the columns plate, type, lat and lng. Missing: ${missing.join(', ')}.`,
-    );
+  const [best] = candidates.sort((a, b) => a.missing.length - b.missing.length);
+  if (!best) throw new FileProblem('empty_file', 'The file is empty.');
+  const { table, rowNumber, cells, columns, missing } = best;
+  if (missing.length > 0) throw missingColumns(missing, cells);
+
+  const positions: Header['positions'] = {};
+  for (const [position, column] of columns.entries()) {
+    if (column === undefined) continue;
+    if (column in positions)
+      throw new FileProblem('repeated_column', `The header has more than one ${column} column.`);
+    positions[column] = position;
   }
-  const positions = {
-    plate: onlyPositionOf('plate', names),
-    type: onlyPositionOf('type', names),
-    lat: onlyPositionOf('lat', names),
-    lng: onlyPositionOf('lng', names),
-  };
-  return { delimiter, rowNumber, width: names.length, positions };
+  return { table, header: { rowNumber, headings: cells.map(tidyText), positions } };
 }
 
-function positionsOf(column: Column, names: string[]): number[] {
-  return names.flatMap((name, position) => (NAMES[column].includes(name) ? [position] : []));
+function missingColumns(missing: Column[], cells: string[]): FileProblem {
+  const isGarbled = cells.some((cell) => cell.includes('\uFFFD'));
+  return new FileProblem(
+    'missing_columns',
+    'The file needs a header row with the columns plate and type, and either lat and lng or imei. ' +
+      `Missing: ${missing.join(', ')}.` +
+      (isGarbled ? ' A heading has an unreadable character; save the file as "CSV UTF-8".' : ''),
+  );
 }
 
-function onlyPositionOf(column: Column, names: string[]): number {
-  const [position, another] = positionsOf(column, names);
-  if (position !== undefined && another === undefined) return position;
-  throw new FileProblem('repeated_column', `The header has more than one ${column} column.`);
+/** Every column that is not read and has a heading, or else has something in it. */
+export function ignoredColumns({ headings, positions }: Header, rows: string[][]): string[] {
+  const read = new Set(Object.values(positions));
+  return headings.flatMap((heading, position) => {
+    if (read.has(position)) return [];
+    if (heading !== '') return heading.slice(0, 60);
+    return rows.some((cells) => cells[position]?.trim()) ? `column ${position + 1}` : [];
+  });
 }

@@ -1,95 +1,122 @@
-import type { VehicleState, VehicleType } from '@scooter/core';
-import { and, eq, sql, type SQL } from 'drizzle-orm';
-import { newId, type Db, type Tx } from '../../../platform';
-import { vehicles } from '../tables';
+import { plateKey, type VehicleType } from '@scooter/core';
+import type { LatLng } from '@scooter/core/api';
+import { sql, type SQL } from 'drizzle-orm';
+import { newId, type Tx } from '../../../platform';
+import { BY_SERVER, vehicleEdited, type Cause } from '../history';
+import { withChanges, type Changes } from '../life/changes';
+import { Owners } from '../life/identity';
+import { vehicles, type vehicleImportBatches } from '../tables';
 import type { Placement, VehicleRow } from '../types';
+import type { StoredVehicle } from '../vehicle';
+import { matchRow } from './match';
 
 export const DEFAULT_FULL_RANGE_KM: Record<VehicleType, number> = { scooter: 80, bike: 60 };
 const FULL_BATTERY_PCT = 100;
-const UNHELD_STATES: VehicleState[] = ['available', 'maintenance'];
 
-type Known = Pick<
-  typeof vehicles.$inferSelect,
-  'id' | 'type' | 'state' | 'fullRangeKm' | 'placedBatteryPct'
->;
-type VehicleRecord = Required<VehicleRow> & { id: string; plateKey: string };
+const WRITTEN = [
+  'plate',
+  'plateKey',
+  'isDuplicate',
+  'type',
+  'model',
+  'vin',
+  'imei',
+  'profile',
+  'needsCheck',
+  'state',
+  'fullRangeKm',
+  'placedLat',
+  'placedLng',
+  'placedBatteryPct',
+] as const;
+type VehicleRecord = Pick<StoredVehicle, 'id' | (typeof WRITTEN)[number]>;
 
-/** Plates that differ only in case are one vehicle's. */
-export const plateKeyOf = ({ plate }: Pick<VehicleRow, 'plate'>): string => plate.toUpperCase();
-
-/** The rows' vehicles that the city already has, by plate key. */
-export async function findKnown(
-  db: Db,
-  cityId: string,
-  rows: VehicleRow[],
-): Promise<Map<string, Known>> {
-  const { id, plateKey, type, state, fullRangeKm, placedBatteryPct } = vehicles;
-  const known = await db
-    .select({ id, plateKey, type, state, fullRangeKm, placedBatteryPct })
-    .from(vehicles)
-    .where(
-      and(
-        eq(vehicles.cityId, cityId),
-        sql`${plateKey} = any(${sql.param(rows.map(plateKeyOf))}::text[])`,
-      ),
-    );
-  return new Map(known.map((vehicle) => [vehicle.plateKey, vehicle]));
-}
-
-/** A vehicle that is reserved, in a trip or waiting to lock is left as it is. */
-export const isHeld = ({ state }: Known): boolean => !UNHELD_STATES.includes(state);
-
-export async function writeBatch(tx: Tx, cityId: string, rows: VehicleRow[]): Promise<Placement[]> {
-  const known = await findKnown(tx, cityId, rows);
+/** A row whose vehicle was taken by a rider, or edited, since the file was checked is left out. */
+export async function writeBatch(
+  tx: Tx,
+  { cityId, staffId, rows }: typeof vehicleImportBatches.$inferSelect,
+  { centre, now }: { centre: LatLng; now: Date },
+): Promise<Placement[]> {
+  const owners = await Owners.find(tx, cityId, rows, { lock: true });
+  const cause: Cause = staffId ? { by: 'staff', staffId } : BY_SERVER;
   const added: VehicleRecord[] = [];
   const updated: VehicleRecord[] = [];
-  const placements: Placement[] = [];
+  const placements = new Map<string, Placement>();
   for (const row of rows) {
-    const vehicle = known.get(plateKeyOf(row));
-    if (vehicle && isHeld(vehicle)) continue;
-    const record = toRecord(row, vehicle);
-    (vehicle ? updated : added).push(record);
-    placements.push({ id: record.id, lat: row.lat, lng: row.lng, batteryPct: row.batteryPct });
+    const match = matchRow(row, cityId, owners);
+    let record: VehicleRecord;
+    if (match.kind === 'new') {
+      added.push((record = newRecord(row, centre)));
+    } else if (match.kind === 'known' && !placements.has(match.vehicle.id)) {
+      const { vehicle, changes } = match;
+      updated.push((record = updatedRecord(row, vehicle, changes)));
+      if (Object.keys(changes).length > 0)
+        tx.record(vehicleEdited, { ...cause, vehicleId: vehicle.id, cityId, changes });
+    } else continue;
+    const { id, placedLat: lat, placedLng: lng } = record;
+    const place = row.lat === undefined ? {} : { lat, lng };
+    placements.set(id, { id, ...place, batteryPct: row.batteryPct });
   }
-  if (added.length > 0) await insert(tx, cityId, added);
+  if (added.length > 0) await insert(tx, added, cityId, now);
   if (updated.length > 0) await update(tx, updated);
-  return placements;
+  return [...placements.values()];
 }
 
-function toRecord(row: VehicleRow, known: Known | undefined): VehicleRecord {
-  const { plate, type, lat, lng, state = 'available' } = row;
-  const usualRangeKm = known?.type === type ? known.fullRangeKm : DEFAULT_FULL_RANGE_KM[type];
+/** One with no position waits at the city's centre for its first report. */
+function newRecord(row: VehicleRow, centre: LatLng): VehicleRecord {
+  const { plate, type, model = null, vin = null, imei = null, profile = null } = row;
   return {
-    id: known?.id ?? newId(),
+    id: newId(),
     plate,
-    plateKey: plateKeyOf(row),
+    plateKey: plateKey(plate),
+    isDuplicate: false,
     type,
-    state,
-    lat,
-    lng,
-    batteryPct: Math.floor(row.batteryPct ?? known?.placedBatteryPct ?? FULL_BATTERY_PCT),
-    fullRangeKm: row.fullRangeKm ?? usualRangeKm,
+    model,
+    vin,
+    imei,
+    profile,
+    needsCheck: imei !== null && !row.isChecked,
+    state: row.state ?? 'available',
+    fullRangeKm: row.fullRangeKm ?? DEFAULT_FULL_RANGE_KM[type],
+    placedLat: row.lat ?? centre.lat,
+    placedLng: row.lng ?? centre.lng,
+    placedBatteryPct: Math.floor(row.batteryPct ?? FULL_BATTERY_PCT),
   };
 }
 
-const given = (records: VehicleRecord[]): SQL => sql`
-  json_to_recordset(${JSON.stringify(records)}::text::json) as given (
-    id uuid, plate text, "plateKey" text, type text, state text,
-    "fullRangeKm" float8, lat float8, lng float8, "batteryPct" int)`;
+function updatedRecord(row: VehicleRow, known: StoredVehicle, changes: Changes): VehicleRecord {
+  const { type } = row;
+  const usualRangeKm = known.type === type ? known.fullRangeKm : DEFAULT_FULL_RANGE_KM[type];
+  return {
+    ...withChanges(known, changes),
+    type,
+    fullRangeKm: row.fullRangeKm ?? usualRangeKm,
+    placedLat: row.lat ?? known.placedLat,
+    placedLng: row.lng ?? known.placedLng,
+    placedBatteryPct: Math.floor(row.batteryPct ?? known.placedBatteryPct),
+  };
+}
 
-async function insert(tx: Tx, cityId: string, records: VehicleRecord[]): Promise<void> {
+const WRITTEN_COLUMNS = sql`plate, plate_key, is_duplicate, type, model, vin, imei, profile,
+  needs_check, state, full_range_km, placed_lat, placed_lng, placed_battery_pct`;
+const GIVEN_VALUES = sql.raw(WRITTEN.map((field) => `given."${field}"`).join(', '));
+const GIVEN_TYPES = sql.raw(
+  WRITTEN.map((field) => `"${field}" ${vehicles[field].getSQLType()}`).join(', '),
+);
+
+/** One parameter for the whole batch, which is several times quicker to build than a list of values. */
+const given = (records: VehicleRecord[]): SQL =>
+  sql`json_to_recordset(${JSON.stringify(records)}::text::json) as given (id uuid, ${GIVEN_TYPES})`;
+
+async function insert(tx: Tx, records: VehicleRecord[], cityId: string, now: Date): Promise<void> {
   await tx.execute(sql`
-    insert into ${vehicles} (id, city_id, plate, plate_key, type, state,
-      full_range_km, placed_lat, placed_lng, placed_battery_pct)
-    select id, ${cityId}::uuid, plate, "plateKey", type, state, "fullRangeKm", lat, lng, "batteryPct"
+    insert into ${vehicles} (id, city_id, idle_since, ${WRITTEN_COLUMNS})
+    select id, ${cityId}::uuid, ${now.toISOString()}::timestamptz, ${GIVEN_VALUES}
     from ${given(records)}`);
 }
 
 async function update(tx: Tx, records: VehicleRecord[]): Promise<void> {
   await tx.execute(sql`
-    update ${vehicles} as vehicle
-    set (type, full_range_km, placed_lat, placed_lng, placed_battery_pct)
-      = (given.type, "fullRangeKm", lat, lng, "batteryPct")
-    from ${given(records)}
-    where vehicle.id = given.id and vehicle.state in ${UNHELD_STATES}`);
+    update ${vehicles} as vehicle set (${WRITTEN_COLUMNS}) = (${GIVEN_VALUES})
+    from ${given(records)} where vehicle.id = given.id`);
 }

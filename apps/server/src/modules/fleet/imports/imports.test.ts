@@ -75,6 +75,10 @@ describe('importing a fleet', () => {
       added: 1,
       updated: 0,
       skipped: 0,
+      toCheck: 0,
+      correctedPlates: [],
+      ignoredColumns: [],
+      ignoredSheets: [],
     });
     expect(await platesIn(params)).toEqual([]);
   });
@@ -89,7 +93,7 @@ describe('importing a fleet', () => {
 
   it('adds nothing when one row is bad', async () => {
     const params = await newCityParams();
-    const body = csv('A1,scooter,45.46,9.19', 'A2,tram,45.46,9.19');
+    const body = csv('B1,scooter,45.46,9.19', 'B2,tram,45.46,9.19');
     const refused = await admin.send(VEHICLES, { params, body });
     expect(refused.status).toBe(400);
     expect(Object.keys(refused.body.fields ?? {})).toEqual(['row 3']);
@@ -103,7 +107,7 @@ describe('importing a fleet', () => {
 });
 
 describe('a file in a form', () => {
-  const fleetFile = 'plate,type,lat,lng\nA1,scooter,45.46,9.19';
+  const fleetFile = 'plate,type,lat,lng\nF1,scooter,45.46,9.19';
 
   function formWith(...files: string[]): FormData {
     const form = new FormData();
@@ -118,7 +122,7 @@ describe('a file in a form', () => {
     await admin.call(ZONES, { params, body: formWith(zoneFile) });
     await admin.call(VEHICLES, { params, body: formWith(fleetFile) });
     expect(await allows(params, 500, 500)).toBe(true);
-    expect(await platesIn(params)).toEqual(['A1 scooter']);
+    expect(await platesIn(params)).toEqual(['F1 scooter']);
   });
 
   it.each([

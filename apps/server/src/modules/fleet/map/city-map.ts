@@ -20,6 +20,7 @@ export interface Pin extends Linked<Pin> {
 
 const looksTheSame = (a: Vehicle, b: Vehicle): boolean =>
   a.type === b.type &&
+  a.plate === b.plate &&
   a.batteryPct === b.batteryPct &&
   a.rangeKm === b.rangeKm &&
   distanceM(a, b) <= NOTICEABLE_MOVE_M;
@@ -29,22 +30,18 @@ export const jsonIfShown = (pin: Pin): string | null =>
 
 /** What riders see of one city, indexed by place and by when it last changed. */
 export class CityMap {
-  /** By the vehicle's `indexInCity`. */
-  private readonly pins: Pin[] = [];
+  private readonly pins = new Map<LiveVehicle, Pin>();
   private readonly places = new PlaceIndex<Pin>(NOTICEABLE_MOVE_M);
   private readonly changed = new RecencyList<Pin>();
 
   constructor(private readonly timeline: Timeline) {}
 
   put(vehicle: LiveVehicle, isShown: boolean): void {
-    const pin = (this.pins[vehicle.indexInCity] ??= {
-      vehicle,
-      stamp: 0,
-      shown: null,
-      json: null,
-      older: null,
-      newer: null,
-    });
+    let pin = this.pins.get(vehicle);
+    if (!pin) {
+      pin = { vehicle, stamp: 0, shown: null, json: null, older: null, newer: null };
+      this.pins.set(vehicle, pin);
+    }
     const as = isShown ? describeVehicle(vehicle) : null;
     pin.json = null;
 
@@ -63,7 +60,9 @@ export class CityMap {
   }
 
   shown(type?: VehicleType): Pin[] {
-    return this.pins.filter((pin) => pin.shown && (!type || pin.vehicle.type === type));
+    return [...this.pins.values()].filter(
+      (pin) => pin.shown && (!type || pin.vehicle.type === type),
+    );
   }
 
   /** Those that have left the map too. */

@@ -2,8 +2,8 @@ import { latLng, MAX_NEAREST_VEHICLES } from '@scooter/core/api';
 import { z } from 'zod';
 import { parseInput, withJsonArray } from '../../../platform';
 import type { FleetNeeds } from '..';
+import { isRentable } from '../off-map';
 import type { Registry } from '../registry/registry';
-import { isRentable } from '../vehicle';
 import { CityMap, jsonIfShown } from './city-map';
 import { Timeline } from './timeline';
 
@@ -29,6 +29,7 @@ export function addMapRoutes({ http, changes, cities }: FleetNeeds, registry: Re
   registry.onChange((vehicle, rules, nowMs) =>
     mapOf(vehicle.cityId).put(vehicle, isRentable(vehicle, rules, nowMs)),
   );
+  registry.onMove((vehicle, formerCityId) => mapOf(formerCityId).put(vehicle, false));
 
   http.route('GET /vehicles', async ({ query: { cityId, type, lat, lng, limit } }) => {
     const map = await currentMapOf(cityId);

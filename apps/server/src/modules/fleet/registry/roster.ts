@@ -1,6 +1,6 @@
 import { RecencyList } from '../recency-list';
-import type { MapRules, Report } from '../types';
-import { isSilent, TrackedVehicle, type StoredVehicle } from '../vehicle';
+import type { MapRules } from '../types';
+import { isSilent, type TrackedVehicle } from '../vehicle';
 
 const heardAtMs = (vehicle: TrackedVehicle): number => vehicle.report?.reportedAtMs ?? 0;
 
@@ -11,34 +11,37 @@ const showTheSame = (a: MapRules, b: MapRules): boolean =>
   a.zonesVersion === b.zonesVersion &&
   !a.tariffs.bike === !b.tariffs.bike;
 
-/** One city's vehicles, kept so that those falling silent are found without looking at the rest. */
+/** One city's vehicles in service, kept so that those falling silent are found without looking at the rest. */
 export class Roster {
-  readonly vehicles: TrackedVehicle[] = [];
+  vehicles: TrackedVehicle[] = [];
   private readonly audible = new RecencyList<TrackedVehicle>();
   private appliedRules: MapRules | null = null;
-  private sortedByPlate: TrackedVehicle[] = [];
   private sortedByPublicId: TrackedVehicle[] = [];
 
   /** Its vehicles share this one string, which makes looking the city up cheap on each report. */
-  constructor(private readonly cityId: string) {}
+  constructor(readonly cityId: string) {}
 
-  add(stored: StoredVehicle, report: Report | null): TrackedVehicle {
-    const vehicle = new TrackedVehicle(this.cityId, this.vehicles.length, stored, report);
+  add(vehicle: TrackedVehicle): void {
     this.vehicles.push(vehicle);
-    if (report) this.heard(vehicle);
-    return vehicle;
+    if (vehicle.report) this.heard(vehicle);
+  }
+
+  /** Into new arrays, since a long answer may still be written from the old ones. */
+  remove(vehicle: TrackedVehicle): void {
+    this.vehicles = this.vehicles.filter((other) => other !== vehicle);
+    this.sortedByPublicId = this.sortedByPublicId.filter((other) => other !== vehicle);
+    this.audible.remove(vehicle);
+  }
+
+  /** One from another city may have been silent for longer than those here, so all are put in order again. */
+  takeOver(vehicle: TrackedVehicle): void {
+    vehicle.cityId = this.cityId;
+    this.add(vehicle);
+    this.appliedRules = null;
   }
 
   heard(vehicle: TrackedVehicle): void {
     this.audible.touch(vehicle);
-  }
-
-  /** Vehicles are never removed and keep their plates, so only additions spoil the order. */
-  byPlate(): readonly TrackedVehicle[] {
-    if (this.sortedByPlate.length !== this.vehicles.length) {
-      this.sortedByPlate = this.vehicles.toSorted((a, b) => (a.plate < b.plate ? -1 : 1));
-    }
-    return this.sortedByPlate;
   }
 
   /** Few public ids change between two calls, and sorting what is nearly in order is quick. */

@@ -75,7 +75,7 @@ export class Intake {
   take(vehicleId: string, message: ReportMessage | null): void {
     if (!message) return this.dropped.inc({ reason: 'malformed' });
     const vehicle = this.registry.get(vehicleId);
-    if (!vehicle) return this.dropped.inc({ reason: 'unknown_vehicle' });
+    if (!vehicle || vehicle.retiredAt) return this.dropped.inc({ reason: 'unknown_vehicle' });
     const nowMs = this.platform.clock.now().getTime();
     const fault = findTimingFault(message, vehicle.report?.timing ?? null, nowMs);
     if (fault) this.drop(vehicle, message, fault, nowMs);

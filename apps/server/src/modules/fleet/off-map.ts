@@ -1,0 +1,41 @@
+import { OFF_MAP_REASONS, type OffMapReason } from '@scooter/core';
+import { AWAITING_LOCK } from './states';
+import type { LiveVehicle, MapRules } from './types';
+import { isLost, isLowOnBattery, isSilent } from './vehicle';
+
+type Obstacle = (vehicle: LiveVehicle, rules: MapRules, nowMs: number) => boolean;
+
+const OBSTACLES: Record<OffMapReason, Obstacle> = {
+  retired: ({ retiredAt }) => retiredAt !== null,
+  in_trip: ({ state }) => state === 'in_trip',
+  reserved: ({ state }) => state === 'reserved',
+  maintenance: ({ state }) => state === 'maintenance',
+  duplicate_plate: ({ isDuplicate }) => isDuplicate,
+  needs_check: ({ needsCheck }) => needsCheck,
+  awaiting_lock: ({ state }) => state === AWAITING_LOCK,
+  wrong_clock: ({ hasWrongClock }) => hasWrongClock,
+  never_reported: ({ report }) => report === null,
+  low_battery: isLowOnBattery,
+  silent: (vehicle, rules, nowMs) => vehicle.report !== null && isSilent(vehicle, rules, nowMs),
+  unlocked: ({ state, report }) => state === 'available' && report?.locked === false,
+  outside_area: ({ isOutsideArea, report }) => report !== null && isOutsideArea,
+  no_fix: isLost,
+  no_tariff: ({ type }, { tariffs }) => tariffs[type] === undefined,
+};
+const ALL_OBSTACLES = Object.values(OBSTACLES);
+
+/** Everything that keeps a vehicle off the riders' map, the weightiest first. */
+export function offMapReasons(
+  vehicle: LiveVehicle,
+  rules: MapRules,
+  nowMs: number,
+): OffMapReason[] {
+  if (vehicle.retiredAt) return ['retired'];
+  return OFF_MAP_REASONS.filter((reason) => OBSTACLES[reason](vehicle, rules, nowMs));
+}
+
+/** No reason applies. It is asked on every report, so it builds no list. */
+export function isRentable(vehicle: LiveVehicle, rules: MapRules, nowMs: number): boolean {
+  for (const applies of ALL_OBSTACLES) if (applies(vehicle, rules, nowMs)) return false;
+  return true;
+}
