@@ -20,3 +20,31 @@ CREATE UNIQUE INDEX vehicles_rented_plate ON vehicles (plate_key) WHERE retired_
 UPDATE vehicles SET idle_since = ended_at FROM (
   SELECT vehicle_id, max(end_at) AS ended_at FROM trips WHERE end_at IS NOT NULL GROUP BY vehicle_id
 ) AS ridden WHERE ridden.vehicle_id = vehicles.id;
+--> statement-breakpoint
+-- A purchase now says why it failed.
+UPDATE "purchases" SET "status" = CASE
+  WHEN EXISTS (SELECT FROM "payments" WHERE "ref_id" = "purchases"."id" AND "status" IN ('declined', 'too_small'))
+  THEN 'declined' ELSE 'cancelled' END
+WHERE "status" = 'failed';
+--> statement-breakpoint
+-- A pass that is still unpaid gets its deadline.
+UPDATE "payments" SET "expires_at" = "created_at" + interval '15 minutes'
+WHERE "purpose" = 'pass' AND "due_at" IS NOT NULL AND "expires_at" IS NULL;
+--> statement-breakpoint
+-- Charges that came after nothing was owed, and the refunds of any excess, had no row.
+INSERT INTO "wallet_transactions" ("id", "user_id", "currency", "type", "amount_cents", "credit_cents", "ref_id", "created_at")
+SELECT p."id", p."user_id", p."currency", 'late_charge',
+  coalesce((SELECT sum("card_cents") FROM "bills" WHERE "payment_id" = p."id"), 0) - p."amount_cents", 0, p."id", p."created_at"
+FROM "payments" p
+WHERE p."status" = 'succeeded'
+  AND NOT EXISTS (SELECT FROM "bills" WHERE "id" = p."ref_id" AND "payment_id" = p."id" AND "owed_as" = 'pending' AND "card_cents" > 0)
+  AND NOT EXISTS (SELECT FROM "wallet_transactions" WHERE "ref_id" = p."id" AND "type" = 'debt');
+--> statement-breakpoint
+INSERT INTO "wallet_transactions" ("id", "user_id", "currency", "type", "amount_cents", "credit_cents", "ref_id", "created_at")
+SELECT r."id", p."user_id", p."currency", 'refund', r."amount_cents", 0, p."id", r."created_at"
+FROM "card_refunds" r JOIN "payments" p ON p."id" = r."payment_id"
+ON CONFLICT DO NOTHING;
+--> statement-breakpoint
+-- A booking's purchase names the whole stay, so that booking it again resumes it.
+UPDATE "purchases" SET "item" = concat_ws(' ', r."point_id", r."model", to_char(r."start_date", 'YYYY-MM-DD'), to_char(r."end_date", 'YYYY-MM-DD'))
+FROM "long_rentals" r WHERE r."id" = "purchases"."id";

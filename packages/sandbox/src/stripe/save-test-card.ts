@@ -26,7 +26,7 @@ export async function saveTestCard(
   if (known.behaviour === 'declined_on_save') return;
 
   const { customer, method } = simulator.enrol(userId, known);
-  const { brand, last4, exp_month: expMonth, exp_year: expYear } = method.card;
-  const card = { token: method.id, brand, last4, expMonth, expYear };
+  const { fingerprint, brand, last4, exp_month: expMonth, exp_year: expYear } = method.card;
+  const card = { token: method.id, fingerprint, brand, last4, expMonth, expYear };
   await server.billing.cardSetups.keep(userId, customer.id, card);
 }

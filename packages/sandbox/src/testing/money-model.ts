@@ -80,6 +80,11 @@ export class MoneyModel {
     return true;
   }
 
+  /** A cancelled purchase's charge comes back, less the carried cents that it collected. */
+  returnLateCharge(): void {
+    if (!this.cardDeclines && !this.owedIsDebt) this.chargeAllOwed();
+  }
+
   payDebt(): boolean {
     if (this.debt === 0) return true;
     if (!this.cardDeclines) this.chargeAllOwed();

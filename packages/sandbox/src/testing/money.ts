@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Currency } from '@scooter/core';
-import type { PaymentMethod, PaymentOutcome, Wallet, WalletTx } from '@scooter/core/api';
+import type { PaymentMethod, PaymentOutcome, Purchase, Wallet, WalletTx } from '@scooter/core/api';
 import { found, lockRider, newId } from '@scooter/server';
 import { sql } from 'drizzle-orm';
 import { afterEach } from 'vitest';
@@ -29,6 +29,10 @@ export const walletOf = (rider: Rider, currency?: Currency): Promise<Wallet> =>
 
 export async function transactionsOf(rider: Rider): Promise<WalletTx[]> {
   return (await rider.call('GET /wallet/transactions', { query: { limit: 100 } })).items;
+}
+
+export async function purchasesOf(rider: Rider): Promise<Purchase[]> {
+  return (await rider.call('GET /purchases')).items;
 }
 
 /** The amounts that Stripe took from this rider and gave back, oldest first. */

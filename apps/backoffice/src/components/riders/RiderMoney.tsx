@@ -78,6 +78,7 @@ export function Wallets({ riderId }: { riderId: string }): ReactNode {
 }
 
 const ENTRY_LABELS: Record<WalletTx['type'], string> = {
+  late_charge: 'Charge no longer owed',
   pack: 'Pack',
   referral: 'Referral reward',
   promo: 'Promotion',

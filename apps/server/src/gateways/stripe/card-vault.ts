@@ -3,6 +3,8 @@ import { unlessRejected } from './errors';
 
 export interface SavedCard {
   token: string;
+  /** The same for every token of one card number. */
+  fingerprint: string | null;
   brand: string;
   last4: string;
   expMonth: number;
@@ -63,6 +65,6 @@ export function createCardVault(stripe: Stripe): CardVault {
 
 function savedCardOf({ status, payment_method: method }: Stripe.SetupIntent): SavedCard | null {
   if (status !== 'succeeded' || typeof method === 'string' || !method?.card) return null;
-  const { brand, last4, exp_month: expMonth, exp_year: expYear } = method.card;
-  return { token: method.id, brand, last4, expMonth, expYear };
+  const { brand, last4, fingerprint = null, exp_month: expMonth, exp_year: expYear } = method.card;
+  return { token: method.id, fingerprint, brand, last4, expMonth, expYear };
 }

@@ -12,15 +12,20 @@ export interface ChargeRequest {
 }
 
 export type ChargeState =
-  | { status: 'succeeded' | 'processing' | 'cancelled'; intentId: string }
+  | { status: 'succeeded' | 'processing'; intentId: string }
   | { status: 'requires_action'; intentId: string; clientSecret: string }
-  | { status: 'declined' | 'too_small'; intentId: string | null };
+  | { status: 'declined' | 'too_small' | 'cancelled'; intentId: string | null };
 
 export interface Charges {
   create(request: ChargeRequest): Promise<ChargeState>;
   retrieve(intentId: string): Promise<ChargeState>;
   /** Finds the intent that `create` made, without relying on the idempotency key. */
   find(request: ChargeRequest): Promise<ChargeState | null>;
+  /**
+   * Makes sure that `create` can no longer charge, even if a call is on its way. Gives the state of
+   * its intent if it came first.
+   */
+  prevent(request: ChargeRequest): Promise<ChargeState>;
   /** Gives the state that the intent is left in, which is `succeeded` if the rider was quicker. */
   cancel(intentId: string): Promise<ChargeState>;
 }
@@ -29,27 +34,46 @@ export function createCharges(stripe: Stripe): Charges {
   const retrieve: Charges['retrieve'] = async (intentId) =>
     stateOf(await stripe.paymentIntents.retrieve(intentId));
 
+  const find: Charges['find'] = async ({ id, customerId }) => {
+    for await (const intent of stripe.paymentIntents.list({ customer: customerId, limit: 100 })) {
+      if (intent.metadata.paymentId === id) return stateOf(intent);
+    }
+    return null;
+  };
+
+  const cancel: Charges['cancel'] = async (intentId) => {
+    const cancelled = await unlessRejected(stripe.paymentIntents.cancel(intentId));
+    return cancelled ? stateOf(cancelled) : retrieve(intentId);
+  };
+
   return {
     retrieve,
+    find,
+    cancel,
 
     create: (request) =>
       stripe.paymentIntents
-        .create(offSessionCharge(request), { idempotencyKey: `payment-${request.id}` })
+        .create(offSessionCharge(request), keyOf(request))
         .then(stateOf, stateOfFailure),
 
-    async find({ id, customerId }) {
-      for await (const intent of stripe.paymentIntents.list({ customer: customerId, limit: 100 })) {
-        if (intent.metadata.paymentId === id) return stateOf(intent);
-      }
-      return null;
-    },
-
-    async cancel(intentId) {
-      const cancelled = await unlessRejected(stripe.paymentIntents.cancel(intentId));
-      return cancelled ? stateOf(cancelled) : retrieve(intentId);
-    },
+    // An intent with no card takes the idempotency key, and Stripe refuses whichever comes second.
+    prevent: (request) =>
+      stripe.paymentIntents.create(intentWithoutCard(request), keyOf(request)).then(
+        ({ id }) => cancel(id),
+        async (error: unknown) => {
+          const isKeyTaken = error instanceof Stripe.errors.StripeIdempotencyError;
+          if (!isKeyTaken && !isRejection(error)) throw error;
+          const earlier = await find(request);
+          if (!earlier && isKeyTaken) throw error;
+          return earlier ?? { status: 'cancelled', intentId: null };
+        },
+      ),
   };
 }
+
+const keyOf = ({ id }: ChargeRequest): Stripe.RequestOptions => ({
+  idempotencyKey: `payment-${id}`,
+});
 
 function offSessionCharge(request: ChargeRequest): Stripe.PaymentIntentCreateParams {
   return {
@@ -63,6 +87,13 @@ function offSessionCharge(request: ChargeRequest): Stripe.PaymentIntentCreatePar
     metadata: { paymentId: request.id },
   };
 }
+
+const intentWithoutCard = (request: ChargeRequest): Stripe.PaymentIntentCreateParams => ({
+  ...offSessionCharge(request),
+  payment_method: undefined,
+  off_session: undefined,
+  confirm: undefined,
+});
 
 function stateOf(intent: Stripe.PaymentIntent): ChargeState {
   const { id: intentId, client_secret: clientSecret } = intent;

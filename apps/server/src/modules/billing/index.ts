@@ -1,5 +1,6 @@
 import { createStripeGateway } from '../../gateways/stripe';
 import type { Platform } from '../../platform';
+import type { Messaging } from '../messaging';
 import { Bills } from './bills/bills';
 import { addCardRoutes } from './cards/routes';
 import { cardData, sweepRemovals } from './cards/saved-cards';
@@ -11,7 +12,11 @@ import { Collector } from './payments/collector';
 import { paymentData } from './payments/payments';
 import { briefly } from './payments/stripe-calls';
 import { addStripeWebhook } from './payments/webhook';
-import { Purchases } from './purchases';
+import { lapsePasses } from './purchases/lapsing';
+import { addPurchaseNotices } from './purchases/notices';
+import { Purchases } from './purchases/purchases';
+import { purchaseData } from './purchases/records';
+import { addPurchaseRoutes } from './purchases/routes';
 import { addProfileRoutes } from './wallet/profile-routes';
 import { walletData } from './wallet/rider-data';
 import { addWalletRoutes } from './wallet/routes';
@@ -24,9 +29,8 @@ export { checkLedger } from './books/ledger-checks';
 export type { FareDescription } from './fares';
 export { balancesOf, type Owner } from './ledger';
 export { addEarnedPass, addPass, passesEndingAfter, type HeldPass } from './passes';
-export { purchaseFailed, purchasePaid, type ClosedPurchase } from './purchases';
+export { purchaseFailed, purchasePaid, type ClosedPurchase } from './purchases/records';
 export { bills, walletTransactions } from './tables';
-export { requireNoDebt } from './wallet/debt';
 
 export interface Billing {
   bills: Bills;
@@ -36,7 +40,7 @@ export interface Billing {
 }
 
 /** The ledger, bills, wallets and the passes in them, cards and payments. */
-export function startBilling(platform: Platform): Billing {
+export function startBilling(platform: Platform & { messaging: Messaging }): Billing {
   const stripe = createStripeGateway(platform.config.stripe);
   const sendToStripe = (): Promise<void> =>
     briefly(platform.log, async () => {
@@ -47,15 +51,20 @@ export function startBilling(platform: Platform): Billing {
   const collector: Collector = new Collector(platform, stripe.charges, bills);
   const cardRefunds: CardRefunds = new CardRefunds(platform, stripe.refunds, bills);
   const cardSetups = new CardSetups(platform, stripe.vault);
+  const purchases = new Purchases(platform, bills, collector);
 
-  addCardRoutes(platform, cardSetups);
-  addWalletRoutes(platform, bills, collector);
+  addCardRoutes(platform, cardSetups, purchases);
+  addPurchaseRoutes(platform, purchases);
+  addPurchaseNotices(platform, platform.messaging);
+  lapsePasses(platform, purchases, collector);
+  addWalletRoutes(platform, bills, collector, purchases);
   addStaffWalletRoutes(platform, bills);
   addProfileRoutes(platform);
   addStripeWebhook(platform, { stripe, collector, cardRefunds, cardSetups });
   platform.riderData
     .add(cardData(platform, sweepRemovals(platform, stripe.vault)))
     .add(paymentData)
+    .add(purchaseData)
     .add(walletData(bills))
     .add(passData);
 
@@ -63,6 +72,6 @@ export function startBilling(platform: Platform): Billing {
     bills,
     cardSetups,
     fares: new Fares(platform, bills, collector),
-    purchases: new Purchases(platform, bills, collector),
+    purchases,
   };
 }

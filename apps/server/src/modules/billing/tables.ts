@@ -1,5 +1,5 @@
 import type { Currency } from '@scooter/core';
-import type { OpenPayment, Pass, WalletTx } from '@scooter/core/api';
+import type { OpenPayment, Pass, PurchaseEnding, WalletTx } from '@scooter/core/api';
 import { isNotNull, sql } from 'drizzle-orm';
 import {
   bigint,
@@ -69,8 +69,8 @@ export const payments = pgTable(
     id: idColumn(),
     ...ownerColumns(),
     purpose: text().$type<OpenPayment['purpose']>().notNull(),
-    /** The trip or purchase, or for a debt the request's key. */
-    refId: uuid().notNull().unique(),
+    /** The trip or purchase, or for a debt the request's key. A payment that replaces one shares it. */
+    refId: uuid().notNull(),
     amountCents: centsColumn(),
     status: text({
       enum: ['pending', 'requires_action', 'succeeded', 'declined', 'too_small', 'cancelled'],
@@ -81,13 +81,14 @@ export const payments = pgTable(
     cardLast4: text(),
     intentId: text(),
     clientSecret: text(),
-    /** From then on, the payment is cancelled rather than left for the rider to confirm. */
+    /** From then on, the payment is cancelled unless it has gone through. */
     expiresAt: instantColumn(),
     ...retryColumns(),
     createdAt: instantColumn().notNull(),
   },
   (table) => [
     index().on(table.userId),
+    index().on(table.refId),
     index('payments_open').on(table.userId).where(isNotNull(table.dueAt)),
     index('payments_due').on(table.dueAt).where(isNotNull(table.dueAt)),
   ],
@@ -106,6 +107,8 @@ export const bills = pgTable(
     owedCents: centsColumn(),
     owedAs: text({ enum: ['pending', 'debt', 'carried'] }).notNull(),
     waivedCents: centsColumn(),
+    /** The part of `owedCents` that credit is to pay, once the rider's bank has confirmed the rest. */
+    promisedCreditCents: centsColumn().default(0),
     /** What earlier bills carried into this one's card charge. Their own rows account for it. */
     broughtForwardCents: centsColumn(),
     /** All refunds, also the parts that paid nothing out because nothing had been paid. */
@@ -162,14 +165,35 @@ export const cardRefunds = pgTable(
   (table) => [index('card_refunds_due').on(table.dueAt).where(isNotNull(table.dueAt))],
 );
 
-export const purchases = pgTable('purchases', {
-  id: uuid().primaryKey(),
-  ...ownerColumns(),
-  kind: text({ enum: ['pack', 'pass', 'booking'] }).notNull(),
-  item: text().notNull(),
-  priceCents: centsColumn(),
-  status: text({ enum: ['open', 'paid', 'failed'] }).notNull(),
-  requestKey: uuid().notNull().unique(),
+export const purchases = pgTable(
+  'purchases',
+  {
+    id: uuid().primaryKey(),
+    ...ownerColumns(),
+    kind: text({ enum: ['pack', 'pass', 'booking'] }).notNull(),
+    item: text().notNull(),
+    priceCents: centsColumn(),
+    status: text().$type<'open' | PurchaseEnding>().notNull(),
+    requestKey: uuid().notNull().unique(),
+    /** What the card was charged after the purchase had failed. */
+    returnedCents: centsColumn().default(0),
+    /** Until then the app is to tell the rider how it ended. Null once it has. */
+    newsUntil: instantColumn(),
+  },
+  (table) => [
+    index().on(table.userId),
+    index('purchases_open')
+      .on(table.userId)
+      .where(sql`${table.status} = 'open'`),
+  ],
+);
+
+/** Requests that took up an open purchase, so that repeating one buys nothing once that has ended. */
+export const resumedPurchases = pgTable('resumed_purchases', {
+  requestKey: uuid().primaryKey(),
+  purchaseId: uuid()
+    .notNull()
+    .references(() => purchases.id),
 });
 
 export const stripeCustomers = pgTable('stripe_customers', {
@@ -188,6 +212,8 @@ export const cards = pgTable(
       .references(() => users.id),
     customerId: text().notNull(),
     token: text().notNull().unique(),
+    /** Stripe's mark of the card's number. Null on a card that an earlier release saved. */
+    fingerprint: text(),
     brand: text().notNull(),
     last4: text().notNull(),
     expMonth: integer().notNull(),

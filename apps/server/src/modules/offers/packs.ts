@@ -17,7 +17,7 @@ export function addPacks({ http, db, config, events, billing }: OfferNeeds): voi
     'POST /packs/:id/purchase',
     async ({ userId, params, requestKey }) => {
       const { id: item, currency, priceCents, active } = await requirePack(db, params.id);
-      return billing.purchases.sell(
+      const { payment } = await billing.purchases.sell(
         userId,
         { kind: 'pack', currency, item, requestKey },
         async () => {
@@ -25,6 +25,7 @@ export function addPacks({ http, db, config, events, billing }: OfferNeeds): voi
           return priceCents;
         },
       );
+      return payment;
     },
     REPEATABLE,
   );

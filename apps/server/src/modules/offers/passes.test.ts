@@ -1,8 +1,10 @@
 import { useSandbox, type Rider } from '@scooter/sandbox/testing';
+import { licenceForm } from '@scooter/sandbox/testing/accounts';
 import {
   cardStatement,
   DECLINING_CARD,
   giveCredit,
+  newcomer,
   transactionsOf,
   useStripe,
   walletOf,
@@ -72,7 +74,7 @@ describe('buying a pass', () => {
   it('starts it when it is paid, not when it was asked for', async () => {
     stripe.faults.outage = true;
     const rider = await passHolder();
-    await sandbox.advance(HOUR);
+    await sandbox.advance(600);
     stripe.faults.outage = false;
     const paidAt = await sandbox.advance(60);
 
@@ -103,6 +105,24 @@ describe('buying a pass', () => {
       debtCents: 0,
       activePass: null,
     });
+  });
+
+  it('is refused while the licence is pending, though credit would pay', async () => {
+    const rider = await newcomer(sandbox);
+    await rider.call('POST /me/licence', { body: await licenceForm() });
+    await giveCredit(sandbox, rider, 3000);
+
+    expect((await buyPass(rider)).body.code).toBe('licence_pending');
+    expect(await walletOf(rider)).toMatchObject({ creditCents: 3000, activePass: null });
+  });
+
+  it('is refused to a blocked rider', async () => {
+    const [rider, admin] = [await sandbox.rider(), await sandbox.admin()];
+    const block = { params: { id: rider.userId }, body: { reason: 'Reckless riding' } };
+    await admin.call('POST /ops/riders/:id/block', block);
+
+    expect((await buyPass(rider)).body.code).toBe('account_blocked');
+    expect(cardStatement(stripe, rider).charged).toEqual([]);
   });
 
   it('is refused at a price that the rider was not shown', async () => {

@@ -1,9 +1,8 @@
-import type { Currency } from '@scooter/core';
-import { refuse, REPEATABLE, type Db } from '../../platform';
-import { addPass, purchasePaid, requireNoDebt } from '../billing';
-import { lockRider } from '../identity';
+import { MIN_AGE, type Currency } from '@scooter/core';
+import { dateIn, refuse, REPEATABLE, type Db } from '../../platform';
+import { addPass, balancesOf, purchasePaid } from '../billing';
+import { lockRider, requireEligible } from '../identity';
 import type { OfferNeeds } from '.';
-import { requireCodesCounted } from './redemptions';
 import { passOffers } from './tables';
 
 export function addPassOffers({ http, db, config, clock, events, billing }: OfferNeeds): void {
@@ -23,16 +22,22 @@ export function addPassOffers({ http, db, config, clock, events, billing }: Offe
 
   http.route(
     'POST /passes',
-    ({ userId, requestKey, body: { currency = config.defaultCurrency, ...wanted } }) =>
-      billing.purchases.sell(
+    async ({ userId, requestKey, body: { currency = config.defaultCurrency, ...wanted } }) => {
+      const { payment } = await billing.purchases.sell(
         userId,
         { kind: 'pass', currency, item: String(wanted.durationHours), requestKey },
-        async (tx) => {
-          await requireNoDebt(tx, userId);
-          await requireCodesCounted(tx, userId);
-          return priceOf(await onSale(tx, currency), wanted);
+        async (rider) => {
+          // A pass runs down from now, so it is only for someone who can ride. It is of no one city.
+          await requireEligible(
+            rider,
+            { onDate: dateIn('UTC', clock.now()), minAge: MIN_AGE, needsCurrentTerms: false },
+            await balancesOf(rider.tx, userId),
+          );
+          return priceOf(await onSale(rider.tx, currency), wanted);
         },
-      ),
+      );
+      return payment;
+    },
     REPEATABLE,
   );
 

@@ -102,11 +102,6 @@ function takeBack(purse: Purse, { id: refId, creditCents }: Promotion): void {
   purse.lines.push({ type: 'promo', amountCents: -cents, creditCents: -cents, refId });
 }
 
-/** A pass is the one thing that credit buys without a licence, and so before a use is counted. */
-export async function requireCodesCounted(tx: Tx, userId: string): Promise<void> {
-  if ((await tx.$count(redemptions, uncountedOf(userId))) > 0) throw refuse.licence_not_approved();
-}
-
 async function isRepeat(tx: Tx, promotion: Promotion, requestKey: string): Promise<boolean> {
   const [earlier] = await tx.select().from(redemptions).where(eq(redemptions.id, requestKey));
   if (earlier && earlier.promotionId !== promotion.id) throw refuse.idempotency_key_reused();

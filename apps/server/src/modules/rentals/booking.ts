@@ -1,12 +1,12 @@
 import { MIN_AGE } from '@scooter/core';
 import type { PaymentOutcome } from '@scooter/core/api';
-import { newId, refuse, type Tx } from '../../platform';
+import { refuse, type Tx } from '../../platform';
 import { balancesOf } from '../billing';
-import { lockLiveRider, lockRider, requireEligible, type LockedRider } from '../identity';
+import { lockRider, requireEligible, type LockedRider } from '../identity';
 import type { RentalDesk } from '.';
 import { quoteStay } from './quote';
 import { lockBooking, refundIfCancelledCents, updateBooking } from './records';
-import { lockPoint, releaseStock, takeStock, todayAt, type Stay } from './stock';
+import { findPoint, lockPoint, releaseStock, takeStock, todayAt, type Stay } from './stock';
 import { longRentals, type Booking } from './tables';
 
 export interface BookingRequest extends Stay {
@@ -20,25 +20,24 @@ export async function book(
   desk: RentalDesk,
   request: BookingRequest,
 ): Promise<{ id: string; payment: PaymentOutcome }> {
-  const { purchases } = desk.billing;
-  const id = await desk.db.transaction(async (tx) => {
-    const rider = await lockLiveRider(tx, request.userId);
-    const earlier = await purchases.begunBy(tx, {
-      kind: 'booking',
-      requestKey: request.requestKey,
-    });
-    return earlier?.id ?? hold(desk, rider, request);
-  });
-  return { id, payment: await purchases.complete(id) };
+  const { userId, requestKey, pointId, startDate, endDate, model } = request;
+  const { currency } = await findPoint(desk.db, pointId);
+  const item = [pointId, model, startDate, endDate].join(' ');
+  return desk.billing.purchases.sell(
+    userId,
+    { kind: 'booking', currency, item, requestKey },
+    (rider, id) => hold(desk, rider, id, request),
+  );
 }
 
 async function hold(
-  { clock, billing }: RentalDesk,
+  { clock }: RentalDesk,
   rider: LockedRider,
+  id: string,
   request: BookingRequest,
-): Promise<string> {
+): Promise<number> {
   const { tx } = rider;
-  const { userId, requestKey, quotedCents } = request;
+  const { userId, quotedCents } = request;
   const now = clock.now();
   const point = await lockPoint(tx, request.pointId);
   const { stay, offer, priceCents, startsAt, available } = await quoteStay(tx, point, request, now);
@@ -55,7 +54,7 @@ async function hold(
   if (!available) throw refuse.sold_out();
   if (quotedCents !== undefined && quotedCents !== priceCents) throw refuse.price_changed();
 
-  const order = { id: newId(), userId, currency: point.currency, priceCents };
+  const order = { id, userId, currency: point.currency, priceCents };
   await takeStock(tx, stay, offer);
   await tx.insert(longRentals).values({
     ...order,
@@ -67,8 +66,7 @@ async function hold(
     status: 'requested',
     createdAt: now,
   });
-  await billing.purchases.begin(rider, { ...order, kind: 'booking', item: stay.model, requestKey });
-  return order.id;
+  return priceCents;
 }
 
 export async function callOff(tx: Tx, booking: Booking, refundCents: number): Promise<void> {
@@ -90,13 +88,12 @@ export async function cancel(
     const refundCents = refundIfCancelledCents(booking, clock.now());
     if (refundCents === null) throw refuse.already_picked_up();
     if (refundCents < expectedRefundCents) throw refuse.refund_changed();
+    if (booking.status === 'requested') return billing.purchases.abandon(rider, id);
     await callOff(tx, booking, refundCents);
-    if (booking.status === 'requested') await billing.purchases.abandon(rider, id);
-    else
-      await billing.bills.refund(rider, {
-        billId: id,
-        amountCents: refundCents,
-        key: `cancel:${id}`,
-      });
+    await billing.bills.refund(rider, {
+      billId: id,
+      amountCents: refundCents,
+      key: `cancel:${id}`,
+    });
   });
 }

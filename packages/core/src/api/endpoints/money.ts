@@ -10,6 +10,7 @@ import {
   paymentOutcome,
   promotion,
   promotionForm,
+  purchase,
   referralReward,
   staffPromotion,
   wallet,
@@ -26,8 +27,8 @@ export const moneyEndpoints = {
   },
   'GET /wallet/transactions': {
     access: 'rider',
-    summary: 'Transactions',
-    query: pageQuery,
+    summary: 'Transactions, in one currency or all',
+    query: pageQuery.extend(currencyQuery.shape),
     response: list(walletTx),
   },
   'POST /wallet/debt/pay': {
@@ -59,6 +60,20 @@ export const moneyEndpoints = {
     access: 'rider',
     summary: 'Look again at a payment that is still open',
     response: paymentOutcome,
+  },
+  'GET /purchases': {
+    access: 'rider',
+    summary: 'Open purchases, and those whose ending the rider has not seen',
+    response: list(purchase),
+  },
+  'POST /purchases/:id/cancel': {
+    access: 'rider',
+    summary: 'Cancel a purchase that is not yet paid',
+    response: purchase,
+  },
+  'POST /purchases/:id/seen': {
+    access: 'rider',
+    summary: 'The rider was told how a purchase ended',
   },
   'GET /packs': {
     access: 'rider',

@@ -55,10 +55,33 @@ export const openPayment = z.object({
   createdAt: instant,
 });
 
+/** `credit_spent`: while the bank's confirmation was awaited, something else took the credit. */
+const purchaseEnding = z.enum(['paid', 'declined', 'cancelled', 'lapsed', 'credit_spent']);
+
+export const purchase = z.object({
+  /** Shared with the pass or booking. */
+  id,
+  kind: z.enum(['pack', 'pass', 'booking']),
+  /** A pack's id, or a pass's hours. */
+  item: z.string(),
+  status: z.enum([...openPayment.shape.status.options, ...purchaseEnding.options]),
+  currency,
+  priceCents: cents,
+  creditCents: cents,
+  /** The whole charge, with anything that was carried. */
+  cardCents: cents,
+  /** What the card was charged after the purchase had failed, and is given back. */
+  returnedCents: cents,
+  /** `POST /payments/:id/retry` resumes an open purchase, as does buying the same again. */
+  paymentId: id.nullable(),
+  lapsesAt: instant.nullable(),
+});
+
 export const wallet = z.object({
   currency,
   creditCents: cents,
   debtCents: cents,
+  /** What the next charge will bring forward. */
   carriedCents: cents,
   activePass: pass.nullable(),
   queuedPasses: z.array(pass),
@@ -78,11 +101,16 @@ export const walletTx = z.object({
     'booking',
     'debt',
     'goodwill',
+    'late_charge',
   ]),
   /** What the rider gained (above zero) or was billed (below). */
   amountCents: cents,
   /** The part of it that changed the credit balance. Over all rows, these add up to that balance. */
   creditCents: cents,
+  /** Its line on the bank statement: a charge (below zero) or a refund. */
+  cardCents: cents,
+  /** What is still unpaid (below zero), or on its way back to the card. */
+  outstandingCents: cents,
   currency,
   createdAt: instant,
   refId: z.string(),
@@ -124,6 +152,8 @@ export type Pack = z.input<typeof pack>;
 export type PaymentMethod = z.input<typeof paymentMethod>;
 export type PaymentOutcome = z.input<typeof paymentOutcome>;
 export type OpenPayment = z.input<typeof openPayment>;
+export type Purchase = z.input<typeof purchase>;
+export type PurchaseEnding = z.input<typeof purchaseEnding>;
 export type Wallet = z.input<typeof wallet>;
 export type WalletTx = z.input<typeof walletTx>;
 export type Promotion = z.input<typeof promotion>;

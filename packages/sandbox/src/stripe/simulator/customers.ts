@@ -34,7 +34,13 @@ export function createPaymentMethod(
     id: newId('pm'),
     type: 'card',
     customer,
-    card: { brand, last4, exp_month: 12, exp_year: now().getUTCFullYear() + CARD_LIFE_YEARS },
+    card: {
+      fingerprint: `fp_${testCard}`,
+      brand,
+      last4,
+      exp_month: 12,
+      exp_year: now().getUTCFullYear() + CARD_LIFE_YEARS,
+    },
     metadata: { testCard },
   });
 }

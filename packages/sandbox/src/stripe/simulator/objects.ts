@@ -23,7 +23,7 @@ export interface PaymentMethod {
   id: string;
   type: 'card';
   customer: string | null;
-  card: { brand: string; last4: string; exp_month: number; exp_year: number };
+  card: { fingerprint: string; brand: string; last4: string; exp_month: number; exp_year: number };
   metadata: { testCard: string };
 }
 

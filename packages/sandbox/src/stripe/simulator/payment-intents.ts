@@ -14,17 +14,23 @@ import { testCard } from './test-cards';
 
 const MAX_AMOUNT = 99_999_999;
 
-/** Only the kind of charge that this product makes: a saved card, confirmed off session. */
-export const chargeParams = z.strictObject({
+const draftParams = z.strictObject({
   amount: z.coerce.number().int(),
   currency: z.string().toUpperCase().pipe(z.enum(CURRENCIES)),
   customer: z.string(),
-  payment_method: z.string(),
   allowed_payment_method_types: z.array(z.literal('card')).optional(),
-  off_session: z.literal('true'),
-  confirm: z.literal('true'),
   metadata: z.record(z.string(), z.string()).default({}),
 });
+
+/** Only what this product makes: a saved card confirmed off session, or an intent with no card. */
+export const chargeParams = z.union([
+  draftParams.extend({
+    payment_method: z.string(),
+    off_session: z.literal('true'),
+    confirm: z.literal('true'),
+  }),
+  draftParams,
+]);
 
 export function charge(account: Account, params: z.output<typeof chargeParams>): PaymentIntent {
   const { amount, currency, customer, metadata } = params;
@@ -47,6 +53,7 @@ export function charge(account: Account, params: z.output<typeof chargeParams>):
     last_payment_error: null,
     metadata,
   };
+  if (!('confirm' in params)) return account.store.put(draft);
   const intent = confirm(account, draft, params.payment_method, 'absent');
   if (!intent.last_payment_error) return intent;
   throw new ApiError(402, { ...intent.last_payment_error, payment_intent: intent });

@@ -7,7 +7,7 @@ import { bills } from '../tables';
 import { findLine } from '../wallet/statement';
 import type { Bill, Purse } from './purse';
 import { loadPurse, savePurse } from './purse-store';
-import { refundToSources } from './settling';
+import { dropUnfundedPurchases, refundToSources } from './settling';
 
 /** May be recorded more than once for a fare. */
 export const fareSettled = defineEvent<Owner & { tripId: string }>('fare.settled');
@@ -44,6 +44,7 @@ export class Bills {
     const purse = await loadPurse(tx, { userId, currency });
     const result = await change(purse);
     purse.rebalance();
+    dropUnfundedPurchases(purse);
     await savePurse(tx, purse, this.platform.clock.now());
     for (const { id } of [...purse.changedBills].filter(isSettledFare))
       tx.record(fareSettled, { userId, currency, tripId: id });
@@ -52,17 +53,17 @@ export class Bills {
     return result;
   }
 
-  async withBill(
+  async withBill<Result>(
     rider: LockedRider,
     billId: string,
-    change: (purse: Purse, bill: Bill) => void,
-  ): Promise<void> {
+    change: (purse: Purse, bill: Bill) => Result,
+  ): Promise<Result> {
     const [row] = await rider.tx
       .select()
       .from(bills)
       .where(and(eq(bills.id, billId), eq(bills.userId, rider.id)));
     const stored = found(row);
-    await this.withPurse(rider, stored.currency, (purse) =>
+    return this.withPurse(rider, stored.currency, (purse) =>
       change(purse, purse.bills.find(({ id }) => id === billId) ?? stored),
     );
   }

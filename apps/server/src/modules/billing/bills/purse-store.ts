@@ -1,7 +1,8 @@
 import { and, eq, getTableColumns, sql } from 'drizzle-orm';
-import { placeholdersFor, prepared, valuesOf, type Tx } from '../../../platform';
+import { placeholdersFor, prepared, valuesOf, type Db, type Tx } from '../../../platform';
 import { lockWallet, post, type Owner } from '../ledger';
 import { callOffPayments } from '../payments/payments';
+import { recordEnding } from '../purchases/records';
 import { bills, cardRefunds, walletTransactions } from '../tables';
 import { Purse, type Bill } from './purse';
 
@@ -24,17 +25,22 @@ const selectOwing = prepared('owing_bills', (db) =>
     .orderBy(bills.id),
 );
 
+export function owingBills(db: Db, owner: Owner): Promise<Bill[]> {
+  return selectOwing(db).execute({ ...owner });
+}
+
 export async function loadPurse(tx: Tx, owner: Owner): Promise<Purse> {
   const balances = await lockWallet(tx, owner);
   const owesNothing = balances.pendingCents + balances.debtCents + balances.carriedCents === 0;
   if (owesNothing) return new Purse(balances, []);
-  return new Purse(balances, await selectOwing(tx).execute({ ...owner }));
+  return new Purse(balances, await owingBills(tx, owner));
 }
 
 export async function savePurse(tx: Tx, purse: Purse, now: Date): Promise<void> {
   await post(tx, purse.opening, purse.transfers, now);
   await callOffPayments(tx, [...purse.outdatedPaymentIds], now);
   for (const bill of purse.changedBills) await upsertBill(tx).execute(valuesOf(bills, bill));
+  for (const [id, ending] of purse.endedPurchases) await recordEnding(tx, id, ending, now);
   if (purse.lines.length > 0) {
     await tx
       .insert(walletTransactions)

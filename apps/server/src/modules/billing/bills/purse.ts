@@ -1,4 +1,5 @@
 import { MINIMUM_CHARGE_CENTS } from '@scooter/core';
+import type { PurchaseEnding } from '@scooter/core/api';
 import {
   balancesAfter,
   type Account,
@@ -27,6 +28,9 @@ export const SALES_ACCOUNT: Record<Bill['kind'], CompanyAccount> = {
 export const totalOwed = (some: Bill[]): number =>
   some.reduce((sum, bill) => sum + bill.owedCents, 0);
 
+export const isOpenPurchase = (bill: Bill): boolean =>
+  bill.kind !== 'trip' && bill.owedCents > 0 && bill.owedAs === 'pending';
+
 /**
  * One rider's money in one currency, for the length of a transaction. Each move here changes a bill
  * and the ledger together, so the two cannot drift apart. Nothing is stored until it is saved.
@@ -39,6 +43,7 @@ export class Purse {
   readonly cardRefunds: CardRefundOrder[] = [];
   /** Payments that were opened for more than is now owed. */
   readonly outdatedPaymentIds = new Set<string>();
+  readonly endedPurchases = new Map<string, PurchaseEnding>();
 
   /** `bills` holds every bill that still owes something, oldest first. */
   constructor(
@@ -84,6 +89,7 @@ export class Purse {
       owedCents: totalCents,
       owedAs: 'pending',
       waivedCents: 0,
+      promisedCreditCents: 0,
       broughtForwardCents: 0,
       refundedCents: 0,
       refundedToCreditCents: 0,
@@ -104,6 +110,22 @@ export class Purse {
   payWithCredit(bill: Bill): void {
     const amountCents = Math.min(bill.owedCents, this.balances.creditCents);
     this.reduceOwed(bill, amountCents, 'credit', 'creditCents');
+  }
+
+  /** Puts what credit paid back in the balance, where the bill only counts on it. */
+  releaseCredit(bill: Bill): void {
+    const { creditCents, owedCents } = bill;
+    this.move(bill.owedAs, 'credit', creditCents, bill.id);
+    this.amend(bill, {
+      creditCents: 0,
+      owedCents: owedCents + creditCents,
+      promisedCreditCents: creditCents,
+    });
+  }
+
+  takePromisedCredit(bill: Bill): void {
+    this.reduceOwed(bill, bill.promisedCreditCents, 'credit', 'creditCents');
+    this.amend(bill, { promisedCreditCents: 0 });
   }
 
   payWithCard(bill: Bill): void {

@@ -1,8 +1,10 @@
 import { splitPrice } from '@scooter/core';
+import type { PurchaseEnding } from '@scooter/core/api';
 import { newId, type Tx } from '../../../platform';
 import type { Card } from '../cards/saved-cards';
-import { isForRide, isOpen, openPayment, type Payment } from '../payments/payments';
-import { SALES_ACCOUNT, totalOwed, type Bill, type Purse } from './purse';
+import { openPayment, type NewPayment, type Payment } from '../payments/payments';
+import { lineForBill } from '../wallet/statement';
+import { isOpenPurchase, SALES_ACCOUNT, totalOwed, type Bill, type Purse } from './purse';
 
 /**
  * Spends credit on a new bill, then on anything carried. Gives the bills that the card should pay,
@@ -21,7 +23,13 @@ export function spendCreditFirst(purse: Purse, bill: Bill): Bill[] {
   return split.cardCents > 0 ? [bill, ...carried] : [];
 }
 
-export interface CardCharge extends Pick<Payment, 'purpose' | 'refId'> {
+/** The bills that a payment of the rider's debt should collect. */
+export function unattendedDebts(purse: Purse): Bill[] {
+  const debts = purse.owing('debt').filter((bill) => bill.paymentId === null);
+  return debts.length > 0 ? [...debts, ...purse.awaitingNextCharge()] : [];
+}
+
+export interface CardCharge extends Pick<NewPayment, 'purpose' | 'refId' | 'expiresAt' | 'dueAt'> {
   bills: Bill[];
   card: Card;
 }
@@ -39,42 +47,29 @@ export async function openPaymentFor(
   return payment;
 }
 
-/** Carries a payment's new status through to the bills that it collects. */
-export function applyPayment(purse: Purse, payment: Payment): void {
-  const collected = purse.bills.filter((bill) => bill.paymentId === payment.id);
-  if (payment.status === 'succeeded') return applySuccess(purse, payment, collected);
-
-  const hasFailed = !isOpen(payment);
-  for (const bill of collected) {
-    if (hasFailed) purse.amend(bill, { paymentId: null });
-    if (isForRide(payment)) {
-      purse.reclassify(bill, payment.status === 'too_small' ? 'carried' : 'debt');
-    } else if (hasFailed && bill.id === payment.refId) {
-      voidBill(purse, bill);
-    }
-  }
+export function deliverPurchase(purse: Purse, bill: Bill): void {
+  // A pack's row shows the credit that it brings, so the seller writes that one.
+  if (bill.kind !== 'pack' && bill.totalCents > 0) purse.lines.push(lineForBill(bill));
+  purse.endedPurchases.set(bill.id, 'paid');
 }
 
-/** Undoes a purchase that was never delivered. Any credit that it held goes back. */
-export function voidBill(purse: Purse, bill: Bill): void {
+/** Ends an open purchase unpaid. Any credit that it held goes back, and its payment is called off. */
+export function dropPurchase(
+  purse: Purse,
+  bill: Bill,
+  ending: Exclude<PurchaseEnding, 'paid'>,
+): void {
   refundToSources(purse, bill, bill.totalCents - bill.refundedCents, newId());
+  purse.amend(bill, { promisedCreditCents: 0 });
+  purse.endedPurchases.set(bill.id, ending);
 }
 
-function applySuccess(purse: Purse, payment: Payment, collected: Bill[]): void {
-  const paidCents = totalOwed(collected);
-  const own = collected.find((bill) => bill.id === payment.refId);
-  if (own) purse.amend(own, { broughtForwardCents: paidCents - own.owedCents });
-
-  const debtCents = totalOwed(collected.filter((bill) => bill.owedAs === 'debt'));
-  if (debtCents > 0) {
-    purse.lines.push({ type: 'debt', amountCents: debtCents, creditCents: 0, refId: payment.id });
-  }
-  for (const bill of collected) purse.payWithCard(bill);
-
-  // Credit, a waiver or a refund met part of it while the charge was under way.
-  const amountCents = payment.amountCents - paidCents;
-  if (amountCents > 0) {
-    purse.sendToCard({ id: newId(), paymentId: payment.id, amountCents }, 'card', payment.id);
+/** The card is never charged more than the rider agreed to, so a purchase falls with its credit. */
+export function dropUnfundedPurchases(purse: Purse): void {
+  let creditCents = purse.balances.creditCents;
+  for (const bill of purse.bills.filter(isOpenPurchase).reverse()) {
+    if (bill.promisedCreditCents > creditCents) dropPurchase(purse, bill, 'credit_spent');
+    else creditCents -= bill.promisedCreditCents;
   }
 }
 

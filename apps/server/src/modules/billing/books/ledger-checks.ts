@@ -36,6 +36,16 @@ const RULES: Record<string, SQL> = {
     select bills.id from bills left join payments on payments.id = bills.payment_id
     where owed_cents > 0 and owed_as = 'pending' and payments.due_at is null`,
 
+  'A purchase is open without a pending bill, or the reverse': sql`
+    select id from purchases join bills using (id)
+    where (status = 'open') <> (owed_cents > 0 and owed_as = 'pending')`,
+
+  'Open purchases count on more credit than the wallet has': sql`
+    select user_id as id from wallets join (
+      select user_id, currency, sum(promised_credit_cents) as promised
+      from bills where owed_cents > 0 group by user_id, currency
+    ) owed using (user_id, currency) where promised > credit_cents`,
+
   'A rider’s card entries differ from their payments and refunds': sql`
     select user_id as id from (
       select user_id, currency, amount_cents from ledger_entries where account = 'card'

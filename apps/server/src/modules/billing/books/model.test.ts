@@ -4,6 +4,7 @@ import { checkBooks } from '@scooter/sandbox/testing/books';
 import {
   cardStatement,
   giveCredit,
+  purchasesOf,
   smallestPack,
   transactionsOf,
   walletOf,
@@ -38,6 +39,7 @@ const anyStep = fc.oneof(
   anyRide,
   step('pack', {}),
   step('pass', {}),
+  step('give up', { on: fc.constantFrom('pack', 'pass'), isCharged: fc.boolean() }),
   step('pay debt', {}),
   step('decline', { on: fc.boolean() }),
   // The first two fall just short of a one-minute ride and of a pass.
@@ -87,6 +89,22 @@ async function refund({ model, fares }: World, which: number, amountCents: numbe
   expectAnswer(reply, model.refund(chosen.fare, amountCents));
 }
 
+/** Buys twice while Stripe gives no answer, and cancels. Only what was carried can have been paid. */
+async function giveUp({ rider, model }: World, kind: string, isCharged: boolean): Promise<void> {
+  if (kind === 'pass' && (model.debt > 0 || model.credit > 2800)) return;
+  const pack = await smallestPack(rider);
+  Object.assign(stripe.faults, { outage: !isCharged, lostAnswerRate: 1, webhookDropRate: 1 });
+  for (let tries = 0; tries < 2; tries++) {
+    if (kind === 'pack') await rider.call('POST /packs/:id/purchase', pack);
+    else await rider.call('POST /passes', { body: { durationHours: 24 } });
+  }
+  const [open] = await purchasesOf(rider);
+  await rider.call('POST /purchases/:id/cancel', { params: { id: open!.id } });
+  Object.assign(stripe.faults, { outage: false, lostAnswerRate: 0, webhookDropRate: 0 });
+  await sandbox.advance(60);
+  if (isCharged) model.returnLateCharge();
+}
+
 async function take(world: World, next: Step): Promise<void> {
   const { rider, model } = world;
   switch (next.kind) {
@@ -102,6 +120,8 @@ async function take(world: World, next: Step): Promise<void> {
       const reply = await rider.send('POST /passes', { body: { durationHours: 24 } });
       return expectAnswer(reply, model.buyPass(await nowSeconds(), 24, 2900));
     }
+    case 'give up':
+      return giveUp(world, next.on, next.isCharged);
     case 'pay debt':
       return expectAnswer(await rider.send('POST /wallet/debt/pay', { body: {} }), model.payDebt());
     case 'decline':
@@ -124,9 +144,13 @@ async function expectAgreement({ rider, model }: World): Promise<void> {
   await sandbox.advance(0);
   const wallet = await walletOf(rider);
   const { charged, refunded } = cardStatement(stripe, rider);
+  const rows = await transactionsOf(rider);
+  const onCard = rows.map(({ cardCents }) => cardCents).reverse();
+  expect(onCard.filter((cents) => cents < 0).map(Math.abs)).toEqual(charged);
+  expect(onCard.filter((cents) => cents > 0)).toEqual(refunded);
   expect({
     credit: wallet.creditCents,
-    explainedCredit: total((await transactionsOf(rider)).map(({ creditCents }) => creditCents)),
+    explainedCredit: total(rows.map(({ creditCents }) => creditCents)),
     debt: wallet.debtCents,
     carried: wallet.carriedCents,
     hasPass: wallet.activePass !== null,

@@ -109,6 +109,60 @@ describe('several cards', () => {
     expect(await cardsOf(rider)).toMatchObject([{ brand: 'visa', isDefault: true }]);
   });
 
+  it('lists a card that was added twice once, as the default', async () => {
+    const rider = await sandbox.rider();
+    const [first] = await cardsOf(rider);
+    await addCard(rider, 'pm_card_mastercard');
+
+    expect(await addCard(rider, 'pm_card_visa')).toEqual(first);
+    await stripe.webhooks.idle();
+    expect(await cardsOf(rider)).toMatchObject([{ brand: 'mastercard' }, first]);
+  });
+
+  it.each(['pm_card_mastercard', DECLINING_CARD])(
+    'moves a pending fare to the card that is left when %s is removed',
+    async (testCard) => {
+      const rider = await sandbox.rider();
+      const [left] = await cardsOf(rider);
+      const { id } = await addCard(rider, testCard);
+      stripe.faults.outage = true;
+      await chargeFare(sandbox, rider, 200);
+      await rider.call('DELETE /wallet/cards/:id', { params: { id } });
+      expect((await walletOf(rider)).openPayments).toMatchObject([{ amountCents: 200 }]);
+      stripe.faults.outage = false;
+      await sandbox.advance(60);
+
+      expect(cardStatement(stripe, rider)).toEqual({ charged: [200], refunded: [] });
+      expect(stripe.charges().at(-1)?.payment_method).toBe(left!.token);
+    },
+  );
+
+  it('leaves a fare on the removed card if that had already paid it', async () => {
+    const rider = await sandbox.rider();
+    const { id } = await addCard(rider, 'pm_card_mastercard');
+    Object.assign(stripe.faults, { lostAnswerRate: 1, webhookDropRate: 1 });
+    await chargeFare(sandbox, rider, 200);
+    stripe.faults.lostAnswerRate = 0;
+    await rider.call('DELETE /wallet/cards/:id', { params: { id } });
+    await sandbox.advance(60);
+
+    expect(cardStatement(stripe, rider)).toEqual({ charged: [200], refunded: [] });
+    expect(await walletOf(rider)).toMatchObject({ debtCents: 0, openPayments: [] });
+  });
+
+  it('makes debt of a pending fare when the only card is removed', async () => {
+    const rider = await sandbox.rider();
+    const [only] = await cardsOf(rider);
+    stripe.faults.outage = true;
+    await chargeFare(sandbox, rider, 200);
+    await rider.call('DELETE /wallet/cards/:id', { params: { id: only!.id } });
+    stripe.faults.outage = false;
+    await sandbox.advance(60);
+
+    expect(cardStatement(stripe, rider).charged).toEqual([]);
+    expect((await walletOf(rider)).debtCents).toBe(200);
+  });
+
   it('does not bring a removed card back when its setup is reported again', async () => {
     const { rider, save } = await setUp('pm_card_visa');
     await rider.call('DELETE /wallet/cards/:id', { params: { id: (await save()).body.id } });

@@ -1,13 +1,19 @@
 import { CONFIDENTIAL, HOUR_MS, refuse, REPEATABLE, type Platform } from '../../../platform';
 import { lockLiveRider } from '../../identity';
+import { callOffPayments, isForRide, openPaymentsOf } from '../payments/payments';
 import { orUnavailable } from '../payments/stripe-calls';
+import type { Purchases } from '../purchases/purchases';
 import { cardsOf, makeDefault, removeCard, requireCard } from './saved-cards';
 import type { CardSetups } from './setups';
 
 /** Keeps an account from being used to try out stolen cards. */
 const SETUP_LIMIT = { max: 20, windowMs: HOUR_MS };
 
-export function addCardRoutes({ http, db, clock, limits }: Platform, setups: CardSetups): void {
+export function addCardRoutes(
+  { http, db, clock, limits }: Platform,
+  setups: CardSetups,
+  purchases: Purchases,
+): void {
   http.route('GET /wallet/cards', async ({ userId }) => ({ items: await cardsOf(db, userId) }));
 
   http.route(
@@ -38,11 +44,15 @@ export function addCardRoutes({ http, db, clock, limits }: Platform, setups: Car
 
   http.route('DELETE /wallet/cards/:id', ({ userId, params }) =>
     db.transaction(async (tx) => {
-      await removeCard(
-        await lockLiveRider(tx, userId),
-        await requireCard(tx, userId, params.id),
-        clock.now(),
-      );
+      const rider = await lockLiveRider(tx, userId);
+      const card = await requireCard(tx, userId, params.id);
+      await removeCard(rider, card, clock.now());
+      // A fare moves to the card that is left. A purchase is the rider's to make again.
+      for (const payment of await openPaymentsOf(tx, userId)) {
+        if (payment.cardToken !== card.token) continue;
+        if (isForRide(payment)) await callOffPayments(tx, [payment.id], clock.now());
+        else await purchases.drop(rider, payment.refId, 'cancelled');
+      }
     }),
   );
 }

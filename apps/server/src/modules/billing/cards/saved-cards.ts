@@ -45,15 +45,26 @@ export async function requireCard(db: Db, userId: string, cardId: string): Promi
 export async function addCard(
   rider: LockedRider,
   card: SavedCard & Pick<Card, 'customerId'>,
+  now: Date,
 ): Promise<Card | undefined> {
   const { tx, id: userId } = rider;
+  const twin = (await cardsOf(tx, userId)).find((saved) => isSameCard(saved, card));
   const [added] = await tx
     .insert(cards)
     .values({ ...card, userId })
     .onConflictDoNothing()
     .returning();
-  if (added) return makeDefault(rider, added);
-  return (await cardsOf(tx, userId)).find(({ token }) => token === card.token);
+  if (!added) return twin;
+  if (twin) await removeCard(rider, added, now);
+  return makeDefault(rider, twin ?? added);
+}
+
+/** Stripe gives a card a new token each time that it is saved. */
+function isSameCard(saved: Card, card: SavedCard): boolean {
+  const isSameNumber = saved.fingerprint
+    ? saved.fingerprint === card.fingerprint
+    : saved.brand === card.brand && saved.last4 === card.last4;
+  return isSameNumber && saved.expMonth === card.expMonth && saved.expYear === card.expYear;
 }
 
 export async function makeDefault({ tx }: LockedRider, { id, userId }: Card): Promise<Card> {

@@ -44,7 +44,7 @@ export class CardSetups {
       const rider = await lockRider(tx, userId);
       if (rider.deletedAt) return undefined;
       await tx.insert(stripeCustomers).values({ userId, customerId }).onConflictDoNothing();
-      return addCard(rider, { ...card, customerId });
+      return addCard(rider, { ...card, customerId }, this.platform.clock.now());
     });
   }
 

@@ -6,6 +6,7 @@ import {
   cardStatement,
   chargeFare,
   giveCredit,
+  purchasesOf,
   useStripe,
   walletOf,
 } from '@scooter/sandbox/testing/money';
@@ -15,6 +16,7 @@ const sandbox = await useSandbox();
 const stripe = useStripe(sandbox);
 
 const payDebt = (rider: Rider) => rider.call('POST /wallet/debt/pay', { body: {} });
+const buyPass = (rider: Rider) => rider.call('POST /passes', { body: { durationHours: 24 } });
 const retry = (rider: Rider, id: string | null) =>
   rider.send('POST /payments/:id/retry', { params: { id: id! } });
 
@@ -27,7 +29,7 @@ async function unconfirmedFare() {
 async function unconfirmedPass() {
   const rider = await sandbox.rider({ testCard: AUTHENTICATING_CARD });
   await giveCredit(sandbox, rider, 900);
-  return { rider, outcome: await rider.call('POST /passes', { body: { durationHours: 24 } }) };
+  return { rider, outcome: await buyPass(rider) };
 }
 
 describe('a fare that needs 3-D Secure', () => {
@@ -88,12 +90,54 @@ describe('a fare that needs 3-D Secure', () => {
 describe('a purchase that needs 3-D Secure', () => {
   it('starts the pass when the rider confirms, even if the app never reports back', async () => {
     const { rider, outcome } = await unconfirmedPass();
-    expect(await walletOf(rider)).toMatchObject({ creditCents: 0, debtCents: 0, activePass: null });
+    expect(await walletOf(rider)).toMatchObject({
+      creditCents: 900,
+      debtCents: 0,
+      activePass: null,
+    });
 
     const confirmedAt = await sandbox.advance(300);
     await answerBank(rider, outcome);
     await stripe.webhooks.idle();
-    expect((await walletOf(rider)).activePass?.startAt).toBe(confirmedAt.toISOString());
+    expect(await walletOf(rider)).toMatchObject({
+      creditCents: 0,
+      activePass: { startAt: confirmedAt.toISOString() },
+    });
+  });
+
+  it('leaves the credit for the next fare, and then falls through', async () => {
+    const { rider, outcome } = await unconfirmedPass();
+    await chargeFare(sandbox, rider, 200);
+
+    expect(await walletOf(rider)).toMatchObject({ creditCents: 700, debtCents: 0 });
+    expect(await purchasesOf(rider)).toMatchObject([{ status: 'credit_spent' }]);
+    expect(await answerBank(rider, outcome)).toBe('failed');
+  });
+
+  it('stays open while the credit covers both it and a fare', async () => {
+    const { rider, outcome } = await unconfirmedPass();
+    await giveCredit(sandbox, rider, 200);
+    await chargeFare(sandbox, rider, 200);
+    await answerBank(rider, outcome);
+
+    expect((await retry(rider, outcome.paymentId)).body.status).toBe('succeeded');
+    expect(cardStatement(stripe, rider).charged).toEqual([2000]);
+  });
+
+  it('is resumed by buying again', async () => {
+    const { rider, outcome } = await unconfirmedPass();
+
+    expect(await buyPass(rider)).toEqual(outcome);
+  });
+
+  it('is paid by the card that the rider has chosen since', async () => {
+    const { rider, outcome } = await unconfirmedPass();
+    await addCard(rider, 'pm_card_visa');
+
+    expect((await buyPass(rider)).status).toBe('succeeded');
+    expect(await answerBank(rider, outcome)).toBe('failed');
+    expect(cardStatement(stripe, rider)).toEqual({ charged: [2000], refunded: [] });
+    expect(await purchasesOf(rider)).toMatchObject([{ status: 'paid' }]);
   });
 
   it('is cancelled after 15 minutes, and gives its credit back', async () => {

@@ -19,10 +19,21 @@ import {
 } from '../../../platform';
 import { lockRider } from '../../identity';
 import type { Bills } from '../bills/bills';
-import { applyPayment } from '../bills/settling';
-import { settlePurchase } from '../purchases';
+import type { Purse } from '../bills/purse';
+import { openPaymentFor } from '../bills/settling';
+import { defaultCardOf } from '../cards/saved-cards';
+import { recordReturn } from '../purchases/records';
 import { payments } from '../tables';
-import { findPayment, hasExpired, isForRide, isOpen, outcomeOf, type Payment } from './payments';
+import { applyPayment, takeOverBills } from './applying';
+import {
+  findPayment,
+  findPaymentFor,
+  hasExpired,
+  isForRide,
+  isOpen,
+  outcomeOf,
+  type Payment,
+} from './payments';
 import { retryDueRows } from './stripe-calls';
 
 type Charges = StripeGateway['charges'];
@@ -59,6 +70,10 @@ export class Collector {
   async outcome(paymentId: string): Promise<PaymentOutcome> {
     const payment = await this.attempt(paymentId);
     if (payment.status === 'succeeded') await this.bills.sendToStripe();
+    else if (!isOpen(payment)) {
+      const latest = found(await findPaymentFor(this.platform.db, payment.refId));
+      if (latest.id !== paymentId) return this.outcome(latest.id);
+    }
     return outcomeOf(payment, this.platform.clock.now());
   }
 
@@ -102,23 +117,32 @@ export class Collector {
 
   private async record(tx: Tx, seen: Payment, news: News): Promise<Payment> {
     const rider = await lockRider(tx, seen.userId);
-    const moved = await transition(tx, seen, news, this.platform.clock.now());
+    const now = this.platform.clock.now();
+    const moved = await transition(tx, seen, news, now);
     if (!moved) return found(await findPayment(tx, seen.id));
-    await this.bills.withPurse(rider, moved.currency, async (purse) => {
-      applyPayment(purse, moved);
-      if (!isForRide(moved) && !isOpen(moved))
-        await settlePurchase(
-          tx,
-          purse,
-          moved.refId,
-          moved.status === 'succeeded' ? 'paid' : 'failed',
-        );
+    const [refund] = await this.bills.withPurse(rider, moved.currency, async (purse) => {
+      const isReplaced = seen.status === 'pending' && (await replace(tx, purse, moved, now));
+      if (!isReplaced) applyPayment(purse, moved, now);
+      return purse.endedPurchases.get(moved.refId) === 'paid' ? [] : purse.cardRefunds;
     });
+    if (refund && !isForRide(moved)) await recordReturn(tx, moved.refId, refund.amountCents, now);
     return moved;
   }
 }
 
-/** A purchase holds credit or stock while it waits for 3-D Secure. A fare holds nothing. */
+/** A ride's payment that we called off, or that failed on a former card, leaves no debt untried. */
+async function replace(tx: Tx, purse: Purse, payment: Payment, now: Date): Promise<boolean> {
+  if (!isForRide(payment) || isOpen(payment) || payment.status === 'succeeded') return false;
+  const card = await defaultCardOf(tx, payment.userId);
+  if (!card || (card.token === payment.cardToken && !hasExpired(payment, now))) return false;
+  const bills = takeOverBills(purse, payment);
+  const { purpose, refId } = payment;
+  if (bills.length > 0)
+    await openPaymentFor(tx, purse, { purpose, refId, bills, card, dueAt: now }, now);
+  return true;
+}
+
+/** A purchase may hold stock while it waits for 3-D Secure. A fare holds nothing. */
 const CONFIRM_PURCHASE_MS = 15 * MINUTE_MS;
 const CONFIRM_FARE_MS = 7 * DAY_MS;
 
@@ -169,5 +193,6 @@ async function askStripe(charges: Charges, payment: Payment, now: Date): Promise
 async function currentState(charges: Charges, payment: Payment, now: Date): Promise<ChargeState> {
   if (payment.intentId) return charges.retrieve(payment.intentId);
   const earlier = mayHaveForgottenKey(payment.createdAt, now) ? await charges.find(payment) : null;
-  return earlier ?? charges.create(payment);
+  if (earlier) return earlier;
+  return hasExpired(payment, now) ? charges.prevent(payment) : charges.create(payment);
 }

@@ -1,5 +1,5 @@
 import type { PaymentOutcome } from '@scooter/core/api';
-import { and, eq, inArray, isNotNull, sql } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, sql } from 'drizzle-orm';
 import {
   addMs,
   onlyRow,
@@ -14,7 +14,7 @@ import type { Card } from '../cards/saved-cards';
 import { payments } from '../tables';
 
 export type Payment = typeof payments.$inferSelect;
-export type OpenStatus = 'pending' | 'requires_action';
+export type OpenPayment = Payment & { status: 'pending' | 'requires_action' };
 
 export const NOTHING_TO_PAY: PaymentOutcome = {
   status: 'succeeded',
@@ -22,7 +22,7 @@ export const NOTHING_TO_PAY: PaymentOutcome = {
   action: null,
 };
 
-export function isOpen(payment: Payment): payment is Payment & { status: OpenStatus } {
+export function isOpen(payment: Payment): payment is OpenPayment {
   return payment.status === 'pending' || payment.status === 'requires_action';
 }
 
@@ -46,7 +46,10 @@ export function outcomeOf(payment: Payment, now: Date): PaymentOutcome {
   return { status, paymentId, action: { clientSecret, paymentMethodToken } };
 }
 
-export type NewPayment = Pick<Payment, 'userId' | 'currency' | 'purpose' | 'refId' | 'amountCents'>;
+export type NewPayment = Pick<
+  typeof payments.$inferInsert,
+  'userId' | 'currency' | 'purpose' | 'refId' | 'amountCents' | 'expiresAt' | 'dueAt'
+>;
 
 /** The request that opens a payment makes the first try. The sweep steps in if it never reports. */
 const FIRST_TRY_MS = 15 * SECOND_MS;
@@ -66,7 +69,7 @@ export async function openPayment(
       cardToken: card.token,
       cardBrand: card.brand,
       cardLast4: card.last4,
-      dueAt: addMs(now, FIRST_TRY_MS),
+      dueAt: payment.dueAt ?? addMs(now, FIRST_TRY_MS),
       createdAt: now,
     })
     .returning();
@@ -75,7 +78,7 @@ export async function openPayment(
 
 /**
  * For payments whose amount or card is no longer right. Each is cancelled at Stripe if it still can
- * be. Otherwise it succeeds, and whatever is no longer owed goes back to the card.
+ * be. Otherwise it has succeeded, and whatever is no longer owed goes back to the card.
  */
 export async function callOffPayments(tx: Tx, paymentIds: string[], now: Date): Promise<void> {
   if (paymentIds.length === 0) return;
@@ -97,15 +100,18 @@ export async function findPayment(db: Db, id: string): Promise<Payment | undefin
   return payment;
 }
 
+/** The latest, where one has replaced another. */
 export async function findPaymentFor(db: Db, refId: string): Promise<Payment | undefined> {
-  const [payment] = await db.select().from(payments).where(eq(payments.refId, refId));
+  const [payment] = await db
+    .select()
+    .from(payments)
+    .where(eq(payments.refId, refId))
+    .orderBy(desc(payments.id))
+    .limit(1);
   return payment;
 }
 
-export async function openPaymentsOf(
-  db: Db,
-  userId: string,
-): Promise<(Payment & { status: OpenStatus })[]> {
+export async function openPaymentsOf(db: Db, userId: string): Promise<OpenPayment[]> {
   const rows = await db
     .select()
     .from(payments)

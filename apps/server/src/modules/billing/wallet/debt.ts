@@ -4,7 +4,7 @@ import type { Db, Platform, Tx } from '../../../platform';
 import { lockLiveRider, refusalFor } from '../../identity';
 import type { Bills } from '../bills/bills';
 import type { Purse } from '../bills/purse';
-import { openPaymentFor } from '../bills/settling';
+import { openPaymentFor, unattendedDebts } from '../bills/settling';
 import { requireDefaultCard } from '../cards/saved-cards';
 import { balancesOf, type Owner } from '../ledger';
 import type { Collector } from '../payments/collector';
@@ -87,7 +87,7 @@ export class DebtPayer {
     if (underWayId) return underWayId;
 
     const card = await requireDefaultCard(tx, purse.owner.userId);
-    const bills = [...debts, ...purse.awaitingNextCharge()];
+    const bills = unattendedDebts(purse);
     const charge = { purpose: 'debt', refId: requestKey, bills, card } as const;
     return (await openPaymentFor(tx, purse, charge, this.platform.clock.now())).id;
   }

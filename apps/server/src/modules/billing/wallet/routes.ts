@@ -3,14 +3,28 @@ import type { wallet } from '@scooter/core/api';
 import type { z } from 'zod';
 import { refuse, REPEATABLE, type Db, type Platform } from '../../../platform';
 import type { Bills } from '../bills/bills';
+import { totalOwed, type Bill } from '../bills/purse';
+import { owingBills } from '../bills/purse-store';
 import { balancesIn } from '../ledger';
 import { passesEndingAfter } from '../passes';
 import type { Collector } from '../payments/collector';
-import { findPayment, hasExpired, openPaymentsOf } from '../payments/payments';
+import {
+  findPayment,
+  hasExpired,
+  isForRide,
+  openPaymentsOf,
+  type OpenPayment,
+} from '../payments/payments';
+import type { Purchases } from '../purchases/purchases';
 import { DebtPayer } from './debt';
 import { statementPage } from './statement';
 
-export function addWalletRoutes(platform: Platform, bills: Bills, collector: Collector): void {
+export function addWalletRoutes(
+  platform: Platform,
+  bills: Bills,
+  collector: Collector,
+  purchases: Purchases,
+): void {
   const { http, db, config, clock } = platform;
 
   const debtPayer = new DebtPayer(platform, bills, collector);
@@ -33,7 +47,7 @@ export function addWalletRoutes(platform: Platform, bills: Bills, collector: Col
     async ({ userId, params }) => {
       const payment = await findPayment(db, params.id);
       if (payment?.userId !== userId) throw refuse.not_found();
-      return collector.outcome(payment.id);
+      return isForRide(payment) ? collector.outcome(payment.id) : purchases.complete(payment.refId);
     },
     REPEATABLE,
   );
@@ -53,13 +67,24 @@ export async function readWallet(
     passesEndingAfter(db, userId, currency, now),
     openPaymentsOf(db, userId),
   ]);
+  const open = payments.filter((payment) => payment.currency === currency);
+  const collecting = open.length > 0 ? await owingBills(db, { userId, currency }) : [];
+  const inACharge = collecting.filter((bill) => bill.owedAs === 'carried' && bill.paymentId);
   return {
     ...balances,
     currency,
+    carriedCents: balances.carriedCents - totalOwed(inACharge),
     activePass: passes.find((pass) => pass.startAt <= now) ?? null,
     queuedPasses: passes.filter((pass) => pass.startAt > now),
-    openPayments: payments
-      .filter((payment) => payment.currency === currency)
-      .filter((payment) => payment.status === 'pending' || !hasExpired(payment, now)),
+    openPayments: open.flatMap((payment) => asRiderSeesIt(payment, collecting, now)),
   };
+}
+
+/** A payment that was called off stands for the one that will replace it, if any. */
+function asRiderSeesIt(payment: OpenPayment, owing: Bill[], now: Date): OpenPayment[] {
+  if (!hasExpired(payment, now)) return [payment];
+  const collected = owing.filter((bill) => bill.paymentId === payment.id);
+  const isStillOwed = collected.some((bill) => bill.owedAs !== 'carried');
+  if (payment.status !== 'pending' || !isStillOwed) return [];
+  return [{ ...payment, amountCents: totalOwed(collected) }];
 }

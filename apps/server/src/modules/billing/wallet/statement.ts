@@ -1,11 +1,12 @@
-import { and, desc, eq, lt, sql } from 'drizzle-orm';
+import type { Currency } from '@scooter/core';
+import type { walletTx } from '@scooter/core/api';
+import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
+import type { z } from 'zod';
 import { toPage, type Db, type Page, type PageQuery } from '../../../platform';
 import type { Bill, Line } from '../bills/purse';
-import { bills, walletTransactions } from '../tables';
+import { bills, cardRefunds, payments, walletTransactions } from '../tables';
 
-export type StatementLine = Omit<typeof walletTransactions.$inferSelect, 'key'> & {
-  creditCents: number;
-};
+export type StatementLine = z.output<typeof walletTx>;
 
 export function lineForBill({
   id,
@@ -26,36 +27,47 @@ export async function findLine(
 export async function statementPage(
   db: Db,
   userId: string,
-  query: PageQuery,
+  query: PageQuery & { currency?: Currency },
 ): Promise<Page<StatementLine>> {
-  return toPage(await selectLines(db, userId, query.cursor).limit(query.limit + 1), query);
+  const filter = and(
+    query.cursor ? lt(walletTransactions.id, query.cursor) : undefined,
+    query.currency && eq(walletTransactions.currency, query.currency),
+  );
+  return toPage(await selectLines(db, userId, filter).limit(query.limit + 1), query);
 }
 
 export function wholeStatement(db: Db, userId: string): Promise<StatementLine[]> {
   return selectLines(db, userId);
 }
 
-function selectLines(db: Db, userId: string, beforeId?: string) {
+/** What a row did to the credit and the card can change after it is written, so it is looked up. */
+function selectLines(db: Db, userId: string, filter?: SQL) {
   const { id, type, amountCents, currency, refId, createdAt } = walletTransactions;
-  const creditSpent = db
-    .select({ cents: bills.creditCents })
-    .from(bills)
-    .where(eq(bills.id, refId));
-  const creditCents = sql`coalesce(${walletTransactions.creditCents}, -${creditSpent})`.mapWith(
-    Number,
-  );
+  const cents = (...choices: SQL[]): SQL<number> =>
+    sql`coalesce(${sql.join(choices, sql`, `)}, 0)`.mapWith(Number);
+  const refunded = (status: 'pending' | 'succeeded'): SQL =>
+    sql`case when ${cardRefunds.status} = ${status} then ${cardRefunds.amountCents} end`;
+  // A fare that became debt, or was carried, is charged on another row.
+  const chargeId = sql`case
+    when ${type} in ('debt', 'late_charge') then ${refId}
+    when ${bills.owedAs} = 'pending' and ${bills.cardCents} > 0 then ${bills.paymentId} end`;
   return db
     .select({
       id,
       userId: walletTransactions.userId,
       type,
       amountCents,
-      creditCents,
+      creditCents: cents(sql`${walletTransactions.creditCents}`, sql`-${bills.creditCents}`),
+      cardCents: cents(sql`-${payments.amountCents}`, refunded('succeeded')),
+      outstandingCents: cents(sql`-${bills.owedCents}`, refunded('pending')),
       currency,
       refId,
       createdAt,
     })
     .from(walletTransactions)
-    .where(and(eq(walletTransactions.userId, userId), beforeId ? lt(id, beforeId) : undefined))
+    .leftJoin(bills, and(eq(bills.id, refId), eq(bills.kind, type)))
+    .leftJoin(payments, eq(payments.id, chargeId))
+    .leftJoin(cardRefunds, eq(cardRefunds.id, id))
+    .where(and(eq(walletTransactions.userId, userId), filter))
     .orderBy(desc(id));
 }

@@ -1,10 +1,13 @@
 import { useSandbox, type Rider } from '@scooter/sandbox/testing';
 import {
   addCard,
+  answerBank,
+  AUTHENTICATING_CARD,
   cardStatement,
   chargeFare,
   DECLINING_CARD,
   giveCredit,
+  refundFare,
   smallestPack,
   transactionsOf,
   useStripe,
@@ -74,6 +77,27 @@ describe('debt', () => {
     expect(cardStatement(stripe, rider)).toEqual({ charged: [500], refunded: [] });
   });
 
+  it.each([
+    { creditCents: 500, charged: [] },
+    { creditCents: 200, charged: [300] },
+  ])(
+    'is charged only what $creditCents cents of credit leave, after Pay in an outage',
+    async ({ creditCents, charged }) => {
+      const rider = await debtor();
+      await addCard(rider, 'pm_card_visa');
+      stripe.faults.outage = true;
+      await payDebt(rider);
+      await giveCredit(sandbox, rider, creditCents);
+      const { openPayments } = await walletOf(rider);
+      expect(openPayments.map(({ amountCents }) => amountCents)).toEqual(charged);
+      stripe.faults.outage = false;
+      await sandbox.advance(60);
+
+      expect(cardStatement(stripe, rider)).toEqual({ charged, refunded: [] });
+      expect((await walletOf(rider)).debtCents).toBe(0);
+    },
+  );
+
   it('is repaid first from a pack', async () => {
     const rider = await debtor();
     await addCard(rider, 'pm_card_visa');
@@ -109,6 +133,44 @@ describe('debt', () => {
 });
 
 describe('transactions', () => {
+  it('put each charge on one row, for what the bank took', async () => {
+    const rider = await debtor();
+    expect(await transactionsOf(rider)).toMatchObject([{ cardCents: 0, outstandingCents: -500 }]);
+    await addCard(rider, 'pm_card_visa');
+    await payDebt(rider);
+    await chargeFare(sandbox, rider, 15);
+    await rider.call('POST /packs/:id/purchase', await smallestPack(rider));
+    await refundFare(sandbox, await chargeFare(sandbox, rider, 1300), 250);
+
+    expect(cardStatement(stripe, rider)).toEqual({ charged: [500, 1015, 200], refunded: [200] });
+    expect((await transactionsOf(rider)).reverse()).toMatchObject([
+      { type: 'trip', creditCents: 0, cardCents: 0, outstandingCents: 0 },
+      { type: 'debt', creditCents: 0, cardCents: -500 },
+      { type: 'trip', creditCents: 0, cardCents: 0, outstandingCents: 0 },
+      { type: 'pack', creditCents: 1100, cardCents: -1015 },
+      { type: 'trip', creditCents: -1100, cardCents: -200 },
+      { type: 'refund', creditCents: 50, cardCents: 200 },
+    ]);
+  });
+
+  it('list a fare that was confirmed with the bank as one charge', async () => {
+    const rider = await sandbox.rider({ testCard: AUTHENTICATING_CARD });
+    await chargeFare(sandbox, rider, 500);
+    await answerBank(rider, (await payDebt(rider)).body);
+    await stripe.webhooks.idle();
+
+    expect((await transactionsOf(rider)).map(({ cardCents }) => cardCents)).toEqual([-500, 0]);
+  });
+
+  it('can be asked for in one currency', async () => {
+    const rider = await sandbox.rider();
+    await giveCredit(sandbox, rider, 100);
+    await giveCredit(sandbox, rider, 200, 'CHF');
+
+    const { items } = await rider.call('GET /wallet/transactions', { query: { currency: 'EUR' } });
+    expect(items).toMatchObject([{ amountCents: 100 }]);
+  });
+
   it('come newest first, a page at a time, to their rider and to staff', async () => {
     const [rider, admin] = [await sandbox.rider(), await sandbox.admin()];
     for (const amountCents of [1, 2, 3]) await giveCredit(sandbox, rider, amountCents);

@@ -77,6 +77,7 @@ export const wallet = {
     pass: 'Pass',
     booking: 'Long rental',
     debt: 'Payment for unpaid trips',
+    late_charge: 'Charge no longer owed',
     goodwill: 'Credit from us',
   },
   offers: {

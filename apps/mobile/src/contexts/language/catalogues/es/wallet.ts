@@ -79,6 +79,7 @@ export const wallet: typeof english = {
     pass: 'Pase',
     booking: 'Alquiler largo',
     debt: 'Pago de viajes pendientes',
+    late_charge: 'Cargo que ya no debías',
     goodwill: 'Saldo de cortesía',
   },
   offers: {

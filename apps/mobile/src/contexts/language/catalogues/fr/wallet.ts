@@ -79,6 +79,7 @@ export const wallet: typeof english = {
     pass: 'Pass',
     booking: 'Location longue durée',
     debt: 'Règlement d’impayés',
+    late_charge: 'Débit qui n’était plus dû',
     goodwill: 'Geste commercial',
   },
   offers: {

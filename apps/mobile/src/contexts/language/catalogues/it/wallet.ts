@@ -80,6 +80,7 @@ export const wallet: typeof english = {
     pass: 'Pass',
     booking: 'Noleggio lungo',
     debt: 'Pagamento di corse in sospeso',
+    late_charge: 'Addebito non più dovuto',
     goodwill: 'Credito omaggio',
   },
   offers: {
