@@ -84,10 +84,10 @@ describe('a refund', () => {
   });
 
   it('of a pending fare reaches the card once that charge lands', async () => {
-    stripe.faults.outage = true;
+    Object.assign(stripe.faults, { lostAnswerRate: 1, webhookDropRate: 1 });
     const { rider, tripId } = await splitFare();
     await refundFare(sandbox, tripId, 120);
-    stripe.faults.outage = false;
+    stripe.faults.lostAnswerRate = 0;
     await sandbox.advance(60);
 
     expect(cardStatement(stripe, rider)).toEqual({ charged: [300], refunded: [120] });
