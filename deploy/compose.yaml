@@ -10,6 +10,8 @@ services:
       DATABASE_URL: postgres://scooter:${POSTGRES_PASSWORD:?}@postgres/scooter
     ports:
       - 127.0.0.1:3001-3002:3000
+      # With TELTONIKA_PORT=5027:
+      # - 5027-5028:5027
     deploy:
       replicas: 2
     depends_on:

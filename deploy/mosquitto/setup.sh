@@ -20,6 +20,8 @@ dynsec addRoleACL server publishClientSend 'vehicles/+/command' allow
 dynsec addRoleACL server publishClientSend '$CONTROL/dynamic-security/v1' allow
 dynsec addRoleACL server subscribeLiteral '$CONTROL/dynamic-security/v1/response' allow
 dynsec addRoleACL server publishClientReceive '$CONTROL/dynamic-security/v1/response' allow
+dynsec addRoleACL server subscribeLiteral 'gateways/+' allow
+dynsec addRoleACL server publishClientSend 'gateways/+' allow
 dynsec createClient server -p "$SERVER_PASSWORD"
 dynsec addClientRole server server
 echo 'The account "server" is ready.'

@@ -3,6 +3,17 @@ CREATE TABLE "resumed_purchases" (
 	"purchase_id" uuid NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "box_profiles" (
+	"name" text PRIMARY KEY NOT NULL,
+	"data" jsonb NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "gateway_outages" (
+	"ended_at" timestamp (3) with time zone PRIMARY KEY NOT NULL,
+	"began_at" timestamp (3) with time zone NOT NULL,
+	"away_ms" bigint NOT NULL
+);
+--> statement-breakpoint
 ALTER TABLE "payments" DROP CONSTRAINT "payments_refId_unique";--> statement-breakpoint
 ALTER TABLE "vehicles" DROP CONSTRAINT "vehicles_city_plate";--> statement-breakpoint
 ALTER TABLE "alerts" ALTER COLUMN "vehicle_id" DROP NOT NULL;--> statement-breakpoint

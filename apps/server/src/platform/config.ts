@@ -31,6 +31,11 @@ const settingsSchema = z.object({
   DATABASE_POOL_SIZE: count.min(2).default(20),
   MQTT_URL: z.url({ protocol: /^mqtts?$/ }),
   VEHICLE_TIMEOUT_MS: count.min(1).default(20_000),
+  TELTONIKA_PORT: port.optional(),
+  TELTONIKA_HOST: z.string().default('0.0.0.0'),
+  TELTONIKA_NETWORKS: addressList.optional(),
+  TELTONIKA_TLS_CERT_FILE: optional,
+  TELTONIKA_TLS_KEY_FILE: optional,
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: required,
   TWILIO_ACCOUNT_SID: required,
@@ -84,18 +89,34 @@ export function loadConfig(environment: Settings): Config {
     const name = path[0] as keyof Settings;
     return given[name] ? `${name} is wrong: ${message}` : `${name} is missing`;
   });
-  problems.push(...missingStores(given));
+  problems.push(...missingCompanions(given));
   if (!parsed.success || problems.length > 0) {
     throw new SettingsError(['Check these settings:', ...problems].join('\n  '));
   }
   return toConfig(parsed.data);
 }
 
-function missingStores(given: Settings): string[] {
+/** Settings that are needed because of which others are given. */
+function missingCompanions(given: Settings): string[] {
   const needed: (keyof Settings)[] = [];
   if (!given.DATABASE_DIR) needed.push('DATABASE_URL');
   if (!given.PHOTO_DIR) needed.push('S3_BUCKET', 'S3_ACCESS_KEY_ID', 'S3_SECRET_ACCESS_KEY');
+  // An IMEI is no secret, so only the network tells a box from a stranger.
+  if (given.TELTONIKA_PORT) needed.push('TELTONIKA_NETWORKS');
+  if (given.TELTONIKA_TLS_CERT_FILE ?? given.TELTONIKA_TLS_KEY_FILE)
+    needed.push('TELTONIKA_TLS_CERT_FILE', 'TELTONIKA_TLS_KEY_FILE');
   return needed.filter((name) => !given[name]).map((name) => `${name} is missing`);
+}
+
+function toGatewaySettings(env: Parsed) {
+  const { TELTONIKA_TLS_CERT_FILE: certFile, TELTONIKA_TLS_KEY_FILE: keyFile } = env;
+  if (env.TELTONIKA_PORT === undefined) return undefined;
+  return {
+    host: env.TELTONIKA_HOST,
+    port: env.TELTONIKA_PORT,
+    networks: env.TELTONIKA_NETWORKS?.split(',').map((network) => network.trim()) ?? [],
+    tls: certFile && keyFile ? { certFile, keyFile } : undefined,
+  };
 }
 
 function toConfig(env: Parsed) {
@@ -108,6 +129,7 @@ function toConfig(env: Parsed) {
     secretKey: env.SECRET_KEY,
     database: { url: env.DATABASE_URL, dir: env.DATABASE_DIR, poolSize: env.DATABASE_POOL_SIZE },
     mqttUrl: env.MQTT_URL,
+    teltonika: toGatewaySettings(env),
     vehicleTimeoutMs: env.VEHICLE_TIMEOUT_MS,
     mail: { smtpUrl: env.SMTP_URL, from: env.MAIL_FROM },
     sms: {

@@ -10,6 +10,7 @@ import { staffEndpoints } from './endpoints/staff';
 import { systemEndpoints } from './endpoints/system';
 
 export * from './schemas/accounts';
+export * from './schemas/boxes';
 export * from './schemas/cities';
 export * from './schemas/common';
 export * from './endpoint';

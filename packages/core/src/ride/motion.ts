@@ -4,12 +4,12 @@ import { STAYED_PUT_M } from './fair-meter';
 import { berthAt, hasLeft, sightBerth } from './motion/berth';
 import { noteBlindSpot, settleBlindSpot } from './motion/blind-spot';
 import { isLost, judgeFix, type Sighting } from './motion/position';
-import { CONFIRMING_FIXES, type Reading, usableFix } from './motion/reading';
+import { CONFIRMING_FIXES, DRIFT_M, type Reading, usableFix } from './motion/reading';
 import { emptyTrack, type Motion, type Track } from './motion/track';
 import { leastRidingMs, type Roll, rollWheels } from './motion/wheels';
 
 export { isInTouch, isSurelyParked } from './motion/parked';
-export { CONFIRMING_FIXES, leastRidingMs, type Motion, type Reading, type Track };
+export { CONFIRMING_FIXES, DRIFT_M, leastRidingMs, type Motion, type Reading, type Track };
 
 const WALKING_KMH = 7;
 

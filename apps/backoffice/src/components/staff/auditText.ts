@@ -22,6 +22,7 @@ const ACTIONS: Record<Change, string> & Partial<Record<EndpointKey, string>> = {
   'POST /ops/vehicles/:id/lock': 'Locked a vehicle',
   'POST /ops/vehicles/:id/horn': 'Sounded a horn',
   'POST /ops/vehicles/:id/credentials': 'Issued vehicle credentials',
+  'PUT /ops/profiles/:name': 'Corrected a box profile',
   'POST /ops/alerts/:id/resolve': 'Closed an alert',
   'POST /ops/damage-reports/:id/resolve': 'Closed a damage report',
   'POST /ops/trips/:id/end': 'Ended a trip',

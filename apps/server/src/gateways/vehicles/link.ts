@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { EventEmitter, once } from 'node:events';
 import type { MqttClient } from 'mqtt';
-import type { Logger } from 'pino';
+import type { Channel, ChannelNeeds } from './channel';
 import { connectToBroker, roundTrip } from './connection';
 import {
   CONTROL_RESPONSE_TOPIC,
@@ -22,31 +22,31 @@ import {
   type CommandMessage,
   type ReportMessage,
 } from './protocol';
+import type { Relay } from './relay';
 
 const CONTROL_TIMEOUT_MS = 5_000;
 
 /** `report` is null when the payload was malformed. */
 export type ReportHandler = (vehicleId: string, report: ReportMessage | null) => void;
 
-export interface LinkOptions {
+export interface LinkOptions extends ChannelNeeds {
   /** With the username and password, as in `mqtts://server:secret@broker.example:8883`. */
   url: string;
-  nowMs: () => number;
-  log: Pick<Logger, 'info' | 'warn' | 'error'>;
 }
 
-/** The server's one connection to the broker. */
-export class VehicleLink {
-  /** Since when no report can have been missed, or null while the broker is out of reach. */
+/** The server's one connection to the broker, and the channel to vehicles that speak MQTT. */
+export class VehicleLink implements Channel {
   listeningSinceMs: number | null = null;
-  /** Tells a wait that an outage interrupted from one that the vehicle left unanswered. */
   outages = 0;
 
   private client: MqttClient | null = null;
   private readonly controlResponses = new EventEmitter<Record<string, [ControlResponse]>>();
   private lastError = '';
 
-  constructor(private readonly options: LinkOptions) {}
+  constructor(
+    private readonly options: LinkOptions,
+    private readonly relay?: Relay,
+  ) {}
 
   /** Resolves once the first attempt has worked or failed. Later ones follow by themselves. */
   open(onReport: ReportHandler): Promise<void> {
@@ -54,12 +54,14 @@ export class VehicleLink {
     this.client = client;
     client.on('message', (topic, payload) => {
       if (topic === CONTROL_RESPONSE_TOPIC) this.takeControlResponse(payload);
-      else onReport(vehicleIdOf(topic), decode(reportMessage, payload));
+      else if (!this.relay?.take(topic, payload))
+        onReport(vehicleIdOf(topic), decode(reportMessage, payload));
     });
     client.on('error', (error) => this.logOnce(error));
     return new Promise((resolve) => {
       client.on('connect', () => void this.listen(client).then(resolve));
       client.on('close', () => {
+        this.relay?.setJoined(false);
         this.noteOutage(client);
         resolve();
       });
@@ -70,10 +72,21 @@ export class VehicleLink {
     await this.client?.endAsync(true);
   }
 
+  isInUse(): boolean {
+    return true;
+  }
+
+  /** Vehicles connect to the broker, so no process's end cuts one off. */
+  awaitsReturnOf(): boolean {
+    return false;
+  }
+
   /** A command that an outage cuts off is resent on return, and by then may have expired. */
-  send(vehicleId: string, command: CommandMessage): void {
+  send(vehicleId: string, command: CommandMessage, clockLeadMs = 0): void {
     if (!this.client?.connected) return;
-    this.client.publish(commandTopic(vehicleId), JSON.stringify(command), { qos: 1 });
+    // The vehicle judges the expiry by its own clock.
+    const message = { ...command, expiresAt: command.expiresAt + clockLeadMs };
+    this.client.publish(commandTopic(vehicleId), JSON.stringify(message), { qos: 1 });
   }
 
   /** A round trip to the broker, by the end of which it has all that was sent before. */
@@ -102,10 +115,13 @@ export class VehicleLink {
 
   private async listen(client: MqttClient): Promise<void> {
     try {
+      await this.relay?.join(client);
       await client.subscribeAsync([ALL_REPORTS, CONTROL_RESPONSE_TOPIC], { qos: 1 });
       this.listeningSinceMs = this.options.nowMs();
       this.lastError = '';
       this.options.log.info('Listening to vehicles');
+      if (this.relay?.isJoined === false)
+        this.options.log.warn('The broker refused the relay for boxes. See docs/teltonika.md');
     } catch (error) {
       this.options.log.error({ err: error }, 'The broker refused our subscription');
       // Hanging up makes the client try again, so a corrected role needs no restart.

@@ -1,7 +1,9 @@
-import { lat, lng } from '@scooter/core/api';
+import { lat, lng, type LatLng } from '@scooter/core/api';
 import { z } from 'zod';
 
 export const MAX_MESSAGE_BYTES = 1024;
+export const MAX_ANSWER_LENGTH = 200;
+export const MAX_SPEED_KMH = 300;
 
 const TOPIC_ROOT = 'vehicles/';
 
@@ -18,6 +20,29 @@ const commandId = z.string().min(1).max(64);
 
 export const commandMessage = z.object({ id: commandId, action, expiresAt: z.int() });
 
+/** The signals that mean trouble. */
+export const ALARMS = ['towing', 'crash', 'unplugged'] as const;
+
+/** Each is absent where the vehicle does not say. */
+const signals = z
+  .object({
+    towing: z.boolean(),
+    crash: z.boolean(),
+    unplugged: z.boolean(),
+    topCaseOpen: z.boolean(),
+    helmetPresent: z.boolean(),
+  })
+  .partial();
+
+/** What became of a command, where no report carries that. Without a result, the wait goes on. */
+export const answerMessage = z.object({
+  id: commandId,
+  action,
+  result: z.enum(['done', 'moving', 'unsupported']).optional(),
+  /** The vehicle's own response, which proves nothing. */
+  words: z.string().max(MAX_ANSWER_LENGTH).optional(),
+});
+
 export const reportMessage = z.compile(
   z.object({
     sentAt: z.int(),
@@ -33,7 +58,8 @@ export const reportMessage = z.compile(
     odometerM: z.number().min(0).optional(),
     batteryPct: z.number().min(0).max(100),
     locked: z.boolean(),
-    speedKmh: z.number().min(0).max(300),
+    speedKmh: z.number().min(0).max(MAX_SPEED_KMH),
+    signals: signals.optional(),
     ack: z.object({ id: commandId, action, result: z.enum(['done', 'moving']) }).optional(),
   }),
 );
@@ -41,9 +67,21 @@ export const reportMessage = z.compile(
 export type Action = z.infer<typeof action>;
 export type CommandMessage = z.infer<typeof commandMessage>;
 export type ReportMessage = z.infer<typeof reportMessage>;
+export type Signals = z.infer<typeof signals>;
+export type Answer = z.infer<typeof answerMessage>;
+
+/** Whether the action leaves a vehicle locked. Null if it does not touch the lock. */
+export const lockStateAfter = (action: Action): boolean | null =>
+  action === 'lock' || action === 'unlock' ? action === 'lock' : null;
+
+export const fixOf = ({ lat, lng }: ReportMessage): LatLng | null =>
+  lat == null || lng == null ? null : { lat, lng };
 
 /** The message that a payload holds, or null if it holds anything else. */
-export function decode<Message>(schema: z.ZodType<Message>, payload: Buffer): Message | null {
+export function decode<Message>(
+  schema: z.ZodType<Message>,
+  payload: Buffer | string,
+): Message | null {
   if (payload.length > MAX_MESSAGE_BYTES) return null;
   try {
     return schema.parse(JSON.parse(payload.toString()));

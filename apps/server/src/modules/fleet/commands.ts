@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { isSurelyParked } from '@scooter/core';
 import { Counter } from 'prom-client';
-import type { Action, CommandMessage, ReportMessage, VehicleLink } from '../../gateways/vehicles';
+import {
+  lockStateAfter,
+  type Action,
+  type Answer,
+  type Channels,
+  type CommandMessage,
+  type ReportMessage,
+} from '../../gateways/vehicles';
 import type { FleetNeeds } from '.';
 import { commandFailed, commandSent, whereabouts, type Cause } from './history';
 import type { CommandOutcome, LiveVehicle, Report } from './types';
@@ -18,14 +25,16 @@ export const showsLockTurned = (
   previous: Report | null,
 ): boolean => message.locked === locked && previous?.locked === !locked;
 
+const OUTCOMES = { done: 'confirmed', moving: 'moving', unsupported: 'unsupported' } as const;
+
 function answerTo(
   { id, action }: CommandMessage,
   message: ReportMessage,
   previous: Report | null,
 ): CommandOutcome | null {
-  if (message.ack?.id === id) return message.ack.result === 'done' ? 'confirmed' : 'moving';
-  const turnsLock = action === 'lock' || action === 'unlock';
-  return turnsLock && showsLockTurned(action === 'lock', message, previous) ? 'confirmed' : null;
+  if (message.ack?.id === id) return OUTCOMES[message.ack.result];
+  const locked = lockStateAfter(action);
+  return locked !== null && showsLockTurned(locked, message, previous) ? 'confirmed' : null;
 }
 
 /** Sends commands, and matches reports to the requests that wait on this process. */
@@ -37,7 +46,7 @@ export class Commands {
 
   constructor(
     private readonly platform: FleetNeeds,
-    private readonly link: VehicleLink,
+    private readonly channels: Channels,
   ) {
     this.outcomes = new Counter({
       name: 'vehicle_commands_total',
@@ -52,8 +61,7 @@ export class Commands {
     if (action === 'lock' && cause.by === 'rider')
       this.lockAskedAtMs.set(vehicle.id, clock.now().getTime());
     await events.note(commandSent, { ...whereabouts(vehicle), ...cause, action });
-    const outcome =
-      this.link.listeningSinceMs === null ? 'broker_down' : await this.sendAndWait(vehicle, action);
+    const outcome = await this.sendAndWait(vehicle, action);
     this.outcomes.inc({ action, outcome });
     // It names no rider and no place, since the rider may have deleted their account meanwhile.
     if (outcome !== 'confirmed')
@@ -69,7 +77,7 @@ export class Commands {
   /** Sends at once, so that no later command can overtake this one while it is being logged. */
   tell(vehicle: LiveVehicle, action: Action, cause: Cause): void {
     const { events, jobs } = this.platform;
-    this.link.send(vehicle.id, this.newCommand(vehicle, action));
+    this.send(vehicle, this.newCommand(vehicle, action));
     jobs.spawn('logging a command', () =>
       events.note(commandSent, { ...whereabouts(vehicle), ...cause, action }),
     );
@@ -92,29 +100,37 @@ export class Commands {
     }
   }
 
+  takeAnswer(vehicleId: string, { id, result }: Answer): void {
+    const wait = this.waits.get(vehicleId)?.find(({ command }) => command.id === id);
+    if (result) wait?.end(OUTCOMES[result]);
+  }
+
   /** For a process that is stopping. */
   abandon(): void {
     for (const wait of [...this.waits.values()].flat()) wait.end('broker_down');
   }
 
-  /** The vehicle judges the expiry by its own clock. A slow one gets no less time, since it may only seem slow. */
-  private newCommand({ id, report }: LiveVehicle, action: Action): CommandMessage {
+  private newCommand({ id }: LiveVehicle, action: Action): CommandMessage {
     const { clock, vehicleTimeoutMs } = this.platform;
-    const leadMs = Math.max(0, report?.timing.skewMs ?? 0);
-    return {
-      id: randomUUID(),
-      action,
-      expiresAt: clock.now().getTime() + leadMs + vehicleTimeoutMs(id),
-    };
+    return { id: randomUUID(), action, expiresAt: clock.now().getTime() + vehicleTimeoutMs(id) };
+  }
+
+  /** A slow clock gets no less time, since it may only seem slow. */
+  private send(vehicle: LiveVehicle, command: CommandMessage): void {
+    const clockLeadMs = Math.max(0, vehicle.report?.timing.skewMs ?? 0);
+    this.channels.of(vehicle).send(vehicle.id, command, clockLeadMs);
   }
 
   private sendAndWait(vehicle: LiveVehicle, action: Action): Promise<CommandOutcome> {
     const vehicleId = vehicle.id;
-    const { link } = this;
-    const { outages } = link;
+    const channel = this.channels.of(vehicle);
+    if (channel.listeningSinceMs === null) return Promise.resolve('broker_down');
+    const { outages } = channel;
+    const isOurFault = (): boolean =>
+      channel.outages > outages || channel.awaitsReturnOf(vehicleId);
     return new Promise((resolve) => {
       const timer = setTimeout(
-        () => wait.end(link.outages === outages ? 'no_answer' : 'broker_down'),
+        () => wait.end(isOurFault() ? 'broker_down' : 'no_answer'),
         this.platform.vehicleTimeoutMs(vehicleId),
       );
       const wait: Wait = {
@@ -126,7 +142,7 @@ export class Commands {
         },
       };
       this.waits.set(vehicleId, [...(this.waits.get(vehicleId) ?? []), wait]);
-      link.send(vehicleId, wait.command);
+      this.send(vehicle, wait.command);
     });
   }
 

@@ -1,7 +1,6 @@
-import { EventEmitter, on } from 'node:events';
 import type { OffMapReason, VehicleState } from '@scooter/core';
 import { and, eq } from 'drizzle-orm';
-import type { Action, VehicleLink } from '../../gateways/vehicles';
+import type { Action, Channel, Channels } from '../../gateways/vehicles';
 import { found, type Tx } from '../../platform';
 import type { FleetNeeds } from '.';
 import { ConditionWatch } from './alerts/conditions';
@@ -15,39 +14,51 @@ import type { Registry } from './registry/registry';
 import { Intake } from './reports/intake';
 import { AWAITING_LOCK, changeState, type StateChange } from './states';
 import { vehicles } from './tables';
-import type { CommandOutcome, LiveVehicle, MapRules, ReportListener } from './types';
-import { Uptime } from './uptime';
+import type {
+  AnswerListener,
+  CommandOutcome,
+  LiveVehicle,
+  MapRules,
+  ReportListener,
+} from './types';
+import { Uptime, UPTIME_RECORDS, type Outage } from './uptime';
 
 /** What other modules may know of vehicles, and do to them. Reads come from memory. */
 export class Fleet {
   readonly importer: Importer;
   readonly handling: Handling;
-  readonly uptime: Uptime;
   /** Raises and closes the alerts about vehicles' own condition now. It never rejects. */
   readonly checkConditions: () => Promise<unknown>;
+  private readonly uptimes: Map<Channel, Uptime>;
   private readonly commands: Commands;
   private readonly intake: Intake;
 
   constructor(
     private readonly needs: FleetNeeds,
     private readonly registry: Registry,
-    private readonly link: VehicleLink,
+    readonly channels: Channels,
   ) {
     this.importer = new Importer(needs);
     this.handling = new Handling(needs, registry);
-    this.uptime = new Uptime(needs, link);
-    this.checkConditions = new ConditionWatch(needs, registry, link).start();
-    this.commands = new Commands(needs, link);
+    this.uptimes = new Map(
+      (['broker', 'boxes'] as const).map((name) => [
+        channels[name],
+        new Uptime(needs, channels[name], UPTIME_RECORDS[name]),
+      ]),
+    );
+    this.checkConditions = new ConditionWatch(needs, registry, channels).start();
+    this.commands = new Commands(needs, channels);
     this.intake = new Intake(needs, registry, this.commands);
   }
 
   async listen(): Promise<void> {
     this.needs.onClose(async () => {
-      await this.link.close();
+      await this.channels.close();
       this.commands.abandon();
       await this.needs.jobs.idle();
     });
-    await this.link.open((vehicleId, message) => this.intake.take(vehicleId, message));
+    await this.channels.open(this.intake);
+    for (const uptime of this.uptimes.values()) await uptime.start();
   }
 
   get(id: string): LiveVehicle | undefined {
@@ -129,20 +140,23 @@ export class Fleet {
 
   /** Since when this process has missed no report, or null while the broker is out of reach. */
   listeningSinceMs(): number | null {
-    return this.link.listeningSinceMs;
+    return this.channels.broker.listeningSinceMs;
+  }
+
+  /** Our outages as this vehicle's rider met them, oldest first. Not for use in a transaction. */
+  outages(id: string): Promise<Outage[]> {
+    return found(this.uptimes.get(this.channels.of(this.require(id)))).outages();
   }
 
   /**
    * Names a vehicle whenever it reports in a trip, or awaits its lock after one. An unlocked one
    * always counts, because this process may not have heard yet that it is in a trip.
    */
-  reportsInUse(): AsyncIterable<[vehicleId: string]> {
-    const heard = new EventEmitter();
+  onReportInUse(follow: (vehicleId: string) => Promise<unknown>): void {
     this.onReport(
       ({ id, state }, { locked }) =>
-        (state === 'in_trip' || state === AWAITING_LOCK || !locked) && heard.emit('report', id),
+        (state === 'in_trip' || state === AWAITING_LOCK || !locked) && follow(id),
     );
-    return on(heard, 'report') as AsyncIterable<[string]>;
   }
 
   /** Also for the sandbox, which waits for its twins' reports. */
@@ -150,10 +164,15 @@ export class Fleet {
     this.intake.listeners.push(listener);
   }
 
+  /** Hears what boxes respond to commands, on whichever process, and how those end. */
+  onAnswer(listener: AnswerListener): void {
+    this.intake.answerListeners.push(listener);
+  }
+
   /** Resolves once all that reports have set off so far is done, and the broker has our commands. */
   async idle(): Promise<void> {
     await this.needs.jobs.idle();
-    await this.link.drain();
+    await this.channels.drain();
   }
 
   /** Undefined until this process has heard of the vehicle's city. */

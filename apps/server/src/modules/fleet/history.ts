@@ -1,6 +1,6 @@
 import type { VehicleState } from '@scooter/core';
 import type { CitySettings } from '@scooter/core/api';
-import type { Action } from '../../gateways/vehicles';
+import type { Action, ALARMS } from '../../gateways/vehicles';
 import { addMs, DAY_MS, defineEvent, type EventSubject } from '../../platform';
 import { DEFAULT_SETTINGS } from '../cities';
 import type { FleetNeeds } from '.';
@@ -18,6 +18,14 @@ export const commandSent = defineEvent<{ action: Action }>('vehicle.command');
 export const commandFailed = defineEvent<{ action: Action; outcome: CommandOutcome }>(
   'vehicle.command_failed',
 );
+
+/** A report that came too late to be the present. `at` is when the vehicle made it. */
+export const reportedLate = defineEvent<{
+  vehicleId: string;
+  locked: boolean;
+  speedKmh: number;
+  alarms: (typeof ALARMS)[number][];
+}>('vehicle.reported_late');
 
 export const vehicleWithdrawn = defineEvent<{ vehicleId: string }>('vehicle.withdrawn');
 export const vehicleReleased = defineEvent('vehicle.released');

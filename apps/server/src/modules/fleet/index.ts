@@ -1,8 +1,10 @@
 import { Gauge } from 'prom-client';
-import { VehicleLink } from '../../gateways/vehicles';
+import { Channels } from '../../gateways/vehicles';
 import { HOUR_MS, type Platform } from '../../platform';
 import type { Cities } from '../cities';
 import { addAlertRoutes } from './alerts/alerts';
+import { BoxDirectory } from './boxes/directory';
+import { addProfileRoutes } from './boxes/profile-routes';
 import { Fleet } from './fleet';
 import { pruneEvents } from './history';
 import { addImportRoute } from './imports/routes';
@@ -28,25 +30,38 @@ export interface FleetNeeds extends Platform {
 
 /** Vehicles, their reports, commands and history, the map, alerts and fleet files. */
 export async function startFleet(needs: FleetNeeds): Promise<Fleet> {
-  const link = createLink(needs);
   const registry = new Registry(needs.cities, needs.clock);
-  const fleet = new Fleet(needs, registry, link);
+  const directory = new BoxDirectory(needs, registry);
+  const channels = createChannels(needs, directory);
+  const fleet = new Fleet(needs, registry, channels);
   addMapRoutes(needs, registry);
-  addStaffVehicleRoutes(needs, fleet, link);
+  addStaffVehicleRoutes(needs, fleet, channels.broker);
+  addProfileRoutes(needs, directory);
   addImportRoute(needs, fleet);
   followIdleness(needs);
   addAlertRoutes(needs);
 
   needs.jobs.sweep('prune events', HOUR_MS, () => pruneEvents(needs));
   await followDatabase(needs, registry);
+  await directory.start();
   registry.refreshAll();
   await fleet.listen();
-  await fleet.uptime.start();
   return fleet;
 }
 
-function createLink({ config, clock, log, readiness, metrics }: Platform): VehicleLink {
-  const link = new VehicleLink({ url: config.mqttUrl, nowMs: () => clock.now().getTime(), log });
+function createChannels(
+  { config, clock, log, readiness, metrics }: Platform,
+  directory: BoxDirectory,
+): Channels {
+  const channels = new Channels({
+    url: config.mqttUrl,
+    gateway: config.teltonika,
+    nowMs: () => clock.now().getTime(),
+    directory,
+    log,
+    metrics,
+  });
+  const link = channels.broker;
   // A later outage leaves the process ready: every process shares it, and most requests need no vehicle.
   readiness.add(() => link.listeningSinceMs !== null || link.outages > 0);
   new Gauge({
@@ -57,5 +72,5 @@ function createLink({ config, clock, log, readiness, metrics }: Platform): Vehic
       this.set(link.listeningSinceMs === null ? 0 : 1);
     },
   });
-  return link;
+  return channels;
 }

@@ -22,6 +22,8 @@ export function addStaffVehicleRoutes(
     if (outcome === 'moving')
       throw staffRefusal(409, 'vehicle_moving', 'The vehicle is moving, so it will not lock');
     if (outcome === 'broker_down') throw brokerDown();
+    if (outcome === 'unsupported')
+      throw staffRefusal(409, 'unsupported_command', 'This vehicle’s profile has no such command');
     if (outcome === 'no_answer') throw refuse.vehicle_no_response();
   }
 

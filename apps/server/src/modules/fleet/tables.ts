@@ -1,5 +1,5 @@
 import type { BoxProfile, VehicleState, VehicleType } from '@scooter/core';
-import type { AlertKind } from '@scooter/core/api';
+import type { AlertKind, BoxProfileData } from '@scooter/core/api';
 import { sql } from 'drizzle-orm';
 import {
   bigint,
@@ -90,6 +90,12 @@ export const vehicleReports = pgTable('vehicle_reports', {
   reportedAt: instantColumn().notNull(),
 });
 
+/** Only those that staff have corrected. */
+export const boxProfiles = pgTable('box_profiles', {
+  name: text().$type<BoxProfile>().primaryKey(),
+  data: jsonb().$type<BoxProfileData>().notNull(),
+});
+
 /** Imported rows that are accepted and not yet written. */
 export const vehicleImportBatches = pgTable('vehicle_import_batches', {
   id: idColumn(),
@@ -137,7 +143,7 @@ export const alerts = pgTable(
   ],
 );
 
-/** One row, which every process renews. A gap in it is an outage. */
+/** One row for each channel to vehicles, which every process renews. A gap in it is an outage. */
 export const servicePulse = pgTable('service_pulse', {
   id: integer().primaryKey(),
   /** When any process last ran. */
@@ -148,8 +154,13 @@ export const servicePulse = pgTable('service_pulse', {
   awayMs: bigint({ mode: 'number' }).notNull().default(0),
 });
 
-export const outages = pgTable('outages', {
-  endedAt: instantColumn().primaryKey(),
-  beganAt: instantColumn().notNull(),
-  awayMs: bigint({ mode: 'number' }).notNull(),
-});
+const outagesTable = (name: string) =>
+  pgTable(name, {
+    endedAt: instantColumn().primaryKey(),
+    beganAt: instantColumn().notNull(),
+    awayMs: bigint({ mode: 'number' }).notNull(),
+  });
+
+export const outages = outagesTable('outages');
+/** As vehicles with a box met them: also when only the Teltonika gateway was away. */
+export const gatewayOutages = outagesTable('gateway_outages');

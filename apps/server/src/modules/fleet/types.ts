@@ -7,7 +7,7 @@ import type {
   VehicleType,
 } from '@scooter/core';
 import type { CityWithSettings, FleetImport } from '@scooter/core/api';
-import type { ReportMessage, Timing } from '../../gateways/vehicles';
+import type { Answer, ReportMessage, Signals, Timing } from '../../gateways/vehicles';
 
 export type MapRules = Pick<CityWithSettings, 'settings' | 'tariffs' | 'zonesVersion'>;
 
@@ -25,6 +25,7 @@ export interface Report {
   readonly batteryPct: number;
   readonly locked: boolean;
   readonly speedKmh: number;
+  readonly signals?: Signals;
   /** When it arrived, on the server's clock. */
   readonly reportedAtMs: number;
   readonly timing: Timing;
@@ -80,11 +81,17 @@ export interface LiveVehicle {
  * `moving`: the vehicle refused to lock. `no_answer`: it said nothing in time. `broker_down`: our
  * own connection failed at some point of the wait, which is no fault of vehicle or rider. After
  * either of the last two the vehicle may still obey, and a report then says so.
+ * `unsupported`: its box's profile has no words for the action.
  */
-export type CommandOutcome = 'confirmed' | 'moving' | 'no_answer' | 'broker_down';
+export type CommandOutcome = 'confirmed' | 'moving' | 'no_answer' | 'broker_down' | 'unsupported';
 
-/** Runs for every readable report, dropped or not, thousands of times a second, so it should return at once. */
-export type ReportListener = (vehicle: LiveVehicle, message: ReportMessage) => void;
+/**
+ * Runs for every readable report, dropped or not, thousands of times a second, so it should return
+ * at once. If it returns a promise, a box's record is acknowledged only once that is kept.
+ */
+export type ReportListener = (vehicle: LiveVehicle, message: ReportMessage) => unknown;
+
+export type AnswerListener = (vehicle: LiveVehicle, answer: Answer) => void;
 
 export interface VehicleRow {
   plate: string;

@@ -1,6 +1,6 @@
 import type { Stretch } from '@scooter/core';
-import { lt } from 'drizzle-orm';
-import type { VehicleLink } from '../../gateways/vehicles';
+import { eq, lt } from 'drizzle-orm';
+import type { Channel } from '../../gateways/vehicles';
 import {
   addMs,
   coalesce,
@@ -10,16 +10,21 @@ import {
   type Platform,
   type Tx,
 } from '../../platform';
-import { outages, servicePulse } from './tables';
+import { gatewayOutages, outages, servicePulse } from './tables';
 
-const TOPIC = 'outages';
+/** Where each channel's pulse and outages are kept. */
+export const UPTIME_RECORDS = {
+  broker: { pulseId: 1, table: outages, topic: 'outages', job: 'service pulse' },
+  boxes: { pulseId: 2, table: gatewayOutages, topic: 'gateway_outages', job: 'gateway pulse' },
+};
+
 const PULSE_MS = 5 * SECOND_MS;
 /** Well over a pulse, so that one process's restart beside another is no outage. */
 const SHORTEST_OUTAGE_MS = 3 * PULSE_MS;
 /** Longer than any trip lives between two looks at it. */
 const KEPT_MS = 60 * DAY_MS;
 
-/** A time in which no process could both answer riders and hear vehicles. It may not be over. */
+/** A time in which no process could both answer riders and hear a channel's vehicles. It may not be over. */
 export interface Outage extends Stretch {
   /** How long, at a stretch, no process ran at all. */
   awayMs: number;
@@ -34,18 +39,19 @@ export class Uptime {
   private current: Outage | null = null;
   /** On the monotonic clock. */
   private beatAtMs = -Infinity;
-  /** What the broker's connection was at the last beat. */
+  /** What the channel's state was at the last beat. */
   private linkSeen = '';
   private readonly beat = coalesce(() => this.beatNow());
 
   constructor(
     private readonly platform: Platform,
-    private readonly link: VehicleLink,
+    private readonly link: Channel,
+    private readonly records: (typeof UPTIME_RECORDS)['broker'],
   ) {}
 
   async start(): Promise<void> {
-    this.platform.changes.subscribe(TOPIC, () => this.reload());
-    this.platform.jobs.sweep('service pulse', PULSE_MS, this.beat);
+    this.platform.changes.subscribe(this.records.topic, () => this.reload());
+    this.platform.jobs.sweep(this.records.job, PULSE_MS, this.beat);
     await this.beat();
   }
 
@@ -68,6 +74,7 @@ export class Uptime {
   }
 
   private async beatNow(): Promise<void> {
+    if (!this.link.isInUse()) return;
     const beganAtMs = performance.now();
     const linkState = this.linkState();
     if (this.current || this.wasInterrupted()) {
@@ -78,7 +85,10 @@ export class Uptime {
     } else {
       // One statement, so that a process which freezes holds no lock that the others need.
       const now = this.platform.clock.now();
-      await this.platform.db.update(servicePulse).set({ aliveAt: now, servedAt: now, awayMs: 0 });
+      await this.platform.db
+        .update(servicePulse)
+        .set({ aliveAt: now, servedAt: now, awayMs: 0 })
+        .where(eq(servicePulse.id, this.records.pulseId));
       this.beatAtMs = beganAtMs;
     }
     this.linkSeen = linkState;
@@ -87,12 +97,14 @@ export class Uptime {
   /** Stores the outage that this process has come back from, or gives the one that it is still in. */
   private async lookForGap(tx: Tx): Promise<Outage | null> {
     const { clock, changes } = this.platform;
-    const first = { id: 1, aliveAt: clock.now(), servedAt: clock.now() };
+    const { pulseId: id, table, topic } = this.records;
+    const ours = eq(servicePulse.id, id);
+    const first = { id, aliveAt: clock.now(), servedAt: clock.now() };
     const last = onlyRow(
       await tx
         .insert(servicePulse)
         .values(first)
-        .onConflictDoUpdate({ target: servicePulse.id, set: { id: 1 } })
+        .onConflictDoUpdate({ target: servicePulse.id, set: { id } })
         .returning(),
     );
     const now = clock.now();
@@ -101,23 +113,24 @@ export class Uptime {
       this.wasAway() ? now.getTime() - last.aliveAt.getTime() : 0,
     );
     if (this.link.listeningSinceMs === null) {
-      await tx.update(servicePulse).set({ aliveAt: now, awayMs });
+      await tx.update(servicePulse).set({ aliveAt: now, awayMs }).where(ours);
       return { from: last.servedAt.getTime(), to: null, awayMs };
     }
-    await tx.update(servicePulse).set({ aliveAt: now, servedAt: now, awayMs: 0 });
+    await tx.update(servicePulse).set({ aliveAt: now, servedAt: now, awayMs: 0 }).where(ours);
     if (addMs(last.servedAt, SHORTEST_OUTAGE_MS) < now) {
-      await tx.delete(outages).where(lt(outages.endedAt, addMs(now, -KEPT_MS)));
+      await tx.delete(table).where(lt(table.endedAt, addMs(now, -KEPT_MS)));
       await tx
-        .insert(outages)
+        .insert(table)
         .values({ beganAt: last.servedAt, endedAt: now, awayMs })
         .onConflictDoNothing();
-      await changes.publish(tx, TOPIC, ['']);
+      await changes.publish(tx, topic, ['']);
     }
     return null;
   }
 
   private async reload(): Promise<void> {
-    const rows = await this.platform.db.select().from(outages).orderBy(outages.endedAt);
+    const { table } = this.records;
+    const rows = await this.platform.db.select().from(table).orderBy(table.endedAt);
     this.past = rows.map(({ beganAt, endedAt, awayMs }) => ({
       from: beganAt.getTime(),
       to: endedAt.getTime(),

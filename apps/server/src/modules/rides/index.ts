@@ -38,10 +38,5 @@ export function startRides(needs: RideNeeds): void {
   jobs.sweep('remind of reservations', 5 * SECOND_MS, () => remindRiders(context));
   jobs.sweep('trip deadlines', SECOND_MS, () => sweepTrips(context));
   jobs.sweep('missing parking photos', MINUTE_MS, () => flagMissingPhotos(context));
-  void followReports(context);
-}
-
-async function followReports({ fleet, jobs, tracking }: RideContext): Promise<void> {
-  for await (const [vehicleId] of fleet.reportsInUse())
-    jobs.spawn('following a trip', () => tracking.run(vehicleId));
+  context.fleet.onReportInUse((vehicleId) => tracking.run(vehicleId));
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { boxProfileData, boxProfileView } from '../schemas/boxes';
 import { dryRunQuery } from '../schemas/cities';
 import {
   id,
@@ -12,6 +13,7 @@ import {
 import {
   alert,
   alertKind,
+  boxProfile,
   fleetImport,
   fleetVehicle,
   vehicle,
@@ -89,6 +91,18 @@ export const fleetEndpoints = {
     query: dryRunQuery,
     upload: { as: 'bytes', maxBytes: MAX_IMPORT_BYTES },
     response: fleetImport,
+  },
+  'GET /ops/profiles': {
+    access: 'admin',
+    summary: 'The command words and ids of each kind of vehicle with a Teltonika box',
+    response: list(boxProfileView),
+  },
+  'PUT /ops/profiles/:name': {
+    access: 'admin',
+    summary: 'Correct a profile. If that concerns the lock, its vehicles must be checked again',
+    params: z.object({ name: boxProfile }),
+    body: boxProfileData,
+    response: boxProfileView,
   },
   'GET /ops/alerts': {
     access: 'agent',

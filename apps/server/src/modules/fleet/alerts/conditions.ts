@@ -1,5 +1,5 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
-import type { VehicleLink } from '../../../gateways/vehicles';
+import type { Channels } from '../../../gateways/vehicles';
 import { MINUTE_MS, SECOND_MS } from '../../../platform';
 import type { FleetNeeds } from '..';
 import type { Registry } from '../registry/registry';
@@ -38,7 +38,7 @@ export class ConditionWatch {
   constructor(
     private readonly platform: FleetNeeds,
     private readonly registry: Registry,
-    private readonly link: VehicleLink,
+    private readonly channels: Channels,
   ) {}
 
   /** Gives a function that runs the sweep now. */
@@ -58,7 +58,7 @@ export class ConditionWatch {
 
   private async sweep(): Promise<boolean> {
     // A process that cannot hear the vehicles has no opinion of them.
-    if (this.link.listeningSinceMs === null) return false;
+    if (this.channels.broker.listeningSinceMs === null) return false;
     this.registry.refreshAll();
     let hasMore = false;
     for (const kind of CONDITION_KINDS) hasMore = (await this.reconcile(kind)) || hasMore;
@@ -94,13 +94,14 @@ export class ConditionWatch {
   }
 
   /** Silence counts against a vehicle only for as long as we have been listening. */
-  private isToBlame(kind: ConditionKind, { cityId }: LiveVehicle): boolean {
+  private isToBlame(kind: ConditionKind, vehicle: LiveVehicle): boolean {
     if (kind !== 'silent_vehicle') return true;
     const listenedMs =
-      this.platform.clock.now().getTime() - (this.link.listeningSinceMs ?? Infinity);
+      this.platform.clock.now().getTime() -
+      (this.channels.of(vehicle).listeningSinceMs ?? Infinity);
     return (
       listenedMs >=
-      (this.platform.cities.get(cityId)?.settings.silentMinutes ?? Infinity) * MINUTE_MS
+      (this.platform.cities.get(vehicle.cityId)?.settings.silentMinutes ?? Infinity) * MINUTE_MS
     );
   }
 

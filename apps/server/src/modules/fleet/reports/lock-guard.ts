@@ -1,4 +1,4 @@
-import type { ReportMessage } from '../../../gateways/vehicles';
+import type { Answer, ReportMessage } from '../../../gateways/vehicles';
 import type { Clock, Platform } from '../../../platform';
 import { showsLockTurned, type Commands } from '../commands';
 import { BY_SERVER } from '../history';
@@ -35,6 +35,11 @@ export class LockGuard {
     // Answering a refusal with another lock would never end.
     if (answersLock || message.speedKmh > 0) return undefined;
     return this.lock(vehicle);
+  }
+
+  takeAnswer(vehicle: LiveVehicle, { action, result }: Answer): Promise<void> | undefined {
+    const isConfirmed = action === 'lock' && result === 'done' && vehicle.report?.locked;
+    return isConfirmed && vehicle.state === AWAITING_LOCK ? this.release(vehicle) : undefined;
   }
 
   private async lock(vehicle: LiveVehicle): Promise<void> {

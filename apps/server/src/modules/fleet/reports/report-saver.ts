@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import { sql } from 'drizzle-orm';
-import { MINUTE_MS, SECOND_MS, type Db, type Platform } from '../../../platform';
+import { coalesce, MINUTE_MS, SECOND_MS, type Db, type Platform } from '../../../platform';
 import { vehicleReports } from '../tables';
 import type { Report } from '../types';
 import { isLost, type TrackedVehicle } from '../vehicle';
@@ -39,6 +39,9 @@ function toRow(vehicle: TrackedVehicle): object {
 export class ReportSaver {
   private readonly db: Db;
   private readonly unsaved: TrackedVehicle[] = [];
+  /** Those whose lock has turned since it was last written, with the report that showed it. */
+  private readonly turned = new Map<TrackedVehicle, Report>();
+  private readonly writeTurned = coalesce(() => this.write([...this.turned.keys()]));
 
   constructor(platform: Platform) {
     this.db = platform.db;
@@ -51,10 +54,16 @@ export class ReportSaver {
   }
 
   note(vehicle: TrackedVehicle, report: Report, previous: Report | null): void {
+    if (report.locked !== (previous?.locked ?? true)) this.turned.set(vehicle, report);
     const isRecentlySaved = report.reportedAtMs - vehicle.savedAtMs < RESAVE_AFTER_MS;
     if (previous && isRecentlySaved && saysTheSame(report, previous)) return;
     vehicle.savedAtMs = report.reportedAtMs;
     this.enqueue(vehicle);
+  }
+
+  /** Does not wait for the next save if the vehicle's lock has turned. Callers share one write. */
+  saveLock(vehicle: TrackedVehicle): Promise<void> | undefined {
+    return this.turned.has(vehicle) ? this.writeTurned() : undefined;
   }
 
   private enqueue(vehicle: TrackedVehicle): void {
@@ -78,6 +87,7 @@ export class ReportSaver {
   /** Every process saves what it hears: the id order avoids deadlocks, and the guard going back in time. */
   private async write(batch: TrackedVehicle[]): Promise<void> {
     const rows = JSON.stringify(batch.map(toRow));
+    const turns = batch.map((vehicle) => this.turned.get(vehicle));
     await this.db.execute(sql`
       insert into ${vehicleReports} as saved
         (vehicle_id, lat, lng, battery_pct, locked, speed_kmh, is_located, timing, reported_at)
@@ -92,5 +102,7 @@ export class ReportSaver {
         locked = excluded.locked, speed_kmh = excluded.speed_kmh, is_located = excluded.is_located,
         timing = excluded.timing, reported_at = excluded.reported_at
       where excluded.reported_at >= saved.reported_at`);
+    for (const [index, vehicle] of batch.entries())
+      if (this.turned.get(vehicle) === turns[index]) this.turned.delete(vehicle);
   }
 }

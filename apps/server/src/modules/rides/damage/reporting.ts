@@ -61,7 +61,7 @@ export async function reportFromTrip(
 ): Promise<DamageRow> {
   const { db, clock, fleet } = context;
   const { id: tripId, userId, vehicleId } = await changeTrip(context, stored);
-  const outages = await fleet.uptime.outages();
+  const outages = await fleet.outages(vehicleId);
   const report = await db.transaction(async (tx) => {
     const locked = await lockTripOf(await lockLiveRider(tx, userId), tripId);
     const { rider, trip } = locked;

@@ -83,7 +83,7 @@ export async function letGo(
     from: reservation.createdAt.getTime(),
     to: Math.min(now.getTime(), reservation.expiresAt.getTime()),
   };
-  const unused = !overlapsOutage(life, await fleet.uptime.outages());
+  const unused = !overlapsOutage(life, await fleet.outages(reservation.vehicleId));
   const status = statusAt(reservation, now) === 'expired' ? 'expired' : 'cancelled';
   await db.transaction((tx) => giveUp(tx, fleet, reservation.id, { status, unused }));
 }

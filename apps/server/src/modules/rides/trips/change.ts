@@ -1,5 +1,5 @@
 import { distanceM, isLiveTrip, SAFETY_PARTS } from '@scooter/core';
-import { addMs, defineEvent, HOUR_MS } from '../../../platform';
+import { addMs, defineEvent, HOUR_MS, SECOND_MS } from '../../../platform';
 import { closeAlert, raiseAlert, whereabouts } from '../../fleet';
 import { lockRider } from '../../identity';
 import type { RideContext } from '../context';
@@ -13,6 +13,8 @@ import { settleEndedTrip } from './closing';
 import { noticeOf } from './notices';
 import { boughtCoverEnd, passesOf } from './pricing';
 import { lastTripOn, liveTripOn, loadTrip, writeTrip } from './store';
+
+const OUTAGE_RECHECK_MS = 5 * SECOND_MS;
 
 const tripStepped = defineEvent<{ step: TripEvent['kind'] }>('trip.step');
 
@@ -37,7 +39,7 @@ export async function changeTrip(
   const saved = await save(
     context,
     stored,
-    { ...next, dueAt: dueTime(next, around) },
+    { ...next, dueAt: dueTime(next, around, now) },
     around,
     staffId,
   );
@@ -69,7 +71,7 @@ async function surroundingsOf(
     parking: cities.parking(trip.cityId),
     vehicle: fleet.require(trip.vehicleId),
     coveredUntil: isOld ? boughtCoverEnd(await passesOf(db, trip)) : 0,
-    outages: await fleet.uptime.outages(),
+    outages: await fleet.outages(trip.vehicleId),
   };
 }
 
@@ -88,14 +90,15 @@ function catchUp(stored: TripRow, around: Surroundings, now: number): TripRow {
   return trip.startAt ? noteOnce(trip, 'withdrawn', now) : end(trip, 'withdrawn', now);
 }
 
-/** An outage that is not over puts every deadline off, and the sweep rests until it is. */
-function dueTime(trip: TripRow, around: Surroundings): Date | null {
+/** An outage that is not over puts every deadline off, so the sweep only looks in now and then. */
+function dueTime(trip: TripRow, around: Surroundings, now: number): Date | null {
   if (!isLiveTrip(trip.state)) return null;
   const { at } = nextDeadline(trip, {
     ...around,
     outages: around.outages.filter(({ to }) => to !== null),
   });
-  return new Date(Math.min(at, trip.relockAt?.getTime() ?? Infinity));
+  const soonest = around.outages.at(-1)?.to === null ? now + OUTAGE_RECHECK_MS : 0;
+  return new Date(Math.max(soonest, Math.min(at, trip.relockAt?.getTime() ?? Infinity)));
 }
 
 /** A change that touches only the trip's own row needs no transaction. */

@@ -18,7 +18,7 @@ export async function repriceLateFinish(
   photoTakenAt: Date | null | undefined,
 ): Promise<TripRow> {
   if (!photoTakenAt || !missedItsFinish(ended)) return ended;
-  const outages = await context.fleet.uptime.outages();
+  const outages = await context.fleet.outages(ended.vehicleId);
   return context.db.transaction(async (tx) => {
     const locked = await lockTrip(tx, ended.id);
     const { trip } = locked;

@@ -11,7 +11,7 @@ const BATCH_SIZE = 10;
 
 /** Passes deadlines, and sends again each lock that is unconfirmed, as a killed process leaves it. */
 export async function sweepTrips(context: RideContext): Promise<boolean> {
-  if ((await context.fleet.uptime.outages()).at(-1)?.to === null) return false;
+  if (context.fleet.listeningSinceMs() === null) return false;
   const due = await context.db
     .select()
     .from(trips)

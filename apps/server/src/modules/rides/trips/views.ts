@@ -43,7 +43,7 @@ function summarise(trip: TripRow, fare: FareDescription | undefined): TripSummar
 
 export async function viewTrip(context: RideContext, trip: TripRow): Promise<TripView> {
   const { db, fleet, billing, config, clock } = context;
-  const outages = await fleet.uptime.outages();
+  const outages = await fleet.outages(trip.vehicleId);
   const held = trip.receipt ? [] : await passesOf(db, trip);
   const { receipt, ...price } = trip.receipt
     ? { ...trip, receipt: trip.receipt }

@@ -1,0 +1,67 @@
+import { isDeepStrictEqual } from 'node:util';
+import { BOX_PROFILES, type BoxProfile } from '@scooter/core';
+import type { BoxProfileData, BoxProfileView } from '@scooter/core/api';
+import { and, eq, isNull } from 'drizzle-orm';
+import { DEFAULT_PROFILES } from '../../../gateways/vehicles';
+import { staffRefusal, type Platform, type Tx } from '../../../platform';
+import { lockIdentities } from '../life/identity';
+import { VEHICLE_TOPIC } from '../registry/loader';
+import { boxProfiles, vehicles } from '../tables';
+import { PROFILE_TOPIC, type BoxDirectory } from './directory';
+
+const aboutTheLock = ({ commands, lock }: BoxProfileData): unknown[] => [
+  commands.lock,
+  commands.unlock,
+  lock,
+];
+
+export function addProfileRoutes({ http, db, changes }: Platform, directory: BoxDirectory): void {
+  const fittedWith = (name: BoxProfile): ReturnType<typeof and> =>
+    and(eq(vehicles.profile, name), isNull(vehicles.retiredAt));
+
+  async function describe(name: BoxProfile): Promise<BoxProfileView> {
+    const vehicleCount = await db.$count(vehicles, fittedWith(name));
+    return { name, data: directory.profile(name), defaults: DEFAULT_PROFILES[name], vehicleCount };
+  }
+
+  async function correct(tx: Tx, name: BoxProfile, data: BoxProfileData): Promise<void> {
+    await lockIdentities(tx);
+    const [stored] = await tx.select().from(boxProfiles).where(eq(boxProfiles.name, name));
+    const before = stored?.data ?? DEFAULT_PROFILES[name];
+    await tx
+      .insert(boxProfiles)
+      .values({ name, data })
+      .onConflictDoUpdate({ target: boxProfiles.name, set: { data } });
+    await changes.publish(tx, PROFILE_TOPIC, [name]);
+    if (isDeepStrictEqual(aboutTheLock(before), aboutTheLock(data))) return;
+
+    const unproved = await tx
+      .update(vehicles)
+      .set({ needsCheck: true })
+      .where(fittedWith(name))
+      .returning({ id: vehicles.id, state: vehicles.state });
+    const held = unproved.filter(({ state }) => state === 'in_trip' || state === 'reserved');
+    // Their trips would take the new reading for a lock that had turned.
+    if (held.length > 0 && !isDeepStrictEqual(before.lock, data.lock))
+      throw staffRefusal(
+        409,
+        'vehicle_held',
+        `Riders hold ${held.length} of this profile’s vehicles. Wait, or end their trips, before changing how the lock is read`,
+      );
+    await changes.publish(
+      tx,
+      VEHICLE_TOPIC,
+      unproved.map(({ id }) => id),
+    );
+  }
+
+  http.route('GET /ops/profiles', async () => {
+    await changes.catchUp();
+    return { items: await Promise.all(BOX_PROFILES.map(describe)) };
+  });
+
+  http.route('PUT /ops/profiles/:name', async ({ params: { name }, body }) => {
+    await db.transaction((tx) => correct(tx, name, body));
+    return describe(name);
+  });
+}
