@@ -1,3 +1,4 @@
+import type { Page } from '@playwright/test';
 import which from 'which';
 
 export const PHONE = { viewport: { width: 390, height: 844 } };
@@ -12,3 +13,10 @@ export const launchOptions = {
     '--enable-unsafe-swiftshader',
   ],
 };
+
+/** Gives a page the notch and home bar of a phone. Desk-sized pages have neither. */
+export async function addInsets(page: Page) {
+  if ((page.viewportSize()?.width ?? 0) > PHONE.viewport.width) return;
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } });
+}

@@ -1,4 +1,5 @@
 import { test as base, expect } from '@playwright/test';
+import { addInsets } from './browser';
 import { spawnSandbox } from './sandbox-process';
 
 // Chromium itself logs each refused or cut request, which some tests cause on purpose.
@@ -23,6 +24,11 @@ export const test = base.extend<
   ],
 
   baseURL: ({ sandbox }, provide) => provide(sandbox.url),
+
+  page: async ({ page }, provide) => {
+    await addInsets(page);
+    await provide(page);
+  },
 
   /** Fails any test in which a page logs an error or calls an outside host. */
   cleanConsole: [

@@ -14,6 +14,16 @@ CREATE TABLE "gateway_outages" (
 	"away_ms" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "support_contacts" (
+	"id" boolean PRIMARY KEY DEFAULT true NOT NULL,
+	"email" text,
+	"phone" text,
+	"insurer_name" text,
+	"insurer_policy" text,
+	"insurer_phone" text,
+	CONSTRAINT "support_contacts_one_row" CHECK ("support_contacts"."id")
+);
+--> statement-breakpoint
 ALTER TABLE "payments" DROP CONSTRAINT "payments_refId_unique";--> statement-breakpoint
 ALTER TABLE "vehicles" DROP CONSTRAINT "vehicles_city_plate";--> statement-breakpoint
 ALTER TABLE "alerts" ALTER COLUMN "vehicle_id" DROP NOT NULL;--> statement-breakpoint

@@ -32,6 +32,7 @@ export {
   readJson,
   Refusal,
   serveMetrics,
+  setSupportContacts,
   SETTING_NAMES,
   SettingsError,
   staffRefusal,

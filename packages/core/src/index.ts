@@ -6,5 +6,6 @@ export * from './palette';
 export * from './photo';
 export * from './rental';
 export * from './ride';
+export * from './support';
 export * from './vehicle-identity';
 export * from './vocabulary';

@@ -7,9 +7,10 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { ME_KEY } from '../contexts/query/rideCache';
 import { useApi } from './useApi';
 
-export const ME_KEY = ['me'];
+export { ME_KEY };
 
 const LICENCE_POLL_MS = 3_000;
 

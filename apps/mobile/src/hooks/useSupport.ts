@@ -1,11 +1,14 @@
+import { use } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Linking } from 'react-native';
-import { useAppConfig } from './useAppConfig';
+import { HelpTripContext } from '../contexts/navigation/HelpTripContext';
+import { navigationRef } from '../contexts/navigation/navigationRef';
 
-/** The link to support, as an action for a notice or a button. */
-export function useSupport(): { label: string; onPress: () => void } | undefined {
+/** The way to Help, as an action for a notice or a button. */
+export function useSupport(aboutTripId?: string): { label: string; onPress: () => void } {
   const { t } = useTranslation();
-  const supportUrl = useAppConfig().data?.supportUrl;
-  if (!supportUrl) return undefined;
-  return { label: t('common.contactSupport'), onPress: () => void Linking.openURL(supportUrl) };
+  const tripId = aboutTripId ?? use(HelpTripContext);
+  return {
+    label: t('common.contactSupport'),
+    onPress: () => navigationRef.navigate('Help', { tripId }),
+  };
 }

@@ -10,7 +10,9 @@ import { useTripAction, type TripAction } from './useTripActions';
 const UNSETTLED_POLL_MS = 3000;
 
 function isUnsettled(trip: Trip | undefined): boolean {
-  return trip !== undefined && (isLiveTrip(trip.state) || trip.payment?.status === 'pending');
+  if (!trip) return false;
+  const status = trip.payment?.status;
+  return isLiveTrip(trip.state) || status === 'pending' || status === 'debt';
 }
 
 export function useTrip(id: string): UseQueryResult<Trip> {

@@ -15,15 +15,20 @@ import { useCurrencies } from './useCities';
 import { usePagedList, type PagedList } from './usePagedList';
 
 const PENDING_POLL_MS = 3000;
+/** Staff may waive a debt, and another phone may pay it. */
+const DEBT_POLL_MS = 5000;
+
+function pollEvery(wallet: Wallet | undefined): number | false {
+  if (wallet?.openPayments.some(({ status }) => status === 'pending')) return PENDING_POLL_MS;
+  return wallet?.debtCents ? DEBT_POLL_MS : false;
+}
 
 function walletQuery(api: ApiClient, currency: Currency | undefined): UseQueryOptions<Wallet> {
   return {
     queryKey: [...WALLET_KEY, currency],
     queryFn: () => api.call('GET /wallet', { query: { currency } }),
     enabled: currency !== undefined,
-    refetchInterval: ({ state }) =>
-      state.data?.openPayments.some(({ status }) => status === 'pending') === true &&
-      PENDING_POLL_MS,
+    refetchInterval: ({ state }) => pollEvery(state.data),
   };
 }
 

@@ -26,6 +26,7 @@ type RideParams = {
   FaultReport: FaultSubject;
   Dispute: { tripId: string };
   TripHistory: undefined;
+  Help: { tripId?: string } | undefined;
 };
 
 type WalletParams = {

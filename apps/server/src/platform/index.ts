@@ -31,6 +31,7 @@ export { sendPage, type PublicPage } from './public-page/page';
 export { found, Refusal, refuse, staffRefusal, wrongField } from './refusal';
 export type { RiderDataHolder } from './rider-data';
 export { addSystemRoutes } from './system/routes';
+export { setSupportContacts, supportOf } from './system/support';
 export { serveWebApps } from './system/web-apps';
 export {
   inEveryLanguage,

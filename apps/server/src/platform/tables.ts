@@ -1,5 +1,7 @@
 import { isNotNull, sql } from 'drizzle-orm';
 import {
+  boolean,
+  check,
   customType,
   doublePrecision,
   index,
@@ -43,6 +45,20 @@ export const rateCounters = pgTable(
   'rate_counters',
   { key: text().primaryKey(), count: integer().notNull(), expiresAt: instantColumn().notNull() },
   (table) => [index().on(table.expiresAt)],
+);
+
+/** At most one row. */
+export const supportContacts = pgTable(
+  'support_contacts',
+  {
+    id: boolean().primaryKey().default(true),
+    email: text(),
+    phone: text(),
+    insurerName: text(),
+    insurerPolicy: text(),
+    insurerPhone: text(),
+  },
+  (table) => [check('support_contacts_one_row', sql`${table.id}`)],
 );
 
 /** Stored files that no record points at, either not yet or no longer. */

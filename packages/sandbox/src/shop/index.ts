@@ -6,11 +6,21 @@ import {
   DAY_MS,
   setPassOffer,
   setReferralReward,
+  setSupportContacts,
   type Tx,
 } from '@scooter/server';
 import type { StandIn } from '../stand-in';
 
 const currency = 'EUR';
+
+/** The United Kingdom keeps these numbers for fiction, so they ring nobody. */
+const CONTACTS = {
+  email: null,
+  phone: '+44 20 7946 0100',
+  insurerName: 'Example Insurance',
+  insurerPolicy: 'DEMO-0001',
+  insurerPhone: '+44 20 7946 0200',
+};
 
 const PACKS = [
   { priceCents: 1000, bonusCents: 100 },
@@ -40,6 +50,7 @@ async function stockShop(tx: Tx, now: Date): Promise<void> {
   for (const pack of PACKS) await createPack(tx, { ...pack, currency });
   for (const pass of PASSES) await setPassOffer(tx, { ...pass, currency, active: true });
   await setReferralReward(tx, { currency, rewardCents: 500 });
+  await setSupportContacts(tx, CONTACTS);
   await createPromotion(tx, {
     code: 'WELCOME5',
     title: '€5 towards your first rides',

@@ -1,6 +1,6 @@
 // These catch what cannot be sent at all. Limits are the server's, and it names the field.
 
-import { isEmail } from '@scooter/core';
+import { isEmail, isPhoneLike } from '@scooter/core';
 
 type Rule<Value> = (value: Value) => string | null;
 
@@ -19,6 +19,14 @@ export const isPositiveAmount: Rule<number> = (cents) =>
 
 export const isEmailAddress: Rule<string> = (value) =>
   isEmail(value.trim()) ? null : 'Enter an email address';
+
+export const isPhoneNumber: Rule<string> = (value) =>
+  isPhoneLike(value) ? null : 'Enter the whole number with its country code, such as +34';
+
+export const unlessBlank =
+  (rule: Rule<string>): Rule<string> =>
+  (value) =>
+    value.trim() ? rule(value) : null;
 
 /** Files past this are refused by the server, so there is no point in uploading them. */
 const MAX_IMPORT_MB = 20;

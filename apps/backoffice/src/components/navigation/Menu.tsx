@@ -5,6 +5,7 @@ import {
   History,
   KeyRound,
   LandPlot,
+  LifeBuoy,
   Megaphone,
   Motorbike,
   Route,
@@ -58,6 +59,7 @@ export function Menu(): ReactNode {
         <Item to={paths.pricing} label="Packs and passes" icon={Ticket} />
         <Item to={paths.promotions} label="Promotions" icon={Megaphone} />
         <Item to={paths.rentalPoints} label="Rental points" icon={Store} />
+        <Item to={paths.support} label="Help contacts" icon={LifeBuoy} />
         <Item to={paths.terms} label="Terms" icon={FileText} />
         <AdminOnly>
           <Item to={paths.staff} label="Staff" icon={KeyRound} />

@@ -13,6 +13,7 @@ export const paths = {
   city: (id: string): string => `/cities/${id}`,
   pricing: '/pricing',
   rentalPoints: '/rental-points',
+  support: '/support',
   terms: '/terms',
   staff: '/staff',
   audit: '/audit',

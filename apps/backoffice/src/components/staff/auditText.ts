@@ -14,6 +14,7 @@ const ACTIONS: Record<Change, string> & Partial<Record<EndpointKey, string>> = {
   'POST /ops/licences/:id/approve': 'Approved a licence',
   'POST /ops/licences/:id/reject': 'Rejected a licence',
   'POST /ops/terms': 'Published terms',
+  'PUT /ops/support': 'Changed the help contacts',
   'POST /ops/cities': 'Opened a city',
   'PATCH /ops/cities/:id': 'Changed a city',
   'POST /ops/cities/:id/zones': 'Sent zones',

@@ -36,6 +36,7 @@ const screens: RouteObject[] = [
   screen(paths.city(':id'), () => import('../cities/CityScreen')),
   screen(paths.pricing, () => import('../offers/PricingScreen')),
   screen(paths.promotions, () => import('../offers/PromotionsScreen')),
+  screen(paths.support, () => import('../company/SupportScreen')),
   screen(paths.terms, () => import('../company/TermsScreen')),
   {
     Component: AdminGate,

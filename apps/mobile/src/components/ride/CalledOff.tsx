@@ -5,6 +5,7 @@ import { Outcome } from './Outcome';
 
 interface CalledOffProps {
   vehicle: Pick<Vehicle, 'type' | 'plate'>;
+  tripId?: string;
   reason: 'fault' | 'withdrawn';
   onDone: () => void;
 }

@@ -3,11 +3,12 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../contexts/theme/tokens';
+import { HelpButton } from '../help/HelpButton';
 import { IconButton } from '../ui/IconButton';
 
 interface TripToolbarProps {
   onMenu: () => void;
-  /** Stands across from the menu. */
+  /** Stands between the menu and Help. */
   children?: ReactNode;
 }
 
@@ -17,6 +18,7 @@ export function TripToolbar({ onMenu, children }: TripToolbarProps): ReactElemen
     <View style={styles.toolbar}>
       <IconButton floating icon={faBars} label={t('map.menu')} onPress={onMenu} />
       {children}
+      <HelpButton floating />
     </View>
   );
 }
@@ -24,6 +26,7 @@ export function TripToolbar({ onMenu, children }: TripToolbarProps): ReactElemen
 const styles = StyleSheet.create({
   toolbar: {
     flexDirection: 'row',
+    alignItems: 'flex-start',
     justifyContent: 'space-between',
     gap: space.sm,
     pointerEvents: 'box-none',

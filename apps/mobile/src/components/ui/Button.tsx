@@ -6,6 +6,7 @@ import { cuts, MAIN_ACTION_HEIGHT, space, TOUCH_TARGET } from '../../contexts/th
 import { useTheme } from '../../hooks/useTheme';
 import { Icon } from './Icon';
 import { PlateFace } from './PlateFace';
+import { SupportLinked } from './SupportLinked';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -48,7 +49,7 @@ export function Button(props: ButtonProps): ReactElement {
     <View style={[styles.stack, props.style]}>
       {disabledReason !== undefined && (
         <Text variant="caption" color="muted" align="center" aria-live="polite">
-          {disabledReason}
+          <SupportLinked text={disabledReason} />
         </Text>
       )}
       <Touchable

@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Modal, ScrollView, StyleSheet } from 'react-native';
 import { SCRIM, space } from '../../contexts/theme/tokens';
+import { useOnLeave } from '../../hooks/useOnLeave';
 import { Button } from './Button';
 import { DoubleTapShield } from './DoubleTapShield';
 import { Notice } from './Notice';
 import { Plate } from './Plate';
+import { SupportLinked } from './SupportLinked';
 import { Text } from './Text';
 
 interface ConfirmDialogProps {
@@ -27,6 +29,8 @@ interface ConfirmDialogProps {
 export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
   const { visible, title, message, busy, error, onCancel } = props;
   const { t } = useTranslation();
+  // It would otherwise stay on top of the screen that a link in it, or a push, has opened.
+  useOnLeave(() => visible && !busy && onCancel());
   if (!visible) return null;
 
   return (
@@ -42,7 +46,11 @@ export function ConfirmDialog(props: ConfirmDialogProps): ReactNode {
           <Text role="heading" variant="heading">
             {title}
           </Text>
-          {message !== undefined && <Text color="muted">{message}</Text>}
+          {message !== undefined && (
+            <Text color="muted">
+              <SupportLinked text={message} />
+            </Text>
+          )}
           {props.children}
           {error !== undefined && <Notice message={error} />}
           <Button

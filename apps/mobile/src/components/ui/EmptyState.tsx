@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { space } from '../../contexts/theme/tokens';
 import { Button } from './Button';
 import { Icon } from './Icon';
+import { SupportLinked } from './SupportLinked';
 import { Text } from './Text';
 import { VehicleDrawing } from './VehicleDrawing';
 
@@ -30,7 +31,7 @@ export function EmptyState(props: EmptyStateProps): ReactElement {
         {title}
       </Text>
       <Text color="muted" align="center">
-        {message}
+        <SupportLinked text={message} />
       </Text>
       {action && <Button {...action} variant="secondary" style={styles.spaced} />}
     </View>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../contexts/theme/tokens';
+import { SupportLinked } from './SupportLinked';
 import { Text } from './Text';
 
 interface FieldFrameProps {
@@ -26,7 +27,7 @@ export function FieldFrame({
       {children}
       {error !== undefined && (
         <Text id={noteId} role="alert" aria-live="polite" variant="caption" color="danger">
-          {error}
+          <SupportLinked text={error} />
         </Text>
       )}
       {error === undefined && hint !== undefined && (

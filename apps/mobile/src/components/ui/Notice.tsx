@@ -7,6 +7,7 @@ import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { cuts, space, TOUCH_TARGET, typeScale } from '../../contexts/theme/tokens';
 import { Icon } from './Icon';
 import { Plate } from './Plate';
+import { SupportLinked } from './SupportLinked';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -42,7 +43,9 @@ export function Notice({ message, title, tone = 'danger', action }: NoticeProps)
       <View style={styles.words}>
         <View role={tone === 'danger' ? 'alert' : 'status'} aria-live="polite">
           {title !== undefined && <Text variant="strong">{title}</Text>}
-          <Text>{message}</Text>
+          <Text>
+            <SupportLinked text={message} />
+          </Text>
         </View>
         {action && (
           <Touchable onPress={action.onPress} style={styles.action}>

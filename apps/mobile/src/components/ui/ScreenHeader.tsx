@@ -32,7 +32,13 @@ export function ScreenHeader({
   const fitsLarge = title.length * TITLE_LETTER_WIDTH * fontScale <= room;
 
   return (
-    <View style={[styles.header, onBack && styles.withBack, onClose && styles.withClose]}>
+    <View
+      style={[
+        styles.header,
+        onBack && styles.withBack,
+        Boolean(onClose ?? headerRight) && styles.withControl,
+      ]}
+    >
       {onBack && <IconButton icon={faArrowLeft} label={t('common.back')} onPress={onBack} />}
       <Text role="heading" variant={fitsLarge ? 'title' : 'heading'} style={styles.title}>
         {title}
@@ -52,6 +58,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
   },
   withBack: { paddingLeft: 2 },
-  withClose: { paddingRight: 2 },
+  withControl: { paddingRight: 2 },
   title: { flex: 1 },
 });

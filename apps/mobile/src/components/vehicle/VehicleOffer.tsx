@@ -1,9 +1,10 @@
 import { RESERVATION_MINUTES } from '@scooter/core';
 import type { City, LatLng, Vehicle } from '@scooter/core/api';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GreyedThemeProvider } from '../../contexts/theme/ThemeContext';
 import { useHasConnection } from '../../hooks/useHasConnection';
+import { useRefusal } from '../../hooks/useRefusal';
 import { useReserve } from '../../hooks/useReservation';
 import type { RidingBlock } from '../../hooks/useRidingBlock';
 import { useWallet } from '../../hooks/useWallet';
@@ -36,18 +37,15 @@ export function VehicleOffer(props: VehicleOfferProps): ReactElement {
   const takenReason = isTaken ? t('map.block.taken') : undefined;
   const reason = hasConnection ? (block?.reason ?? takenReason) : t('map.block.noConnection');
 
-  // A block says the same as the refusal, and unlike it goes away once it is mended.
-  const { isError, reset } = reserve;
-  useEffect(() => {
-    if (block && isError) reset();
-  }, [block, isError, reset]);
+  // A block says the same as the refusal that it brings.
+  const refusal = useRefusal(reserve.error, block?.kind);
 
   return (
     <>
       <GreyedThemeProvider isGreyed={!hasConnection}>
         <VehicleDetails {...{ vehicle, city, position, wallet }} />
       </GreyedThemeProvider>
-      {reserve.error && !reason && <Notice message={reserve.error.message} />}
+      {refusal && !reason && <Notice message={refusal.message} />}
       {!reason && (
         <Text variant="caption" color="muted" align="center">
           {t('map.reserveNote', { minutes: RESERVATION_MINUTES })}

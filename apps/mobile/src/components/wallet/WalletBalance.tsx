@@ -9,6 +9,7 @@ import { useToast } from '../../hooks/useToast';
 import { Button } from '../ui/Button';
 import { Notice } from '../ui/Notice';
 import { QueryView } from '../ui/QueryView';
+import { Refusal } from '../ui/Refusal';
 import { BalancePanel } from './BalancePanel';
 import { OpenPayments } from './OpenPayments';
 import { PurchaseDialog } from './PurchaseDialog';
@@ -51,7 +52,7 @@ export function WalletBalance({
     <>
       <BalancePanel wallet={wallet} />
       {payment.isPending && <Notice tone="info" message={t('wallet.paying')} />}
-      {payment.error && <Notice message={payment.error.message} />}
+      <Refusal error={payment.error} cause={debtCents > 0} />
       <OpenPayments
         payments={wallet.openPayments}
         onRetry={

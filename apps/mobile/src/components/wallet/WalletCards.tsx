@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useCards, useChangeCard } from '../../hooks/useCards';
 import { useHasConnection } from '../../hooks/useHasConnection';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
-import { Notice } from '../ui/Notice';
 import { QueryView } from '../ui/QueryView';
+import { Refusal } from '../ui/Refusal';
 import { CardList } from './CardList';
 import { cardName } from './cardName';
 
@@ -29,7 +29,7 @@ export function WalletCards({ onAdd }: { onAdd: () => void }): ReactElement {
           />
         )}
       </QueryView>
-      {error && <Notice message={error.message} />}
+      <Refusal error={error} />
       {removing && (
         <ConfirmDialog
           visible

@@ -12,7 +12,12 @@ export function isOutage(error: unknown): boolean {
 
 /** For a purchase that failed. A plain "try again" could lead the rider to pay twice. */
 export function warnIfUnanswered(error: ApiError): never {
-  throw error.isUnanswered ? ApiError.unanswered(i18n.t('wallet.mayHavePaid')) : error;
+  if (!error.isUnanswered) throw error;
+  // Its own code keeps this warning on screen after the connection is back.
+  throw new ApiError(error.status, {
+    code: 'may_have_paid',
+    message: i18n.t('wallet.mayHavePaid'),
+  });
 }
 
 declare module '@tanstack/react-query' {

@@ -1,5 +1,5 @@
 import type { Position, Trip } from '@scooter/core/api';
-import type { ApiClient } from '@scooter/core/client';
+import type { ApiClient, ApiError } from '@scooter/core/client';
 import { useQueryClient } from '@tanstack/react-query';
 import {
   createContext,
@@ -34,10 +34,16 @@ export interface KeptFinish {
   helmetStored?: boolean;
 }
 
+export interface RefusedFinish {
+  tripId: string;
+  error: ApiError;
+  submittedAt: number;
+}
+
 export interface Finishes {
   kept: readonly KeptFinish[];
-  /** Why the server turned the last one down. */
-  refusal?: string;
+  /** The last one, if the server turned it down. */
+  refusal?: RefusedFinish;
   /** The last try met an outage of ours. */
   isHeldUp: boolean;
   forgetRefusal: () => void;
@@ -77,7 +83,7 @@ export function FinishProvider({ children }: ProviderProps): ReactElement {
     () => new DurableQueue<KeptFinish>('lampo.finishes', ({ tripId }) => tripId),
   );
   const kept = useSyncExternalStore(queue.subscribe, queue.getJobs);
-  const [refusal, setRefusal] = useState<string>();
+  const [refusal, setRefusal] = useState<RefusedFinish>();
   const [isHeldUp, setHeldUp] = useState(false);
 
   useEffect(() => {
@@ -93,7 +99,7 @@ export function FinishProvider({ children }: ProviderProps): ReactElement {
         setHeldUp(isOutage(error));
         if (!isFinalRefusal(error)) throw error;
         if (error.code === 'finish_outdated') await dropPhoto(tripId);
-        else if (error.status !== 404) setRefusal(error.message);
+        else if (error.status !== 404) setRefusal({ tripId, error, submittedAt: Date.now() });
         else if (Date.now() - Date.parse(photoTakenAt) < OTHER_RIDER_GRACE_MS) throw error;
         await queryClient.invalidateQueries({ queryKey: RIDE_KEY });
       }

@@ -4,6 +4,7 @@ import type { QueryClient } from '@tanstack/react-query';
 
 export type Ride = ResponseOf<'GET /me/ride'>;
 
+export const ME_KEY = ['me'];
 export const RIDE_KEY = ['ride'];
 export const TRIPS_KEY = ['trips'];
 export const WALLET_KEY = ['wallet'];

@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import type { ApiError } from '@scooter/core/client';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import {
   useForm,
   type Control,
@@ -11,6 +11,7 @@ import {
 } from 'react-hook-form';
 import type { ObjectSchema } from 'yup';
 import { toApiError } from '../../contexts/api/failures';
+import { useRefusal } from '../useRefusal';
 
 interface Options<Values extends FieldValues> {
   schema: ObjectSchema<Values>;
@@ -34,25 +35,27 @@ export function useApiForm<Values extends FieldValues>({
   defaultValues,
   send,
 }: Options<Values>): ApiForm<Values> {
-  const { control, handleSubmit, setError, clearErrors, subscribe, formState } = useForm<Values>({
+  const { control, handleSubmit, setError, subscribe, formState } = useForm<Values>({
     resolver: yupResolver(schema) as unknown as Resolver<Values>,
     defaultValues,
   });
   const { isSubmitting, isDirty, errors } = formState;
+  const [failure, setFailure] = useState<ApiError>();
+  const refusal = useRefusal(failure);
 
   // A refusal is about the values that were sent.
   useEffect(
     () =>
       subscribe({
         formState: { values: true },
-        callback: ({ type }) => type === 'change' && clearErrors('root'),
+        callback: ({ type }) => type === 'change' && setFailure(undefined),
       }),
-    [subscribe, clearErrors],
+    [subscribe],
   );
 
-  const showFailure = ({ fields, message }: ApiError): void => {
-    const wrong = Object.entries(fields).filter(([name]) => name in defaultValues);
-    if (wrong.length === 0) setError('root', { message });
+  const showFailure = (error: ApiError): void => {
+    const wrong = Object.entries(error.fields).filter(([name]) => name in defaultValues);
+    if (wrong.length === 0) setFailure(error);
     wrong.forEach(([name, reason], index) => {
       setError(name as Path<Values>, { message: reason }, { shouldFocus: index === 0 });
     });
@@ -66,11 +69,13 @@ export function useApiForm<Values extends FieldValues>({
     control,
     submit: () => {
       // The keyboard's own key still works while the button is busy.
-      if (!isSubmitting) void validateAndSend();
+      if (isSubmitting) return;
+      setFailure(undefined);
+      void validateAndSend();
     },
     isSubmitting,
     hasUnsavedChanges: isDirty && !isSubmitting,
-    hasWrongFields: Object.keys(errors).some((name) => name !== 'root'),
-    refusal: errors.root?.message,
+    hasWrongFields: Object.keys(errors).length > 0,
+    refusal: refusal?.message,
   };
 }

@@ -1,4 +1,5 @@
 import { faCalendarCheck } from '@fortawesome/free-solid-svg-icons/faCalendarCheck';
+import { faCircleQuestion } from '@fortawesome/free-solid-svg-icons/faCircleQuestion';
 import { faClockRotateLeft } from '@fortawesome/free-solid-svg-icons/faClockRotateLeft';
 import { faGift } from '@fortawesome/free-solid-svg-icons/faGift';
 import { faLocationDot } from '@fortawesome/free-solid-svg-icons/faLocationDot';
@@ -29,6 +30,7 @@ const DESTINATIONS = [
   { screen: 'RentalPoints', label: 'rentals.title', icon: faMotorcycle },
   { screen: 'Bookings', label: 'rentals.bookings', icon: faCalendarCheck },
   { screen: 'Profile', label: 'account.profile.title', icon: faUser },
+  { screen: 'Help', label: 'help.title', icon: faCircleQuestion },
 ] as const;
 
 /** Each destination takes the drawer's place, so that going back leads past it. */

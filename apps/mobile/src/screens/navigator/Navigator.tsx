@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { BRAND_NAME } from '@scooter/core';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
+import { navigationRef } from '../../contexts/navigation/navigationRef';
 import { useLanguageSync } from '../../hooks/useLanguageSync';
 import { useMe } from '../../hooks/useMe';
 import { useNavigationTheme } from '../../hooks/useNavigationTheme';
@@ -24,7 +25,7 @@ export function Navigator(): ReactElement {
   const theme = useNavigationTheme();
 
   return (
-    <NavigationContainer theme={theme} documentTitle={DOCUMENT_TITLE}>
+    <NavigationContainer ref={navigationRef} theme={theme} documentTitle={DOCUMENT_TITLE}>
       <StatusBar style="auto" />
       {token ? (
         <RiderStack />

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { RiderHelpScreen } from '../help/RiderHelpScreen';
 import { TripHistoryScreen } from '../history/TripHistoryScreen';
 import { MapScreen } from '../map/MapScreen';
 import { DisputeScreen } from '../ride/DisputeScreen';
@@ -17,6 +18,7 @@ export function rideScreens(): ReactElement {
         <Stack.Screen name="Receipt" component={ReceiptScreen} />
         <Stack.Screen name="FaultReport" component={FaultReportScreen} />
         <Stack.Screen name="Dispute" component={DisputeScreen} />
+        <Stack.Screen name="Help" component={RiderHelpScreen} />
       </Stack.Group>
     </>
   );

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { HelpScreen } from '../help/HelpScreen';
 import { CodeScreen } from '../signUp/CodeScreen';
 import { ContactScreen } from '../signUp/ContactScreen';
 import { WelcomeScreen } from '../signUp/WelcomeScreen';
@@ -11,6 +12,7 @@ export function signUpScreens(): ReactElement {
       <Stack.Screen name="Welcome" component={WelcomeScreen} />
       <Stack.Screen name="SignUpContact" component={ContactScreen} />
       <Stack.Screen name="SignUpCode" component={CodeScreen} />
+      <Stack.Screen name="Help" component={HelpScreen} />
     </Stack.Group>
   );
 }

@@ -8,7 +8,7 @@ import { ForfeitWarnings } from '../../components/account/ForfeitWarnings';
 import { Button } from '../../components/ui/Button';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { ListRow } from '../../components/ui/ListRow';
-import { Notice } from '../../components/ui/Notice';
+import { Refusal } from '../../components/ui/Refusal';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { useAllWallets, useDeleteAccount } from '../../hooks/useAccountDeletion';
@@ -31,7 +31,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
 
   const footer = (
     <>
-      {deletion.error && <Notice message={deletion.error.message} />}
+      <Refusal error={deletion.error} />
       <Button
         variant="danger"
         label={t('account.deletion.action')}

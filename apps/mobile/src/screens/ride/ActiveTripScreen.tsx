@@ -8,16 +8,15 @@ import { MapLayout } from '../../components/map/MapLayout';
 import { awayFromVehicle } from '../../components/ride/awayFromVehicle';
 import { ParkingBadge } from '../../components/ride/ParkingBadge';
 import { PauseSwitch } from '../../components/ride/PauseSwitch';
-import { RideFailure } from '../../components/ride/RideFailure';
 import { RideMap } from '../../components/ride/RideMap';
 import { Slider } from '../../components/ride/Slider';
 import { TopCaseButton } from '../../components/ride/TopCaseButton';
+import { TripFailure } from '../../components/ride/TripFailure';
 import { TripNotices } from '../../components/ride/TripNotices';
 import { TripPanel } from '../../components/ride/TripPanel';
 import { TripToolbar } from '../../components/ride/TripToolbar';
 import { ButtonRow } from '../../components/ui/ButtonRow';
 import { DoubleTapShield } from '../../components/ui/DoubleTapShield';
-import { Notice } from '../../components/ui/Notice';
 import { Fact } from '../../components/vehicle/Fact';
 import { useVehicleFollowingRider } from '../../hooks/sandbox/useSimulatedVehicle';
 import { useAppConfig } from '../../hooks/useAppConfig';
@@ -52,7 +51,7 @@ export function ActiveTripScreen({
   const command = useVehicleCommand(trip.id);
   const park = usePark(trip);
   const topCase = useTopCase(trip.id);
-  const { refusal, forgetRefusal } = useFinishes();
+  const { forgetRefusal } = useFinishes();
   useVehicleFollowingRider(trip, position);
 
   const isPaused = trip.state === 'paused';
@@ -98,8 +97,7 @@ export function ActiveTripScreen({
       }
       bottom={
         <Dock action={slider}>
-          <RideFailure actions={[park, command, topCase]} />
-          {refusal !== undefined && <Notice message={refusal} />}
+          <TripFailure actions={[park, command, topCase]} {...parking} />
           <TripNotices {...parking} />
           {awayM ? (
             <Fact

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { FormField } from '../../components/forms/FormField';
 import { LeaveGuard } from '../../components/forms/LeaveGuard';
 import { SubmitButton } from '../../components/forms/SubmitButton';
+import { RidePage } from '../../components/ride/RidePage';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { Screen } from '../../components/ui/Screen';
 import { disputeSchema, MAX_REPORT_LENGTH } from '../../hooks/forms/reportSchemas';
 import { useApiForm } from '../../hooks/forms/useApiForm';
 import { useDispute } from '../../hooks/useTrips';
@@ -15,7 +15,8 @@ import type { ScreenProps } from '../../types/navigation';
 /** The rider's word that a receipt is wrong. */
 export function DisputeScreen({ route, navigation }: ScreenProps<'Dispute'>): ReactElement {
   const { t } = useTranslation();
-  const dispute = useDispute(route.params.tripId);
+  const { tripId } = route.params;
+  const dispute = useDispute(tripId);
   const form = useApiForm({
     schema: disputeSchema(t),
     defaultValues: { reason: '' },
@@ -26,17 +27,22 @@ export function DisputeScreen({ route, navigation }: ScreenProps<'Dispute'>): Re
 
   if (dispute.isSuccess) {
     return (
-      <Screen title={title} footer={<Button label={t('receipt.report.back')} onPress={close} />}>
+      <RidePage
+        tripId={tripId}
+        title={title}
+        footer={<Button label={t('receipt.report.back')} onPress={close} />}
+      >
         <EmptyState
           icon={faCircleCheck}
           title={t('receipt.report.thanks')}
           message={t('receipt.report.dispute.sent')}
         />
-      </Screen>
+      </RidePage>
     );
   }
   return (
-    <Screen
+    <RidePage
+      tripId={tripId}
       title={title}
       onClose={close}
       footer={<SubmitButton label={t('receipt.report.send')} form={form} />}
@@ -49,6 +55,6 @@ export function DisputeScreen({ route, navigation }: ScreenProps<'Dispute'>): Re
         maxLength={MAX_REPORT_LENGTH}
       />
       <LeaveGuard when={form.hasUnsavedChanges} />
-    </Screen>
+    </RidePage>
   );
 }

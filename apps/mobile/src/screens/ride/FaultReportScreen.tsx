@@ -6,8 +6,8 @@ import { FaultPhoto } from '../../components/fault/FaultPhoto';
 import { FormField } from '../../components/forms/FormField';
 import { LeaveGuard } from '../../components/forms/LeaveGuard';
 import { SubmitButton } from '../../components/forms/SubmitButton';
+import { RidePage } from '../../components/ride/RidePage';
 import { Button } from '../../components/ui/Button';
-import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { faultSchema, MAX_REPORT_LENGTH } from '../../hooks/forms/reportSchemas';
 import { useApiForm } from '../../hooks/forms/useApiForm';
@@ -28,6 +28,7 @@ const WAY_ON = {
 export function FaultReportScreen({ route, navigation }: ScreenProps<'FaultReport'>): ReactElement {
   const subject = route.params;
   const { from, vehicleType } = subject;
+  const tripId = from === 'reservation' ? undefined : subject.id;
   const { t } = useTranslation();
   const { data: report, mutateAsync: send } = useReportFault(subject);
   const { waitingIds } = usePhotoQueue();
@@ -43,18 +44,23 @@ export function FaultReportScreen({ route, navigation }: ScreenProps<'FaultRepor
   if (report) {
     const goOn = cancelsRide(subject) ? () => navigation.popTo('Map') : close;
     return (
-      <Screen title={title} footer={<Button label={t(WAY_ON[from])} onPress={goOn} />}>
+      <RidePage
+        tripId={tripId}
+        title={title}
+        footer={<Button label={t(WAY_ON[from])} onPress={goOn} />}
+      >
         <FaultOutcome
           report={report}
           from={from}
           wasFree={liveTrip?.waiver === 'fault'}
           isPhotoQueued={waitingIds.includes(report.id)}
         />
-      </Screen>
+      </RidePage>
     );
   }
   return (
-    <Screen
+    <RidePage
+      tripId={tripId}
       title={title}
       onClose={close}
       footer={<SubmitButton label={t('receipt.report.send')} form={form} />}
@@ -70,6 +76,6 @@ export function FaultReportScreen({ route, navigation }: ScreenProps<'FaultRepor
       />
       <FaultPhoto control={form.control} />
       <LeaveGuard when={form.hasUnsavedChanges} />
-    </Screen>
+    </RidePage>
   );
 }

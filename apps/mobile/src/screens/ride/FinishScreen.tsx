@@ -6,28 +6,28 @@ import { PhotoCapture } from '../../components/camera/PhotoCapture';
 import { awayFromVehicle } from '../../components/ride/awayFromVehicle';
 import { FarResumeDialog } from '../../components/ride/FarResumeDialog';
 import { Meter } from '../../components/ride/Meter';
-import { RideFailure } from '../../components/ride/RideFailure';
+import { RidePage } from '../../components/ride/RidePage';
 import { TopCaseButton } from '../../components/ride/TopCaseButton';
+import { TripFailure } from '../../components/ride/TripFailure';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
 import { Checkbox } from '../../components/ui/Checkbox';
-import { Notice } from '../../components/ui/Notice';
 import { Panel } from '../../components/ui/Panel';
-import { Screen } from '../../components/ui/Screen';
 import { space } from '../../contexts/theme/tokens';
 import { useVehicleFollowingRider } from '../../hooks/sandbox/useSimulatedVehicle';
-import { useFinishes } from '../../hooks/useFinishes';
 import { useFinishTrip } from '../../hooks/useFinishTrip';
 import { useHasConnection } from '../../hooks/useHasConnection';
+import { useParkingIndex } from '../../hooks/useParking';
 import { usePosition } from '../../hooks/usePosition';
 import { useTopCase, useVehicleCommand } from '../../hooks/useTripActions';
+import { useZones } from '../../hooks/useZones';
 
 /** The shutter needs no connection: the spot has been checked, and the photo stops the meter. */
 export function FinishScreen({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
   const hasConnection = useHasConnection();
   const { position } = usePosition();
-  const { refusal } = useFinishes();
+  const index = useParkingIndex(useZones(trip.cityId));
   const finish = useFinishTrip(trip);
   const command = useVehicleCommand(trip.id);
   const topCase = useTopCase(trip.id);
@@ -45,13 +45,12 @@ export function FinishScreen({ trip }: { trip: Trip }): ReactElement {
   }
 
   return (
-    <Screen title={t('ride.finish.title')} scroll={false}>
+    <RidePage title={t('ride.finish.title')} scroll={false}>
       <View style={styles.status}>
         <Panel style={styles.meter}>
           <Meter trip={trip} compact />
         </Panel>
-        <RideFailure actions={[command, topCase]} />
-        {refusal !== undefined && <Notice message={refusal} />}
+        <TripFailure actions={[command, topCase]} index={index} trip={trip} phone={position} />
       </View>
       <PhotoCapture
         frame="vehicle"
@@ -87,7 +86,7 @@ export function FinishScreen({ trip }: { trip: Trip }): ReactElement {
       {isAskingToResume && away && (
         <FarResumeDialog away={away} onConfirm={resume} onCancel={() => setAskingToResume(false)} />
       )}
-    </Screen>
+    </RidePage>
   );
 }
 

@@ -4,10 +4,10 @@ import type { Trip } from '@scooter/core/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Meter } from '../../components/ride/Meter';
+import { RidePage } from '../../components/ride/RidePage';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { Panel } from '../../components/ui/Panel';
-import { Screen } from '../../components/ui/Screen';
 import { useFinishes } from '../../hooks/useFinishes';
 import { useFormat } from '../../hooks/useFormat';
 import { useHasConnection } from '../../hooks/useHasConnection';
@@ -28,10 +28,7 @@ export function LockingScreen({ trip, photoTakenAt }: LockingScreenProps): React
   const stage = hasConnection ? stageOnline : 'kept';
 
   return (
-    <Screen
-      title={t('ride.finish.stopped')}
-      footer={support && <Button variant="quiet" {...support} />}
-    >
+    <RidePage title={t('ride.finish.stopped')} footer={<Button variant="quiet" {...support} />}>
       <Panel>
         <Meter trip={trip} stoppedAt={photoTakenAt} />
       </Panel>
@@ -40,6 +37,6 @@ export function LockingScreen({ trip, photoTakenAt }: LockingScreenProps): React
         title={t(`ride.finish.${stage}Title`, { time })}
         message={t(`ride.finish.${stage}`, { time })}
       />
-    </Screen>
+    </RidePage>
   );
 }

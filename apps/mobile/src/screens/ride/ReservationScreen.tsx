@@ -46,6 +46,7 @@ export function ReservationScreen({
   const styleUrl = useAppConfig().data?.mapStyleUrl;
   const route = useWalkingRoute(reservation, position);
   const startBlock = useStartBlock(vehicle);
+  const isAway = startBlock !== undefined;
   const begin = useBeginTrip(id);
   const horn = useHorn(id);
   const cancel = useCancelReservation(id, onCancelled);
@@ -75,7 +76,10 @@ export function ReservationScreen({
       }
       bottom={
         <Dock action={slider}>
-          <RideFailure actions={[begin, cancel, horn]} />
+          <RideFailure
+            actions={[begin, cancel, horn]}
+            causes={{ too_far_from_vehicle: isAway, position_imprecise: isAway }}
+          />
           {position && <Walk route={route} straightM={distanceM(position, vehicle)} />}
           {status === 'denied' && (
             <SettingsOpener permission="location" onRetry={retry}>

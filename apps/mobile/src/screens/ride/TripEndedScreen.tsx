@@ -12,12 +12,11 @@ import { ReceiptPanel } from '../../components/receipt/ReceiptPanel';
 import { Timeline } from '../../components/receipt/Timeline';
 import { CalledOff } from '../../components/ride/CalledOff';
 import { Outcome } from '../../components/ride/Outcome';
+import { RidePage } from '../../components/ride/RidePage';
 import { Button } from '../../components/ui/Button';
 import { ListRow } from '../../components/ui/ListRow';
 import { QueryView } from '../../components/ui/QueryView';
-import { Screen } from '../../components/ui/Screen';
 import { usePhotoQueue } from '../../hooks/usePhotoQueue';
-import { useSupport } from '../../hooks/useSupport';
 import { useTrip } from '../../hooks/useTrips';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -29,7 +28,6 @@ interface TripEndedScreenProps {
 /** How a trip ended. It closes the ride's modal, and opens from the history too. */
 export function TripEndedScreen({ tripId, onDone }: TripEndedScreenProps): ReactElement {
   const { t } = useTranslation();
-  const support = useSupport();
   const query = useTrip(tripId);
   const { data: trip, refetch } = query;
   // The wallet may have settled this fare in the meantime.
@@ -39,25 +37,27 @@ export function TripEndedScreen({ tripId, onDone }: TripEndedScreenProps): React
     const { endReason } = trip;
     const vehicle = { type: trip.vehicleType, plate: trip.plate };
     if (endReason === 'fault' || endReason === 'withdrawn')
-      return <CalledOff vehicle={vehicle} reason={endReason} onDone={onDone} />;
+      return <CalledOff tripId={tripId} vehicle={vehicle} reason={endReason} onDone={onDone} />;
     const cause = endReason === 'no_unlock' ? 'noUnlock' : 'lapsed';
     return (
       <Outcome
+        tripId={tripId}
         vehicle={vehicle}
         title={t(`ride.start.${cause}Title`)}
         message={t(`ride.start.${cause}`)}
-        action={cause === 'noUnlock' ? support : undefined}
+        offersSupport={cause === 'noUnlock'}
         onDone={onDone}
       />
     );
   }
   return (
-    <Screen
+    <RidePage
+      tripId={tripId}
       title={t('receipt.title')}
       footer={<Button label={t('common.done')} onPress={onDone} />}
     >
       <QueryView query={query}>{(ended) => <ReceiptBody trip={ended} />}</QueryView>
-    </Screen>
+    </RidePage>
   );
 }
 

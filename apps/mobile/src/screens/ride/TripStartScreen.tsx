@@ -7,12 +7,12 @@ import { ReportFaultButton } from '../../components/fault/ReportFaultButton';
 import { Checklist } from '../../components/ride/Checklist';
 import { PriceChange } from '../../components/ride/PriceChange';
 import { RideFailure } from '../../components/ride/RideFailure';
+import { RidePage } from '../../components/ride/RidePage';
 import { TopCaseButton } from '../../components/ride/TopCaseButton';
 import { Button } from '../../components/ui/Button';
 import { ButtonRow } from '../../components/ui/ButtonRow';
 import { Panel } from '../../components/ui/Panel';
 import { Readout } from '../../components/ui/Readout';
-import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { VehicleDrawing } from '../../components/ui/VehicleDrawing';
 import { Battery } from '../../components/vehicle/Battery';
@@ -68,7 +68,7 @@ export function TripStartScreen({ trip, onReportFault }: TripStartScreenProps): 
   );
 
   return (
-    <Screen title={t('ride.start.title')} footer={footer}>
+    <RidePage title={t('ride.start.title')} footer={footer}>
       {trip.reservedTariff && <PriceChange from={trip.reservedTariff} currency={trip.currency} />}
       <Panel style={styles.panel}>
         <Price tariff={trip.tariff} currency={trip.currency} />
@@ -85,7 +85,7 @@ export function TripStartScreen({ trip, onReportFault }: TripStartScreenProps): 
         <ReportFaultButton disabled={command.isPending} onPress={onReportFault} />
       </ButtonRow>
       <Checklist type={trip.vehicleType} />
-    </Screen>
+    </RidePage>
   );
 }
 

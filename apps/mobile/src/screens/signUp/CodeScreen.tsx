@@ -7,7 +7,7 @@ import { StepMeter } from '../../components/account/StepMeter';
 import { FormField } from '../../components/forms/FormField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Button } from '../../components/ui/Button';
-import { Notice } from '../../components/ui/Notice';
+import { Refusal } from '../../components/ui/Refusal';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
 import { fonts, space, typeScale } from '../../contexts/theme/tokens';
@@ -58,7 +58,7 @@ export function CodeScreen({ navigation, route }: ScreenProps<'SignUpCode'>): Re
         onSubmitEditing={form.submit}
         style={styles.code}
       />
-      {resend.error && <Notice message={resend.error.message} />}
+      <Refusal error={resend.error} />
       <Button
         variant="quiet"
         label={t('signUp.code.resend')}

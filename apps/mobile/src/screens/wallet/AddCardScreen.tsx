@@ -11,6 +11,7 @@ import { Text } from '../../components/ui/Text';
 import { Fact } from '../../components/vehicle/Fact';
 import { CardDrawing } from '../../components/wallet/CardDrawing';
 import { useAddCard } from '../../hooks/useCards';
+import { useRefusal } from '../../hooks/useRefusal';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -18,6 +19,7 @@ export function AddCardScreen({ navigation, route }: ScreenProps<'AddCard'>): Re
   const { t } = useTranslation();
   const toast = useToast();
   const { mutate, isPending, error } = useAddCard();
+  const refusal = useRefusal(error)?.message;
   const isOnboarding = route.params?.onboarding === true;
   const leave = (): void => navigation.goBack();
 
@@ -38,7 +40,7 @@ export function AddCardScreen({ navigation, route }: ScreenProps<'AddCard'>): Re
         <>
           <SubmitButton
             label={t('wallet.addCard.action')}
-            form={{ submit, isSubmitting: isPending, refusal: error?.message }}
+            form={{ submit, isSubmitting: isPending, refusal }}
           />
           {isOnboarding && <Button variant="quiet" label={t('common.later')} onPress={leave} />}
         </>

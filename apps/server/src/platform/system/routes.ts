@@ -2,11 +2,10 @@ import { sql } from 'drizzle-orm';
 import type { Platform } from '../platform';
 import { refuse } from '../refusal';
 import { openApiDocument } from './openapi';
+import { addSupportRoutes, supportOf } from './support';
 
-export function addSystemRoutes(
-  { http, db, config, readiness }: Platform,
-  simulated: boolean,
-): void {
+export function addSystemRoutes(platform: Platform, simulated: boolean): void {
+  const { http, db, config, readiness } = platform;
   let openApiJson: string | undefined;
 
   http.route('GET /health', async () => {
@@ -18,10 +17,15 @@ export function addSystemRoutes(
     'GET /openapi.json',
     () => (openApiJson ??= JSON.stringify(openApiDocument(config.publicUrl))),
   );
-  http.route('GET /app-config', () => ({
-    stripePublishableKey: config.stripe.publishableKey,
-    mapStyleUrl: config.mapStyleUrl,
-    supportUrl: `mailto:${config.supportEmail}`,
-    simulated,
-  }));
+  http.route('GET /app-config', async () => {
+    const support = await supportOf(platform);
+    return {
+      stripePublishableKey: config.stripe.publishableKey,
+      mapStyleUrl: config.mapStyleUrl,
+      supportUrl: `mailto:${support.email}`,
+      support,
+      simulated,
+    };
+  });
+  addSupportRoutes(platform);
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { appConfig } from '../schemas/system';
+import { appConfig, supportContacts } from '../schemas/system';
 import type { EndpointTable } from '../endpoint';
 
 export const systemEndpoints = {
@@ -13,5 +13,16 @@ export const systemEndpoints = {
     access: 'public',
     summary: 'Public settings for the apps',
     response: appConfig,
+  },
+  'GET /ops/support': {
+    access: 'agent',
+    summary: 'The contacts and the insurer’s details that riders see under Help',
+    response: supportContacts.extend({ defaultEmail: z.string() }),
+  },
+  'PUT /ops/support': {
+    access: 'admin',
+    summary: 'Set those contacts and details',
+    body: supportContacts,
+    response: supportContacts,
   },
 } as const satisfies EndpointTable;

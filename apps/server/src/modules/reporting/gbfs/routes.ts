@@ -1,6 +1,6 @@
 import type { City } from '@scooter/core/api';
 import { LRUCache } from 'lru-cache';
-import { refuse, type Platform } from '../../../platform';
+import { refuse, supportOf, type Platform } from '../../../platform';
 import { preparePerZonesVersion, type Cities } from '../../cities';
 import type { Fleet } from '../../fleet';
 import { envelope, envelopeBytes } from './envelope';
@@ -33,7 +33,7 @@ export function addGbfsRoutes(platform: Platform, cities: Cities, fleet: Fleet):
       case 'gbfs.json':
         return file(discovery(city, config));
       case 'system_information.json':
-        return file(systemInformation(city, config));
+        return file(systemInformation(city, config, (await supportOf(platform)).email));
       case 'vehicle_types.json':
         return file(vehicleTypes(city, fleet));
       case 'system_pricing_plans.json':

@@ -25,14 +25,14 @@ export function discovery(city: City, config: Config): object {
   return { feeds: FEED_NAMES.map((name) => ({ name, url: feedUrl(city, name, config) })) };
 }
 
-export function systemInformation(city: City, config: Config): object {
+export function systemInformation(city: City, config: Config, supportEmail: string): object {
   return {
     system_id: city.id,
     languages: [FEED_LANGUAGE],
     name: localised(`${BRAND} ${city.name}`),
     operator: localised(BRAND),
     opening_hours: '24/7',
-    email: config.supportEmail,
+    email: supportEmail,
     feed_contact_email: config.supportEmail,
     manifest_url: `${config.publicUrl}/gbfs/manifest.json`,
     timezone: city.timeZone,

@@ -1,0 +1,42 @@
+import type { SupportContacts } from '@scooter/core/api';
+import type { Db } from '../database/types';
+import type { Platform } from '../platform';
+import { supportContacts } from '../tables';
+
+const UNSET: SupportContacts = {
+  email: null,
+  phone: null,
+  insurerName: null,
+  insurerPolicy: null,
+  insurerPhone: null,
+};
+
+async function storedContacts({ db }: Platform): Promise<SupportContacts> {
+  const [stored = UNSET] = await db.select().from(supportContacts);
+  return stored;
+}
+
+/** What staff have set, with the `SUPPORT_EMAIL` setting where they have set no address. */
+export async function supportOf(platform: Platform): Promise<SupportContacts & { email: string }> {
+  const stored = await storedContacts(platform);
+  return { ...stored, email: stored.email ?? platform.config.supportEmail };
+}
+
+export async function setSupportContacts(db: Db, contacts: SupportContacts): Promise<void> {
+  await db
+    .insert(supportContacts)
+    .values(contacts)
+    .onConflictDoUpdate({ target: supportContacts.id, set: contacts });
+}
+
+export function addSupportRoutes(platform: Platform): void {
+  const { http, db, config } = platform;
+  http.route('GET /ops/support', async () => ({
+    ...(await storedContacts(platform)),
+    defaultEmail: config.supportEmail,
+  }));
+  http.route('PUT /ops/support', async ({ body }) => {
+    await setSupportContacts(db, body);
+    return body;
+  });
+}
