@@ -10,6 +10,7 @@ export interface SandboxFlags {
 }
 
 export async function runSandbox({ port, host, data, city = [] }: SandboxFlags): Promise<void> {
+  const { MAP_STYLE_URL, TELTONIKA_PORT = '0' } = process.env;
   const dataDir = resolve(data);
   console.log(`Starting the sandbox, with its data in ${dataDir}`);
   const { url, secret, close } = await startSandbox({
@@ -17,7 +18,7 @@ export async function runSandbox({ port, host, data, city = [] }: SandboxFlags):
     host,
     dataDir,
     cityFolders: city,
-    settings: { MAP_STYLE_URL: process.env.MAP_STYLE_URL },
+    settings: { MAP_STYLE_URL, TELTONIKA_PORT },
     report: console.log,
   });
   closeOnSignal(close);

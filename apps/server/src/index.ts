@@ -7,7 +7,7 @@ export {
   type NewCity,
   type ZoneFile,
 } from './modules/cities';
-export type { LiveVehicle, Placement, VehicleRow } from './modules/fleet';
+export { VEHICLE_TOPIC, type LiveVehicle, type Placement, type VehicleRow } from './modules/fleet';
 export { lockRider, readContact, updateRider } from './modules/identity';
 export {
   allPacks,

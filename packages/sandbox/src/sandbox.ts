@@ -78,7 +78,7 @@ async function assemble(
   const clock = new SandboxClock(dataDir, options.frozenAt);
   const vehicleTimeoutMs = Number(options.settings?.VEHICLE_TIMEOUT_MS ?? 20_000);
   const standIns = await startStandIns(
-    { dataDir, clock, demo, cityFolders, vehicleTimeoutMs, report },
+    { dataDir, host, clock, demo, cityFolders, vehicleTimeoutMs, report },
     closers,
   );
   const parts: StandIn[] = Object.values(standIns);

@@ -5,6 +5,8 @@ import type { SandboxClock } from './clock';
 export interface StandInOptions {
   /** The sandbox's data folder. A stand-in keeps what must outlive a run in its own file there. */
   dataDir: string;
+  /** The address that the sandbox listens on. */
+  host: string;
   clock: SandboxClock;
   /** False in tests that make their own cities. */
   demo: boolean;

@@ -10,6 +10,9 @@ export type Fault = (typeof FAULTS)[number];
 
 export const obeysAtOnce = (fault: Fault): boolean => !['deaf', 'silent', 'late'].includes(fault);
 
+/** Which signals of the lock are wired the wrong way round. */
+export const INVERSIONS = ['none', 'command', 'report', 'both'] as const;
+
 /** The truth about a vehicle, whatever it reports. */
 export interface Condition {
   lat: number;
@@ -28,6 +31,9 @@ export interface Condition {
   street: boolean;
   /** It sends only the fields that every firmware has: no odometer, and 0,0 for no fix. */
   basicReports: boolean;
+  inverted: (typeof INVERSIONS)[number];
+  /** Its box or modem runs on its own battery. */
+  unplugged: boolean;
   seq: number;
 }
 
@@ -41,6 +47,8 @@ export const NEW_CONDITION: Omit<Condition, 'lat' | 'lng' | 'batteryPct'> = {
   clockSkewSeconds: 0,
   street: false,
   basicReports: false,
+  inverted: 'none',
+  unplugged: false,
   seq: 0,
 };
 
@@ -49,4 +57,7 @@ export interface Adjustment extends Partial<
 > {
   /** For one report, while the vehicle stays where it is. */
   falseFix?: LatLng;
+  /** The move is a stranger's, and the vehicle feels it. */
+  towed?: boolean;
+  crashed?: boolean;
 }

@@ -22,13 +22,12 @@ export class Deliveries {
     private readonly simulator: Simulator,
     private readonly fleet: Server['fleet'],
   ) {
-    simulator.on('reported', (id, report) => {
-      this.awaitedSeqs.set(id, report.seq);
-      if (report.ack) this.answerCount += 1;
-    });
+    simulator.on('reported', (id, { seq }) => this.awaitedSeqs.set(id, seq));
+    simulator.on('answered', () => (this.answerCount += 1));
+    // A box's records carry no count of their own, and the gateway acknowledges what it has passed on.
+    simulator.on('boxRested', (id) => this.arrive(id));
     fleet.onReport(({ id }, { seq }) => {
-      if (this.awaitedSeqs.get(id) === seq) this.awaitedSeqs.delete(id);
-      if (this.awaitedSeqs.size === 0) this.events.emit('delivered');
+      if (this.awaitedSeqs.get(id) === seq && !simulator.hasBox(id)) this.arrive(id);
     });
   }
 
@@ -61,6 +60,11 @@ export class Deliveries {
       await this.connected();
       await this.simulator.reportAgain([...this.awaitedSeqs.keys()]);
     }
+  }
+
+  private arrive(id: string): void {
+    this.awaitedSeqs.delete(id);
+    if (this.awaitedSeqs.size === 0) this.events.emit('delivered');
   }
 
   private async allArrive(): Promise<boolean> {

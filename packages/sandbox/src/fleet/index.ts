@@ -1,19 +1,21 @@
 import { join } from 'node:path';
 import { CONFIRMING_FIXES } from '@scooter/core';
 import { lat, lng } from '@scooter/core/api';
-import { found, type LiveVehicle, type Placement, type Server } from '@scooter/server';
+import { found, VEHICLE_TOPIC, type LiveVehicle, type Placement } from '@scooter/server';
 import { z } from 'zod';
 import type { Host, StandIn, StandInOptions } from '../stand-in';
 import { type Broker, startBroker } from './broker';
-import { type Adjustment, FAULTS, obeysAtOnce } from './condition';
+import { type Adjustment, FAULTS, INVERSIONS, obeysAtOnce } from './condition';
 import { Deliveries } from './deliveries';
 import { FleetMemory } from './memory';
 import { Simulator } from './simulator';
+import { makeOf } from './teltonika/imei';
 import type { SimulatedVehicle } from './vehicle';
 
 /** A late vehicle misses the server's first wait, and answers within the second. */
 export const LATENESS = 1.25;
 const MAX_CLOCK_SKEW_SECONDS = 86_400;
+const LOOPBACK_FOR: Partial<Record<string, string>> = { '0.0.0.0': '127.0.0.1', '::': '::1' };
 
 const adjustment = z
   .object({
@@ -27,11 +29,16 @@ const adjustment = z
     clockSkewSeconds: z.number().min(-MAX_CLOCK_SKEW_SECONDS).max(MAX_CLOCK_SKEW_SECONDS),
     street: z.boolean(),
     basicReports: z.boolean(),
+    inverted: z.enum(INVERSIONS),
+    towed: z.boolean(),
+    crashed: z.boolean(),
+    unplugged: z.boolean(),
   })
   .partial();
 
 export async function startFleet({
   dataDir,
+  host,
   clock,
   vehicleTimeoutMs,
 }: StandInOptions): Promise<SandboxFleet> {
@@ -42,10 +49,10 @@ export async function startFleet({
     nowMs: () => clock.now().getTime(),
     lateMs: vehicleTimeoutMs * LATENESS,
   });
-  return new SandboxFleet(broker, simulator, memory);
+  return new SandboxFleet(broker, simulator, memory, host);
 }
 
-/** A broker, and a simulated twin for every vehicle that the server knows. */
+/** A broker, and a simulated twin for every vehicle that the server knows and that has no real box. */
 export class SandboxFleet implements StandIn {
   readonly settings: StandIn['settings'];
   private deliveries: Deliveries | undefined;
@@ -54,20 +61,35 @@ export class SandboxFleet implements StandIn {
     readonly broker: Broker,
     readonly simulator: Simulator,
     private readonly memory: FleetMemory,
+    private readonly address: string,
   ) {
-    this.settings = { MQTT_URL: broker.operatorUrl };
+    this.settings = {
+      MQTT_URL: broker.operatorUrl,
+      TELTONIKA_PORT: '0',
+      TELTONIKA_HOST: address,
+      // Whoever can reach the sandbox may bring a box.
+      TELTONIKA_NETWORKS: '0.0.0.0/0,::/0',
+    };
     simulator.on('changed', (vehicle) => memory.keep(vehicle));
   }
 
   attach(host: Host): void {
-    const { fleet } = host.server;
+    const { fleet, platform } = host.server;
     const deliveries = new Deliveries(this.broker, this.simulator, fleet);
     this.deliveries = deliveries;
-    for (const vehicle of fleet.all()) this.addTwin(vehicle);
+    const port = found(fleet.channels.boxes.port);
+    this.simulator.gateways.push({ host: LOOPBACK_FOR[this.address] ?? this.address, port });
+    host.route('GET /sandbox/teltonika', z.object({}), () => ({ port }));
+
+    for (const vehicle of fleet.all()) this.follow(vehicle);
+    platform.changes.subscribe(VEHICLE_TOPIC, (ids) => {
+      for (const vehicle of ids?.flatMap((id) => fleet.get(id) ?? []) ?? fleet.all())
+        this.follow(vehicle);
+    });
 
     fleet.importer.listeners.push(async (placements) => {
       await deliveries.connected();
-      await this.simulator.inBursts(placements, (placement) => this.place(fleet, placement));
+      await this.simulator.inBursts(placements, (placement) => this.place(placement));
       await deliveries.settle();
     });
 
@@ -104,24 +126,14 @@ export class SandboxFleet implements StandIn {
     await this.broker.close();
   }
 
-  private addTwin({
-    id,
-    fullRangeKm,
-    lat,
-    lng,
-    batteryPct,
-    report,
-  }: LiveVehicle): SimulatedVehicle {
-    const locked = report?.locked ?? true;
-    return this.simulator.add({
-      id,
-      fullRangeKm,
-      lat,
-      lng,
-      batteryPct,
-      locked,
-      ...this.memory.recall(id),
-    });
+  /** Gives the vehicle a twin with the box that it has now, or none if it is retired or real. */
+  private follow(vehicle: LiveVehicle): void {
+    const { id, imei, fullRangeKm, lat, lng, batteryPct, report } = vehicle;
+    if (vehicle.retiredAt || (imei && !makeOf(imei))) return this.simulator.remove(id);
+    const seed = { id, fullRangeKm, lat, lng, batteryPct, locked: report?.locked ?? true };
+    const twin =
+      this.simulator.get(id) ?? this.simulator.add({ ...seed, ...this.memory.recall(id) });
+    this.simulator.fit(twin, imei);
   }
 
   /**
@@ -134,9 +146,9 @@ export class SandboxFleet implements StandIn {
   }
 
   /** Here a crew has really put each vehicle where the imported file says. */
-  private place(fleet: Server['fleet'], { id, lat, lng, batteryPct }: Placement): void {
+  private place({ id, lat, lng, batteryPct }: Placement): void {
     const twin = this.simulator.get(id);
-    if (twin) this.simulator.adjust(twin, { lat, lng, batteryPct });
-    else this.simulator.report(this.addTwin(found(fleet.get(id))));
+    if (twin?.lastReportAtMs === -Infinity) this.simulator.report(twin);
+    else if (twin) this.simulator.adjust(twin, { lat, lng, batteryPct });
   }
 }

@@ -1,4 +1,3 @@
-import { createHash } from 'node:crypto';
 import { offsetByM } from '@scooter/core';
 import type { LatLng } from '@scooter/core/api';
 import { type Random, seededRandom } from '../seeded-random';
@@ -46,9 +45,7 @@ export class StreetNoise {
     seed: number | string,
     readonly levels: StreetLevels,
   ) {
-    // Neighbouring seeds would otherwise begin alike.
-    const hash = createHash('sha256').update(String(seed)).digest();
-    this.random = seededRandom(1 + (hash.readUInt32BE() >>> 2));
+    this.random = seededRandom(String(seed));
   }
 
   /** What the receiver makes of the true place. */

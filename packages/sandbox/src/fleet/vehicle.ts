@@ -13,7 +13,7 @@ const BEST_ACCURACY_M = 5;
 const HIDES_MOVES: Fault[] = ['silent', 'no_fix', 'frozen_fix'];
 
 /** What one report says beside, or in place of, the vehicle's condition. */
-interface Extras extends Partial<Pick<ReportMessage, 'ack' | 'speedKmh'>> {
+interface Extras extends Partial<Pick<ReportMessage, 'ack' | 'speedKmh' | 'signals'>> {
   falseFix?: LatLng;
 }
 
@@ -49,6 +49,11 @@ export class SimulatedVehicle {
     return this.nowMs() + skewMs + (this.noise?.clockErrorMs ?? 0);
   }
 
+  /** Whether it believes itself locked. */
+  get sensedLock(): boolean {
+    return this.condition.locked !== this.inverts('report');
+  }
+
   distanceToM({ lat = this.condition.lat, lng = this.condition.lng }: Adjustment): number {
     return distanceM(this.condition, { lat, lng });
   }
@@ -66,6 +71,8 @@ export class SimulatedVehicle {
     condition.locked = adjustment.locked ?? condition.locked;
     condition.clockSkewSeconds = adjustment.clockSkewSeconds ?? condition.clockSkewSeconds;
     condition.basicReports = adjustment.basicReports ?? condition.basicReports;
+    condition.inverted = adjustment.inverted ?? condition.inverted;
+    condition.unplugged = adjustment.unplugged ?? condition.unplugged;
     condition.street = adjustment.street ?? condition.street;
     if (!condition.street) this.noise = undefined;
     else if (!this.noise) this.enterStreet(this.id);
@@ -100,14 +107,19 @@ export class SimulatedVehicle {
       (nextFault !== fault && HIDES_MOVES.includes(fault)) || (street && !this.condition.street);
     const trueCount = movedM > 0 || hasRecovered ? CONFIRMING_FIXES : Number(!falseFix);
     for (let count = 0; count < trueCount; count++) reports.push(...this.reportNow());
+    const { towed: towing, crashed: crash, unplugged } = adjustment;
+    if (towing || crash || unplugged !== undefined)
+      reports.push(...this.reportNow({ signals: { towing, crash, unplugged } }));
     return falseFix ? [...reports, ...this.reportNow({ falseFix })] : reports;
   }
 
   obey({ id, action }: CommandMessage): ReportMessage['ack'] {
-    if (action === 'lock' && this.condition.speedKmh > MAX_LOCKING_SPEED_KMH) {
-      return { id, action, result: 'moving' };
+    if (action === 'lock' || action === 'unlock') {
+      const locks = (action === 'lock') !== this.inverts('command');
+      if (locks && this.condition.speedKmh > MAX_LOCKING_SPEED_KMH)
+        return { id, action, result: 'moving' };
+      this.condition.locked = locks;
     }
-    if (action === 'lock' || action === 'unlock') this.condition.locked = action === 'lock';
     if (action === 'open_top_case') this.condition.topCaseOpenings += 1;
     return { id, action, result: 'done' };
   }
@@ -123,6 +135,10 @@ export class SimulatedVehicle {
   reportNow(extras: Extras = {}): ReportMessage[] {
     this.noise?.endStall();
     return [...this.heldBack.splice(0), this.nextReport(extras)];
+  }
+
+  private inverts(signal: 'command' | 'report'): boolean {
+    return [signal, 'both'].includes(this.condition.inverted);
   }
 
   private roll(): void {
@@ -158,10 +174,11 @@ export class SimulatedVehicle {
     this.noise?.disturbClock();
     this.lastReportAtMs = this.nowMs();
     this.condition.seq += 1;
-    const { seq, batteryPct, locked, speedKmh, odometerM, basicReports } = this.condition;
+    const { seq, batteryPct, speedKmh, odometerM, basicReports, unplugged } = this.condition;
     const fix = falseFix ?? this.currentFix();
     const stamp = { sentAt: this.clockMs(), boot: this.boot, seq };
-    const report = { ...stamp, ...fix, batteryPct, locked, speedKmh, ...extras };
+    const report = { ...stamp, ...fix, batteryPct, locked: this.sensedLock, speedKmh, ...extras };
+    if (unplugged) report.signals = { ...extras.signals, unplugged };
     if (basicReports) return { lat: 0, lng: 0, ...report };
     // A receiver knows how bad its street is, but not when it has jumped.
     const accuracyM = Math.max(BEST_ACCURACY_M, this.noise?.levels.driftSigmaM ?? 0);

@@ -2,7 +2,7 @@ import type { Vehicle } from '@scooter/core/api';
 import type { Server } from '@scooter/server';
 import type { Simulator } from '../fleet/simulator';
 import type { Client } from '../testing/client';
-import { newPlate, rowAt } from '../testing/fleet';
+import { newBox, newPlate, rowAt } from '../testing/fleet';
 import { box, openCity, pointAt, polygon } from '../testing/zones';
 import type { ServeProcess } from './serve-process';
 import { waitUntil } from './wait';
@@ -24,7 +24,11 @@ interface Parts {
 }
 
 /** A new city with a square of simulated mopeds. Resolves once every process has them on its map. */
-export async function openClusterCity(parts: Parts, vehicleCount: number): Promise<ClusterCity> {
+export async function openClusterCity(
+  parts: Parts,
+  vehicleCount: number,
+  boxCount: number,
+): Promise<ClusterCity> {
   const { backstage, simulator, admin } = parts;
   const side = Math.ceil(Math.sqrt(vehicleCount));
   const farM = side * SPACING_M + MARGIN_M;
@@ -35,11 +39,11 @@ export async function openClusterCity(parts: Parts, vehicleCount: number): Promi
   await backstage.platform.changes.catchUp();
   const rows = Array.from({ length: vehicleCount }, (_, index) => {
     const place = pointAt((index % side) * SPACING_M, Math.floor(index / side) * SPACING_M);
-    return rowAt(newPlate(), place, { batteryPct: 100 });
+    return rowAt(newPlate(), place, { batteryPct: 100, ...(index < boxCount && newBox()) });
   });
   await backstage.fleet.importer.run(cityId, rows);
-  for (const { id, fullRangeKm, lat, lng, batteryPct } of backstage.fleet.inCity(cityId))
-    simulator.add({ id, fullRangeKm, lat, lng, batteryPct });
+  for (const { id, imei, fullRangeKm, lat, lng, batteryPct } of backstage.fleet.inCity(cityId))
+    simulator.add({ id, imei, fullRangeKm, lat, lng, batteryPct });
   return { cityId, vehicles: await waitForMaps(parts, cityId, vehicleCount) };
 }
 

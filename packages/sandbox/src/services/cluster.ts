@@ -16,12 +16,17 @@ import { openBackstage } from './backstage';
 import { installBundle } from './bundle';
 import { openClusterCity, type ClusterCity } from './cluster-fleet';
 import { startMosquitto, type Mosquitto } from './mosquitto';
+import { LOOPBACK } from './ports';
 import { startPostgres, type Postgres } from './postgres';
 import { ServeProcess } from './serve-process';
 import { inThrowawayFolder, type OnClose } from './throwaway';
 
+const GATEWAY_SETTINGS = { TELTONIKA_HOST: LOOPBACK, TELTONIKA_NETWORKS: LOOPBACK };
+
 export interface ClusterOptions {
   processes?: number;
+  /** Whether each process runs a Teltonika gateway. A simulated box dials any of them. */
+  gateways?: boolean;
   /** These win over the cluster's own. Photos go to a shared folder unless S3 is set here. */
   settings?: Settings;
 }
@@ -52,7 +57,8 @@ export interface Cluster extends World {
   /** Like each rider, it calls the first process: `process.as(admin)` calls another. */
   admin: Client;
   rider(options?: Partial<RiderOptions>): Promise<Rider>;
-  openCity(vehicleCount: number): Promise<ClusterCity>;
+  /** So many of its vehicles have a Teltonika box. */
+  openCity(vehicleCount: number, boxCount?: number): Promise<ClusterCity>;
   close: () => Promise<void>;
 }
 
@@ -62,13 +68,18 @@ export function startCluster(options: ClusterOptions = {}): Promise<Cluster> {
     const cli = await installBundle(folder);
     const postgres = await startPostgres(folder);
     onClose(() => postgres.daemon.kill());
-    const settings = { DATABASE_URL: postgres.url, ...options.settings };
+    const settings = {
+      DATABASE_URL: postgres.url,
+      ...(options.gateways && GATEWAY_SETTINGS),
+      ...options.settings,
+    };
     const world = await startWorld(folder, settings, onClose);
     const create = (): Promise<ServeProcess> => ServeProcess.create(cli, folder, world.settings);
     const processes: Cluster['processes'] = [await create()];
     while (processes.length < (options.processes ?? 2)) processes.push(await create());
     onClose(() => Promise.all(processes.map((each) => each.kill())));
     await Promise.all(processes.map((each) => each.start()));
+    world.simulator.gateways.push(...processes.flatMap(({ gateway }) => gateway ?? []));
 
     const [first, ...others] = processes;
     const webhookOf = ({ url }: ServeProcess): string => `${url}/webhooks/stripe`;
@@ -82,7 +93,10 @@ export function startCluster(options: ClusterOptions = {}): Promise<Cluster> {
       return new Rider(first.url, made.token, made.userId);
     };
     const parts = { ...world, postgres, cli, processes, backstage, admin, rider };
-    return { ...parts, openCity: (count: number) => openClusterCity(parts, count) };
+    return {
+      ...parts,
+      openCity: (count: number, boxCount = 0) => openClusterCity(parts, count, boxCount),
+    };
   });
 }
 

@@ -3,10 +3,12 @@ import type { VehicleState } from '@scooter/core';
 import type { LatLng } from '@scooter/core/api';
 import type { VehicleRow } from '@scooter/server';
 import { connectToBroker, reportTopic, roundTrip } from '@scooter/server/vehicles';
+import { type Make, MAKES, twinBox } from '../fleet/teltonika/imei';
 import type { TestSandbox } from './test-sandbox';
 import { openCity, pointAt } from './zones';
 
 export { startBroker } from '../fleet/broker';
+export { MAKES, twinBox };
 
 const POLL_MS = 20;
 
@@ -20,6 +22,15 @@ let platesIssued = 0;
 
 /** No two vehicles share a plate, even in different cities. These sort in the order of issue. */
 export const newPlate = (): string => `T${String(platesIssued++).padStart(6, '0')}`;
+
+/** Above the demo's serials. */
+let boxesIssued = 1000;
+
+/** For a row: a simulated Teltonika box that has passed its check. Without a make, they take turns. */
+export function newBox(make?: Make): Pick<VehicleRow, 'imei' | 'profile' | 'isChecked'> {
+  const box = twinBox(boxesIssued++);
+  return make && box.profile !== make ? newBox(make) : { ...box, isChecked: true };
+}
 
 export const rowAt = (
   plate: string,

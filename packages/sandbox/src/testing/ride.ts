@@ -9,6 +9,7 @@ import type {
   Vehicle,
 } from '@scooter/core/api';
 import sharp from 'sharp';
+import { BOX_PLATE_PREFIX } from '../cities/demo/boxes';
 import type { Client, Reply } from './client';
 import type { Driver, Rider } from './driver';
 
@@ -24,6 +25,13 @@ export interface Ride {
 export interface RideOptions {
   rider?: Rider;
   vehicle?: Vehicle;
+}
+
+interface Wanted {
+  cityId?: string;
+  type?: Vehicle['type'];
+  /** One of the demo's Teltonika twins. */
+  hasBox?: boolean;
 }
 
 const handedOut = new Set<string>();
@@ -45,11 +53,14 @@ export async function cityNamed(client: Client, name = 'Barcelona'): Promise<Cit
 /** An available vehicle that this function has not given out before, so that tests stay apart. */
 export async function freshVehicle(
   rider: Rider,
-  { cityId, type = 'scooter' }: { cityId?: string; type?: Vehicle['type'] } = {},
+  { cityId, type = 'scooter', hasBox = false }: Wanted = {},
 ): Promise<Vehicle> {
   const query = { cityId: cityId ?? (await cityNamed(rider)).id, type };
   const { items } = await rider.call('GET /vehicles', { query });
-  const vehicle = items.find(({ id, batteryPct }) => batteryPct >= 30 && !handedOut.has(id));
+  const vehicle = items.find(
+    ({ id, plate, batteryPct }) =>
+      batteryPct >= 30 && plate.startsWith(BOX_PLATE_PREFIX) === hasBox && !handedOut.has(id),
+  );
   if (!vehicle) throw new Error('No fresh vehicle is left');
   handedOut.add(vehicle.id);
   return vehicle;

@@ -18,6 +18,7 @@ export { closeAlert, raiseAlert, type TripAlert } from './alerts/alerts';
 export { Fleet } from './fleet';
 export { BY_SERVER, vehicleWithdrawn, whereabouts, type Cause } from './history';
 export { DEFAULT_FULL_RANGE_KM } from './imports/import-batch';
+export { VEHICLE_TOPIC } from './registry/loader';
 export { AWAITING_LOCK } from './states';
 export type { LiveVehicle, Placement, Report, VehicleRow } from './types';
 export type { Outage } from './uptime';

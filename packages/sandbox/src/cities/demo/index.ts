@@ -3,6 +3,7 @@ import type { Zones } from '@scooter/core/api';
 import { applyZoneFile, NO_ZONES, type ZoneFile } from '@scooter/server';
 import type { CitySeed } from '../city-seed';
 import { barcelona } from './barcelona';
+import { fitBoxes } from './boxes';
 import { DEMO_TARIFFS, type DemoCity } from './demo-city';
 import type { Outline } from './outline';
 import { rome } from './rome';
@@ -14,13 +15,13 @@ export function demoCities(): CitySeed[] {
   return [barcelona, rome].map(toSeed);
 }
 
-function toSeed(demo: DemoCity): CitySeed {
+function toSeed(demo: DemoCity, index: number): CitySeed {
   const { name, timeZone, centre, vehicleCounts } = demo;
   const zones = zonesOf(demo);
   const tariffs = vehicleCounts.bike > 0 ? DEMO_TARIFFS : { scooter: DEMO_TARIFFS.scooter };
   return {
     city: { source: `demo:${name}`, name, currency: 'EUR', timeZone, centre, tariffs, zones },
-    vehicles: scatterVehicles(demo, createParkingIndex(zones)),
+    vehicles: fitBoxes(scatterVehicles(demo, createParkingIndex(zones)), index),
   };
 }
 
