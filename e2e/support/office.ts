@@ -146,7 +146,7 @@ export async function booking(sandbox: Driver, name: string) {
 /** Puts something on every screen, and gives each screen's address by its name. */
 export async function busyOffice(sandbox: Driver): Promise<Record<string, string>> {
   await applicant(sandbox, 'Núria Puig');
-  await booking(sandbox, 'Marc Vidal');
+  const { id: bookingId } = await booking(sandbox, 'Marc Vidal');
   const { rider, vehicle, trip } = await troubledRide(
     sandbox,
     'Giulia Conti',
@@ -175,6 +175,7 @@ export async function busyOffice(sandbox: Driver): Promise<Record<string, string
     vehicle: `vehicles/${vehicle.id}`,
     rider: `riders/${rider.userId}`,
     trip: `trips/${trip.id}`,
+    booking: `bookings/${bookingId}`,
     city: `cities/${vehicle.cityId}`,
     'not-found': 'nowhere',
   };

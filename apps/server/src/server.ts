@@ -64,7 +64,7 @@ async function startModules(platform: Platform, vehicleTimeoutMs: (vehicleId: st
   const billing = startBilling({ ...platform, messaging });
   startOffers({ ...platform, messaging, billing });
   startRides({ ...platform, messaging, cities, fleet, billing });
-  startRentals({ ...platform, billing });
+  startRentals({ ...platform, messaging, billing });
   startReporting({ ...platform, cities, fleet });
   return { identity, messaging, cities, fleet, billing };
 }

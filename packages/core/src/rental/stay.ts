@@ -1,4 +1,4 @@
-import { dayNumber, dayNumberAfterMonths } from './calendar';
+import { addDays, dayNumber, dayNumberAfterMonths } from './calendar';
 
 const MAX_STAY_MONTHS = 12;
 
@@ -29,4 +29,20 @@ export function priceStay(startDate: string, endDate: string, rates: RentalRates
     return { priceCents: months * rates.monthCents + days * rates.dayCents, months, days };
   });
   return mixes.reduce((best, mix) => (mix.priceCents < best.priceCents ? mix : best));
+}
+
+/** What the longer stay costs more, so that extending in steps is no dearer than booking it whole. */
+export function priceExtension(
+  { startDate, endDate }: { startDate: string; endDate: string },
+  newEndDate: string,
+  rates: RentalRates,
+): number {
+  const priceUntil = (date: string): number => priceStay(startDate, date, rates).priceCents;
+  return priceUntil(newEndDate) - priceUntil(endDate);
+}
+
+/** A motorcycle waits two days for its rider, and never into the day of return. */
+export function lastPickUpDate(awaitedFrom: string, endDate: string): string {
+  const secondDay = addDays(awaitedFrom, 1);
+  return secondDay < endDate ? secondDay : addDays(endDate, -1);
 }

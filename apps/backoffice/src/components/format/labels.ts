@@ -43,10 +43,11 @@ export const LICENCE_STATUSES: Record<Licence['status'], Status> = {
   expired: { label: 'Expired', tone: 'danger' },
 };
 
-export const BOOKING_STATUSES: Record<StaffRental['status'], Status> = {
+export const BOOKING_STATUSES: Record<StaffRental['status'] | 'overdue', Status> = {
   requested: { label: 'Awaiting payment', tone: 'warning' },
   confirmed: { label: 'Confirmed', tone: 'good' },
   active: { label: 'Picked up', tone: 'brand' },
+  overdue: { label: 'Overdue', tone: 'danger' },
   returned: { label: 'Returned', tone: 'muted' },
   cancelled: { label: 'Cancelled', tone: 'muted' },
 };
@@ -56,6 +57,12 @@ export function vehicleStatus({ state, isWithdrawn }: FleetVehicle): Status {
   return isWithdrawn && state !== 'maintenance'
     ? { label: `${status.label}, withdrawn`, tone: 'warning' }
     : status;
+}
+
+export function bookingStatus({ status, isOverdue, cancelledAs }: StaffRental): Status {
+  if (cancelledAs === 'no_show') return { label: 'No-show', tone: 'muted' };
+  if (cancelledAs === 'unpaid') return { label: 'Not paid', tone: 'muted' };
+  return BOOKING_STATUSES[isOverdue ? 'overdue' : status];
 }
 
 export function riderStatus(rider: RiderSummary): Status {

@@ -8,6 +8,7 @@ export const paths = {
   trips: '/trips',
   trip: (id: string): string => `/trips/${id}`,
   bookings: '/bookings',
+  booking: (id: string): string => `/bookings/${id}`,
   promotions: '/promotions',
   cities: '/cities',
   city: (id: string): string => `/cities/${id}`,

@@ -16,7 +16,7 @@ interface Props {
 
 /** An alert about a rider's booking or refund. */
 export function RiderCase({ alert, onClose, children }: Props): ReactNode {
-  const { summary, userId } = alert;
+  const { kind, summary, userId, refId } = alert;
   return (
     <>
       {children}
@@ -24,6 +24,9 @@ export function RiderCase({ alert, onClose, children }: Props): ReactNode {
         <Facts
           of={{
             Concerns: summary,
+            Booking: kind === 'rental_overdue' && refId && (
+              <TextLink to={paths.booking(refId)}>Open the booking</TextLink>
+            ),
             Rider: userId && <TextLink to={paths.rider(userId)}>Open the rider</TextLink>,
           }}
         />

@@ -47,6 +47,8 @@ const ACTIONS: Record<Change, string> & Partial<Record<EndpointKey, string>> = {
   'PUT /ops/rental-points/:id': 'Changed a rental point',
   'POST /ops/long-rentals/:id/pick-up': 'Handed a rental over',
   'POST /ops/long-rentals/:id/return': 'Took a rental back',
+  'POST /ops/long-rentals/:id/cancel': 'Cancelled a booking',
+  'POST /ops/long-rentals/:id/refund': 'Refunded a booking',
   'POST /ops/staff': 'Added a member of staff',
   'PATCH /ops/staff/:id': 'Changed a member of staff',
 };

@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useApiAction } from '../../hooks/api/useApiAction';
 import { DialogButton } from '../forms/buttons';
 import { ReasonDialog } from '../forms/ReasonDialog';
-import { RefundDialog } from './RefundDialog';
+import { RefundDialog } from '../forms/RefundDialog';
 import { ReviewFareDialog } from './ReviewFareDialog';
 
 export function TripActions({ trip }: { trip: StaffTrip }): ReactNode {
@@ -52,7 +52,12 @@ export function TripActions({ trip }: { trip: StaffTrip }): ReactNode {
       )}
       {refundableCents > 0 && (
         <DialogButton label="Refund" hotkey="R" primary>
-          <RefundDialog trip={trip} onSubmit={(body) => refund({ params, body })} />
+          <RefundDialog
+            title="Refund this trip"
+            currency={trip.currency}
+            state={{ isDisputed: trip.state === 'disputed', refundableCents }}
+            onSubmit={(body) => refund({ params, body })}
+          />
         </DialogButton>
       )}
     </>

@@ -31,6 +31,7 @@ const screens: RouteObject[] = [
   screen(paths.trips, () => import('../trips/TripsScreen')),
   screen(paths.trip(':id'), () => import('../trips/TripScreen')),
   screen(paths.bookings, () => import('../rentals/BookingsScreen')),
+  screen(paths.booking(':id'), () => import('../rentals/BookingScreen')),
   screen(paths.rentalPoints, () => import('../rentals/RentalPointsScreen')),
   screen(paths.cities, () => import('../cities/CitiesScreen')),
   screen(paths.city(':id'), () => import('../cities/CityScreen')),

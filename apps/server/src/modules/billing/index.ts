@@ -31,6 +31,7 @@ export { balancesOf, type Owner } from './ledger';
 export { addEarnedPass, addPass, passesEndingAfter, type HeldPass } from './passes';
 export { purchaseFailed, purchasePaid, type ClosedPurchase } from './purchases/records';
 export { bills, walletTransactions } from './tables';
+export { refundsOf } from './wallet/statement';
 
 export interface Billing {
   bills: Bills;

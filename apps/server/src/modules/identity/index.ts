@@ -16,7 +16,7 @@ import { addTerms } from './terms';
 export { licenceApproved, licenceFingerprintOf } from './licences/licences';
 export { licenceReviewed } from './licences/routes';
 export { contactOf, readContact } from './riders/contact';
-export { refusalFor, requireEligible } from './riders/eligibility';
+export { findRefusal, refusalFor, requireEligible } from './riders/eligibility';
 export { lockLiveRider, lockRider, requireRider, type LockedRider } from './riders/lock';
 export { describeRider, updateRider } from './riders/profile';
 export { riderReferred } from './riders/referrer';

@@ -1,99 +1,106 @@
-import { MIN_AGE } from '@scooter/core';
+import { addDays } from '@scooter/core';
 import type { PaymentOutcome } from '@scooter/core/api';
-import { refuse, type Tx } from '../../platform';
+import { and, eq, gt, lt } from 'drizzle-orm';
+import { refuse, type Db } from '../../platform';
 import { balancesOf } from '../billing';
-import { lockRider, requireEligible, type LockedRider } from '../identity';
+import { requireEligible, type LockedRider } from '../identity';
 import type { RentalDesk } from '.';
-import { quoteStay } from './quote';
-import { lockBooking, refundIfCancelledCents, updateBooking } from './records';
-import { findPoint, lockPoint, releaseStock, takeStock, todayAt, type Stay } from './stock';
+import { callOff } from './cancelling';
+import { reviewDeadlines } from './deadlines';
+import { tellRider } from './notices';
+import { quoteStay, requirementsFor } from './quote';
+import { amend, isLive, type HeldBooking } from './records';
+import { findPoint, instantAt, lockPoint, takeStock, type Stay } from './stock';
 import { longRentals, type Booking } from './tables';
+import { freeCancellationUntil } from './terms';
 
 export interface BookingRequest extends Stay {
   userId: string;
   requestKey: string;
   quotedCents?: number;
+  quotedFeeCents?: number;
+  isAnother?: boolean;
 }
+
+const nameOf = ({ pointId, model, startDate, endDate }: Stay): string =>
+  `${pointId} ${model} ${startDate} ${endDate}`;
 
 /** The stock is held before the card is charged, so nobody pays for a motorcycle that another rider got. */
 export async function book(
   desk: RentalDesk,
   request: BookingRequest,
 ): Promise<{ id: string; payment: PaymentOutcome }> {
-  const { userId, requestKey, pointId, startDate, endDate, model } = request;
-  const { currency } = await findPoint(desk.db, pointId);
-  const item = [pointId, model, startDate, endDate].join(' ');
+  const { userId, requestKey } = request;
+  const { currency } = await findPoint(desk.db, request.pointId);
   return desk.billing.purchases.sell(
     userId,
-    { kind: 'booking', currency, item, requestKey },
-    (rider, id) => hold(desk, rider, id, request),
+    { kind: 'booking', currency, item: nameOf(request), requestKey },
+    (rider, id) => hold(desk, rider, { ...request, id, currency }),
   );
 }
 
+/** The rider's live bookings on any of these days, at any point. */
+export function bookingsDuring(db: Db, userId: string, stay: Stay): Promise<Booking[]> {
+  const { startDate, endDate } = longRentals;
+  const overlaps = and(lt(startDate, stay.endDate), gt(endDate, stay.startDate));
+  return db
+    .select()
+    .from(longRentals)
+    .where(and(eq(longRentals.userId, userId), isLive, overlaps))
+    .orderBy(longRentals.id);
+}
+
+/** Gives the price. */
 async function hold(
   { clock }: RentalDesk,
   rider: LockedRider,
-  id: string,
-  request: BookingRequest,
+  request: BookingRequest & Pick<Booking, 'id' | 'currency'>,
 ): Promise<number> {
   const { tx } = rider;
-  const { userId, quotedCents } = request;
+  const { id, userId, currency } = request;
   const now = clock.now();
   const point = await lockPoint(tx, request.pointId);
-  const { stay, offer, priceCents, startsAt, available } = await quoteStay(tx, point, request, now);
+  const quote = await quoteStay(tx, point, request, now);
+  const { stay, offer, priceCents, lateCancelFeeCents, startsAt } = quote;
   const termsVersion = await requireEligible(
     rider,
-    {
-      onDate: todayAt(point, now),
-      validThrough: stay.endDate,
-      minAge: MIN_AGE,
-      categories: offer.categories,
-    },
+    requirementsFor(point, offer, stay.endDate, now),
     await balancesOf(tx, userId),
   );
-  if (!available) throw refuse.sold_out();
-  if (quotedCents !== undefined && quotedCents !== priceCents) throw refuse.price_changed();
+  const own = request.isAnother ? [] : await bookingsDuring(tx, userId, stay);
+  if (own.some((booking) => nameOf(booking) === nameOf(stay))) throw refuse.already_booked();
+  if (!quote.available) throw refuse.sold_out();
+  const { quotedCents = priceCents, quotedFeeCents = lateCancelFeeCents } = request;
+  const isAsQuoted = quotedCents === priceCents && quotedFeeCents === lateCancelFeeCents;
+  if (!isAsQuoted || currency !== point.currency) throw refuse.price_changed();
 
-  const order = { id, userId, currency: point.currency, priceCents };
   await takeStock(tx, stay, offer);
   await tx.insert(longRentals).values({
-    ...order,
     ...stay,
+    id,
+    userId,
+    currency,
+    priceCents,
     categories: offer.categories,
     startsAt,
-    lateCancelFeeCents: Math.min(priceCents, point.lateCancelFeeDays * offer.dayCents),
+    lateCancelFeeCents,
     termsVersion,
     status: 'requested',
+    dueAt: startsAt,
     createdAt: now,
   });
   return priceCents;
 }
 
-export async function callOff(tx: Tx, booking: Booking, refundCents: number): Promise<void> {
-  await releaseStock(tx, booking);
-  await updateBooking(tx, booking.id, { status: 'cancelled', refundCents });
-}
-
-export async function cancel(
-  { db, clock, billing }: RentalDesk,
-  userId: string,
-  id: string,
-  expectedRefundCents = 0,
-): Promise<void> {
-  await db.transaction(async (tx) => {
-    const rider = await lockRider(tx, userId);
-    const booking = await lockBooking(tx, id);
-    if (booking.userId !== userId) throw refuse.not_found();
-    if (booking.status === 'cancelled') return;
-    const refundCents = refundIfCancelledCents(booking, clock.now());
-    if (refundCents === null) throw refuse.already_picked_up();
-    if (refundCents < expectedRefundCents) throw refuse.refund_changed();
-    if (booking.status === 'requested') return billing.purchases.abandon(rider, id);
-    await callOff(tx, booking, refundCents);
-    await billing.bills.refund(rider, {
-      billId: id,
-      amountCents: refundCents,
-      key: `cancel:${id}`,
-    });
-  });
+export async function confirm(desk: RentalDesk, held: HeldBooking): Promise<void> {
+  const { booking, point } = held;
+  const now = desk.clock.now();
+  // On the day before or later, the confirmation is reminder enough.
+  const isReminded = now >= freeCancellationUntil(booking.startsAt);
+  await amend(held, { status: 'confirmed', isReminded });
+  // The payment took so long that the motorcycle can no longer be picked up.
+  if (now >= instantAt(point, addDays(booking.endDate, -1), point.closesAt))
+    return callOff(desk, held, 'no_show', 0);
+  await reviewDeadlines(desk, held);
+  await tellRider(desk, held, 'booking_confirmed');
 }

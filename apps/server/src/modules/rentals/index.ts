@@ -1,29 +1,37 @@
-import type { Platform } from '../../platform';
+import { SECOND_MS, type Platform } from '../../platform';
 import { purchaseFailed, purchasePaid, type Billing } from '../billing';
-import { callOff } from './booking';
+import type { Messaging } from '../messaging';
+import { confirm } from './booking';
+import { close } from './cancelling';
+import { sweepBookings } from './deadlines';
+import { settleExtension } from './extending';
 import { addRentalPointRoutes } from './points';
-import { bookingData, lockBooking, updateBooking } from './records';
+import { bookingData, holdBooking } from './records';
 import { addBookingRoutes } from './routes';
+import { addStaffBookingRoutes } from './staff-routes';
 
 export { createPoint, listPoints } from './points';
 
 export interface RentalDesk extends Platform {
   billing: Billing;
+  messaging: Messaging;
 }
 
 /** Rental points and their bookings. */
 export function startRentals(desk: RentalDesk): void {
-  const { events, riderData } = desk;
+  const { events, jobs, riderData } = desk;
   addRentalPointRoutes(desk);
   addBookingRoutes(desk);
+  addStaffBookingRoutes(desk);
   riderData.add(bookingData);
-  events.on(
-    purchasePaid,
-    async (tx, { kind, id }) =>
-      kind === 'booking' && updateBooking(tx, id, { status: 'confirmed' }),
-  );
-  events.on(
-    purchaseFailed,
-    async (tx, { kind, id }) => kind === 'booking' && callOff(tx, await lockBooking(tx, id), 0),
-  );
+  jobs.sweep('review bookings', 15 * SECOND_MS, () => sweepBookings(desk));
+
+  events.on(purchasePaid, async (tx, { kind, id }) => {
+    if (kind !== 'booking' || (await settleExtension(desk, tx, id, 'paid'))) return;
+    await confirm(desk, await holdBooking(tx, id));
+  });
+  events.on(purchaseFailed, async (tx, { kind, id }) => {
+    if (kind !== 'booking' || (await settleExtension(desk, tx, id, 'failed'))) return;
+    await close(desk, await holdBooking(tx, id), { status: 'cancelled', cancelledAs: 'unpaid' });
+  });
 }

@@ -1,43 +1,18 @@
 import { randomUUID } from 'node:crypto';
 import { addDays } from '@scooter/core';
 import { useSandbox } from '@scooter/sandbox/testing';
-import { chargeFare, giveCredit, walletOf } from '@scooter/sandbox/testing/money';
+import {
+  approveLicence,
+  chargeFare,
+  giveCredit,
+  newcomer,
+  walletOf,
+} from '@scooter/sandbox/testing/money';
+import { booked, isAvailable, newStay, pointForm } from '@scooter/sandbox/testing/rentals';
 import { reserve } from '@scooter/sandbox/testing/ride';
 import { describe, expect, test } from 'vitest';
 
 const sandbox = await useSandbox({ frozenAt: new Date('2030-03-04T09:00:00Z') });
-
-const offer = { model: '125cc', dayCents: 4000, monthCents: 17_900, categories: ['A1'], stock: 1 };
-const pointForm = {
-  name: 'Quay',
-  address: 'The quay',
-  lat: 41.38,
-  lng: 2.18,
-  timeZone: 'Europe/Madrid',
-  currency: 'EUR',
-  opensAt: '09:00',
-  closesAt: '20:00',
-  lateCancelFeeDays: 1,
-  offers: [offer],
-};
-
-/** A new point with one motorcycle, and a four-day stay there that starts in ten days. */
-async function newStay(dates = {}) {
-  const point = await (await sandbox.admin()).call('POST /ops/rental-points', { body: pointForm });
-  return {
-    pointId: point.id,
-    model: '125cc',
-    startDate: addDays(point.today, 10),
-    endDate: addDays(point.today, 14),
-    ...dates,
-  };
-}
-
-async function booked(dates = {}) {
-  const [rider, stay] = await Promise.all([sandbox.rider(), newStay(dates)]);
-  const booking = await rider.call('POST /long-rentals', { body: stay });
-  return { rider, stay, booking, params: { id: booking.id } };
-}
 
 const advanceTo = async (instant, offsetSeconds = 0) =>
   sandbox.advance((Date.parse(instant) - (await sandbox.now()).getTime()) / 1000 + offsetSeconds);
@@ -49,12 +24,9 @@ const billedCents = async (rider) =>
     0,
   );
 
-const isAvailable = async (rider, stay) =>
-  (await rider.call('POST /long-rentals/quote', { body: stay })).available;
-
 describe('booking', () => {
   test('charges the quote and confirms', async () => {
-    const { rider, booking } = await booked();
+    const { rider, booking } = await booked(sandbox);
     expect(booking).toMatchObject({
       status: 'confirmed',
       priceCents: 16_000,
@@ -64,19 +36,20 @@ describe('booking', () => {
   });
 
   test('starts at opening time in the point’s zone, across a clock change', async () => {
-    const { booking } = await booked({ startDate: '2030-03-31', endDate: '2030-04-02' });
+    const { booking } = await booked(sandbox, { startDate: '2030-03-31', endDate: '2030-04-02' });
     expect(booking).toMatchObject({
       priceCents: 8000,
       startsAt: '2030-03-31T07:00:00.000Z',
       freeCancellationUntil: '2030-03-30T07:00:00.000Z',
     });
     expect(
-      (await booked({ startDate: '2030-03-29', endDate: '2030-04-02' })).booking.priceCents,
+      (await booked(sandbox, { startDate: '2030-03-29', endDate: '2030-04-02' })).booking
+        .priceCents,
     ).toBe(16_000);
   });
 
   test('twenty riders after the last motorcycle make one booking and one charge', async () => {
-    const stay = await newStay();
+    const stay = await newStay(sandbox);
     const riders = await Promise.all(Array.from({ length: 20 }, () => sandbox.rider()));
     const replies = await Promise.all(
       riders.map((rider) => rider.send('POST /long-rentals', { body: stay })),
@@ -87,7 +60,7 @@ describe('booking', () => {
   });
 
   test('a repeated request is the same booking', async () => {
-    const [rider, body] = await Promise.all([sandbox.rider(), newStay()]);
+    const [rider, body] = await Promise.all([sandbox.rider(), newStay(sandbox)]);
     const idempotencyKey = randomUUID();
     const copies = await Promise.all(
       [1, 2, 3].map(() => rider.call('POST /long-rentals', { body, idempotencyKey })),
@@ -96,8 +69,40 @@ describe('booking', () => {
     expect(await billedCents(rider)).toBe(16_000);
   });
 
+  test('the same stay is booked again only on purpose', async () => {
+    const { rider, stay, booking } = await booked(sandbox, { stock: 2 });
+    expect((await rider.send('POST /long-rentals', { body: stay })).body.code).toBe(
+      'already_booked',
+    );
+    const overlapping = { ...stay, startDate: addDays(stay.endDate, -1) };
+    const quote = await rider.call('POST /long-rentals/quote', { body: overlapping });
+    expect(quote.ownBookingId).toBe(booking.id);
+
+    await rider.call('POST /long-rentals', { body: { ...stay, isAnother: true } });
+    expect(await billedCents(rider)).toBe(32_000);
+  });
+
+  test('the quote names a wrong licence category to a rider with no card', async () => {
+    const [rider, body] = await Promise.all([newcomer(sandbox), newStay(sandbox)]);
+    await approveLicence(sandbox, rider, 'QUOTE-1');
+    expect((await rider.call('POST /long-rentals/quote', { body })).refusal).toMatchObject({
+      code: 'licence_category',
+      message: expect.stringContaining('A1'),
+    });
+  });
+
+  test('a live booking is listed however many came after it', async () => {
+    const { rider, stay, booking } = await booked(sandbox, { stock: 2 });
+    const params = await rider.call('POST /long-rentals', { body: { ...stay, isAnother: true } });
+    await rider.call('POST /long-rentals/:id/cancel', { params });
+    const query = { only: 'live', limit: 1 } as const;
+    expect((await rider.call('GET /long-rentals', { query })).items).toMatchObject([
+      { id: booking.id },
+    ]);
+  });
+
   test('the day of return is free for the next rider, and the day before is not', async () => {
-    const { rider, stay } = await booked();
+    const { rider, stay } = await booked(sandbox);
     const endDate = addDays(stay.endDate, 2);
     expect(await isAvailable(rider, { ...stay, startDate: stay.endDate, endDate })).toBe(true);
     expect(
@@ -108,11 +113,12 @@ describe('booking', () => {
   test('a declined card grants nothing and holds nothing', async () => {
     const [rider, stay] = await Promise.all([
       sandbox.rider({ testCard: 'pm_card_chargeCustomerFail' }),
-      newStay(),
+      newStay(sandbox),
     ]);
     expect((await rider.send('POST /long-rentals', { body: stay })).status).toBe(409);
     expect(await isAvailable(rider, stay)).toBe(true);
     expect((await rider.call('GET /wallet')).debtCents).toBe(0);
+    expect((await rider.call('GET /long-rentals')).items).toEqual([]);
   });
 
   test.each([
@@ -122,15 +128,16 @@ describe('booking', () => {
     ['invalid_input', { startDate: '2031-02-29' }],
     ['unknown_model', { model: 'Tractor' }],
     ['price_changed', { quotedCents: 15_000 }],
+    ['price_changed', { quotedFeeCents: 0 }],
     [expect.stringContaining('licence'), { startDate: '2036-05-10', endDate: '2036-05-12' }],
   ])('is refused as %s', async (code, change) => {
-    const [rider, body] = await Promise.all([sandbox.rider(), newStay(change)]);
+    const [rider, body] = await Promise.all([sandbox.rider(), newStay(sandbox, change)]);
     expect((await rider.send('POST /long-rentals', { body })).body.code).toEqual(code);
     expect((await rider.call('GET /long-rentals')).items).toEqual([]);
   });
 
   test('is paid from credit, never by a pass, and leaves the rider free to reserve', async () => {
-    const [rider, body] = await Promise.all([sandbox.rider(), newStay()]);
+    const [rider, body] = await Promise.all([sandbox.rider(), newStay(sandbox)]);
     await rider.call('POST /passes', { body: { durationHours: 24 } });
     await giveCredit(sandbox, rider, 20_000);
     await rider.call('POST /long-rentals', { body });
@@ -139,13 +146,13 @@ describe('booking', () => {
   });
 
   test('is refused to a rider in debt', async () => {
-    const [rider, body] = await Promise.all([sandbox.rider({ testCard: null }), newStay()]);
+    const [rider, body] = await Promise.all([sandbox.rider({ testCard: null }), newStay(sandbox)]);
     await chargeFare(sandbox, rider, 500);
     expect((await rider.send('POST /long-rentals', { body })).body.code).toBe('debt');
   });
 
   test('blocks deleting the account until it is cancelled', async () => {
-    const { rider, params } = await booked();
+    const { rider, params } = await booked(sandbox);
     expect((await rider.send('DELETE /me')).body.code).toBe('booking_live');
     await rider.call('POST /long-rentals/:id/cancel', { params });
     expect((await rider.send('DELETE /me')).status).toBeLessThan(300);
@@ -157,7 +164,7 @@ describe('cancelling', () => {
     ['before', -60, 16_000],
     ['after', 60, 12_000],
   ])('a minute %s the 24-hour line', async (_side, offsetSeconds, refundCents) => {
-    const { rider, stay, booking, params } = await booked();
+    const { rider, stay, booking, params } = await booked(sandbox);
     await advanceTo(booking.freeCancellationUntil, offsetSeconds);
     expect((await rider.call('GET /long-rentals')).items[0].refundIfCancelledCents).toBe(
       refundCents,
@@ -171,7 +178,7 @@ describe('cancelling', () => {
   });
 
   test('never gives less than the rider was shown', async () => {
-    const { rider, booking, params } = await booked();
+    const { rider, booking, params } = await booked(sandbox);
     await advanceTo(booking.freeCancellationUntil, 1);
     const reply = await rider.send('POST /long-rentals/:id/cancel', {
       params,
@@ -180,17 +187,21 @@ describe('cancelling', () => {
     expect(reply.body.code).toBe('refund_changed');
   });
 
-  test('is not open to another rider', async () => {
-    const { params } = await booked();
-    expect(
-      (await (await sandbox.rider()).send('POST /long-rentals/:id/cancel', { params })).status,
-    ).toBe(404);
+  test.each([
+    'GET /long-rentals/:id',
+    'POST /long-rentals/:id/cancel',
+    'POST /long-rentals/:id/extend',
+    'POST /long-rentals/:id/extend/quote',
+  ])('%s is not open to another rider', async (route) => {
+    const { stay, params } = await booked(sandbox);
+    const body = route.includes('extend') ? { endDate: addDays(stay.endDate, 1) } : undefined;
+    expect((await (await sandbox.rider()).send(route, { params, body })).status).toBe(404);
   });
 });
 
 describe('staff', () => {
   test('hear why a blocked rider cannot pick up', async () => {
-    const { rider, booking, params } = await booked();
+    const { rider, booking, params } = await booked(sandbox);
     const admin = await sandbox.admin();
     await advanceTo(booking.startsAt);
     await admin.call('POST /ops/riders/:id/block', {
@@ -207,7 +218,7 @@ describe('staff', () => {
   });
 
   test('hand over on the day, after which there is no cancelling, and take back', async () => {
-    const { rider, stay, booking, params } = await booked();
+    const { rider, stay, booking, params } = await booked(sandbox);
     expect(
       (await (await sandbox.admin()).send('POST /ops/long-rentals/:id/pick-up', { params })).body
         .code,
@@ -227,8 +238,8 @@ describe('staff', () => {
   });
 
   test('cannot cut stock below what is booked', async () => {
-    const { stay } = await booked();
-    const body = { ...pointForm, offers: [{ ...offer, stock: 0 }] };
+    const { stay } = await booked(sandbox);
+    const body = pointForm({ stock: 0 });
     const reply = await (
       await sandbox.admin()
     ).send('PUT /ops/rental-points/:id', { params: { id: stay.pointId }, body });

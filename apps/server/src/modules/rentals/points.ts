@@ -1,6 +1,6 @@
 import { addDays } from '@scooter/core';
 import type { RentalPoint, RequestOf } from '@scooter/core/api';
-import { and, between, eq, gte, max } from 'drizzle-orm';
+import { and, between, count, eq, gte, max, sql } from 'drizzle-orm';
 import {
   found,
   newId,
@@ -13,7 +13,7 @@ import {
 } from '../../platform';
 import { timeZoneNamed } from '../cities';
 import { lockPoint, todayAt } from './stock';
-import { rentalDays, rentalOffers, rentalPoints } from './tables';
+import { longRentals, rentalDays, rentalOffers, rentalPoints } from './tables';
 
 export function addRentalPointRoutes({ http, db, clock }: Platform): void {
   const list = async (): Promise<{ items: RentalPoint[] }> => ({
@@ -36,15 +36,21 @@ export function addRentalPointRoutes({ http, db, clock }: Platform): void {
 export async function listPoints(db: Db, now: Date): Promise<RentalPoint[]> {
   // A point's own date is within a day of UTC's.
   const utcDate = now.toISOString().slice(0, 10);
-  const [points, offers, days] = await Promise.all([
+  const [points, offers, days, overdue] = await Promise.all([
     db.select().from(rentalPoints).orderBy(rentalPoints.name),
     db.select().from(rentalOffers).orderBy(rentalOffers.dayCents, rentalOffers.model),
     db
       .select()
       .from(rentalDays)
       .where(between(rentalDays.day, addDays(utcDate, -1), addDays(utcDate, 1))),
+    db
+      .select({ pointId: longRentals.pointId, model: longRentals.model, out: count() })
+      .from(longRentals)
+      .where(sql`${longRentals.isOverdue}`)
+      .groupBy(longRentals.pointId, longRentals.model),
   ]);
   const booked = new Map(days.map((row) => [`${row.pointId} ${row.day} ${row.model}`, row.booked]));
+  const missing = new Map(overdue.map((row) => [`${row.pointId} ${row.model}`, row.out]));
   const listed = new Map<string, RentalPoint>(
     points.map((point) => [
       point.id,
@@ -59,7 +65,9 @@ export async function listPoints(db: Db, now: Date): Promise<RentalPoint[]> {
   );
   for (const offer of offers) {
     const point = listed.get(offer.pointId);
-    const out = booked.get(`${offer.pointId} ${point?.today} ${offer.model}`) ?? 0;
+    const out =
+      (booked.get(`${offer.pointId} ${point?.today} ${offer.model}`) ?? 0) +
+      (missing.get(`${offer.pointId} ${offer.model}`) ?? 0);
     point?.models.push(offer.model);
     point?.offers.push({ ...offer, availableToday: Math.max(0, offer.stock - out) });
   }

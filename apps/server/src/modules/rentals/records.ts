@@ -1,86 +1,60 @@
-import { and, desc, eq, getTableColumns, inArray, lt, type SQL } from 'drizzle-orm';
-import {
-  addMs,
-  DAY_MS,
-  found,
-  refuse,
-  toPage,
-  type Db,
-  type Page,
-  type PageQuery,
-  type RiderDataHolder,
-  type Tx,
-} from '../../platform';
-import { users } from '../identity';
-import { longRentals, rentalPoints, type Booking } from './tables';
+import { and, eq, inArray } from 'drizzle-orm';
+import { found, refuse, type Platform, type RiderDataHolder, type Tx } from '../../platform';
+import { lockRider, type LockedRider } from '../identity';
+import { findPoint } from './stock';
+import { longRentals, type Booking, type Point } from './tables';
 
-export interface BookingView extends Booking {
-  pointName: string;
-  riderName: string | null;
-  freeCancellationUntil: Date;
-  refundIfCancelledCents: number | null;
+export const isLive = inArray(longRentals.status, ['requested', 'confirmed', 'active']);
+
+/** A booking under its rider's lock, which makes all changes to it take turns. */
+export interface HeldBooking {
+  tx: Tx;
+  rider: LockedRider;
+  booking: Booking;
+  point: Point;
 }
 
-export const freeCancellationUntil = (startsAt: Date): Date => addMs(startsAt, -DAY_MS);
-
-/** Null once the booking can no longer be cancelled. An unpaid one has nothing to give back. */
-export function refundIfCancelledCents(booking: Booking, now: Date): number | null {
-  if (booking.status === 'requested') return 0;
-  if (booking.status !== 'confirmed') return null;
-  return (
-    booking.priceCents -
-    (now > freeCancellationUntil(booking.startsAt) ? booking.lateCancelFeeCents : 0)
-  );
+/** With `userId`, another rider's booking is not found. */
+export async function holdBooking(tx: Tx, id: string, userId?: string): Promise<HeldBooking> {
+  const read = async (): Promise<Booking> => {
+    const theirs = userId === undefined ? undefined : eq(longRentals.userId, userId);
+    const [booking] = await tx
+      .select()
+      .from(longRentals)
+      .where(and(eq(longRentals.id, id), theirs));
+    return found(booking);
+  };
+  const rider = await lockRider(tx, userId ?? (await read()).userId);
+  const booking = await read();
+  return { tx, rider, booking, point: await findPoint(tx, booking.pointId) };
 }
 
-export async function pageOfBookings(
-  db: Db,
-  filter: SQL | undefined,
-  page: PageQuery,
-  now: Date,
-): Promise<Page<BookingView>> {
-  const rows = await db
-    .select({
-      ...getTableColumns(longRentals),
-      pointName: rentalPoints.name,
-      riderName: users.name,
-    })
-    .from(longRentals)
-    .innerJoin(rentalPoints, eq(rentalPoints.id, longRentals.pointId))
-    .innerJoin(users, eq(users.id, longRentals.userId))
-    .where(and(filter, page.cursor ? lt(longRentals.id, page.cursor) : undefined))
-    .orderBy(desc(longRentals.id))
-    .limit(page.limit + 1);
-  const views = rows.map((row) => ({
-    ...row,
-    freeCancellationUntil: freeCancellationUntil(row.startsAt),
-    refundIfCancelledCents: refundIfCancelledCents(row, now),
-  }));
-  return toPage(views, page);
+export function withBooking<Result>(
+  { db }: Platform,
+  { id, userId }: { id: string; userId?: string },
+  work: (held: HeldBooking) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction(async (tx) => work(await holdBooking(tx, id, userId)));
 }
 
-export async function viewBooking(db: Db, id: string, now: Date): Promise<BookingView> {
-  return found((await pageOfBookings(db, eq(longRentals.id, id), { limit: 1 }, now)).items[0]);
+/** Changes the held copy too, so that later steps see it. */
+export async function amend({ tx, booking }: HeldBooking, change: Partial<Booking>): Promise<void> {
+  await tx.update(longRentals).set(change).where(eq(longRentals.id, booking.id));
+  Object.assign(booking, change);
 }
 
-export async function lockBooking(tx: Tx, id: string): Promise<Booking> {
-  const [booking] = await tx.select().from(longRentals).where(eq(longRentals.id, id)).for('update');
-  return found(booking);
-}
-
-export async function updateBooking(tx: Tx, id: string, change: Partial<Booking>): Promise<void> {
-  await tx.update(longRentals).set(change).where(eq(longRentals.id, id));
-}
-
-/** A booking names nobody, and stays as an accounting row. */
+/** A booking stays as an accounting row, without the words that staff typed. */
 export const bookingData: RiderDataHolder = {
   name: 'bookings',
   async checkDeletable(tx, userId) {
-    const live = and(
-      eq(longRentals.userId, userId),
-      inArray(longRentals.status, ['requested', 'confirmed', 'active']),
-    );
+    const live = and(eq(longRentals.userId, userId), isLive);
     if ((await tx.$count(longRentals, live)) > 0) throw refuse.booking_live();
   },
   export: (tx, userId) => tx.select().from(longRentals).where(eq(longRentals.userId, userId)),
+  async erase(tx, userId) {
+    await tx
+      .update(longRentals)
+      .set({ note: null, pickUpCondition: null, returnCondition: null })
+      .where(eq(longRentals.userId, userId));
+  },
 };

@@ -1,7 +1,14 @@
 import { and, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
 import { DateTime } from 'luxon';
 import { dateIn, found, type Db, type Tx } from '../../platform';
-import { rentalDays, rentalOffers, rentalPoints, type Offer, type Point } from './tables';
+import {
+  longRentals,
+  rentalDays,
+  rentalOffers,
+  rentalPoints,
+  type Offer,
+  type Point,
+} from './tables';
 
 /** The end date is the day of return, on which the next rider may start. */
 export interface Stay {
@@ -44,11 +51,26 @@ export async function findOffer(db: Db, { pointId, model }: Stay): Promise<Offer
   return offer;
 }
 
-export async function isInStock(db: Db, stay: Stay, { stock }: Offer): Promise<boolean> {
+function countBookings(db: Db, { pointId, model }: Stay, which: SQL): Promise<number> {
+  return db.$count(
+    longRentals,
+    and(eq(longRentals.pointId, pointId), eq(longRentals.model, model), which),
+  );
+}
+
+/** Nobody knows when an overdue motorcycle will be back, so it is missing on every day until it is. */
+export async function isInStock(db: Db, stay: Stay, offer: Pick<Offer, 'stock'>): Promise<boolean> {
+  const stock = offer.stock - (await countBookings(db, stay, sql`${longRentals.isOverdue}`));
   return (
     stock > 0 &&
     (await db.$count(rentalDays, and(daysOf(stay), gte(rentalDays.booked, stock)))) === 0
   );
+}
+
+/** Whether one stands at the point now, whatever the calendar says. */
+export async function isOnHand(db: Db, stay: Stay): Promise<boolean> {
+  const stock = (await findOffer(db, stay))?.stock ?? Infinity;
+  return (await countBookings(db, stay, eq(longRentals.status, 'active'))) < stock;
 }
 
 export async function takeStock(

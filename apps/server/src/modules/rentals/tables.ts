@@ -2,6 +2,7 @@ import type { Currency, LicenceCategory } from '@scooter/core';
 import type { LongRental } from '@scooter/core/api';
 import { sql } from 'drizzle-orm';
 import {
+  boolean,
   check,
   date,
   doublePrecision,
@@ -10,6 +11,7 @@ import {
   pgTable,
   primaryKey,
   text,
+  uniqueIndex,
   uuid,
 } from 'drizzle-orm/pg-core';
 import { idColumn, instantColumn } from '../../platform/database/columns';
@@ -87,13 +89,59 @@ export const longRentals = pgTable(
     refundCents: integer().notNull().default(0),
     termsVersion: integer().notNull(),
     status: text().$type<LongRental['status']>().notNull(),
+    cancelledAs: text().$type<LongRental['cancelledAs']>(),
+    note: text(),
+    /** The first of the two days that the motorcycle waits. Null until a paid booking is first reviewed. */
+    awaitedFrom: date(),
+    isReminded: boolean().notNull().default(false),
+    isOverdue: boolean().notNull().default(false),
+    /** When its deadlines are next reviewed. Null once it has none left. */
+    dueAt: instantColumn(),
+    attempts: integer().notNull().default(0),
+    plate: text(),
+    pickedUpAt: instantColumn(),
+    pickUpMileageKm: integer(),
+    pickUpCondition: text(),
+    returnedAt: instantColumn(),
+    returnMileageKm: integer(),
+    returnCondition: text(),
     createdAt: instantColumn().notNull(),
   },
   (table) => [
     index().on(table.userId, table.id),
     index().on(table.pointId, table.id),
     index().on(table.status, table.id),
+    index('long_rentals_by_reference').on(sql`right(${table.id}::text, 8)`),
+    index('long_rentals_due')
+      .on(table.dueAt)
+      .where(sql`${table.dueAt} is not null`),
+    index('long_rentals_overdue')
+      .on(table.pointId, table.model)
+      .where(sql`${table.isOverdue}`),
   ],
 );
 
 export type Booking = typeof longRentals.$inferSelect;
+
+/** More days for a booking, held while they are paid for. It shares its id with its purchase. */
+export const rentalExtensions = pgTable(
+  'rental_extensions',
+  {
+    id: uuid().primaryKey(),
+    bookingId: uuid()
+      .notNull()
+      .references(() => longRentals.id),
+    startDate: date().notNull(),
+    endDate: date().notNull(),
+    priceCents: integer().notNull(),
+    status: text({ enum: ['open', 'paid', 'failed'] }).notNull(),
+  },
+  (table) => [
+    index().on(table.bookingId),
+    uniqueIndex('rental_extensions_one_open')
+      .on(table.bookingId)
+      .where(sql`${table.status} = 'open'`),
+  ],
+);
+
+export type Extension = typeof rentalExtensions.$inferSelect;

@@ -1,8 +1,20 @@
 import { z } from 'zod';
-import { cents, id, list, pageQuery } from '../schemas/common';
+import {
+  calendarDate,
+  cents,
+  id,
+  list,
+  optionalText,
+  pageQuery,
+  priceCents,
+  text,
+} from '../schemas/common';
 import { paymentOutcome } from '../schemas/money';
 import {
+  extensionQuote,
+  inspectionForm,
   longRental,
+  pickUpForm,
   pointForm,
   rentalPoint,
   rentalQuote,
@@ -11,6 +23,8 @@ import {
   stay,
 } from '../schemas/rentals';
 import type { EndpointTable } from '../endpoint';
+
+const purchasedRental = longRental.extend({ payment: paymentOutcome });
 
 export const rentalEndpoints = {
   'GET /rental-points': {
@@ -26,22 +40,44 @@ export const rentalEndpoints = {
   },
   'POST /long-rentals': {
     access: 'rider',
-    summary: 'Book and pay. With `quotedCents`, a changed price is refused',
-    body: stay.extend({ quotedCents: cents.optional() }),
+    summary:
+      'Book and pay. A price or fee other than the one quoted is refused, as is a stay that the rider already has, unless `isAnother`',
+    body: stay.extend({
+      quotedCents: cents.optional(),
+      quotedFeeCents: cents.optional(),
+      isAnother: z.boolean().optional(),
+    }),
     status: 201,
-    response: longRental.extend({ payment: paymentOutcome }),
+    response: purchasedRental,
   },
   'GET /long-rentals': {
     access: 'rider',
-    summary: 'The rider’s bookings',
-    query: pageQuery,
+    summary: 'The rider’s bookings, or only the live ones. Those that ended unpaid are left out',
+    query: pageQuery.extend({ only: z.literal('live').optional() }),
     response: list(longRental),
+  },
+  'GET /long-rentals/:id': {
+    access: 'rider',
+    summary: 'One booking',
+    response: longRental,
   },
   'POST /long-rentals/:id/cancel': {
     access: 'rider',
-    summary: 'Cancel. With `expectedRefundCents`, a smaller refund is refused',
-    body: z.object({ expectedRefundCents: cents.optional() }),
+    summary: 'Cancel. A fee is refused unless it fits what was expected',
+    body: z.object({ expectedRefundCents: cents.optional(), expectedFeeCents: cents.optional() }),
     response: longRental,
+  },
+  'POST /long-rentals/:id/extend/quote': {
+    access: 'rider',
+    summary: 'Price a later day of return',
+    body: z.object({ endDate: calendarDate }),
+    response: extensionQuote,
+  },
+  'POST /long-rentals/:id/extend': {
+    access: 'rider',
+    summary: 'Pay for a later day of return. A price other than the one quoted is refused',
+    body: z.object({ endDate: calendarDate, quotedCents: cents.optional() }),
+    response: purchasedRental,
   },
 
   'GET /ops/rental-points': {
@@ -65,17 +101,46 @@ export const rentalEndpoints = {
   'GET /ops/long-rentals': {
     access: 'agent',
     summary: 'Find bookings',
-    query: pageQuery.extend({ pointId: id.optional(), status: rentalStatus.optional() }),
+    query: pageQuery.extend({
+      pointId: id.optional(),
+      status: z.enum([...rentalStatus.options, 'overdue']).optional(),
+      reference: text(20).optional(),
+    }),
     response: list(staffRental),
+  },
+  'GET /ops/long-rentals/:id': {
+    access: 'agent',
+    summary: 'One booking',
+    response: staffRental,
   },
   'POST /ops/long-rentals/:id/pick-up': {
     access: 'agent',
     summary: 'Hand the motorcycle over',
+    body: pickUpForm,
     response: staffRental,
   },
   'POST /ops/long-rentals/:id/return': {
     access: 'agent',
     summary: 'Take the motorcycle back',
+    body: inspectionForm,
+    response: staffRental,
+  },
+  'POST /ops/long-rentals/:id/cancel': {
+    access: 'agent',
+    summary:
+      'Cancel before pick-up, and refund everything unless `keepsFee`. The rider reads the note',
+    body: z.object({ note: text(500), keepsFee: z.boolean().optional() }),
+    response: staffRental,
+  },
+  'POST /ops/long-rentals/:id/refund': {
+    access: 'agent',
+    summary: 'Refund a paid booking or part of it. The rider reads the note',
+    body: z.object({
+      amountCents: priceCents.min(1),
+      note: optionalText(500),
+      /** The booking as the caller saw it. If a colleague has refunded since, nothing is refunded. */
+      seen: z.object({ refundableCents: priceCents }).optional(),
+    }),
     response: staffRental,
   },
 } as const satisfies EndpointTable;

@@ -1,6 +1,6 @@
 import type { Currency } from '@scooter/core';
 import type { walletTx } from '@scooter/core/api';
-import { and, desc, eq, lt, sql, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, lt, sql, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { toPage, type Db, type Page, type PageQuery } from '../../../platform';
 import type { Bill, Line } from '../bills/purse';
@@ -33,15 +33,21 @@ export async function statementPage(
     query.cursor ? lt(walletTransactions.id, query.cursor) : undefined,
     query.currency && eq(walletTransactions.currency, query.currency),
   );
-  return toPage(await selectLines(db, userId, filter).limit(query.limit + 1), query);
+  return toPage(await selectLines(db, [userId], filter).limit(query.limit + 1), query);
 }
 
 export function wholeStatement(db: Db, userId: string): Promise<StatementLine[]> {
-  return selectLines(db, userId);
+  return selectLines(db, [userId]);
+}
+
+/** Where the refunds of these riders' bills have got to. */
+export function refundsOf(db: Db, userIds: string[], billIds: string[]): Promise<StatementLine[]> {
+  const { type, refId } = walletTransactions;
+  return selectLines(db, userIds, and(eq(type, 'refund'), inArray(refId, billIds)));
 }
 
 /** What a row did to the credit and the card can change after it is written, so it is looked up. */
-function selectLines(db: Db, userId: string, filter?: SQL) {
+function selectLines(db: Db, userIds: string[], filter?: SQL) {
   const { id, type, amountCents, currency, refId, createdAt } = walletTransactions;
   const cents = (...choices: SQL[]): SQL<number> =>
     sql`coalesce(${sql.join(choices, sql`, `)}, 0)`.mapWith(Number);
@@ -68,6 +74,6 @@ function selectLines(db: Db, userId: string, filter?: SQL) {
     .leftJoin(bills, and(eq(bills.id, refId), eq(bills.kind, type)))
     .leftJoin(payments, eq(payments.id, chargeId))
     .leftJoin(cardRefunds, eq(cardRefunds.id, id))
-    .where(and(eq(walletTransactions.userId, userId), filter))
+    .where(and(inArray(walletTransactions.userId, userIds), filter))
     .orderBy(desc(id));
 }

@@ -6,8 +6,16 @@ import {
   type Standing,
 } from '@scooter/core';
 import { sql } from 'drizzle-orm';
-import { found, moneyText, onlyRow, prepared, refuse, type Refusal } from '../../../platform';
-import { licences } from '../tables';
+import {
+  found,
+  moneyText,
+  onlyRow,
+  prepared,
+  refuse,
+  type Db,
+  type Refusal,
+} from '../../../platform';
+import { licences, type Rider } from '../tables';
 import { currentTermsVersion } from '../terms';
 import type { LockedRider } from './lock';
 
@@ -27,20 +35,31 @@ const selectStanding = prepared('standing', (db) =>
     .from(sql`(select) as nothing`),
 );
 
-/** Throws the 409 unless the rider may ride. Gives the version of the terms that they accepted. */
-export async function requireEligible(
-  rider: LockedRider,
+/** Why the rider may not ride, for telling them ahead. Only `requireEligible` decides. */
+export async function findRefusal(
+  db: Db,
+  rider: Rider,
   requirements: Requirements,
-  debts: Debt[] = [],
-): Promise<number> {
-  const { standing } = onlyRow(await selectStanding(rider.tx).execute({ userId: rider.id }));
+  debts: Debt[],
+): Promise<Refusal | undefined> {
+  const { standing } = onlyRow(await selectStanding(db).execute({ userId: rider.id }));
   const account = {
     ...rider,
     hasName: rider.name !== null,
     isBlocked: rider.blockedReason !== null,
   };
   const obstacle = findObstacle({ ...account, ...standing, debts }, requirements);
-  if (obstacle) throw refusalFor(obstacle);
+  return obstacle && refusalFor(obstacle);
+}
+
+/** Throws the 409 unless the rider may ride. Gives the version of the terms that they accepted. */
+export async function requireEligible(
+  rider: LockedRider,
+  requirements: Requirements,
+  debts: Debt[] = [],
+): Promise<number> {
+  const refusal = await findRefusal(rider.tx, rider, requirements, debts);
+  if (refusal) throw refusal;
   return found(rider.acceptedTermsVersion);
 }
 

@@ -1,24 +1,30 @@
 import { TextInput } from '@mantine/core';
-import type { StaffTrip } from '@scooter/core/api';
 import { useState, type ReactNode } from 'react';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
-import type { BodyOf, Submit } from '../../types/data';
+import type { Submit } from '../../types/data';
 import { formatMoney } from '../format/numbers';
-import { FormDialog } from '../forms/FormDialog';
-import { MoneyInput } from '../forms/inputs';
-import { MAX_REASON_LENGTH } from '../forms/ReasonDialog';
-import { isPositiveAmount } from '../forms/rules';
+import { FormDialog } from './FormDialog';
+import { MoneyInput } from './inputs';
+import { MAX_REASON_LENGTH } from './ReasonDialog';
+import { isPositiveAmount } from './rules';
 
-interface Props {
-  trip: StaffTrip;
-  onSubmit: Submit<BodyOf<'POST /ops/trips/:id/refund'>>;
+interface Props<Seen> {
+  title: string;
+  currency: string;
+  /** How the record stands, so that the server can tell if a colleague has acted since. */
+  state: Seen;
+  onSubmit: Submit<{ amountCents: number; note?: string; seen: Seen }>;
 }
 
-export function RefundDialog({ trip, onSubmit }: Props): ReactNode {
-  // The trip may be read again while the dialog covers it.
-  const [{ currency, state, payment }] = useState(trip);
-  const refundableCents = payment?.refundableCents ?? 0;
-  const seen = { isDisputed: state === 'disputed', refundableCents };
+export function RefundDialog<Seen extends { refundableCents: number }>({
+  title,
+  currency,
+  state,
+  onSubmit,
+}: Props<Seen>): ReactNode {
+  // The record may be read again while the dialog covers it.
+  const [seen] = useState(state);
+  const { refundableCents } = seen;
   const most = formatMoney(refundableCents, currency);
   const form = useSubmitForm({
     initialValues: { amountCents: refundableCents, note: '' },
@@ -32,7 +38,7 @@ export function RefundDialog({ trip, onSubmit }: Props): ReactNode {
   return (
     <FormDialog
       form={form}
-      title="Refund this trip"
+      title={title}
       effect={`Up to ${most} can go back to where it came from. A refund cannot be undone.`}
       submitLabel="Refund"
     >
