@@ -19,3 +19,7 @@ export const useMap = (): MapLibreMap => useProvided(MapContext);
 
 /** What a new amount is in unless staff say otherwise: the currency of the city being worked on. */
 export const useHomeCurrency = (): Currency => useWorkspace().city?.currency ?? CURRENCIES[0];
+
+export function useCityNames(): Record<string, string> {
+  return Object.fromEntries(useWorkspace().cities.map(({ id, name }) => [id, name]));
+}

@@ -1,6 +1,7 @@
 export { addMs, DAY_MS, HOUR_MS, MINUTE_MS, SECOND_MS, systemClock, type Clock } from './clock';
 export { coalesce } from './coalesce';
 export { loadConfig, SETTING_NAMES, SettingsError, type Config, type Settings } from './config';
+export { csvHeading, csvLines, type CsvCell } from './csv';
 export { claimDue, type ClaimRules, type RetriedTable } from './database/claims';
 export { newId } from './database/columns';
 export { brokenConstraint } from './database/errors';

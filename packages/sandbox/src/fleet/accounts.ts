@@ -59,15 +59,19 @@ export class Accounts {
       this.roles.set(request.rolename, request.acls);
       return undefined;
     }
+    if (request.command === 'deleteRole')
+      return this.roles.delete(request.rolename) ? undefined : 'Role not found';
     const client = this.clients.get(request.username);
     if (request.command === 'createClient') {
       if (client) return 'Client already exists';
       const roles = request.roles.map((role) => role.rolename);
-      this.clients.set(request.username, { clientId: request.clientid, roles });
+      const passwordHash = hashPassword(request.password);
+      this.clients.set(request.username, { clientId: request.clientid, roles, passwordHash });
       return undefined;
     }
     if (!client) return 'Client not found';
-    client.passwordHash = hashPassword(request.password);
+    if (request.command === 'deleteClient') this.clients.delete(request.username);
+    else client.passwordHash = hashPassword(request.password);
     return undefined;
   }
 }

@@ -37,9 +37,9 @@ export async function startBroker(accountsFile: string): Promise<Broker> {
   aedes.on('client', (client) => clients.add(client));
   aedes.on('clientDisconnect', (client) => clients.delete(client));
 
-  await serveControlTopic(aedes, accounts, (username) => {
+  await serveControlTopic(aedes, accounts, (cutOff) => {
     writeKept(accountsFile, accounts);
-    for (const client of clients) if (usernames.get(client) === username) client.close();
+    for (const client of clients) if (cutOff.includes(usernames.get(client) ?? '')) client.close();
   });
 
   let isDown = false;
@@ -97,20 +97,21 @@ function accessRules(
 function serveControlTopic(
   aedes: Aedes,
   accounts: Accounts,
-  onNewPassword: (username: string) => void,
+  onChange: (cutOffUsernames: string[]) => void,
 ): Promise<void> {
   const answer = (payload: Buffer): void => {
     const request = decode(controlRequest, payload);
     if (!request) return;
-    const response = JSON.stringify(accounts.answer(request));
-    for (const command of request.commands) {
-      if (command.command === 'setClientPassword') onNewPassword(command.username);
-    }
+    const response = accounts.answer(request);
+    const cutOff = request.commands.flatMap((each) =>
+      each.command === 'setClientPassword' || each.command === 'deleteClient' ? each.username : [],
+    );
+    if (response.responses.some(({ error }) => !error)) onChange(cutOff);
     aedes.publish(
       {
         cmd: 'publish',
         topic: CONTROL_RESPONSE_TOPIC,
-        payload: response,
+        payload: JSON.stringify(response),
         qos: 0,
         dup: false,
         retain: false,

@@ -1,5 +1,12 @@
-import type { Language, StaffRole, TripState, VehicleState, VehicleType } from '@scooter/core';
-import type { FleetVehicle, Licence, RiderSummary, StaffRental } from '@scooter/core/api';
+import type {
+  BoxProfile,
+  Language,
+  StaffRole,
+  TripState,
+  VehicleState,
+  VehicleType,
+} from '@scooter/core';
+import type { Licence, RiderSummary, StaffRental } from '@scooter/core/api';
 import type { Status } from '../../types/look';
 import type { ZoneRole } from '../../types/zones';
 
@@ -9,6 +16,13 @@ export const ZONE_ROLE_LABELS: Record<ZoneRole, string> = {
 };
 
 export const VEHICLE_TYPE_LABELS: Record<VehicleType, string> = { scooter: 'Moped', bike: 'Bike' };
+
+export const BOX_LABELS: Record<BoxProfile | 'mqtt', string> = {
+  mqtt: 'MQTT',
+  askoll: 'Teltonika, Askoll',
+  govecs: 'Teltonika, Govecs',
+  outputs: 'Teltonika, outputs',
+};
 
 export const ROLE_LABELS: Record<StaffRole, string> = { agent: 'Agent', admin: 'Administrator' };
 
@@ -24,7 +38,7 @@ export const VEHICLE_STATUSES: Record<VehicleState, Status> = {
   reserved: { label: 'Reserved', tone: 'bike' },
   in_trip: { label: 'In a trip', tone: 'brand' },
   maintenance: { label: 'Maintenance', tone: 'warning' },
-  offline: { label: 'Offline', tone: 'muted' },
+  offline: { label: 'Off the map', tone: 'muted' },
 };
 
 export const TRIP_STATUSES: Record<TripState, Status> = {
@@ -51,13 +65,6 @@ export const BOOKING_STATUSES: Record<StaffRental['status'] | 'overdue', Status>
   returned: { label: 'Returned', tone: 'muted' },
   cancelled: { label: 'Cancelled', tone: 'muted' },
 };
-
-export function vehicleStatus({ state, isWithdrawn }: FleetVehicle): Status {
-  const status = VEHICLE_STATUSES[state];
-  return isWithdrawn && state !== 'maintenance'
-    ? { label: `${status.label}, withdrawn`, tone: 'warning' }
-    : status;
-}
 
 export function bookingStatus({ status, isOverdue, cancelledAs }: StaffRental): Status {
   if (cancelledAs === 'no_show') return { label: 'No-show', tone: 'muted' };

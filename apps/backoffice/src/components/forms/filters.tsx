@@ -29,8 +29,9 @@ export function namesById(records: { id: string; name: string }[]): Record<strin
   return Object.fromEntries(records.map(({ id, name }) => [id, name]));
 }
 
-export function CitySelect(): ReactNode {
+export function CitySelect({ coversAll }: { coversAll?: boolean }): ReactNode {
   const { cities, city, chooseCity } = useWorkspace();
+  if (coversAll) return <NativeSelect aria-label="City" miw={140} disabled data={['Every city']} />;
   return (
     <FilterSelect label="City" choices={namesById(cities)} value={city?.id} onChange={chooseCity} />
   );

@@ -36,6 +36,11 @@ export const ALERT_KINDS: Record<AlertKind, { label: string; advice: string }> =
     advice:
       'Riders cannot see it until it knows where it is, and the map here may be wrong. Start from where its last trip ended, and sound the horn.',
   },
+  duplicate_plate: {
+    label: 'Duplicate plate',
+    advice:
+      'Another vehicle is rented under this plate, so riders cannot see this one. Correct the plate on one of them, or retire one.',
+  },
   wrong_clock: {
     label: 'Wrong clock',
     advice:

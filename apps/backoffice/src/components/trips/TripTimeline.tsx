@@ -5,7 +5,7 @@ import { formatTime } from '../format/dates';
 import { Plate } from '../layout/Plate';
 import classes from './TripTimeline.module.css';
 
-const EVENT_LABELS: Record<Trip['timeline'][number]['kind'], string> = {
+export const TRIP_STEP_LABELS: Record<Trip['timeline'][number]['kind'], string> = {
   unlocked: 'Unlocked',
   paused: 'Paused',
   auto_paused: 'Paused after standing still',
@@ -54,7 +54,7 @@ export function TripTimeline({ trip }: { trip: Trip }): ReactNode {
         {trip.timeline.map(({ kind, at }, index) => (
           <li key={index}>
             <time dateTime={at}>{formatTime(at)}</time>
-            {EVENT_LABELS[kind]}
+            {TRIP_STEP_LABELS[kind]}
           </li>
         ))}
       </ol>

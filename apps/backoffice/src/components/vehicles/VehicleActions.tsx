@@ -11,6 +11,7 @@ export function VehicleActions({ vehicle }: { vehicle: FleetVehicle }): ReactNod
   const params = { id: vehicle.id };
   const horn = useApiAction('POST /ops/vehicles/:id/horn', 'Horn sounded', KEEPS_QUEUE);
   const lock = useApiAction('POST /ops/vehicles/:id/lock', 'Vehicle locked', KEEPS_QUEUE);
+  if (vehicle.retiredAt) return null;
   return (
     <>
       <ActionButton label="Horn" hotkey="H" onRun={() => horn({ params })} />

@@ -4,12 +4,13 @@ import { BatteryGauge } from '../data/BatteryGauge';
 import { Facts, Readouts } from '../data/Facts';
 import { StatusTag } from '../data/StatusTag';
 import { formatInstant } from '../format/dates';
-import { VEHICLE_TYPE_LABELS, vehicleStatus } from '../format/labels';
+import { VEHICLE_TYPE_LABELS } from '../format/labels';
 import { formatNumber } from '../format/numbers';
 import { FleetLayer } from '../map/FleetLayer';
 import { frameOf, toPosition } from '../map/geometry';
 import { MapView } from '../map/MapView';
 import { ZoneLayer } from '../map/ZoneLayer';
+import { vehicleStatus } from './offMap';
 
 function lockLabel(locked: boolean | null): string {
   if (locked === null) return 'Unknown';
@@ -20,8 +21,8 @@ export function VehicleReadouts({ vehicle }: { vehicle: FleetVehicle }): ReactNo
   return (
     <Readouts
       of={{
-        Battery: <BatteryGauge pct={vehicle.batteryPct} />,
-        Range: `${formatNumber(vehicle.rangeKm)} km`,
+        Battery: vehicle.reportedAt ? <BatteryGauge pct={vehicle.batteryPct} /> : 'Unknown',
+        Range: vehicle.reportedAt ? `${formatNumber(vehicle.rangeKm)} km` : 'Unknown',
         Lock: lockLabel(vehicle.locked),
       }}
     />
@@ -35,8 +36,12 @@ export function VehicleFacts({ vehicle }: { vehicle: FleetVehicle }): ReactNode 
         State: <StatusTag {...vehicleStatus(vehicle)} />,
         Type: VEHICLE_TYPE_LABELS[vehicle.type],
         Helmets: vehicle.helmetCount,
-        Position: `${vehicle.lat.toFixed(5)}, ${vehicle.lng.toFixed(5)}`,
+        Position:
+          vehicle.imei && !vehicle.reportedAt
+            ? 'Unknown'
+            : `${vehicle.lat.toFixed(5)}, ${vehicle.lng.toFixed(5)}`,
         'Last report': vehicle.reportedAt ? formatInstant(vehicle.reportedAt) : 'Never',
+        'Idle since': vehicle.idleSince && formatInstant(vehicle.idleSince),
       }}
     />
   );

@@ -1,8 +1,6 @@
 import type { Submit } from '../../types/data';
+import { saveFile } from '../saveFile';
 import { useSession } from '../useContexts';
-
-/** Browsers read the link after the click has returned. */
-const LINK_LIFETIME_MS = 60_000;
 
 export interface ExportRequest {
   kind: 'trips' | 'transactions';
@@ -15,10 +13,6 @@ export function useExport(): Submit<ExportRequest> {
   const { api } = useSession();
   return async ({ kind, from, to }) => {
     const csv = await api.download(`GET /ops/exports/${kind}`, { query: { from, to } });
-    const link = document.createElement('a');
-    link.href = URL.createObjectURL(csv);
-    link.download = `${kind}-${from}-to-${to}.csv`;
-    link.click();
-    setTimeout(() => URL.revokeObjectURL(link.href), LINK_LIFETIME_MS);
+    saveFile(csv, `${kind}-${from}-to-${to}.csv`);
   };
 }

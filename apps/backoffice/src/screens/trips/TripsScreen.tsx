@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { DialogButton } from '../../components/forms/buttons';
-import { FilterSelect, namesById } from '../../components/forms/filters';
+import { FilterSelect } from '../../components/forms/filters';
 import { AdminOnly } from '../../components/layout/AdminOnly';
 import { ListPage } from '../../components/layout/ListPage';
 import { ExportDialog } from '../../components/trips/ExportDialog';
 import { TripTable } from '../../components/trips/TripTable';
 import { useExport } from '../../hooks/api/useExport';
-import { useSession, useWorkspace } from '../../hooks/useContexts';
+import { useSession, useCityNames } from '../../hooks/useContexts';
 import { useChoiceFilter } from '../../hooks/useFilter';
 
 const LIVE = { true: 'Under way' };
 
 export default function TripsScreen(): ReactNode {
   const { serverNow } = useSession();
-  const cities = namesById(useWorkspace().cities);
+  const cities = useCityNames();
   const [cityId, setCityId] = useChoiceFilter('city', cities);
   const [live, setLive] = useChoiceFilter('live', LIVE);
   const download = useExport();

@@ -1,36 +1,18 @@
-import type { FleetVehicle } from '@scooter/core/api';
 import type { ReactNode } from 'react';
 import { Loaded } from '../../components/data/Loaded';
-import { DialogButton } from '../../components/forms/buttons';
-import { AdminOnly } from '../../components/layout/AdminOnly';
 import { Page } from '../../components/layout/Page';
 import { Plate } from '../../components/layout/Plate';
 import { ParentLink } from '../../components/navigation/links';
 import { paths } from '../../components/navigation/paths';
 import { TripTable } from '../../components/trips/TripTable';
-import { CredentialsDialog } from '../../components/vehicles/CredentialsDialog';
+import { OffMapNotice } from '../../components/vehicles/OffMapNotice';
 import { VehicleActions } from '../../components/vehicles/VehicleActions';
+import { VehicleDamage } from '../../components/vehicles/VehicleDamage';
+import { VehicleHistory } from '../../components/vehicles/VehicleHistory';
 import { VehicleOverview } from '../../components/vehicles/VehicleOverview';
-import { useApiCall } from '../../hooks/api/useApiAction';
+import { VehicleRecord } from '../../components/vehicles/VehicleRecord';
 import { useVehicle } from '../../hooks/api/useVehicle';
 import { useRecordId } from '../../hooks/useRecordId';
-
-function Actions({ vehicle }: { vehicle: FleetVehicle }): ReactNode {
-  const issue = useApiCall('POST /ops/vehicles/:id/credentials');
-  return (
-    <>
-      <AdminOnly>
-        <DialogButton label="Credentials">
-          <CredentialsDialog
-            plate={vehicle.plate}
-            onIssue={() => issue({ params: { id: vehicle.id } })}
-          />
-        </DialogButton>
-      </AdminOnly>
-      <VehicleActions vehicle={vehicle} />
-    </>
-  );
-}
 
 export default function VehicleScreen(): ReactNode {
   const vehicle = useVehicle(useRecordId());
@@ -38,12 +20,17 @@ export default function VehicleScreen(): ReactNode {
     <Page
       title={vehicle.data?.plate ?? 'Vehicle'}
       parent={<ParentLink to={paths.vehicles}>Vehicles</ParentLink>}
-      actions={vehicle.data && <Actions vehicle={vehicle.data} />}
+      actions={vehicle.data && <VehicleActions vehicle={vehicle.data} />}
     >
       <Loaded query={vehicle}>
         {(loaded) => (
           <>
-            <VehicleOverview vehicle={loaded} />
+            <OffMapNotice vehicle={loaded} />
+            <VehicleOverview vehicle={loaded}>
+              <VehicleRecord vehicle={loaded} />
+            </VehicleOverview>
+            <VehicleDamage id={loaded.id} />
+            <VehicleHistory id={loaded.id} />
             <Plate title="Trips" flush>
               <TripTable
                 query={{ vehicleId: loaded.id }}

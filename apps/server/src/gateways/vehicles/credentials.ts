@@ -7,7 +7,6 @@ export const CONTROL_TOPIC = '$CONTROL/dynamic-security/v1';
 export const CONTROL_RESPONSE_TOPIC = `${CONTROL_TOPIC}/response`;
 
 const PASSWORD_BYTES = 24;
-const HARMLESS_ERRORS = new Set(['Role already exists', 'Client already exists']);
 
 const correlationData = z.string();
 
@@ -29,6 +28,7 @@ export const controlRequest = z.object({
       z.object({
         command: z.literal('createClient'),
         username: z.string(),
+        password: z.string(),
         clientid: z.string(),
         roles: z.array(z.object({ rolename: z.string() })),
         correlationData,
@@ -39,6 +39,8 @@ export const controlRequest = z.object({
         password: z.string(),
         correlationData,
       }),
+      z.object({ command: z.literal('deleteClient'), username: z.string(), correlationData }),
+      z.object({ command: z.literal('deleteRole'), rolename: z.string(), correlationData }),
     ]),
   ),
 });
@@ -62,19 +64,25 @@ export interface VehicleCredentials {
 export function newCredentials(vehicleId: string): VehicleCredentials {
   return {
     username: vehicleId,
-    password: randomBytes(PASSWORD_BYTES).toString('base64url'),
+    // Hexadecimal, since a spreadsheet takes a leading dash for a formula.
+    password: randomBytes(PASSWORD_BYTES).toString('hex'),
     reportTopic: reportTopic(vehicleId),
     commandTopic: commandTopic(vehicleId),
   };
 }
 
+const roleOf = (vehicleId: string): string => `vehicle-${vehicleId}`;
+
 /**
  * Each vehicle gets a role of its own, as Mosquitto 2.0 cannot put a username into a role's topics.
- * Setting the password also disconnects whoever used the old one.
+ * An account that exists is left as it is.
  */
-export function requestFor(credentials: VehicleCredentials, requestId: string): ControlRequest {
+export function requestToCreate(
+  credentials: VehicleCredentials,
+  requestId: string,
+): ControlRequest {
   const { username, password } = credentials;
-  const rolename = `vehicle-${username}`;
+  const rolename = roleOf(username);
   return {
     commands: [
       {
@@ -90,16 +98,30 @@ export function requestFor(credentials: VehicleCredentials, requestId: string): 
       {
         command: 'createClient',
         username,
+        password,
         clientid: username,
         roles: [{ rolename }],
         correlationData: requestId,
       },
+    ],
+  };
+}
+
+/** Setting the password also disconnects whoever used the old one. */
+export function requestToRenew(credentials: VehicleCredentials, requestId: string): ControlRequest {
+  const { username, password } = credentials;
+  return {
+    commands: [
+      ...requestToCreate(credentials, requestId).commands,
       { command: 'setClientPassword', username, password, correlationData: requestId },
     ],
   };
 }
 
-export const errorsIn = ({ responses }: ControlResponse): string[] =>
-  responses.flatMap(({ error }) =>
-    error === undefined || HARMLESS_ERRORS.has(error) ? [] : error,
-  );
+/** It disconnects the vehicle too. */
+export const requestToDelete = (vehicleId: string, requestId: string): ControlRequest => ({
+  commands: [
+    { command: 'deleteClient', username: vehicleId, correlationData: requestId },
+    { command: 'deleteRole', rolename: roleOf(vehicleId), correlationData: requestId },
+  ],
+});

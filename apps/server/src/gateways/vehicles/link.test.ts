@@ -7,7 +7,12 @@ import mqtt, { type MqttClient } from 'mqtt';
 import { pino } from 'pino';
 import { afterAll, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { roundTrip } from './connection';
-import { CONTROL_TOPIC, newCredentials, requestFor, type VehicleCredentials } from './credentials';
+import {
+  CONTROL_TOPIC,
+  newCredentials,
+  requestToRenew,
+  type VehicleCredentials,
+} from './credentials';
 import { VehicleLink } from './link';
 import { ALL_COMMANDS, ALL_REPORTS, commandTopic } from './protocol';
 
@@ -84,7 +89,7 @@ describe('a vehicle with issued credentials', () => {
   it('cannot issue credentials', async () => {
     const wanted = newCredentials(randomUUID());
     const vehicle = await connect(await link.issueCredentials(randomUUID()));
-    await publishForbidden(vehicle, CONTROL_TOPIC, JSON.stringify(requestFor(wanted, 'r1')));
+    await publishForbidden(vehicle, CONTROL_TOPIC, JSON.stringify(requestToRenew(wanted, 'r1')));
     await expect(connect(wanted)).rejects.toThrow('Connection refused');
   });
 
@@ -101,6 +106,25 @@ describe('a vehicle with issued credentials', () => {
     await vi.waitFor(() => expect(vehicle.connected).toBe(false), patiently);
     await expect(connect(old)).rejects.toThrow('Connection refused');
     expect((await connect(renewed)).connected).toBe(true);
+  });
+
+  it('keeps them, and its connection, when first ones are asked for again', async () => {
+    const first = await link.issueFirstCredentials(randomUUID());
+    const vehicle = await connect(first);
+    expect(await link.issueFirstCredentials(first.username)).toBeNull();
+    await roundTrip(vehicle);
+    expect(vehicle.connected).toBe(true);
+    expect((await connect(first)).connected).toBe(true);
+  });
+
+  it('is cut off for good when they are revoked, however often', async () => {
+    const credentials = await link.issueCredentials(randomUUID());
+    const vehicle = await connect(credentials);
+    await link.revokeCredentials(credentials.username);
+    await link.revokeCredentials(credentials.username);
+
+    await vi.waitFor(() => expect(vehicle.connected).toBe(false), patiently);
+    await expect(connect(credentials)).rejects.toThrow('Connection refused');
   });
 });
 

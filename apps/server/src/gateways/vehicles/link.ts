@@ -7,9 +7,11 @@ import {
   CONTROL_RESPONSE_TOPIC,
   CONTROL_TOPIC,
   controlResponse,
-  errorsIn,
   newCredentials,
-  requestFor,
+  requestToCreate,
+  requestToDelete,
+  requestToRenew,
+  type ControlRequest,
   type ControlResponse,
   type VehicleCredentials,
 } from './credentials';
@@ -25,6 +27,8 @@ import {
 import type { Relay } from './relay';
 
 const CONTROL_TIMEOUT_MS = 5_000;
+const ROLE_EXISTS = 'Role already exists';
+const CLIENT_EXISTS = 'Client already exists';
 
 /** `report` is null when the payload was malformed. */
 export type ReportHandler = (vehicleId: string, report: ReportMessage | null) => void;
@@ -96,16 +100,42 @@ export class VehicleLink implements Channel {
 
   /** Throws unless the broker says that the new password is in force. */
   async issueCredentials(vehicleId: string): Promise<VehicleCredentials> {
-    const client = this.connected();
     const credentials = newCredentials(vehicleId);
+    await this.control((id) => requestToRenew(credentials, id), [ROLE_EXISTS, CLIENT_EXISTS]);
+    return credentials;
+  }
+
+  /** Null for a vehicle that has an account, whose password stays in force. */
+  async issueFirstCredentials(vehicleId: string): Promise<VehicleCredentials | null> {
+    const credentials = newCredentials(vehicleId);
+    const errors = await this.control(
+      (id) => requestToCreate(credentials, id),
+      [ROLE_EXISTS, CLIENT_EXISTS],
+    );
+    return errors.includes(CLIENT_EXISTS) ? null : credentials;
+  }
+
+  async revokeCredentials(vehicleId: string): Promise<void> {
+    await this.control(
+      (id) => requestToDelete(vehicleId, id),
+      ['Client not found', 'Role not found'],
+    );
+  }
+
+  /** Gives those of the broker's errors that were expected, and throws on any other. */
+  private async control(
+    request: (id: string) => ControlRequest,
+    expected: string[],
+  ): Promise<string[]> {
+    const client = this.connected();
     const requestId = randomUUID();
     const signal = AbortSignal.timeout(CONTROL_TIMEOUT_MS);
     const answer = once(this.controlResponses, requestId, { signal }) as Promise<[ControlResponse]>;
     // At most once: a copy resent after an outage would set a password that nobody was shown.
-    client.publish(CONTROL_TOPIC, JSON.stringify(requestFor(credentials, requestId)), { qos: 0 });
-    const errors = errorsIn((await answer)[0]);
-    if (errors.length > 0) throw new Error(`The broker refused: ${errors.join('; ')}`);
-    return credentials;
+    client.publish(CONTROL_TOPIC, JSON.stringify(request(requestId)), { qos: 0 });
+    const errors = (await answer)[0].responses.flatMap(({ error }) => error ?? []);
+    if (errors.every((error) => expected.includes(error))) return errors;
+    throw new Error(`The broker refused: ${errors.join('; ')}`);
   }
 
   private connected(): MqttClient {

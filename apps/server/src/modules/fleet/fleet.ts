@@ -8,6 +8,7 @@ import { Commands } from './commands';
 import { Handling } from './crew/handling';
 import { vehicleReleased, vehicleWithdrawn, whereabouts, type Cause } from './history';
 import { Importer } from './imports/importer';
+import { requireInService } from './life/guards';
 import { isRentable, offMapReasons } from './off-map';
 import { VEHICLE_TOPIC } from './registry/loader';
 import type { Registry } from './registry/registry';
@@ -116,6 +117,7 @@ export class Fleet {
 
   /** One that the crew left unlocked is locked at its next report, and shown to riders only then. */
   async release(tx: Tx, id: string, cause: Cause): Promise<void> {
+    requireInService(this.require(id));
     if (await this.setWithdrawn(tx, id, false))
       tx.record(vehicleReleased, { ...whereabouts(this.require(id)), ...cause });
     await this.changeState(tx, id, { from: 'maintenance', to: 'available' }, cause);
@@ -125,7 +127,7 @@ export class Fleet {
   async command(id: string, action: Action, cause: Cause): Promise<CommandOutcome> {
     // So that the answer meets the state that the caller has just committed.
     await this.needs.changes.fresh();
-    return this.commands.ask(this.require(id), action, cause);
+    return this.commands.ask(requireInService(this.require(id)), action, cause);
   }
 
   /** For a command that nobody waits for. Whatever the vehicle does then arrives as a report. */

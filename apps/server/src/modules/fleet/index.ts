@@ -8,6 +8,8 @@ import { addProfileRoutes } from './boxes/profile-routes';
 import { Fleet } from './fleet';
 import { pruneEvents } from './history';
 import { addImportRoute } from './imports/routes';
+import { addCredentialRoutes } from './life/credentials';
+import { addEditingRoutes } from './life/editing';
 import { followIdleness } from './life/idleness';
 import { addMapRoutes } from './map/routes';
 import { followDatabase } from './registry/loader';
@@ -36,9 +38,11 @@ export async function startFleet(needs: FleetNeeds): Promise<Fleet> {
   const channels = createChannels(needs, directory);
   const fleet = new Fleet(needs, registry, channels);
   addMapRoutes(needs, registry);
-  addStaffVehicleRoutes(needs, fleet, channels.broker);
+  addStaffVehicleRoutes(needs, fleet);
   addProfileRoutes(needs, directory);
   addImportRoute(needs, fleet);
+  addEditingRoutes(needs, fleet);
+  addCredentialRoutes(needs, fleet, channels.broker);
   followIdleness(needs);
   addAlertRoutes(needs);
 

@@ -1,11 +1,13 @@
-import type { Action, VehicleLink } from '../../gateways/vehicles';
-import { CONFIDENTIAL, refuse, staffRefusal, withJsonArray, type Refusal } from '../../platform';
+import type { Action } from '../../gateways/vehicles';
+import { refuse, staffRefusal, withJsonArray, type Refusal } from '../../platform';
 import type { FleetNeeds } from '.';
-import { vehicleHeld } from './crew/handling';
+import { staffNames } from '../identity';
+import { lockVehicle } from './crew/handling';
 import type { Fleet } from './fleet';
+import { requireUnheld, vehicleHeld } from './life/guards';
 import { describeForStaff, searchVehicles, staffStateOf } from './staff-view';
 
-const brokerDown = (): Refusal =>
+export const brokerDown = (): Refusal =>
   staffRefusal(
     503,
     'broker_unavailable',
@@ -13,9 +15,8 @@ const brokerDown = (): Refusal =>
   );
 
 export function addStaffVehicleRoutes(
-  { http, db, changes, cities, events, log }: FleetNeeds,
+  { http, db, changes, cities, events, clock }: FleetNeeds,
   fleet: Fleet,
-  link: VehicleLink,
 ): void {
   async function command(id: string, action: Action, staffId: string): Promise<void> {
     const outcome = await fleet.command(id, action, { by: 'staff', staffId });
@@ -29,7 +30,8 @@ export function addStaffVehicleRoutes(
 
   http.route('GET /ops/vehicles', async ({ query }) => {
     await changes.fresh();
-    return searchVehicles(fleet, { ...query, cityId: cities.require(query.cityId).id });
+    if (query.cityId) cities.require(query.cityId);
+    return searchVehicles(fleet, query, clock.now());
   });
 
   http.route('GET /ops/vehicles/:id', async ({ params }) => {
@@ -37,9 +39,18 @@ export function addStaffVehicleRoutes(
     return describeForStaff(fleet, fleet.require(params.id));
   });
 
-  http.route('GET /ops/vehicles/:id/history', ({ params, query }) =>
-    events.ofVehicle(fleet.require(params.id).id, query),
-  );
+  http.route('GET /ops/vehicles/:id/history', async ({ params, query }) => {
+    const page = await events.ofVehicle(fleet.require(params.id).id, query);
+    const names = await staffNames(
+      db,
+      page.items.flatMap(({ staffId }) => staffId ?? []),
+    );
+    const items = page.items.map((event) => ({
+      ...event,
+      staffName: names.get(event.staffId ?? '') ?? null,
+    }));
+    return { ...page, items };
+  });
 
   http.route('GET /ops/cities/:id/fleet', async ({ params }) => {
     await changes.fresh();
@@ -51,9 +62,10 @@ export function addStaffVehicleRoutes(
 
   http.route('POST /ops/vehicles/:id/maintenance', async ({ params: { id }, body, staffId }) => {
     const cause = { by: 'staff', staffId } as const;
-    await db.transaction((tx) =>
-      body.on ? fleet.withdraw(tx, id, cause) : fleet.release(tx, id, cause),
-    );
+    await db.transaction(async (tx) => {
+      if (body.on && body.unlessHeld) requireUnheld(await lockVehicle(tx, id));
+      await (body.on ? fleet.withdraw(tx, id, cause) : fleet.release(tx, id, cause));
+    });
     return describeForStaff(fleet, fleet.require(id));
   });
 
@@ -68,15 +80,5 @@ export function addStaffVehicleRoutes(
 
   http.route('POST /ops/vehicles/:id/horn', ({ params, staffId }) =>
     command(params.id, 'horn', staffId),
-  );
-
-  http.route(
-    'POST /ops/vehicles/:id/credentials',
-    ({ params }) =>
-      link.issueCredentials(fleet.require(params.id).id).catch((err: unknown) => {
-        log.error({ err }, 'issuing vehicle credentials failed');
-        throw brokerDown();
-      }),
-    CONFIDENTIAL,
   );
 }

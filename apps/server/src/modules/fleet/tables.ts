@@ -106,6 +106,13 @@ export const vehicleImportBatches = pgTable('vehicle_import_batches', {
   rows: json().$type<VehicleRow[]>().notNull(),
 });
 
+/** Broker accounts that are still to be deleted, by their vehicles' ids. */
+export const brokerRevocations = pgTable('broker_revocations', {
+  id: uuid().primaryKey(),
+  dueAt: instantColumn().notNull(),
+  attempts: integer().notNull().default(0),
+});
+
 export const alerts = pgTable(
   'alerts',
   {

@@ -20,6 +20,7 @@ export { findRefusal, refusalFor, requireEligible } from './riders/eligibility';
 export { lockLiveRider, lockRider, requireRider, type LockedRider } from './riders/lock';
 export { describeRider, updateRider } from './riders/profile';
 export { riderReferred } from './riders/referrer';
+export { staffNames } from './staff/names';
 export { users, type Rider } from './tables';
 
 export interface Identity {

@@ -246,7 +246,7 @@ export const damageReports = pgTable(
     id: idColumn(),
     /** Null for a report made from a reservation. */
     tripId: uuid().references(() => trips.id),
-    /** These two are null in the reports that 1.0 wrote, whose trips have them. */
+    /** These two are null in a report that a 1.0 process writes during an upgrade. Its trip has them. */
     userId: uuid().references(() => users.id),
     vehicleId: uuid().references(() => vehicles.id),
     /** It made a ride free, which counts against the day's allowance. */
@@ -260,6 +260,7 @@ export const damageReports = pgTable(
   (table) => [
     index('damage_reports_by_trip').on(table.tripId),
     index('damage_reports_by_rider').on(table.userId, table.createdAt),
+    index('damage_reports_by_vehicle').on(table.vehicleId, table.id),
     index('damage_reports_open')
       .on(table.id)
       .where(sql`${table.resolvedAt} is null`),

@@ -14,6 +14,7 @@ const COMPOUND_FILE = Buffer.from('d0cf11e0', 'hex');
 const MAX_UNPACKED_MB = 64;
 /** The reader fills each sheet's whole rectangle, so one cell far out costs as much as all before it. */
 const MAX_CELLS = 5_000_000;
+const EXCEL_ROWS = 1_048_576;
 const MAX_PARTS = 1000;
 /** Deflate expands at most a thousandfold, so no step can overshoot the limit by much. */
 const STEP_BYTES = 4096;
@@ -80,11 +81,16 @@ function unpack(bytes: Uint8Array): Record<string, Buffer> {
 /** A cell with a value: its column's letters and its row's number. One that is only formatted closes itself. */
 const FILLED_CELL = /<(?:\w+:)?c\s[^<>]*?\br=["']([A-Z]+)(\d+)["'][^<>]*(?<!\/)>/g;
 
+const ROW = /<(?:\w+:)?row\s[^<>]*?\br=["']([^"']*)/g;
+
 function checkSize(parts: Buffer[], maxRows: number): void {
   let cellCount = 0;
   for (const part of parts) {
+    const xml = part.toString('latin1');
+    for (const [, number] of xml.matchAll(ROW))
+      if (Number(number) > EXCEL_ROWS) throw tooLarge('has a sheet with too many rows');
     let [width, height, filledRows] = [0, 0, 0];
-    for (const [, letters = '', digits] of part.toString('latin1').matchAll(FILLED_CELL)) {
+    for (const [, letters = '', digits] of xml.matchAll(FILLED_CELL)) {
       const column = [...letters].reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
       if (Number(digits) > height && ++filledRows > maxRows)
         throw tooLarge('has a sheet with too many rows');

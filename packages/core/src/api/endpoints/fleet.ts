@@ -18,6 +18,7 @@ import {
   fleetVehicle,
   vehicle,
   vehicleChanges,
+  vehicleEdit,
   vehicleEvent,
   vehicleState,
 } from '../schemas/fleet';
@@ -43,15 +44,29 @@ export const fleetEndpoints = {
 
   'GET /ops/vehicles': {
     access: 'agent',
-    summary: 'Find vehicles',
+    summary: 'Find vehicles by plate, VIN or IMEI, in one city or all',
     query: pageQuery.extend({
-      cityId: id,
-      state: vehicleState.optional(),
+      cityId: id.optional(),
+      /** Retired vehicles are listed only for this, or by a search. */
+      state: z.enum([...vehicleState.options, 'retired']).optional(),
       search: text(40).optional(),
+      batteryBelowPct: z.coerce.number<number>().int().min(1).max(100).optional(),
+      idleHours: z.coerce.number<number>().int().min(1).optional(),
     }),
     response: list(fleetVehicle),
   },
   'GET /ops/vehicles/:id': { access: 'agent', summary: 'One vehicle', response: fleetVehicle },
+  'PATCH /ops/vehicles/:id': {
+    access: 'admin',
+    summary: 'Correct a vehicle, move it to another city or swap its box',
+    body: vehicleEdit,
+    response: fleetVehicle,
+  },
+  'POST /ops/vehicles/:id/retire': {
+    access: 'admin',
+    summary: 'Take a vehicle out of the fleet for good',
+    response: fleetVehicle,
+  },
   'GET /ops/vehicles/:id/history': {
     access: 'agent',
     summary: 'A vehicle’s states, trips and commands, newest first',
@@ -66,7 +81,11 @@ export const fleetEndpoints = {
   'POST /ops/vehicles/:id/maintenance': {
     access: 'agent',
     summary: 'Take a vehicle out of service, or return it',
-    body: z.object({ on: z.boolean() }),
+    body: z.object({
+      on: z.boolean(),
+      /** Refuse, rather than take it from a rider. */
+      unlessHeld: z.boolean().optional(),
+    }),
     response: fleetVehicle,
   },
   'POST /ops/vehicles/:id/lock': {
@@ -83,6 +102,24 @@ export const fleetEndpoints = {
       password: z.string(),
       reportTopic: z.string(),
       commandTopic: z.string(),
+    }),
+  },
+  'POST /ops/cities/:id/credentials': {
+    access: 'admin',
+    summary: 'Issue broker passwords, shown once, to a city’s MQTT vehicles that have none',
+    body: z.object({
+      /** Also to those that have one, but have never reported. */
+      replaceUnused: z.boolean().default(false),
+      cursor: id.optional(),
+    }),
+    response: z.object({
+      /** The pages join into one file. */
+      csv: z.string(),
+      issued: z.int(),
+      /** Vehicles that had a password already, and those of them that have never reported. */
+      kept: z.int(),
+      keptUnused: z.int(),
+      nextCursor: z.string().optional(),
     }),
   },
   'POST /ops/cities/:id/vehicles': {

@@ -221,6 +221,12 @@ export const rideEndpoints = {
     query: pageQuery,
     response: list(damageReport),
   },
+  'GET /ops/vehicles/:id/damage-reports': {
+    access: 'agent',
+    summary: 'A vehicle’s damage reports, open and closed, newest first',
+    query: pageQuery,
+    response: list(damageReport.extend({ resolvedAt: instant.nullable() })),
+  },
   'GET /ops/damage-reports/:id/photo': {
     access: 'agent',
     summary: 'A damage report’s photo',

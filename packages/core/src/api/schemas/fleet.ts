@@ -1,4 +1,12 @@
 import { z } from 'zod';
+import {
+  isImei,
+  isVin,
+  MAX_MODEL_LENGTH,
+  MAX_PLATE_LENGTH,
+  plateKey,
+  tidyText,
+} from '../../vehicle-identity';
 import { BOX_PROFILES, OFF_MAP_REASONS, VEHICLE_STATES } from '../../vocabulary';
 import { id, instant, vehicleType } from './common';
 
@@ -32,11 +40,39 @@ export const fleetVehicle = vehicle.extend({
   profile: boxProfile.nullable(),
   needsCheck: z.boolean(),
   retiredAt: instant.nullable(),
-  /** The end of its last trip, or when it last entered service. */
-  idleSince: instant,
+  /** The end of its last trip, or when it last entered service. Null in a trip, and once retired. */
+  idleSince: instant.nullable(),
   /** Empty while it is on the riders' map. */
   offMapReasons: z.array(z.enum(OFF_MAP_REASONS)),
 });
+
+const typed = (maxLength: number): z.ZodString =>
+  z
+    .string()
+    .max(maxLength)
+    .overwrite(tidyText)
+    .regex(/^[^\p{Cc}\p{Cs}]*$/u, 'Remove the unreadable character');
+
+/** Null or a blank clears it. */
+const clearable = (field: z.ZodString): z.ZodType<string | null, string | null> =>
+  field.nullable().transform((value) => value || null);
+
+const code = (isValid: (key: string) => boolean, message: string): z.ZodString =>
+  typed(60)
+    .overwrite(plateKey)
+    .refine((key) => key === '' || isValid(key), message);
+
+export const vehicleEdit = z
+  .object({
+    plate: typed(MAX_PLATE_LENGTH).refine((plate) => plateKey(plate) !== '', 'Enter a plate'),
+    cityId: id,
+    model: clearable(typed(MAX_MODEL_LENGTH)),
+    vin: clearable(code(isVin, 'Enter 4 to 30 letters and digits, with at least one digit')),
+    /** Without one, the vehicle speaks MQTT. */
+    imei: clearable(code(isImei, 'Enter 15 digits')),
+    profile: boxProfile.nullable(),
+  })
+  .partial();
 
 /** What a fleet file holds, and what importing it does. */
 export const fleetImport = z.object({
@@ -77,6 +113,7 @@ export const vehicleEvent = z.object({
   at: instant,
   by: z.enum(['rider', 'staff', 'server']).nullable(),
   staffId: id.nullable(),
+  staffName: z.string().nullable(),
   userId: id.nullable(),
   tripId: id.nullable(),
   lat: z.number().nullable(),
@@ -94,6 +131,7 @@ export const alertKind = z.enum([
   'outside_area',
   'no_fix',
   'wrong_clock',
+  'duplicate_plate',
   'moved_while_locked',
   'flat_battery',
   'long_trip',

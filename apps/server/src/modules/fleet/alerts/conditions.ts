@@ -18,6 +18,7 @@ const CONDITIONS = {
   outside_area: (vehicle) => vehicle.report !== null && isParked(vehicle) && vehicle.isOutsideArea,
   no_fix: (vehicle) => isParked(vehicle) && isLost(vehicle),
   wrong_clock: (vehicle) => vehicle.hasWrongClock,
+  duplicate_plate: (vehicle) => vehicle.isDuplicate,
 } satisfies Record<string, (vehicle: LiveVehicle, rules: MapRules, nowMs: number) => boolean>;
 
 export type ConditionKind = keyof typeof CONDITIONS;

@@ -1,4 +1,3 @@
-import type { VehicleState } from '@scooter/core';
 import type { LatLng } from '@scooter/core/api';
 import { and, eq, isNotNull, lte } from 'drizzle-orm';
 import {
@@ -11,6 +10,7 @@ import {
   type Tx,
 } from '../../../platform';
 import { BY_SERVER, handedBack, takenInHand, whereabouts, type Cause } from '../history';
+import { requireInService, requireUnheld } from '../life/guards';
 import { VEHICLE_TOPIC } from '../registry/loader';
 import type { Registry } from '../registry/registry';
 import { AWAITING_LOCK, changeState } from '../states';
@@ -19,10 +19,7 @@ import type { StoredVehicle } from '../vehicle';
 
 const SWEEP_EVERY_MS = 5 * SECOND_MS;
 const BATCH_SIZE = 100;
-const WITH_A_RIDER: VehicleState[] = ['reserved', 'in_trip'];
 
-export const vehicleHeld = (): Refusal =>
-  staffRefusal(409, 'vehicle_held', 'A rider holds this vehicle. Wait, or end their trip first');
 const takenByAnother = (): Refusal =>
   staffRefusal(409, 'job_taken', 'A colleague is working on this vehicle');
 
@@ -49,7 +46,7 @@ export class Handling {
   async take(tx: Tx, id: string, staffId: string, { forMs, unlockedForMs }: Grip): Promise<void> {
     const stored = await lockVehicle(tx, id);
     const now = this.platform.clock.now();
-    if (WITH_A_RIDER.includes(stored.state)) throw vehicleHeld();
+    requireUnheld(requireInService(stored));
     if (stored.handledBy !== null && stored.handledBy !== staffId) throw takenByAnother();
     const isNew = stored.handledBy === null;
     const untilMs = Math.max(now.getTime() + forMs, stored.handledUntil?.getTime() ?? 0);

@@ -45,6 +45,88 @@ describe('a fleet file as spreadsheets save it', () => {
   });
 });
 
+describe('a fleet file with boxes', () => {
+  const BOXES = 'plate,type,imei,profile\n';
+  const withImei = (imei) => `${BOXES}A,moped,${imei},askoll`;
+
+  it.each([
+    [
+      'English',
+      'Number plate;Vehicle type;Model;Frame number;Box IMEI;Profile',
+      'Electric moped',
+      'e-bike',
+    ],
+    [
+      'Spanish',
+      'Matrícula;Tipo de vehículo;Modelo;Nº de bastidor;IMEI;Perfil',
+      'Ciclomotor',
+      'Bicicleta eléctrica',
+    ],
+    [
+      'French',
+      'Plaque d’immatriculation;Type de véhicule;Modèle;N° de châssis;IMEI;Profil',
+      'Cyclomoteur',
+      'Vélo électrique',
+    ],
+    [
+      'Italian',
+      'TARGA;Tipo veicolo;Modello;Numero di telaio (VIN);IMEI;Profilo',
+      'Motorino',
+      'Bici',
+    ],
+  ])('is read in %s', async (_, header, moped, bike) => {
+    const rows = [
+      `A;${moped};eS2;zeh 01;356307042441013;Askoll`,
+      `B;${bike};;-;356307042441021;outputs`,
+    ];
+    expect(await read([header, ...rows].join('\n'))).toEqual([
+      {
+        plate: 'A',
+        type: 'scooter',
+        model: 'eS2',
+        vin: 'ZEH01',
+        imei: '356307042441013',
+        profile: 'askoll',
+      },
+      { plate: 'B', type: 'bike', imei: '356307042441021', profile: 'outputs' },
+    ]);
+  });
+
+  it.each([
+    '35-630704-244101-3',
+    "'356307042441013",
+    '"=""356307042441013"""',
+    '356307042441013.0',
+    '"356,307,042,441,013"',
+    '3.56307042441013E+14',
+  ])('takes the IMEI %s', async (imei) => {
+    expect(await read(withImei(imei))).toMatchObject([{ imei: '356307042441013' }]);
+  });
+
+  it('names every column that it ignores', async () => {
+    const file = 'plate,Colour,type,,imei,profile,,IMSI\nA,red,moped,x,356307042441013,askoll,,';
+    expect((await readFile(file)).ignoredColumns).toEqual(['Colour', 'column 4', 'IMSI']);
+  });
+
+  it.each([
+    ['a rounded IMEI', withImei('3.56E+14'), /IMEI "3.56E\+14" was rounded/],
+    ['one with a decimal comma', withImei('"3,56307E+14"'), /was rounded/],
+    [
+      'a repeated IMEI',
+      `${withImei('356307042441013')}\nB,moped,356307042441013,askoll`,
+      /row 3, IMEI \d+ is also in row 2/,
+    ],
+    ['a missing profile', `${BOXES}A,moped,356307042441013,`, /an IMEI needs a profile/],
+    ['an unknown profile', `${BOXES}A,moped,356307042441013,niu`, /"niu" is not one of askoll/],
+    ['neither a box nor a place', `${BOXES}A,moped,,`, /lat is missing/],
+    ['a word in place of a VIN', `${HEADER.trim()},vin\nA,bike,40.4,-3.7,unknown`, /VIN "unknown"/],
+    ['a kick scooter', `${HEADER}A,patinete,40.4,-3.7`, /type "patinete"/],
+    ['a legacy heading', Buffer.from('Matrícula,tipo,imei', 'latin1'), /Missing: plate.*CSV UTF-8/],
+  ])('is refused for %s', async (_, file, cause) => {
+    expect((await problemWith(file)).message).toMatch(cause);
+  });
+});
+
 describe('a refused fleet file', () => {
   it('names each bad row by its number in the spreadsheet', async () => {
     const rows = [

@@ -46,7 +46,7 @@ export class CityMap {
     pin.json = null;
 
     const isUnchanged = as && pin.shown ? looksTheSame(as, pin.shown.as) : !as && !pin.shown;
-    // A new pin is stamped even if hidden: a cursor from before this process began may still show it.
+    // A new pin is stamped even if hidden: another process may have shown it a moment ago.
     if (pin.shown) Object.assign(pin.shown.entry, { lat: vehicle.lat, lng: vehicle.lng });
     if (isUnchanged && pin.stamp > 0) return;
     if (pin.shown) this.places.remove(pin.shown.entry);

@@ -31,3 +31,8 @@ it('has no use for a cursor that is old, from the future or not one at all', () 
   for (const cursor of [old, 'other.zzzzzzzzzzz', 'nonsense', undefined])
     expect(a.since(cursor)).toBeNull();
 });
+
+it('has no use for a cursor from before its process began', () => {
+  const cursor = new Timeline(() => 1000).nextCursor();
+  expect(new Timeline(() => 2000).since(cursor)).toBeNull();
+});

@@ -13,8 +13,11 @@ const CURSOR = /^(?<origin>[\w-]+)\.(?<stamp>[0-9a-z]{1,11})$/;
 export class Timeline {
   private readonly origin = randomBytes(6).toString('base64url');
   private last = 0;
+  private readonly first: number;
 
-  constructor(private readonly wallClockMs: () => number = Date.now) {}
+  constructor(private readonly wallClockMs: () => number = Date.now) {
+    this.first = this.nextStamp();
+  }
 
   nextStamp(): number {
     this.last = Math.max(this.last + 1, this.wallClockMs() * STAMPS_PER_MS);
@@ -29,7 +32,10 @@ export class Timeline {
   since(cursor: string | undefined): number | null {
     const { origin, stamp } = CURSOR.exec(cursor ?? '')?.groups ?? {};
     if (stamp === undefined) return null;
-    const since = parseInt(stamp, 36) - (origin === this.origin ? 0 : OVERLAP_MS * STAMPS_PER_MS);
+    const issued = parseInt(stamp, 36);
+    // Its holder may still show a vehicle that left the city before this process began.
+    if (issued < this.first) return null;
+    const since = issued - (origin === this.origin ? 0 : OVERLAP_MS * STAMPS_PER_MS);
     const ageMs = (this.nextStamp() - since) / STAMPS_PER_MS;
     return ageMs >= 0 && ageMs <= MAX_CURSOR_AGE_MS ? since : null;
   }

@@ -1,12 +1,10 @@
 import { Readable } from 'node:stream';
 import { setImmediate } from 'node:timers/promises';
 import { sql, type Column, type SQL } from 'drizzle-orm';
-import Papa from 'papaparse';
+import { csvHeading, csvLines, type CsvCell } from '../../../platform';
 import type { Place } from './period';
 
 export const PAGE_SIZE = 1000;
-
-type Cell = string | number | null;
 
 /** Each column's heading, and what the database puts in its cells. */
 type Columns = Record<string, Column | SQL>;
@@ -15,15 +13,6 @@ type Row = Place & { cells: string };
 
 /** Gives up to `PAGE_SIZE` rows that follow `last`, or the first rows without it. */
 type ReadPage = (last: Place | undefined) => Promise<Row[]>;
-
-/** Without it, Excel reads the file in a legacy encoding. */
-const BYTE_ORDER_MARK = '\uFEFF';
-
-/**
- * Wherever a spreadsheet might begin a cell: one that expects semicolons or tabs ignores our
- * quotes, and so splits text at those and at line breaks.
- */
-const BEFORE_FORMULA = /(^|[;\t\r\n])(?=\s*[=+\-@])/g;
 
 /** A row's cells as JSON text. Decoding each field by itself would take most of an export's time. */
 export function cellsOf(columns: Columns): SQL<string> {
@@ -37,9 +26,9 @@ export function isoText(instant: Column): SQL {
 /** Holds two pages in memory at a time, and reads no faster than the caller downloads. */
 export function streamCsv(columns: Columns, readPage: ReadPage): Readable {
   const write = (rows: Row[]): string =>
-    toLines(rows.map(({ cells }) => JSON.parse(cells) as Cell[]));
+    csvLines(rows.map(({ cells }) => JSON.parse(cells) as CsvCell[]));
   async function* chunks(): AsyncGenerator<string> {
-    yield BYTE_ORDER_MARK + toLines([Object.keys(columns)]);
+    yield csvHeading(Object.keys(columns));
     for (let rows = await readPage(undefined); rows.length > 0;) {
       // The database reads the next page while this one is written.
       const [next, lines] = await Promise.all([
@@ -51,12 +40,4 @@ export function streamCsv(columns: Columns, readPage: ReadPage): Readable {
     }
   }
   return Readable.from(chunks(), { objectMode: false });
-}
-
-function toLines(rows: Cell[][]): string {
-  return `${Papa.unparse(rows.map((cells) => cells.map(defuse)))}\r\n`;
-}
-
-function defuse(cell: Cell): Cell {
-  return typeof cell === 'string' ? cell.replace(BEFORE_FORMULA, "$1'") : cell;
 }

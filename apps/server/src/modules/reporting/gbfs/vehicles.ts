@@ -53,7 +53,9 @@ export function pricingPlans(city: City): object {
  */
 export function vehicleStatus(city: City, fleet: Fleet): Promise<RawJson> {
   const isListed = (vehicle: LiveVehicle): boolean =>
-    city.tariffs[vehicle.type] !== undefined && !mayHaveRider(vehicle);
+    city.tariffs[vehicle.type] !== undefined &&
+    !mayHaveRider(vehicle) &&
+    isInTheStreet(vehicle, city);
   // Also before writing, or a trip that ended meanwhile would show its new id in the old one's place.
   const vehicles = fleet.inCityByPublicId(city.id).filter(isListed);
   return withJsonArray({}, 'vehicles', vehicles, (vehicle) =>
@@ -73,6 +75,14 @@ function statusOf(vehicle: LiveVehicle, fleet: Fleet): object {
     current_fuel_percent: vehicle.batteryPct / 100,
     current_range_meters: Math.round(vehicle.fullRangeKm * vehicle.batteryPct * 10),
   };
+}
+
+/** A box that has never reported has no position, and a duplicate may be the same moped again. */
+function isInTheStreet(
+  { cityId, retiredAt, isDuplicate, imei, report }: LiveVehicle,
+  city: City,
+): boolean {
+  return cityId === city.id && !retiredAt && !isDuplicate && (imei === null || report !== null);
 }
 
 /** A vehicle that has not locked since its trip may still be moving. */

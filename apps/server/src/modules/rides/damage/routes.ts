@@ -1,5 +1,5 @@
 import type { damageReport } from '@scooter/core/api';
-import { and, asc, eq, gt, isNull, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gt, isNull, lt, type SQL } from 'drizzle-orm';
 import type { z } from 'zod';
 import { found, refuse, toPage } from '../../../platform';
 import { lockLiveRider } from '../../identity';
@@ -8,19 +8,23 @@ import { damageReports, trips } from '../tables';
 import { loadOwnTrip } from '../trips/store';
 import { reportFromReservation, reportFromTrip } from './reporting';
 
-type DamageView = z.output<typeof damageReport>;
+type DamageView = z.output<typeof damageReport> & { resolvedAt: Date | null };
 
 export function addDamageRoutes(context: RideContext): void {
   const { http, db, clock, fleet, photos } = context;
   const { id, resolvedAt } = damageReports;
 
-  async function viewReports(which: SQL | undefined, limit: number): Promise<DamageView[]> {
+  async function viewReports(
+    which: SQL | undefined,
+    limit: number,
+    order = asc(id),
+  ): Promise<DamageView[]> {
     const rows = await db
       .select({ report: damageReports, trip: { userId: trips.userId, vehicleId: trips.vehicleId } })
       .from(damageReports)
       .leftJoin(trips, eq(trips.id, damageReports.tripId))
       .where(which)
-      .orderBy(asc(id))
+      .orderBy(order)
       .limit(limit);
     return rows.map(({ report, trip }) => {
       const vehicleId = found(report.vehicleId ?? trip?.vehicleId);
@@ -69,6 +73,12 @@ export function addDamageRoutes(context: RideContext): void {
       query,
     ),
   );
+
+  http.route('GET /ops/vehicles/:id/damage-reports', async ({ params, query }) => {
+    const itsOwn = eq(damageReports.vehicleId, fleet.require(params.id).id);
+    const older = query.cursor ? lt(id, query.cursor) : undefined;
+    return toPage(await viewReports(and(itsOwn, older), query.limit + 1, desc(id)), query);
+  });
 
   http.route('GET /ops/damage-reports/:id/photo', async ({ params }) => {
     const [report] = await db.select().from(damageReports).where(eq(id, params.id));
