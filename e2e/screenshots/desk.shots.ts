@@ -1,16 +1,19 @@
 import type { Page } from '@playwright/test';
 import { offsetByM } from '@scooter/core';
-import { beginRide } from '@scooter/sandbox/testing/ride';
+import { beginRide, cityNamed } from '@scooter/sandbox/testing/ride';
 import { DESK, PHONE } from '../support/browser';
 import {
   busyOffice,
   click,
   dialog,
   faultyReservation,
+  fill,
   openOffice,
   OWN_DESK,
+  previewFleet,
   settled,
   submit,
+  troubledRide,
 } from '../support/office';
 import { sandboxAfterOutage } from '../support/outage';
 import { test } from '../support/sandbox';
@@ -86,6 +89,32 @@ test('trouble in the street', async ({ page, sandbox }) => {
   await visit('vehicle-withdraw', `vehicles/${ridden.vehicle.id}`, 'Withdraw');
   await submit(page, 'Withdraw vehicle');
   await shoot(page, 'vehicle-withdrawn');
+});
+
+test('a vehicle’s life', async ({ page, sandbox }) => {
+  test.skip(!LAPTOP_LOOKS.some(isWanted));
+  const { vehicle } = await troubledRide(sandbox, 'Giulia Conti', 'The left mirror was loose.');
+  await sandbox.setVehicle(vehicle.id, { batteryPct: 0 });
+  await openOffice(page, await sandbox.admin(), 'vehicles');
+  await previewFleet(page, await cityNamed(sandbox));
+  await shoot(page, 'fleet-preview');
+  await submit(page, 'Import 2 vehicles');
+  await click(page, 'MQTT credentials');
+  await shoot(page, 'fleet-credentials');
+  await click(dialog(page), 'Issue and download');
+  await page.getByText('Kept theirs').waitFor();
+  await shoot(page, 'fleet-credentials-issued');
+  await page.goto('/office/vehicles?search=100');
+  await shoot(page, 'vehicle-search');
+
+  await page.goto(`/office/vehicles/${vehicle.id}`);
+  await click(page, 'Edit');
+  await fill(dialog(page), { City: 'Rome', Box: 'Teltonika, Govecs', IMEI: '356307042441021' });
+  await shoot(page, 'vehicle-edit');
+  await submit(page, 'Save vehicle');
+  await shoot(page, 'vehicle-off-the-map');
+  await page.getByRole('row').nth(12).scrollIntoViewIfNeeded();
+  await shoot(page, 'vehicle-history');
 });
 
 test('a held fare', async ({ page }) => {

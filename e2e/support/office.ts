@@ -11,6 +11,7 @@ import {
   reserve,
   uploadPhoto,
 } from '@scooter/sandbox/testing/ride';
+import writeXlsxFile from 'write-excel-file/node';
 import { DESK } from './browser';
 
 /**
@@ -61,10 +62,44 @@ export async function submit(page: Page, label: string, values: Record<string, s
   await expect(dialog(page)).toBeHidden();
 }
 
-export const chooseFile = (page: Page, name: string, text: string) =>
+export const chooseFile = (page: Page, name: string, text: string | Buffer) =>
   dialog(page)
     .locator('input[type=file]')
     .setInputFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
+
+/** Previews a Spanish workbook of one moped with a Teltonika box, and one that speaks MQTT. */
+export async function previewFleet(page: Page, { centre }: { centre: LatLng }) {
+  const workbook = await writeXlsxFile([
+    ['Entrega de marzo'],
+    [
+      'Matrícula',
+      'Tipo',
+      'Modelo',
+      'Bastidor',
+      'IMEI',
+      'Perfil',
+      'Latitud',
+      'Longitud',
+      'Color',
+      'Seguro',
+    ],
+    ['1004 VLC', 'Ciclomotor', 'Askoll eS2', 'ZEHES2000K0001004', 356307042441013, 'askoll'],
+    [
+      '1005 VLC',
+      'Ciclomotor',
+      'Askoll eS2',
+      'ZEHES2000K0001005',
+      null,
+      null,
+      centre.lat,
+      centre.lng,
+    ],
+  ]).toBuffer();
+  await click(page, 'Import vehicles');
+  await chooseFile(page, 'flota.xlsx', workbook);
+  await click(dialog(page), 'Preview');
+  await expect(row(page, '1004 VLC')).toBeVisible();
+}
 
 /** Waits until the screen has its data and its maps. */
 export async function settled(page: Page) {

@@ -8,6 +8,12 @@ CREATE TABLE "box_profiles" (
 	"data" jsonb NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "broker_revocations" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"due_at" timestamp (3) with time zone NOT NULL,
+	"attempts" integer DEFAULT 0 NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "gateway_outages" (
 	"ended_at" timestamp (3) with time zone PRIMARY KEY NOT NULL,
 	"began_at" timestamp (3) with time zone NOT NULL,
@@ -85,4 +91,5 @@ CREATE INDEX "vehicles_in_hand" ON "vehicles" USING btree ("handled_until") WHER
 CREATE INDEX "long_rentals_by_reference" ON "long_rentals" USING btree (right("id"::text, 8));--> statement-breakpoint
 CREATE INDEX "long_rentals_due" ON "long_rentals" USING btree ("due_at") WHERE "long_rentals"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "long_rentals_overdue" ON "long_rentals" USING btree ("point_id","model") WHERE "long_rentals"."is_overdue";--> statement-breakpoint
+CREATE INDEX "damage_reports_by_vehicle" ON "damage_reports" USING btree ("vehicle_id","id");--> statement-breakpoint
 ALTER TABLE "vehicles" ADD CONSTRAINT "vehicles_imei" UNIQUE("imei");

@@ -42,8 +42,8 @@ FROM "long_rentals" r WHERE r."id" = "purchases"."id";--> statement-breakpoint
 UPDATE long_rentals SET due_at = created_at WHERE status IN ('requested', 'confirmed', 'active');--> statement-breakpoint
 UPDATE long_rentals
 SET cancelled_as = CASE WHEN purchases.status = 'paid' THEN 'rider' ELSE 'unpaid' END
-FROM purchases WHERE purchases.id = long_rentals.id AND long_rentals.status = 'cancelled';
-FROM "long_rentals" r WHERE r."id" = "purchases"."id";
+FROM purchases WHERE purchases.id = long_rentals.id AND long_rentals.status = 'cancelled';--> statement-breakpoint
+FROM "long_rentals" r WHERE r."id" = "purchases"."id";--> statement-breakpoint
 
 UPDATE damage_reports SET vehicle_id = trips.vehicle_id, user_id = trips.user_id
 FROM trips WHERE trips.id = damage_reports.trip_id AND damage_reports.vehicle_id IS NULL;
