@@ -29,12 +29,32 @@ const AT_ANY_MOMENT: [Invariant, SQL][] = [
   ],
   [
     'nothing bought twice',
+    sql`select user_id, kind, item from purchases where status = 'open'
+      group by user_id, kind, currency, item having count(*) > 1`,
+  ],
+  [
+    'nothing left of a deleted account',
+    sql`select id from users where deleted_at is not null and (
+      coalesce(email, phone, name) is not null
+      or id in (select user_id from ${HOLDS})
+      or id in (select user_id from purchases where status = 'open')
+      or id in (select user_id from long_rentals where status in ('requested', 'confirmed', 'active'))
+      or id in (select user_id from payments where status in ('pending', 'requires_action')))`,
+  ],
+  [
+    'nothing bought twice',
     sql`select user_id, count(*) from redemptions
       group by promotion_id, user_id having count(*) > ${PROMO.maxUsesPerUser}`,
   ],
 ];
 
 const AT_REST: [Invariant, SQL][] = [
+  [
+    'nothing kept for a purchase that ended unpaid',
+    sql`select purchases.id, amount_cents, returned_cents from purchases
+      join payments on ref_id = purchases.id and payments.status = 'succeeded'
+      where purchases.status <> 'paid' and returned_cents < least(amount_cents, price_cents)`,
+  ],
   [
     'no charge without an unlock',
     sql`select id from trips join bills using (id) where start_at is null`,

@@ -7,6 +7,8 @@ import { Tally } from './tally';
 /** The database holds all that riders were told, and nothing that they did not ask for. */
 export async function checkPromises(db: Db, promises: Promises): Promise<void> {
   await checkOrders(db, promises.orders);
+  await checkCancelled(db, promises.cancelledPurchases);
+  await checkDeleted(db, promises.deletedRiders);
   await checkBookings(db, promises.bookings);
   await checkTrips(db, promises.trips);
 }
@@ -32,6 +34,27 @@ async function checkOrders(db: Db, orders: Order[]): Promise<void> {
   requireNone(
     'nothing bought twice',
     names.filter((name) => delivered.of(name) > asked.of(name)),
+  );
+}
+
+async function checkCancelled(db: Db, cancelled: Set<string>): Promise<void> {
+  const { rows } = await db.execute<{ id: string }>(sql`
+    select id from purchases where status = 'paid'
+    union select id from passes
+    union select id from long_rentals where status <> 'cancelled'`);
+  requireNone(
+    'nothing kept for a purchase that ended unpaid',
+    rows.filter(({ id }) => cancelled.has(id)),
+  );
+}
+
+async function checkDeleted(db: Db, deleted: Set<string>): Promise<void> {
+  const { rows } = await db.execute<{ id: string }>(
+    sql`select id from users where deleted_at is null`,
+  );
+  requireNone(
+    'no acknowledged write lost',
+    rows.filter(({ id }) => deleted.has(id)),
   );
 }
 

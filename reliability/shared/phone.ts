@@ -39,6 +39,8 @@ export class Phone {
 /** Riders here send only valid requests about things that they were told exist. */
 function requireUnderstood<K extends EndpointKey>(key: K, reply: Answer<K>): Answer<K> {
   const { status, body } = reply;
+  // Deleting signs the rider out, so that is how its repeat is answered.
+  if (status === 401 && key === 'DELETE /me') return { ...reply, status: 204 };
   if (status === 401 || status === 404)
     throw new Violation('no acknowledged write lost', [{ key, status, body }]);
   if (status === 400 || status === 403) throw new Error(`${key}: ${JSON.stringify(body)}`);

@@ -9,6 +9,8 @@ export type Invariant =
   | 'an undisturbed fare is exact'
   | 'no acknowledged write lost'
   | 'nothing bought twice'
+  | 'nothing kept for a purchase that ended unpaid'
+  | 'nothing left of a deleted account'
   | 'no overbooking'
   | 'the books balance'
   | 'the books equal Stripe’s'

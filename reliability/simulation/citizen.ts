@@ -29,22 +29,53 @@ export class Citizen implements Traveller {
     this.shopper = new Shopper(world, identity);
   }
 
+  /** Or until they have deleted their account. */
   async liveUntil(isOver: () => boolean): Promise<void> {
     while (!isOver()) {
       const reservation = await this.reserve();
       const trip = reservation && (await this.slideToStart(reservation));
       if (trip) await this.ride(trip);
       else await this.world.rounds.next();
+      if (this.dice.chance(0.01) && (await this.leave())) return;
     }
   }
 
   async browse(): Promise<void> {
     const { dice, shopper } = this;
-    if (dice.chance(0.025)) await this.answerBank(await shopper.buyPack());
-    if (dice.chance(0.002)) await this.answerBank(await shopper.buyPass());
-    if (dice.chance(0.015)) await this.answerBank(await shopper.book());
+    // An outage leaves purchases open, which is where they can go wrong.
+    const zeal = this.world.stripe.faults.outage ? 25 : 1;
+    if (dice.chance(0.025 * zeal)) await this.seeThrough(await shopper.buyPack());
+    if (dice.chance(0.002 * zeal)) await this.seeThrough(await shopper.buyPass());
+    if (dice.chance(0.015 * zeal)) await this.seeThrough(await shopper.book());
+    if (dice.chance(0.01)) await shopper.cancelOpenPurchases();
     if (dice.chance(0.2)) await shopper.cancelBooking();
     if (dice.chance(0.015)) await shopper.redeem();
+  }
+
+  /** Some buy again what is not yet paid, and some cancel it while their bank answers. */
+  private async seeThrough(first: PaymentOutcome | null): Promise<void> {
+    if (!first || first.status === 'succeeded') return;
+    const { dice, shopper } = this;
+    const buysAgain = dice.chance(0.5);
+    if (buysAgain) this.world.tally.add('open purchases bought again');
+    const payment = buysAgain ? await shopper.buyAgain() : first;
+    await Promise.all([
+      dice.chance(0.4) && shopper.cancelOpenPurchases(),
+      this.answerBank(payment),
+    ]);
+  }
+
+  /** Calls off what they can, and asks for deletion at once. */
+  private async leave(): Promise<boolean> {
+    const { rounds, tally, promises } = this.world;
+    // The last ride is checked between rounds, and needs its traces.
+    await rounds.next();
+    await this.shopper.cancelOpenPurchases();
+    await this.shopper.cancelBooking();
+    const reply = await this.phone.send('DELETE /me');
+    if (succeeded(reply)) promises.deletedRiders.add(this.identity.userId);
+    else tally.add(`deletion refused: ${reply.body.code}`);
+    return succeeded(reply);
   }
 
   /** Now and then from two phones at once, each after another vehicle. */

@@ -16,7 +16,7 @@ export class LeanClient extends Client {
       headers: { ...headers, authorization: `Bearer ${this.token}` },
       body: data instanceof Uint8Array ? data : JSON.stringify(data),
     });
-    const json = (await body.json()) as Reply<Body>['body'];
+    const json = JSON.parse((await body.text()) || 'null') as Reply<Body>['body'];
     return { status: statusCode, headers: NO_HEADERS, body: json };
   }
 }

@@ -47,11 +47,14 @@ async function play(sandbox: TestSandbox, plan: Plan): Promise<Tally> {
   const dice = new Dice(String(plan.seed));
   const loggedErrors = watchErrors(sandbox);
   const world = new World(sandbox, await setScene(sandbox, plan, dice), dice.for('world'));
-  const citizens = await populate(sandbox, world, plan.riders, dice);
+  const signUp = await openSignUp(sandbox, world, dice);
 
   const isOver = (): boolean => world.tally.of('trips') >= plan.trips;
   await world.rounds.play(
-    citizens.map((citizen) => () => citizen.liveUntil(isOver)),
+    Array.from({ length: plan.riders }, (_, place) => async () => {
+      for (let generation = 0; !isOver(); generation++)
+        await (await signUp(place, generation)).liveUntil(isOver);
+    }),
     async () => {
       requireNone('no server error', loggedErrors);
       plan.onProgress?.(`${world.tally.of('trips')} trips in ${world.tally.of('rounds')} rounds`);
@@ -73,26 +76,25 @@ async function setScene(sandbox: TestSandbox, { riders }: Plan, dice: Dice): Pro
   };
 }
 
-async function populate(
+/** Gives what signs up a rider for a place in the town, first or after the last one there has left. */
+async function openSignUp(
   sandbox: TestSandbox,
   world: World,
-  riders: number,
   dice: Dice,
-): Promise<Citizen[]> {
+): Promise<(place: number, generation: number) => Promise<Citizen>> {
   const networkFor = unreliableNetworks(sandbox.url, world.tally);
   const { token: deskToken = '' } = await sandbox.admin();
-  const citizens: Citizen[] = [];
-  for (let index = 0; index < riders; index++) {
-    const isOdd = index % RIDERS_PER_ODD_CARD === 0;
+  return async (place, generation) => {
+    const isOdd = place % RIDERS_PER_ODD_CARD === 0;
     const testCard = isOdd
-      ? ODD_CARDS[(index / RIDERS_PER_ODD_CARD) % ODD_CARDS.length]
+      ? ODD_CARDS[(place / RIDERS_PER_ODD_CARD) % ODD_CARDS.length]
       : undefined;
     const { userId, token } = await sandbox.rider({ testCard });
-    const network = networkFor(dice.for(`network ${index}`));
+    const name = `${place}.${generation}`;
+    const network = networkFor(dice.for(`network ${name}`));
     const phones = { phone: new Phone(network, token), desk: new Phone(network, deskToken) };
-    citizens.push(new Citizen(world, { userId, ...phones, dice: dice.for(index) }));
-  }
-  return citizens;
+    return new Citizen(world, { userId, ...phones, dice: dice.for(name) });
+  };
 }
 
 /** A job or a report has no request to answer with a 500, so its failure shows only in the log. */

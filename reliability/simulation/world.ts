@@ -99,6 +99,8 @@ export class World implements Shop {
       'nothing stuck',
       this.vehicleIds.filter((id) => !this.street.isLocked(id) || !fleet.isRentable(id)),
     );
+    this.tally.add('purchases cancelled', this.promises.cancelledPurchases.size);
+    this.tally.add('accounts deleted', this.promises.deletedRiders.size);
     this.tally.add('card charges', this.stripe.charges().length);
     this.tally.add('card refunds', this.stripe.refunds().length);
     for (const { kind } of this.promises.orders) this.tally.add(`orders: ${kind}`);
