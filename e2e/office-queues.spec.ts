@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { licenceForm } from '@scooter/sandbox/testing/accounts';
 import type { Client } from '@scooter/sandbox/testing/client';
 import {
   applicant,
@@ -37,6 +38,37 @@ async function typeReason(page: Page, key: string, reason: string) {
   await page.keyboard.press('Enter');
   await expect(dialog(page)).toBeHidden();
 }
+
+test('a review shows what the rider changed and a block that follows, and approves only what it shows', async ({
+  page,
+  sandbox,
+}) => {
+  const [before, rider, staff] = await Promise.all([
+    sandbox.rider(),
+    sandbox.rider({ name: 'Carla Roca' }),
+    sandbox.admin(),
+  ]);
+  const { number } = await licenceOf(before);
+  await staff.call('POST /ops/riders/:id/block', {
+    params: { id: before.userId },
+    body: { reason: 'Fraud' },
+  });
+  await before.call('DELETE /me');
+  await rider.call('POST /me/licence', { body: await licenceForm({ number }) });
+  await rider.call('PATCH /me', { body: { name: 'Carla Vidal', birthDate: '1988-02-02' } });
+  await openOffice(page, staff, 'queues/licences');
+  await stepTo(page, 'Carla Vidal');
+  await expect(fact(page, 'Name until now')).toHaveText('Carla Roca');
+  await expect(page.getByText('An earlier account with this licence was blocked')).toBeVisible();
+
+  await rider.call('PATCH /me', { body: { name: 'Carla Unseen' } });
+  await page.keyboard.press('a');
+  await expect(page.getByText(/^The rider has changed their details since/)).toBeVisible();
+  await click(page, 'Refresh');
+  await expect(fact(page, 'Name')).toHaveText('Carla Unseen');
+  await page.keyboard.press('a');
+  await expect.poll(() => rider.call('GET /me')).toMatchObject({ name: 'Carla Unseen' });
+});
 
 test('licences are approved and rejected by keyboard alone', async ({ page, sandbox }) => {
   const first = await applicant(sandbox, 'Anna Keys');

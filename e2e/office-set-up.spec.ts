@@ -76,17 +76,21 @@ test('packs, passes and the referral reward are set for a new currency', async (
 
 test('a promotion is created, retitled, published and announced', async ({ page, sandbox }) => {
   const rider = await sandbox.rider();
-  const titles = async () => (await rider.call('GET /promotions')).items.map(({ title }) => title);
+  async function titles(language = 'en') {
+    const headers = { 'accept-language': language };
+    return (await rider.call('GET /promotions', { headers })).items.map(({ title }) => title);
+  }
   await openOffice(page, await sandbox.admin(), 'promotions');
   await click(page, 'New promotion');
   await submit(page, 'Create promotion', { Code: 'RAINYDAY', Title: 'Rain', Credit: '3' });
   await click(row(page, 'RAINYDAY'), 'Edit');
-  await submit(page, 'Save promotion', { Title: 'Ride in the rain' });
+  await submit(page, 'Save promotion', { Title: 'Ride in the rain', 'In French': 'Sous la pluie' });
   expect(await titles()).not.toContain('Ride in the rain');
 
   await click(row(page, 'RAINYDAY'), 'Publish');
   await submit(page, 'Publish');
   expect(await titles()).toContain('Ride in the rain');
+  expect(await titles('fr')).toContain('Sous la pluie');
   await click(row(page, 'RAINYDAY'), 'Notify');
   await submit(page, 'Notify riders');
   await expect(row(page, 'RAINYDAY')).toContainText('notified');

@@ -184,7 +184,7 @@ test('a promo code pasted with spaces credits once, and the invitation can be sh
   await field(page, 'Promo code').fill(' welcome 5 ');
   await press(page, 'Redeem');
   await expect(shown(page, '€5.00 added to your wallet.')).toBeVisible();
-  await press(page, /WELCOME5/);
+  await field(page, 'Promo code').fill('WELCOME5');
   await press(page, 'Redeem');
   await expect(field(page, 'Promo code')).toHaveAttribute('aria-invalid', 'true');
   await expectAccessible(page);

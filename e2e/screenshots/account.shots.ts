@@ -1,3 +1,5 @@
+import { addDays, utcDateOf } from '@scooter/core';
+import { showLicence } from '@scooter/sandbox/testing/accounts';
 import { cityNamed } from '@scooter/sandbox/testing/ride';
 import { newEmail, newLicenceNumber } from '../support/account';
 import { cutServer } from '../support/network';
@@ -20,6 +22,9 @@ tour('sign-up', async ({ app, page, sandbox }) => {
   await app.press('common.continue');
 
   await app.fill('signUp.details.name', 'Ada Riera');
+  await app.fill('signUp.details.birthDate', addDays(utcDateOf(await sandbox.now()), -6000));
+  await app.press('common.continue');
+  await app.shot('sign-up-minor', 'signUp.details.minor');
   await app.fill('signUp.details.birthDate', '1994-03-01');
   await app.shot('sign-up-details');
   await page.getByRole('checkbox').check();
@@ -75,6 +80,24 @@ tour('profile', async ({ app, page, sandbox }) => {
   await app.shot('profile-deletion', 'account.deletion.intro');
   await app.press('account.deletion.action');
   await app.shot('profile-deletion-question', 'account.deletion.question');
+});
+
+tour('account changes', async ({ app, page, sandbox }) => {
+  const rider = await sandbox.rider({ name: 'Ada Riera' });
+  await showLicence(sandbox, rider, { expiry: addDays(utcDateOf(await sandbox.now()), 20) });
+  await openApp(page, rider);
+  await app.goTo('account.profile.title');
+  await app.open('licence.title');
+  await app.shot('licence-expiring', 'licence.expiring.next');
+  await app.press('common.back');
+  await rider.call('PATCH /me', { body: { name: 'Ada Vidal' } });
+  await page.reload();
+  await app.goTo('account.profile.title');
+  await app.text('licence.pending.name').waitFor();
+  await app.open('account.personal.title');
+  await app.shot('profile-details-in-review', 'licence.detailsPending');
+  await app.open('signUp.contact.phone');
+  await app.shot('profile-new-number', 'account.contact.intro');
 });
 
 tour('changed terms', async ({ app, page, sandbox }) => {

@@ -57,3 +57,8 @@ export async function sendLicence(page: Page) {
 
 export const storedText = (page: Page) =>
   page.evaluate<string>('JSON.stringify({ ...localStorage })');
+
+export async function publishTerms(sandbox: Driver, text = 'No wheelies.') {
+  const texts = { en: text, es: text, fr: text, it: text };
+  return (await sandbox.admin()).call('POST /ops/terms', { body: { texts } });
+}

@@ -25,3 +25,7 @@ export function inEachLanguage(declareTests: (language: Language) => void) {
 
 /** Amounts, dates and distances as the app writes them in the test that is running. */
 export const formats = () => formatsFor(LOCALES[i18n.language as Language]);
+
+/** The server's words for a refusal, in the language of the test that is running. */
+export const refusalText = (name: string): string =>
+  require(`../../apps/server/src/platform/texts/${i18n.language}.json`).refusals[name];

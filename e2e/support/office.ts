@@ -131,9 +131,8 @@ export async function applicant(sandbox: Driver, name: string) {
 
 /** A trip with a damage report, a parking photo and a dispute, all in the rider's own `words`. */
 export async function troubledRide(sandbox: Driver, name: string, words: string) {
-  const ride = await beginRide(sandbox);
+  const ride = await beginRide(sandbox, { rider: await sandbox.rider({ name }) });
   const { rider, params, vehicle } = ride;
-  await rider.call('PATCH /me', { body: { name } });
   await rider.call('POST /trips/:id/damage', {
     params,
     body: { part: 'mirrors', description: words },
@@ -165,8 +164,7 @@ export async function faultyReservation(sandbox: Driver) {
 
 /** A paid booking that starts tomorrow, since a point takes none for today once it has closed. */
 export async function booking(sandbox: Driver, name: string) {
-  const rider = await sandbox.rider();
-  await rider.call('PATCH /me', { body: { name } });
+  const rider = await sandbox.rider({ name });
   const { items } = await rider.call('GET /rental-points');
   const { id: pointId, today, models } = items.find((point) => point.offers[0]?.availableToday)!;
   const stay = {

@@ -1,3 +1,4 @@
+import { beginRide, wholeRide } from '@scooter/sandbox/testing/ride';
 import { screen, waitFor } from '@testing-library/react-native';
 import axios from 'axios';
 import * as Notifications from 'expo-notifications';
@@ -75,4 +76,22 @@ it('opens the screen of each push that is tapped while the app runs', async () =
   expect(await heading('Promotions')).toBeOnTheScreen();
   tapPush({ screen: 'wallet', currency: 'EUR' });
   expect(await heading('Wallet')).toBeOnTheScreen();
+});
+
+it('opens a receipt from a cold start', async () => {
+  const { rider, trip } = await wholeRide(sandbox);
+  tapPush({ screen: 'receipt', tripId: trip.id });
+  await openApp(rider);
+
+  expect(await heading('Receipt')).toBeOnTheScreen();
+});
+
+it('goes back to the live trip from wherever the rider is', async () => {
+  const { rider } = await beginRide(sandbox);
+  tapPush({ screen: 'offers' });
+  await openApp(rider);
+  await heading('Promotions');
+
+  tapPush({ screen: 'trip' });
+  expect(await screen.findByRole('button', { name: 'Slide to finish' })).toBeOnTheScreen();
 });

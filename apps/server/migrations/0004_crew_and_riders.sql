@@ -20,6 +20,11 @@ CREATE TABLE "gateway_outages" (
 	"away_ms" bigint NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "licence_blocks" (
+	"fingerprint" text PRIMARY KEY NOT NULL,
+	"user_id" uuid NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "rental_extensions" (
 	"id" uuid PRIMARY KEY NOT NULL,
 	"booking_id" uuid NOT NULL,
@@ -61,8 +66,13 @@ ALTER TABLE "vehicles" ADD COLUMN "idle_since" timestamp (3) with time zone DEFA
 ALTER TABLE "vehicles" ADD COLUMN "handled_by" uuid;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD COLUMN "handled_until" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "vehicles" ADD COLUMN "unlocked_until" timestamp (3) with time zone;--> statement-breakpoint
+ALTER TABLE "licences" ADD COLUMN "new_details" jsonb;--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "has_chosen_language" boolean DEFAULT false NOT NULL;--> statement-breakpoint
 ALTER TABLE "users" ADD COLUMN "trip_alerts_on" boolean DEFAULT true NOT NULL;--> statement-breakpoint
+ALTER TABLE "users" ADD COLUMN "expiry_warned_on" date;--> statement-breakpoint
 ALTER TABLE "notices" ADD COLUMN "target" jsonb;--> statement-breakpoint
+ALTER TABLE "notices" ADD COLUMN "contact" jsonb;--> statement-breakpoint
+ALTER TABLE "promotions" ADD COLUMN "titles" jsonb DEFAULT '{}'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "long_rentals" ADD COLUMN "cancelled_as" text;--> statement-breakpoint
 ALTER TABLE "long_rentals" ADD COLUMN "note" text;--> statement-breakpoint
 ALTER TABLE "long_rentals" ADD COLUMN "awaited_from" date;--> statement-breakpoint
@@ -78,7 +88,9 @@ ALTER TABLE "long_rentals" ADD COLUMN "returned_at" timestamp (3) with time zone
 ALTER TABLE "long_rentals" ADD COLUMN "return_mileage_km" integer;--> statement-breakpoint
 ALTER TABLE "long_rentals" ADD COLUMN "return_condition" text;--> statement-breakpoint
 ALTER TABLE "resumed_purchases" ADD CONSTRAINT "resumed_purchases_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "licence_blocks" ADD CONSTRAINT "licence_blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rental_extensions" ADD CONSTRAINT "rental_extensions_booking_id_long_rentals_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."long_rentals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "licence_blocks_user_id_index" ON "licence_blocks" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "rental_extensions_booking_id_index" ON "rental_extensions" USING btree ("booking_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "rental_extensions_one_open" ON "rental_extensions" USING btree ("booking_id") WHERE "rental_extensions"."status" = 'open';--> statement-breakpoint
 CREATE INDEX "payments_ref_id_index" ON "payments" USING btree ("ref_id");--> statement-breakpoint
@@ -88,6 +100,7 @@ CREATE UNIQUE INDEX "alerts_once_per_record" ON "alerts" USING btree ("ref_id","
 CREATE INDEX "vehicles_plate" ON "vehicles" USING btree ("plate_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "vehicles_vin" ON "vehicles" USING btree ("vin") WHERE "vehicles"."retired_at" is null;--> statement-breakpoint
 CREATE INDEX "vehicles_in_hand" ON "vehicles" USING btree ("handled_until") WHERE "vehicles"."handled_by" is not null;--> statement-breakpoint
+CREATE INDEX "licences_expiry_index" ON "licences" USING btree ("expiry") WHERE "licences"."status" = 'approved';--> statement-breakpoint
 CREATE INDEX "long_rentals_by_reference" ON "long_rentals" USING btree (right("id"::text, 8));--> statement-breakpoint
 CREATE INDEX "long_rentals_due" ON "long_rentals" USING btree ("due_at") WHERE "long_rentals"."due_at" is not null;--> statement-breakpoint
 CREATE INDEX "long_rentals_overdue" ON "long_rentals" USING btree ("point_id","model") WHERE "long_rentals"."is_overdue";--> statement-breakpoint

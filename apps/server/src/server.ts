@@ -61,7 +61,7 @@ async function startModules(platform: Platform, vehicleTimeoutMs: (vehicleId: st
   const messaging = startMessaging(platform);
   const cities = await startCities(platform);
   const fleet = await startFleet({ ...platform, cities, vehicleTimeoutMs });
-  const billing = startBilling({ ...platform, messaging });
+  const billing = startBilling({ ...platform, messaging, cities });
   startOffers({ ...platform, messaging, billing });
   startRides({ ...platform, messaging, cities, fleet, billing });
   startRentals({ ...platform, messaging, billing });

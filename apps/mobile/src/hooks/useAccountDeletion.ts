@@ -35,3 +35,13 @@ export function useAllWallets(): UseQueryResult<Wallet[]> {
       Promise.all(currencies.map((currency) => api.call('GET /wallet', { query: { currency } }))),
   });
 }
+
+/** Whether staff have yet to answer a dispute, which deleting would close. */
+export function useHasOpenDispute(): UseQueryResult<boolean> {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['has-open-dispute'],
+    queryFn: async () =>
+      (await api.call('GET /me/disputes', { query: { limit: 1 } })).items.length > 0,
+  });
+}

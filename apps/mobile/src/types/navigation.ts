@@ -1,6 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { Currency } from '@scooter/core';
-import type { Contact } from './accountForms';
+import type { Channel, Contact } from './accountForms';
 import type { FaultSubject } from './fault';
 
 type AccountParams = {
@@ -13,8 +13,10 @@ type AccountParams = {
   CityPicker: undefined;
   Profile: undefined;
   PersonalData: undefined;
+  NewContact: { channel: Channel };
+  NewContactCode: { contact: Contact };
   Language: undefined;
-  Terms: undefined;
+  Terms: { version: number | undefined };
   AcceptTerms: undefined;
   DeleteAccount: undefined;
 };

@@ -51,6 +51,7 @@ export const REFUSAL_FORMS: Partial<Record<RefusalName, RefusalForm>> = {
   referral_code_unknown: { field: 'referredByCode' },
   referral_too_late: { field: 'referredByCode' },
   return_not_later: { field: 'endDate' },
+  terms_changed: { field: 'acceptTerms' },
   under_age: { field: 'birthDate' },
   too_large: { status: 413 },
   too_many_pixels: { status: 413 },

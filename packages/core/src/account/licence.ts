@@ -1,3 +1,5 @@
+import { addDays } from '../rental/calendar';
+
 /** One spelling for each number, so that spacing or case cannot make one licence count as two. */
 export function normaliseLicenceNumber(typed: string): string {
   return typed
@@ -14,4 +16,11 @@ export function isLicenceNumber(typed: string): boolean {
 /** A licence is valid through its expiry day. Both dates are `YYYY-MM-DD`. */
 export function isLicenceValidOn(expiry: string, date: string): boolean {
   return date <= expiry;
+}
+
+/** A rider is warned this many days before their licence's expiry day, and again nearer to it. */
+export const LICENCE_WARNING_DAYS = { first: 30, last: 7 };
+
+export function isLicenceExpiringOn(expiry: string, date: string): boolean {
+  return expiry <= addDays(date, LICENCE_WARNING_DAYS.first);
 }

@@ -3,6 +3,7 @@ import type { StandIn } from '../stand-in';
 import { createRider } from './rider';
 
 const riderOptions = z.object({
+  name: z.string().max(100).optional(),
   testCard: z.string().max(100).nullable().default('pm_card_visa'),
   referredByCode: z
     .string()

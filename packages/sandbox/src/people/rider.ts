@@ -5,6 +5,7 @@ import { saveTestCard } from '../stripe';
 import { licencePicture } from './licence-picture';
 
 export interface RiderOptions {
+  name?: string;
   testCard: string | null;
   referredByCode?: string | null;
 }
@@ -19,7 +20,12 @@ export async function createRider(
   const tag = randomBytes(6).toString('hex');
   const contact = { kind: 'email', address: `rider-${tag}@lampo.example` } as const;
   const { token, userId } = await server.identity.signIns.beginForRider(contact, 'en');
-  await fillProfile(server, userId, `Rider ${tag}`, options.referredByCode ?? undefined);
+  await fillProfile(
+    server,
+    userId,
+    options.name ?? `Rider ${tag}`,
+    options.referredByCode ?? undefined,
+  );
   await addApprovedLicence(server, userId, `SANDBOX${tag.toUpperCase()}`);
   if (options.testCard !== null) await saveTestCard(server, userId, options.testCard);
   return { token, userId };

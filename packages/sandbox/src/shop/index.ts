@@ -54,6 +54,11 @@ async function stockShop(tx: Tx, now: Date): Promise<void> {
   await createPromotion(tx, {
     code: 'WELCOME5',
     title: '€5 towards your first rides',
+    titles: {
+      es: '5 € para tus primeros viajes',
+      fr: '5 € pour vos premiers trajets',
+      it: '5 € per le tue prime corse',
+    },
     creditCents: 500,
     currency,
     validFrom: now,

@@ -66,6 +66,17 @@ export async function licenceForm(parts: FormParts = {}): Promise<FormData> {
   return form;
 }
 
+/** Sends a licence and has staff approve it. */
+export async function showLicence(sandbox: Driver, rider: Rider, parts?: FormParts): Promise<void> {
+  const { id } = await rider.call('POST /me/licence', { body: await licenceForm(parts) });
+  await (await sandbox.admin()).call('POST /ops/licences/:id/approve', { params: { id } });
+}
+
+/** The titles of the emails or texts to an address, newest first. */
+export function titlesSentTo({ standIns }: TestSandbox, address: string): string[] {
+  return standIns.messages.inbox.read(address).messages.map(({ title }) => title);
+}
+
 /** The paths of all the photos that the server holds. */
 export async function storedFiles(sandbox: TestSandbox): Promise<string[]> {
   const folder = join(sandbox.dataDir, 'photos');

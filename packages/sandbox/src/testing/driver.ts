@@ -16,7 +16,9 @@ export type VehicleChange = Adjustment;
 /** Steers a running sandbox through its `/sandbox` routes. As a client, it is not signed in. */
 export class Driver extends Client {
   /** An adult with an approved licence and a working card, unless `testCard` says otherwise. */
-  async rider(options: { testCard?: string | null; referredByCode?: string } = {}): Promise<Rider> {
+  async rider(
+    options: { name?: string; testCard?: string | null; referredByCode?: string } = {},
+  ): Promise<Rider> {
     const { token, userId } = await this.sandbox<{ token: string; userId: string }>(
       'riders',
       options,

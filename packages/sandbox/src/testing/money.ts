@@ -5,7 +5,7 @@ import { found, lockRider, newId } from '@scooter/server';
 import { sql } from 'drizzle-orm';
 import { afterEach } from 'vitest';
 import { NO_FAULTS, type StripeSimulator } from '../stripe';
-import { licenceForm, signIn } from './accounts';
+import { showLicence, signIn } from './accounts';
 import { checkBooks } from './books';
 import type { Driver, Rider } from './driver';
 import type { TestSandbox } from './test-sandbox';
@@ -151,7 +151,6 @@ export async function newcomer(driver: Driver, referredByCode?: string): Promise
   return rider;
 }
 
-export async function approveLicence(driver: Driver, rider: Rider, number: string): Promise<void> {
-  const { id } = await rider.call('POST /me/licence', { body: await licenceForm({ number }) });
-  await (await driver.admin()).call('POST /ops/licences/:id/approve', { params: { id } });
+export function approveLicence(driver: Driver, rider: Rider, number: string): Promise<void> {
+  return showLicence(driver, rider, { number });
 }

@@ -1,16 +1,31 @@
 import { Checkbox, TextInput } from '@mantine/core';
-import type { Currency } from '@scooter/core';
+import { LANGUAGES, type Currency } from '@scooter/core';
 import type { StaffPromotion } from '@scooter/core/api';
 import type { ReactNode } from 'react';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import type { BodyOf, Submit } from '../../types/data';
 import { daysAfter, fromLocalInput, toLocalInput } from '../format/dates';
+import { LANGUAGE_LABELS } from '../format/labels';
 import { FieldRow } from '../forms/Fields';
 import { FormDialog } from '../forms/FormDialog';
 import { CurrencySelect, DateInput, MoneyInput, WholeInput } from '../forms/inputs';
 import { isFilled, isPositiveAmount, isWhole } from '../forms/rules';
 
 const DEFAULT_DAYS = 30;
+
+const NO_TITLES = { es: '', fr: '', it: '' };
+
+/** `title` is the English one, which riders also see where theirs is left blank. */
+function TranslatedTitles({ inputProps }: { inputProps: (path: string) => object }): ReactNode {
+  return LANGUAGES.filter((language) => language !== 'en').map((language) => (
+    <TextInput
+      key={language}
+      label={`In ${LANGUAGE_LABELS[language]}`}
+      placeholder="Left blank, riders see the English title"
+      {...inputProps(`titles.${language}`)}
+    />
+  ));
+}
 
 interface NewProps {
   now: Date;
@@ -23,6 +38,7 @@ export function NewPromotionDialog({ now, currency, onSubmit }: NewProps): React
     initialValues: {
       code: '',
       title: '',
+      titles: NO_TITLES,
       creditCents: NaN,
       currency,
       validFrom: toLocalInput(now),
@@ -57,6 +73,7 @@ export function NewPromotionDialog({ now, currency, onSubmit }: NewProps): React
         <TextInput label="Code" data-autofocus {...form.getInputProps('code')} />
         <TextInput label="Title" {...form.getInputProps('title')} />
       </FieldRow>
+      <TranslatedTitles inputProps={form.getInputProps} />
       <FieldRow>
         <MoneyInput
           label="Credit"
@@ -81,13 +98,18 @@ interface EditProps {
 
 export function EditPromotionDialog({ promotion, onSubmit }: EditProps): ReactNode {
   const form = useSubmitForm({
-    initialValues: { title: promotion.title, validTo: toLocalInput(new Date(promotion.validTo)) },
+    initialValues: {
+      title: promotion.title,
+      titles: { ...NO_TITLES, ...promotion.titles },
+      validTo: toLocalInput(new Date(promotion.validTo)),
+    },
     validate: { title: isFilled, validTo: isFilled },
-    onSubmit: ({ title, validTo }) => onSubmit({ title, validTo: fromLocalInput(validTo) }),
+    onSubmit: ({ validTo, ...values }) => onSubmit({ ...values, validTo: fromLocalInput(validTo) }),
   });
   return (
     <FormDialog form={form} title={`Edit ${promotion.code}`} submitLabel="Save promotion">
       <TextInput label="Title" data-autofocus {...form.getInputProps('title')} />
+      <TranslatedTitles inputProps={form.getInputProps} />
       <DateInput
         withTime
         label="Ends"

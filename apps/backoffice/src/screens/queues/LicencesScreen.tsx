@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { Notice } from '../../components/data/Notice';
 import { Photo } from '../../components/data/Photo';
 import { formatDate, formatInstant } from '../../components/format/dates';
 import { riderName } from '../../components/format/labels';
@@ -33,6 +34,7 @@ function Review({ licence }: { licence: ItemOf<'GET /ops/licences'> }): ReactNod
   });
   const approve = useApiAction('POST /ops/licences/:id/approve', 'Licence approved');
   const reject = useApiAction('POST /ops/licences/:id/reject', 'Licence rejected');
+  const { name, birthDate, earlierDetails: earlier } = licence;
   const hasPhotos = Boolean(front.data && back.data);
 
   const details = (
@@ -40,14 +42,27 @@ function Review({ licence }: { licence: ItemOf<'GET /ops/licences'> }): ReactNod
       <LicenceFacts
         licence={licence}
         holder={{
-          Name: <TextLink to={paths.rider(licence.userId)}>{riderName(licence.name)}</TextLink>,
-          Born: licence.birthDate && formatDate(licence.birthDate),
+          Name: <TextLink to={paths.rider(licence.userId)}>{riderName(name)}</TextLink>,
+          'Name until now': earlier && earlier.name !== name && earlier.name,
+          Born: birthDate && formatDate(birthDate),
+          'Born, until now':
+            earlier?.birthDate && earlier.birthDate !== birthDate && formatDate(earlier.birthDate),
         }}
       />
     </Plate>
   );
   return (
     <>
+      {licence.carriesBlock && (
+        <Notice tone="danger" title="An earlier account with this licence was blocked">
+          Approving blocks this rider too. You can lift that on their page.
+        </Notice>
+      )}
+      {earlier && (
+        <Notice tone="warning" title="The rider has changed their details">
+          The approved ones stand until you approve these, and also if you reject them.
+        </Notice>
+      )}
       <Split aside={details} together>
         <Plate>
           <Photo photo={front} caption="Licence front" half />
@@ -76,7 +91,7 @@ function Review({ licence }: { licence: ItemOf<'GET /ops/licences'> }): ReactNod
           hotkey="A"
           primary
           disabled={!hasPhotos}
-          onRun={() => approve({ params })}
+          onRun={() => approve({ params, body: { seen: { name, birthDate } } })}
         />
       </Decisions>
     </>

@@ -2,6 +2,7 @@ import { faIdCard } from '@fortawesome/free-solid-svg-icons/faIdCard';
 import type { Licence } from '@scooter/core/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useLicenceState } from '../../hooks/useLicenceState';
 import { ListRow } from '../ui/ListRow';
 import { LICENCE_TONES } from './licenceTones';
 
@@ -12,12 +13,13 @@ interface LicenceRowProps {
 
 export function LicenceRow({ licence, onPress }: LicenceRowProps): ReactElement {
   const { t } = useTranslation();
+  const state = useLicenceState(licence);
   return (
     <ListRow
       icon={faIdCard}
       title={t('licence.title')}
-      value={licence ? t(`licence.${licence.status}.name`) : t('licence.missing')}
-      valueColor={licence ? LICENCE_TONES[licence.status] : 'warning'}
+      value={state ? t(`licence.${state}.name`) : t('licence.missing')}
+      valueColor={state ? LICENCE_TONES[state] : 'warning'}
       onPress={onPress}
     />
   );

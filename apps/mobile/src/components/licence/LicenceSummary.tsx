@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/useFormat';
+import type { LicenceState } from '../../hooks/useLicenceState';
 import { Icon } from '../ui/Icon';
 import { ListRow } from '../ui/ListRow';
 import { Notice } from '../ui/Notice';
@@ -18,21 +19,24 @@ import { LICENCE_TONES } from './licenceTones';
 const ICONS = {
   pending: faHourglassHalf,
   approved: faCircleCheck,
+  expiring: faHourglassHalf,
   rejected: faCircleXmark,
   expired: faHourglassEnd,
 };
 
 interface LicenceSummaryProps {
   licence: Licence;
+  state: LicenceState;
   /** True also while an earlier licence stands in for this one. */
   canRide: boolean;
 }
 
-export function LicenceSummary({ licence, canRide }: LicenceSummaryProps): ReactElement {
+export function LicenceSummary({ licence, state, canRide }: LicenceSummaryProps): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { status, rejectReason } = licence;
-  const tone = LICENCE_TONES[status];
+  const tone = LICENCE_TONES[state];
+  const expiry = format.calendarDate(licence.expiry);
 
   return (
     <>
@@ -40,23 +44,23 @@ export function LicenceSummary({ licence, canRide }: LicenceSummaryProps): React
         <View style={styles.status}>
           <Readout
             label={t('licence.status')}
-            value={t(`licence.${status}.name`)}
+            value={t(`licence.${state}.name`)}
             size="title"
             color={tone}
             style={styles.readout}
           />
-          <Icon icon={ICONS[status]} color={tone} size={44} />
+          <Icon icon={ICONS[state]} color={tone} size={44} />
         </View>
         <Text>
           {canRide && status !== 'approved'
             ? t('licence.earlierStillValid')
-            : t(`licence.${status}.next`)}
+            : t(`licence.${state}.next`, { date: expiry })}
         </Text>
       </Panel>
       {rejectReason !== null && <Notice title={t('licence.reason')} message={rejectReason} />}
       <View>
         <ListRow title={t('licence.number')} value={licence.number} />
-        <ListRow title={t('licence.expiry')} value={format.calendarDate(licence.expiry)} />
+        <ListRow title={t('licence.expiry')} value={expiry} />
         <ListRow title={t('licence.categories')} value={licence.categories.join(', ')} />
       </View>
     </>

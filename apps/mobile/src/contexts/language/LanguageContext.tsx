@@ -11,7 +11,11 @@ export interface LanguageChoice {
   language: Language;
   /** For numbers and dates: the phone's own region where it speaks this language. */
   locale: string;
+  /** True from a choice on this phone until an account has taken it. */
+  isUnsent: boolean;
   choose: (language: Language) => void;
+  /** Goes by an account's language. */
+  follow: (language: Language) => void;
 }
 
 const HOME_REGIONS: Record<Language, string> = { en: 'GB', es: 'ES', fr: 'FR', it: 'IT' };
@@ -21,7 +25,8 @@ const isLanguage = (code: unknown): code is Language => LANGUAGES.some((known) =
 export const LanguageContext = createContext<LanguageChoice | undefined>(undefined);
 
 export function LanguageProvider({ children }: ProviderProps): ReactNode {
-  const [chosen, choose] = useStoredText('lampo.language');
+  const [chosen, setChosen] = useStoredText('lampo.language');
+  const [unsent, setUnsent] = useStoredText('lampo.language-unsent');
   const phoneLocales = useLocales();
 
   const preferences = [chosen, ...phoneLocales.map(({ languageCode }) => languageCode)];
@@ -34,8 +39,15 @@ export function LanguageProvider({ children }: ProviderProps): ReactNode {
     if (Platform.OS === 'web') document.documentElement.lang = language;
   }, [language]);
 
-  const choice = useMemo(() => ({ language, locale, choose }), [language, locale, choose]);
-  if (chosen === undefined) return null;
+  const choice = useMemo(() => {
+    const setter = (isUnsent: boolean) => (next: Language) => {
+      setChosen(next);
+      setUnsent(String(isUnsent));
+    };
+    const isUnsent = unsent === 'true';
+    return { language, locale, isUnsent, choose: setter(true), follow: setter(false) };
+  }, [language, locale, unsent, setChosen, setUnsent]);
+  if (chosen === undefined || unsent === undefined) return null;
   return (
     <LanguageContext value={choice}>
       <I18nextProvider i18n={i18n}>{children}</I18nextProvider>

@@ -1,9 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LicenceSummary } from '../../components/licence/LicenceSummary';
+import { NewDetailsNotice } from '../../components/licence/NewDetailsNotice';
 import { Button } from '../../components/ui/Button';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
+import { useLicenceState } from '../../hooks/useLicenceState';
 import { useMe } from '../../hooks/useMe';
 import type { ScreenProps } from '../../types/navigation';
 import { LicenceFormScreen } from './LicenceFormScreen';
@@ -14,8 +16,9 @@ export function LicenceScreen({ navigation, route }: ScreenProps<'Licence'>): Re
   const [isReplacing, setIsReplacing] = useState(false);
   const isOnboarding = route.params?.onboarding === true;
   const licence = me.data?.licence;
+  const state = useLicenceState(licence);
 
-  if (!licence || isReplacing) {
+  if (!licence || !state || isReplacing) {
     return (
       <LicenceFormScreen
         isOnboarding={isOnboarding}
@@ -25,7 +28,7 @@ export function LicenceScreen({ navigation, route }: ScreenProps<'Licence'>): Re
     );
   }
 
-  const needsAnother = licence.status === 'rejected' || licence.status === 'expired';
+  const needsAnother = state !== 'pending' && state !== 'approved';
   const footer = (
     <>
       {(needsAnother || !isOnboarding) && (
@@ -52,7 +55,12 @@ export function LicenceScreen({ navigation, route }: ScreenProps<'Licence'>): Re
       footer={footer}
     >
       <QueryView query={me}>
-        {({ hasValidLicence }) => <LicenceSummary licence={licence} canRide={hasValidLicence} />}
+        {(rider) => (
+          <>
+            <LicenceSummary licence={licence} state={state} canRide={rider.hasValidLicence} />
+            <NewDetailsNotice rider={rider} />
+          </>
+        )}
       </QueryView>
     </Screen>
   );

@@ -5,6 +5,8 @@ import { DrawerScreen } from '../menu/DrawerScreen';
 import { AcceptTermsScreen } from '../profile/AcceptTermsScreen';
 import { DeleteAccountScreen } from '../profile/DeleteAccountScreen';
 import { LanguageScreen } from '../profile/LanguageScreen';
+import { NewContactCodeScreen } from '../profile/NewContactCodeScreen';
+import { NewContactScreen } from '../profile/NewContactScreen';
 import { PersonalDataScreen } from '../profile/PersonalDataScreen';
 import { ProfileScreen } from '../profile/ProfileScreen';
 import { TermsScreen } from '../profile/TermsScreen';
@@ -24,6 +26,8 @@ export function accountScreens(): ReactElement {
       <Stack.Screen name="CityPicker" component={CityPickerScreen} />
       <Stack.Screen name="Profile" component={ProfileScreen} />
       <Stack.Screen name="PersonalData" component={PersonalDataScreen} />
+      <Stack.Screen name="NewContact" component={NewContactScreen} />
+      <Stack.Screen name="NewContactCode" component={NewContactCodeScreen} />
       <Stack.Screen name="Language" component={LanguageScreen} />
       <Stack.Screen name="Terms" component={TermsScreen} />
       <Stack.Screen name="AcceptTerms" component={AcceptTermsScreen} />

@@ -1,3 +1,4 @@
+import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HtmlPage } from '../../components/account/HtmlPage';
@@ -5,30 +6,28 @@ import { SubmitButton } from '../../components/forms/SubmitButton';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
-import { useUpdateMe } from '../../hooks/useMe';
-import { useTerms } from '../../hooks/useTerms';
+import { useTerms, useTermsOnOffer } from '../../hooks/useTerms';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../types/navigation';
 
 export function AcceptTermsScreen({ navigation }: ScreenProps<'AcceptTerms'>): ReactElement {
   const { t } = useTranslation();
   const toast = useToast();
-  const terms = useTerms();
-  const update = useUpdateMe();
+  const { version, accept } = useTermsOnOffer();
+  const terms = useTerms(version);
+  const update = useMutation({ mutationFn: () => accept() });
 
   const onSuccess = (): void => {
     toast.confirm(t('account.terms.accepted'));
     navigation.goBack();
   };
   const form = {
-    submit: () => update.mutate({ acceptTerms: true }, { onSuccess }),
+    submit: () => update.mutate(undefined, { onSuccess }),
     isSubmitting: update.isPending,
     refusal: update.error?.message,
   };
-  // A saved copy may be the old terms, which are not what the rider is asked to accept.
-  const html = terms.isFetchedAfterMount && terms.isSuccess ? terms.data : undefined;
 
-  const footer = html !== undefined && (
+  const footer = terms.data !== undefined && (
     <>
       <Text variant="caption" color="muted" align="center">
         {t('account.terms.changed')}
@@ -44,7 +43,7 @@ export function AcceptTermsScreen({ navigation }: ScreenProps<'AcceptTerms'>): R
       scroll={false}
       footer={footer}
     >
-      <QueryView query={{ data: html, error: terms.error, refetch: terms.refetch }}>
+      <QueryView query={terms}>
         {(page) => <HtmlPage title={t('account.terms.title')} html={page} />}
       </QueryView>
     </Screen>

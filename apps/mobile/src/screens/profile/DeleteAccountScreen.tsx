@@ -8,10 +8,11 @@ import { ForfeitWarnings } from '../../components/account/ForfeitWarnings';
 import { Button } from '../../components/ui/Button';
 import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
 import { ListRow } from '../../components/ui/ListRow';
+import { Notice } from '../../components/ui/Notice';
 import { Refusal } from '../../components/ui/Refusal';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
-import { useAllWallets, useDeleteAccount } from '../../hooks/useAccountDeletion';
+import { useAllWallets, useDeleteAccount, useHasOpenDispute } from '../../hooks/useAccountDeletion';
 import { useHasConnection } from '../../hooks/useHasConnection';
 import type { ScreenProps } from '../../types/navigation';
 
@@ -24,6 +25,7 @@ const FACTS = [
 export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>): ReactElement {
   const { t } = useTranslation();
   const wallets = useAllWallets();
+  const dispute = useHasOpenDispute();
   const deletion = useDeleteAccount();
   const [isConfirming, setIsConfirming] = useState(false);
   const noConnectionReason = useHasConnection() ? undefined : t('common.needsConnection');
@@ -36,7 +38,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         variant="danger"
         label={t('account.deletion.action')}
         // Nobody deletes before seeing what they would lose.
-        busy={wallets.isFetching}
+        busy={wallets.isFetching || dispute.isFetching}
         disabledReason={noConnectionReason}
         onPress={() => setIsConfirming(true)}
       />
@@ -47,6 +49,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     <Screen title={t('account.deletion.title')} onBack={navigation.goBack} footer={footer}>
       <Text>{t('account.deletion.intro')}</Text>
       <ForfeitWarnings wallets={wallets.data ?? []} />
+      {dispute.data && <Notice tone="warning" message={t('account.deletion.losesDispute')} />}
       <View>
         {FACTS.map(({ key, icon }) => (
           <ListRow

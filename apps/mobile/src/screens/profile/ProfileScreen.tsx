@@ -58,7 +58,7 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
               <PushSwitchRow rider={rider} setting="notificationsOn" />
             </Section>
             <Section title={t('account.profile.privacy')}>
-              <TermsRow rider={rider} open={navigation.navigate} />
+              <TermsRow rider={rider} navigation={navigation} />
               <DownloadRow />
               <ListRow
                 icon={faTrashCan}
@@ -83,10 +83,10 @@ export function ProfileScreen({ navigation }: ScreenProps<'Profile'>): ReactElem
 
 interface TermsRowProps {
   rider: User;
-  open: (screen: 'Terms' | 'AcceptTerms') => void;
+  navigation: ScreenProps<'Profile'>['navigation'];
 }
 
-function TermsRow({ rider, open }: TermsRowProps): ReactElement {
+function TermsRow({ rider, navigation }: TermsRowProps): ReactElement {
   const { t } = useTranslation();
   const haveChanged = rider.acceptedTermsVersion !== rider.currentTermsVersion;
   return (
@@ -95,7 +95,11 @@ function TermsRow({ rider, open }: TermsRowProps): ReactElement {
       title={t('account.terms.title')}
       value={haveChanged ? t('account.terms.toAccept') : undefined}
       valueColor="warning"
-      onPress={() => open(haveChanged ? 'AcceptTerms' : 'Terms')}
+      onPress={() =>
+        haveChanged
+          ? navigation.navigate('AcceptTerms')
+          : navigation.navigate('Terms', { version: rider.currentTermsVersion })
+      }
     />
   );
 }

@@ -6,9 +6,9 @@ import { Screen } from '../../components/ui/Screen';
 import { useTerms } from '../../hooks/useTerms';
 import type { ScreenProps } from '../../types/navigation';
 
-export function TermsScreen({ navigation }: ScreenProps<'Terms'>): ReactElement {
+export function TermsScreen({ navigation, route }: ScreenProps<'Terms'>): ReactElement {
   const { t } = useTranslation();
-  const terms = useTerms();
+  const terms = useTerms(route.params.version);
   const title = t('account.terms.title');
 
   return (

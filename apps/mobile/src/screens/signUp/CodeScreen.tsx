@@ -1,81 +1,20 @@
-import { ONE_TIME_CODE_MINUTES } from '@scooter/core';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { StepMeter } from '../../components/account/StepMeter';
-import { FormField } from '../../components/forms/FormField';
-import { SubmitButton } from '../../components/forms/SubmitButton';
-import { Button } from '../../components/ui/Button';
-import { Refusal } from '../../components/ui/Refusal';
-import { Screen } from '../../components/ui/Screen';
-import { Text } from '../../components/ui/Text';
-import { fonts, space, typeScale } from '../../contexts/theme/tokens';
-import { codeSchema } from '../../hooks/forms/accountSchemas';
-import { useApiForm } from '../../hooks/forms/useApiForm';
 import { useAuth } from '../../hooks/useAuth';
-import { useHasConnection } from '../../hooks/useHasConnection';
-import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../types/navigation';
+import { CodeFormScreen } from './CodeFormScreen';
 
 export function CodeScreen({ navigation, route }: ScreenProps<'SignUpCode'>): ReactElement {
-  const { t } = useTranslation();
   const { sendCode, signIn } = useAuth();
-  const toast = useToast();
-  const hasConnection = useHasConnection();
   const { contact, isReturning } = route.params;
-
-  const form = useApiForm({
-    schema: codeSchema(t),
-    defaultValues: { code: '' },
-    send: ({ code }) => signIn(contact, code),
-  });
-  const resend = useMutation({
-    mutationFn: () => sendCode(contact),
-    onSuccess: () => toast.confirm(t('signUp.code.resent')),
-  });
-
   return (
-    <Screen
-      title={t('signUp.code.title')}
+    <CodeFormScreen
+      contact={contact}
+      sendCode={sendCode}
+      verify={signIn}
       onBack={navigation.goBack}
-      footer={<SubmitButton form={form} label={t('common.continue')} />}
     >
       {!isReturning && <StepMeter at="code" />}
-      <View>
-        <Text color="muted">{t('signUp.code.sentTo')}</Text>
-        <Text variant="strong">{'email' in contact ? contact.email : contact.phone}</Text>
-      </View>
-      <FormField
-        control={form.control}
-        name="code"
-        label={t('signUp.code.label')}
-        hint={t('signUp.code.hint', { minutes: ONE_TIME_CODE_MINUTES })}
-        inputMode="numeric"
-        autoComplete="one-time-code"
-        autoFocus
-        maxFontSizeMultiplier={1.2}
-        onSubmitEditing={form.submit}
-        style={styles.code}
-      />
-      <Refusal error={resend.error} />
-      <Button
-        variant="quiet"
-        label={t('signUp.code.resend')}
-        busy={resend.isPending}
-        disabled={!hasConnection}
-        onPress={resend.mutate}
-      />
-    </Screen>
+    </CodeFormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  code: {
-    fontFamily: fonts.bold,
-    fontSize: typeScale.title.fontSize,
-    fontVariant: ['tabular-nums'],
-    letterSpacing: space.md,
-    textAlign: 'center',
-  },
-});

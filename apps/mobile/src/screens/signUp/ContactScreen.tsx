@@ -1,20 +1,17 @@
 import { faEnvelope } from '@fortawesome/free-solid-svg-icons/faEnvelope';
 import { faMobileScreen } from '@fortawesome/free-solid-svg-icons/faMobileScreen';
-import { compactPhone, normaliseEmail } from '@scooter/core';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { ContactField } from '../../components/account/ContactField';
 import { StepMeter } from '../../components/account/StepMeter';
-import { FormField } from '../../components/forms/FormField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Chip } from '../../components/ui/Chip';
 import { ChipGroup } from '../../components/ui/ChipGroup';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
-import { contactSchema } from '../../hooks/forms/accountSchemas';
-import { useApiForm } from '../../hooks/forms/useApiForm';
+import { useContactForm } from '../../hooks/forms/useContactForm';
 import { useAuth } from '../../hooks/useAuth';
-import type { Contact, ContactValues } from '../../types/accountForms';
 import type { ScreenProps } from '../../types/navigation';
 
 const CHANNELS = [
@@ -27,17 +24,11 @@ export function ContactScreen({ navigation, route }: ScreenProps<'SignUpContact'
   const { sendCode } = useAuth();
   const { isReturning } = route.params;
 
-  const form = useApiForm<ContactValues>({
-    schema: contactSchema(t),
-    defaultValues: { channel: 'email', email: '', phone: '' },
-    send: async (values) => {
-      const contact = toContact(values);
-      await sendCode(contact);
-      navigation.navigate('SignUpCode', { contact, isReturning });
-    },
+  const form = useContactForm('email', async (contact) => {
+    await sendCode(contact);
+    navigation.navigate('SignUpCode', { contact, isReturning });
   });
   const { field: chosen } = useController({ control: form.control, name: 'channel' });
-  const isEmail = chosen.value === 'email';
 
   return (
     <Screen
@@ -59,24 +50,7 @@ export function ContactScreen({ navigation, route }: ScreenProps<'SignUpContact'
           />
         ))}
       </ChipGroup>
-      <FormField
-        key={chosen.value}
-        control={form.control}
-        name={chosen.value}
-        label={t(`signUp.contact.${chosen.value}`)}
-        hint={isEmail ? undefined : t('signUp.contact.phoneHint')}
-        inputMode={isEmail ? 'email' : 'tel'}
-        autoComplete={isEmail ? 'email' : 'tel'}
-        autoCapitalize="none"
-        autoCorrect={false}
-        autoFocus
-        enterKeyHint="send"
-        onSubmitEditing={form.submit}
-      />
+      <ContactField key={chosen.value} form={form} channel={chosen.value} />
     </Screen>
   );
-}
-
-function toContact({ channel, email, phone }: ContactValues): Contact {
-  return channel === 'email' ? { email: normaliseEmail(email) } : { phone: compactPhone(phone) };
 }

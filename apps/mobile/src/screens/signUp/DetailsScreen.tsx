@@ -1,6 +1,8 @@
 import { faFileLines } from '@fortawesome/free-solid-svg-icons/faFileLines';
+import { faTrashCan } from '@fortawesome/free-solid-svg-icons/faTrashCan';
+import { checkBirthDate } from '@scooter/core';
 import { useState, type ReactElement } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { PersonalFields } from '../../components/account/PersonalFields';
@@ -10,10 +12,12 @@ import { FormField } from '../../components/forms/FormField';
 import { SubmitButton } from '../../components/forms/SubmitButton';
 import { Checkbox } from '../../components/ui/Checkbox';
 import { ListRow } from '../../components/ui/ListRow';
+import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
 import { detailsSchema } from '../../hooks/forms/accountSchemas';
 import { useApiForm } from '../../hooks/forms/useApiForm';
-import { useUpdateMe } from '../../hooks/useMe';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useTermsOnOffer } from '../../hooks/useTerms';
 import { useToday } from '../../hooks/useToday';
 import type { DetailsValues } from '../../types/accountForms';
 import type { ScreenProps } from '../../types/navigation';
@@ -21,14 +25,16 @@ import type { ScreenProps } from '../../types/navigation';
 export function DetailsScreen({ navigation }: ScreenProps<'SignUpDetails'>): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const updateMe = useUpdateMe();
+  const { language } = useLanguage();
+  const { version, accept } = useTermsOnOffer();
   const [isAskingToSignOut, setAskingToSignOut] = useState(false);
 
   const form = useApiForm<DetailsValues>({
     schema: detailsSchema(t, today),
     defaultValues: { name: '', birthDate: '', referredByCode: '', acceptTerms: false },
     send: async (values) => {
-      await updateMe.mutateAsync({ ...values, referredByCode: values.referredByCode || undefined });
+      const changes = { ...values, language, referredByCode: values.referredByCode || undefined };
+      await accept(changes, () => terms.field.onChange(false));
       navigation.reset({
         index: 1,
         routes: [{ name: 'Map' }, { name: 'Licence', params: { onboarding: true } }],
@@ -36,6 +42,12 @@ export function DetailsScreen({ navigation }: ScreenProps<'SignUpDetails'>): Rea
     },
   });
   const terms = useController({ control: form.control, name: 'acceptTerms' });
+  const birthDate = useWatch({ control: form.control, name: 'birthDate' });
+  const isMinor = form.hasWrongFields && checkBirthDate(birthDate, today) === 'too_young';
+  const deletion = {
+    label: t('account.deletion.title'),
+    onPress: () => navigation.navigate('DeleteAccount'),
+  };
 
   return (
     <Screen
@@ -45,6 +57,7 @@ export function DetailsScreen({ navigation }: ScreenProps<'SignUpDetails'>): Rea
     >
       <StepMeter at="details" />
       <PersonalFields control={form.control} today={today} />
+      {isMinor && <Notice tone="info" message={t('signUp.details.minor')} action={deletion} />}
       <FormField
         control={form.control}
         name="referredByCode"
@@ -64,8 +77,11 @@ export function DetailsScreen({ navigation }: ScreenProps<'SignUpDetails'>): Rea
         <ListRow
           icon={faFileLines}
           title={t('signUp.details.readTerms')}
-          onPress={() => navigation.navigate('Terms')}
+          onPress={() => navigation.navigate('Terms', { version })}
         />
+        {!isMinor && (
+          <ListRow icon={faTrashCan} title={deletion.label} onPress={deletion.onPress} />
+        )}
       </View>
       <SignOutDialog visible={isAskingToSignOut} onCancel={() => setAskingToSignOut(false)} />
     </Screen>

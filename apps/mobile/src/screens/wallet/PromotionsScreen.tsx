@@ -9,6 +9,7 @@ import { Field } from '../../components/ui/Field';
 import { ListRow } from '../../components/ui/ListRow';
 import { Notice } from '../../components/ui/Notice';
 import { QueryView } from '../../components/ui/QueryView';
+import { Refusal } from '../../components/ui/Refusal';
 import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
 import { Text } from '../../components/ui/Text';
@@ -30,6 +31,7 @@ export function PromotionsScreen({ navigation }: ScreenProps<'Promotions'>): Rea
   const promotions = usePromotions(useCity().city?.currency);
   const redemption = useRedeem();
   const [code, setCode] = useState('');
+  const [isTyped, setIsTyped] = useState(false);
   const ownCode = promotions.data?.referral.code;
 
   async function share(): Promise<void> {
@@ -41,8 +43,14 @@ export function PromotionsScreen({ navigation }: ScreenProps<'Promotions'>): Rea
   }
 
   function redeem(): void {
-    if (normaliseCode(code) && !redemption.isPending)
-      redemption.mutate(code, { onSuccess: () => setCode('') });
+    if (!normaliseCode(code) || redemption.isPending) return;
+    setIsTyped(true);
+    redemption.mutate(code, { onSuccess: () => setCode('') });
+  }
+
+  function redeemOffer(offerCode: string): void {
+    setIsTyped(false);
+    redemption.mutate(offerCode);
   }
 
   function type(text: string): void {
@@ -50,20 +58,24 @@ export function PromotionsScreen({ navigation }: ScreenProps<'Promotions'>): Rea
     setCode(text);
   }
 
+  // An offer may be tapped far below the field, so what came of it is said where it always shows.
+  const footer = ownCode && (
+    <>
+      {!isTyped && <Refusal error={redemption.error} />}
+      {redemption.data && (
+        <Notice
+          tone="good"
+          message={t('wallet.offers.redeemed', {
+            amount: money(redemption.data.creditCents, redemption.data.currency),
+          })}
+        />
+      )}
+      <Button icon={faShareNodes} label={t('wallet.offers.share')} onPress={() => void share()} />
+    </>
+  );
+
   return (
-    <Screen
-      title={t('wallet.offers.title')}
-      onBack={() => navigation.goBack()}
-      footer={
-        ownCode && (
-          <Button
-            icon={faShareNodes}
-            label={t('wallet.offers.share')}
-            onPress={() => void share()}
-          />
-        )
-      }
-    >
+    <Screen title={t('wallet.offers.title')} onBack={() => navigation.goBack()} footer={footer}>
       <QueryView query={promotions}>
         {({ referral, offers }) => (
           <>
@@ -73,7 +85,7 @@ export function PromotionsScreen({ navigation }: ScreenProps<'Promotions'>): Rea
                 label={t('wallet.offers.code')}
                 value={code}
                 onChangeText={type}
-                error={redemption.error?.message}
+                error={isTyped ? redemption.error?.message : undefined}
                 autoCapitalize="characters"
                 autoCorrect={false}
                 maxLength={60}
@@ -83,22 +95,16 @@ export function PromotionsScreen({ navigation }: ScreenProps<'Promotions'>): Rea
               <Button
                 variant="secondary"
                 label={t('wallet.offers.redeem')}
-                busy={redemption.isPending}
+                busy={redemption.isPending && isTyped}
                 disabled={!normaliseCode(code)}
                 disabledReason={hasConnection ? undefined : t('common.needsConnection')}
                 onPress={redeem}
               />
-              {redemption.data && (
-                <Notice
-                  tone="good"
-                  message={t('wallet.offers.redeemed', {
-                    amount: money(redemption.data.creditCents, redemption.data.currency),
-                  })}
-                />
-              )}
             </View>
             <Section title={t('wallet.offers.current')}>
-              {offers.length === 0 && <Text color="muted">{t('wallet.offers.none')}</Text>}
+              <Text color="muted">
+                {t(offers.length === 0 ? 'wallet.offers.none' : 'wallet.offers.tap')}
+              </Text>
               {offers.map((offer) => (
                 <ListRow
                   key={offer.id}
@@ -107,7 +113,8 @@ export function PromotionsScreen({ navigation }: ScreenProps<'Promotions'>): Rea
                   detail={t('wallet.offers.until', { code: offer.code, date: date(offer.validTo) })}
                   value={`+${money(offer.creditCents, offer.currency)}`}
                   valueColor="good"
-                  onPress={() => type(offer.code)}
+                  disabled={!hasConnection || redemption.isPending}
+                  onPress={() => redeemOffer(offer.code)}
                 />
               ))}
             </Section>

@@ -1,5 +1,6 @@
 import { createStripeGateway } from '../../gateways/stripe';
 import type { Platform } from '../../platform';
+import type { Cities } from '../cities';
 import type { Messaging } from '../messaging';
 import { Bills } from './bills/bills';
 import { addCardRoutes } from './cards/routes';
@@ -41,7 +42,9 @@ export interface Billing {
 }
 
 /** The ledger, bills, wallets and the passes in them, cards and payments. */
-export function startBilling(platform: Platform & { messaging: Messaging }): Billing {
+export function startBilling(
+  platform: Platform & { messaging: Messaging; cities: Cities },
+): Billing {
   const stripe = createStripeGateway(platform.config.stripe);
   const sendToStripe = (): Promise<void> =>
     briefly(platform.log, async () => {
@@ -60,7 +63,7 @@ export function startBilling(platform: Platform & { messaging: Messaging }): Bil
   lapsePasses(platform, purchases, collector);
   addWalletRoutes(platform, bills, collector, purchases);
   addStaffWalletRoutes(platform, bills);
-  addProfileRoutes(platform);
+  addProfileRoutes(platform, platform.cities);
   addStripeWebhook(platform, { stripe, collector, cardRefunds, cardSetups });
   platform.riderData
     .add(cardData(platform, sweepRemovals(platform, stripe.vault)))

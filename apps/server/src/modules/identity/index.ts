@@ -1,10 +1,12 @@
 import { createMessenger } from '../../gateways/messenger';
 import { MINUTE_MS, type Platform } from '../../platform';
+import { warnOfExpiries } from './licences/expiry-warnings';
 import { Licences } from './licences/licences';
 import { addLicenceRoutes } from './licences/routes';
 import { riderRecords } from './privacy/deletion';
 import { addPrivacyRoutes } from './privacy/routes';
 import { addRiderDeskRoutes } from './riders/staff-routes';
+import { addContactRoutes } from './sign-in/contact-change';
 import { OneTimeCodes } from './sign-in/one-time-codes';
 import { addSignInRoutes } from './sign-in/routes';
 import { SignIns } from './sign-in/sign-ins';
@@ -13,13 +15,15 @@ import { addAuditLog } from './staff/audit-log';
 import { addStaffRoutes, Staff } from './staff/staff';
 import { addTerms } from './terms';
 
+export { licenceExpiring } from './licences/expiry-warnings';
 export { licenceApproved, licenceFingerprintOf } from './licences/licences';
 export { licenceReviewed } from './licences/routes';
-export { contactOf, readContact } from './riders/contact';
+export { contactOf, readContact, type Contact } from './riders/contact';
 export { findRefusal, refusalFor, requireEligible } from './riders/eligibility';
 export { lockLiveRider, lockRider, requireRider, type LockedRider } from './riders/lock';
 export { describeRider, updateRider } from './riders/profile';
 export { riderReferred } from './riders/referrer';
+export { contactChanged } from './sign-in/contact-change';
 export { staffNames } from './staff/names';
 export { users, type Rider } from './tables';
 
@@ -40,12 +44,14 @@ export async function startIdentity(platform: Platform): Promise<Identity> {
 
   http.authenticateWith((token) => tokens.principalOf(token));
   jobs.chore('prune one-time codes', MINUTE_MS, () => codes.prune());
+  jobs.sweep('warn of expiring licences', 10 * MINUTE_MS, () => warnOfExpiries(platform));
   riderData.add(riderRecords(platform.clock)).add(signIns.riderData).add(licences.riderData);
 
   await addTerms(platform);
   addAuditLog(platform);
   addStaffRoutes(platform, staff);
   addSignInRoutes(platform, { codes, signIns, staff });
+  addContactRoutes(platform, codes);
   addLicenceRoutes(platform, licences);
   addRiderDeskRoutes(platform);
   addPrivacyRoutes(platform, codes);

@@ -1,4 +1,5 @@
 import type { Language, LicenceCategory, StaffRole } from '@scooter/core';
+import type { PersonalDetails } from '@scooter/core/api';
 import { sql } from 'drizzle-orm';
 import {
   boolean,
@@ -25,12 +26,15 @@ export const users = pgTable(
     name: text(),
     birthDate: date(),
     language: text().$type<Language>().notNull(),
+    hasChosenLanguage: boolean().notNull().default(false),
     referralCode: text().notNull().unique(),
     referredBy: uuid().references((): AnyPgColumn => users.id),
     notificationsOn: boolean().notNull().default(false),
     tripAlertsOn: boolean().notNull().default(true),
     acceptedTermsVersion: integer(),
     blockedReason: text(),
+    /** The day of the latest warning that a licence would expire. */
+    expiryWarnedOn: date(),
     searchTerms: text().array().notNull().default([]),
     createdAt: instantColumn().notNull(),
     deletedAt: instantColumn(),
@@ -119,6 +123,8 @@ export const licences = pgTable(
     backKey: text().notNull(),
     status: text().$type<'pending' | 'approved' | 'rejected'>().notNull(),
     rejectReason: text(),
+    /** What the rider's name and birth date become if this is approved. */
+    newDetails: jsonb().$type<PersonalDetails>(),
     /** The birth date that staff saw beside the photos, which a later edit cannot improve on. */
     reviewedBirthDate: date(),
     reviewedAt: instantColumn(),
@@ -129,6 +135,9 @@ export const licences = pgTable(
     index('licences_queue_index')
       .on(table.id)
       .where(sql`${table.status} = 'pending'`),
+    index('licences_expiry_index')
+      .on(table.expiry)
+      .where(sql`${table.status} = 'approved'`),
   ],
 );
 
@@ -139,6 +148,19 @@ export const licenceHolders = pgTable(
   'licence_holders',
   {
     fingerprint: text().primaryKey(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+/** Numbers that a blocked account gave up, by a renewal or its deletion. The block waits here for the next holder. */
+export const licenceBlocks = pgTable(
+  'licence_blocks',
+  {
+    fingerprint: text().primaryKey(),
+    /** The account whose block this is, and with whose block it is lifted. */
     userId: uuid()
       .notNull()
       .references(() => users.id),

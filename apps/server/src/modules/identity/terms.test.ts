@@ -1,4 +1,5 @@
 import { useSandbox } from '@scooter/sandbox/testing';
+import { signIn } from '@scooter/sandbox/testing/accounts';
 import { expect, it } from 'vitest';
 import { inEveryLanguage } from '../../platform';
 
@@ -35,4 +36,27 @@ it('numbers terms that are published at once, and keeps every version', async ()
     before.length + 1,
   ]);
   expect(items.slice(2)).toEqual(before);
+});
+
+it('records only the version that was shown, which stays readable', async () => {
+  const rider = await signIn(sandbox);
+  const accept = (termsVersion?: number) =>
+    rider.send('PATCH /me', { body: { name: 'Ana', acceptTerms: true, termsVersion } });
+  const shown = await publish('No wheelies');
+  const unseen = await publish('No passengers');
+
+  expect(String(await sandbox.call('GET /terms', { query: { version: shown.version } }))).toContain(
+    'No wheelies',
+  );
+  expect(await accept(shown.version)).toMatchObject({
+    status: 409,
+    body: { code: 'terms_changed' },
+  });
+  expect((await accept(unseen.version + 1)).status).toBe(409);
+  expect(await rider.call('GET /me')).toMatchObject({ name: null, acceptedTermsVersion: null });
+  expect((await accept(unseen.version)).body.acceptedTermsVersion).toBe(unseen.version);
+});
+
+it('has no page for a version that was never published', async () => {
+  expect((await sandbox.send('GET /terms', { query: { version: 999 } })).status).toBe(404);
 });

@@ -1,9 +1,11 @@
 import type { Language } from '@scooter/core';
-import { desc, sql } from 'drizzle-orm';
+import { desc, eq, sql } from 'drizzle-orm';
 import {
+  found,
   html,
   inEveryLanguage,
   onlyRow,
+  refuse,
   sendPage,
   TEXTS,
   type Db,
@@ -24,6 +26,13 @@ export async function readTermsVersion(db: Db): Promise<number> {
   return onlyRow(rows).version;
 }
 
+/** The version to record as accepted. A client that does not say which it showed is taken at its word. */
+export async function requireCurrentTerms(db: Db, shown: number | undefined): Promise<number> {
+  const current = await readTermsVersion(db);
+  if (shown !== undefined && shown !== current) throw refuse.terms_changed();
+  return current;
+}
+
 async function publishTerms(platform: Platform, texts: Translated): Promise<Terms> {
   const [published] = await platform.db
     .insert(terms)
@@ -42,13 +51,15 @@ export async function addTerms(platform: Platform): Promise<void> {
     .insert(terms)
     .values({ version: 1, texts, publishedAt: clock.now() })
     .onConflictDoNothing();
-  const newestFirst = () => db.select().from(terms).orderBy(desc(terms.version));
 
   http.route('GET /terms', async ({ query, language, reply }) => {
-    const current = onlyRow(await newestFirst().limit(1));
-    return sendPage(reply, termsPage(current, query.language ?? language));
+    const isAsked = eq(terms.version, query.version ?? currentTermsVersion);
+    const [asked] = await db.select().from(terms).where(isAsked);
+    return sendPage(reply, termsPage(found(asked), query.language ?? language));
   });
-  http.route('GET /ops/terms', async () => ({ items: await newestFirst() }));
+  http.route('GET /ops/terms', async () => ({
+    items: await db.select().from(terms).orderBy(desc(terms.version)),
+  }));
   http.route('POST /ops/terms', ({ body }) => publishTerms(platform, body.texts));
 }
 

@@ -1,14 +1,7 @@
 import { createMessenger } from '../../gateways/messenger';
 import { createPush } from '../../gateways/push';
-import {
-  MINUTE_MS,
-  noticeText,
-  SECOND_MS,
-  type NoticeText,
-  type Platform,
-  type Tx,
-} from '../../platform';
-import { licenceReviewed } from '../identity';
+import { MINUTE_MS, SECOND_MS, type NoticeText, type Platform, type Tx } from '../../platform';
+import { addAccountNotices } from './account-notices';
 import { sendBroadcastPage } from './broadcasts';
 import { sendMessages, sendPushes, stageNotice, type Notice } from './notices';
 import { addPushTokenRoute, messagingData } from './push-tokens';
@@ -26,7 +19,7 @@ export interface Messaging {
 
 /** Email, SMS and push. */
 export function startMessaging(platform: Platform): Messaging {
-  const { config, clock, jobs, events, riderData } = platform;
+  const { config, clock, jobs, riderData } = platform;
   const messenger = createMessenger(config);
   const push = createPush(config.push);
   const send: Messaging['send'] = (tx, userId, notice) =>
@@ -39,11 +32,7 @@ export function startMessaging(platform: Platform): Messaging {
   jobs.sweep('check push receipts', MINUTE_MS, () => checkReceipts(platform, push));
   addPushTokenRoute(platform);
   riderData.add(messagingData);
-  events.on(licenceReviewed, (tx, { userId, rejectReason: reason }) => {
-    const text =
-      reason === null ? noticeText('licence_approved') : noticeText('licence_rejected', { reason });
-    return send(tx, userId, { push: { screen: 'licence' }, message: true, text });
-  });
+  addAccountNotices(platform, send);
 
   return {
     send,

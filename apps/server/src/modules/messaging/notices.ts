@@ -3,7 +3,7 @@ import { eq, inArray } from 'drizzle-orm';
 import type { Messenger } from '../../gateways/messenger';
 import type { Push } from '../../gateways/push';
 import { claimDue, type NoticeText, type Platform, type Tx } from '../../platform';
-import { contactOf, requireRider } from '../identity';
+import { contactOf, requireRider, type Contact } from '../identity';
 import { pushTo, selectPhones } from './pushes';
 import { notices, pushTokens } from './tables';
 
@@ -12,6 +12,8 @@ export interface Notice {
   push?: PushTarget;
   /** An email or SMS, whatever the rider's switches. */
   message?: boolean;
+  /** Where that message goes, if not to the rider's own address. */
+  to?: Contact;
   text: NoticeText;
 }
 
@@ -38,10 +40,10 @@ export async function stageNotice(
 ): Promise<void> {
   const channels = (['push', 'message'] as const).filter((channel) => notice[channel]);
   if (channels.length === 0) return;
-  const { text, push: target } = notice;
+  const { text, push: target, to: contact } = notice;
   await tx
     .insert(notices)
-    .values(channels.map((channel) => ({ userId, channel, text, target, dueAt })));
+    .values(channels.map((channel) => ({ userId, channel, text, target, contact, dueAt })));
 }
 
 export async function sendMessages(platform: Platform, messenger: Messenger): Promise<boolean> {
@@ -50,7 +52,7 @@ export async function sendMessages(platform: Platform, messenger: Messenger): Pr
     due.map((notice) =>
       attempt(platform, [notice], async () => {
         const rider = await requireRider(platform.db, notice.userId);
-        const contact = contactOf(rider);
+        const contact = notice.contact ?? contactOf(rider);
         if (contact) await messenger(contact, notice.text[rider.language]);
       }),
     ),

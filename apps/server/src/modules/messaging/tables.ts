@@ -2,6 +2,7 @@ import type { PushTarget } from '@scooter/core';
 import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
 import type { NoticeText } from '../../platform';
 import { idColumn, instantColumn } from '../../platform/database/columns';
+import type { Contact } from '../identity';
 import { signIns, users } from '../identity/tables';
 
 /** A token lives as long as the sign-in on its phone. */
@@ -40,6 +41,8 @@ export const notices = pgTable(
     channel: text().$type<'push' | 'message'>().notNull(),
     /** What a push opens. */
     target: jsonb().$type<PushTarget>(),
+    /** Where a message goes, if not to the rider's address at the time of sending. */
+    contact: jsonb().$type<Contact>(),
   },
   (table) => [index().on(table.channel, table.dueAt), index().on(table.userId)],
 );

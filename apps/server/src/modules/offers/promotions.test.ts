@@ -12,7 +12,7 @@ const creditOf = async (rider: Rider) => (await walletOf(rider)).creditCents;
 
 /** Worth €1, from one minute ahead to two. */
 async function createPromotion(
-  change: { code?: string; validFrom?: string; maxUsesPerUser?: number } = {},
+  change: { code?: string; validFrom?: string; maxUsesPerUser?: number; titles?: object } = {},
 ) {
   const now = (await sandbox.now()).getTime();
   const body = {
@@ -90,6 +90,7 @@ describe('uses count by licence', () => {
     await approveLicence(sandbox, rider, await licenceThatRedeemed());
 
     expect((await redeem(rider)).body.code).toBe('promo_used');
+    expect((await rider.call('GET /promotions')).items).toEqual([]);
   });
 
   it('so redeeming before showing that licence gains nothing', async () => {
@@ -121,7 +122,7 @@ describe('managing promotions', () => {
     const isListed = async () =>
       (await rider.call('GET /promotions')).items.some((it) => it.id === id);
     const now = await sandbox.advance(70);
-    await redeem(rider, code);
+    await redeem(await sandbox.rider(), code);
     expect(await isListed()).toBe(false);
 
     await admin.call('POST /ops/promotions/:id/publish', {
@@ -138,6 +139,34 @@ describe('managing promotions', () => {
     expect((await admin.call('GET /ops/promotions')).items[0]).toMatchObject({ id, uses: 1 });
   });
 
+  it('lists an offer in the rider’s language, until they have used it up', async () => {
+    const [rider, admin] = [await sandbox.rider(), await sandbox.admin()];
+    const titles = { es: 'Primavera', fr: ' ' };
+    const { id, code } = (await createPromotion({ titles, maxUsesPerUser: 2 })).body;
+    const titleIn = async (language: string) => {
+      const { items } = await rider.call('GET /promotions', {
+        headers: { 'accept-language': language },
+      });
+      return items.find((offer) => offer.id === id)?.title;
+    };
+    await sandbox.advance(60);
+    await admin.call('POST /ops/promotions/:id/publish', {
+      params: { id },
+      body: { notify: false },
+    });
+    await admin.call('PATCH /ops/promotions/:id', { params: { id }, body: { title: 'May' } });
+
+    await redeem(rider, code);
+    expect(await Promise.all(['en', 'es', 'fr', 'it'].map(titleIn))).toEqual([
+      'May',
+      'Primavera',
+      'May',
+      'May',
+    ]);
+    await redeem(rider, code);
+    expect(await titleIn('en')).toBeUndefined();
+  });
+
   it('calls off one that has not started, by an end before its start', async () => {
     const { id, code } = (await createPromotion()).body;
     const body = { validTo: (await sandbox.now()).toISOString() };
@@ -147,12 +176,12 @@ describe('managing promotions', () => {
     expect((await redeem(await sandbox.rider(), code)).status).toBe(409);
   });
 
-  it('pushes an offer once, and only while its code works', async () => {
+  it('pushes an offer once, in the rider’s language, and only while its code works', async () => {
     const [rider, admin] = [await sandbox.rider(), await sandbox.admin()];
     const token = 'ExponentPushToken[offers]';
     await rider.call('PUT /me/push-token', { body: { token } });
-    await rider.call('PATCH /me', { body: { notificationsOn: true } });
-    const params = { id: (await createPromotion()).body.id };
+    await rider.call('PATCH /me', { body: { notificationsOn: true, language: 'fr' } });
+    const params = { id: (await createPromotion({ titles: { fr: 'Printemps' } })).body.id };
     const publish = () =>
       admin.send('POST /ops/promotions/:id/publish', { params, body: { notify: true } });
     expect((await publish()).body.code).toBe('promo_not_live');
@@ -161,7 +190,7 @@ describe('managing promotions', () => {
     await Promise.all([publish(), publish()]);
     await sandbox.advance(0);
     expect(await sandbox.sandbox('pushes')).toMatchObject({
-      items: [{ to: token, title: 'Spring' }],
+      items: [{ to: token, title: 'Printemps', data: { screen: 'offers' } }],
     });
   });
 });

@@ -1,7 +1,8 @@
-import { normaliseCode } from '@scooter/core';
+import { normaliseCode, type Language } from '@scooter/core';
 import { and, desc, eq, getTableColumns, gt, isNotNull, lt, lte, type SQL } from 'drizzle-orm';
 import {
   found,
+  inEveryLanguage,
   noticeText,
   staffRefusal,
   toPage,
@@ -11,8 +12,10 @@ import {
   type PageQuery,
   type Tx,
 } from '../../platform';
+import { licenceFingerprintOf } from '../identity';
 import type { Messaging } from '../messaging';
 import type { OfferNeeds } from '.';
+import { usesBy } from './redemptions';
 import { promotions, redemptions } from './tables';
 
 export type Promotion = typeof promotions.$inferSelect;
@@ -20,7 +23,10 @@ export type NewPromotion = Omit<typeof promotions.$inferInsert, 'id'>;
 export type CountedPromotion = Promotion & { uses: number };
 
 export function addPromotions({ http, db, clock, messaging }: OfferNeeds): void {
-  http.route('GET /promotions', async () => ({ items: await currentOffers(db, clock.now()) }));
+  http.route('GET /promotions', async ({ userId, language }) => {
+    const offers = await offersFor(db, userId, clock.now());
+    return { items: offers.map((offer) => ({ ...offer, title: titleIn(language, offer) })) };
+  });
   http.route('GET /ops/promotions', ({ query }) => promotionPage(db, query));
   http.route('POST /ops/promotions', ({ body }) => createPromotion(db, body));
   http.route('PATCH /ops/promotions/:id', ({ params, body }) =>
@@ -33,12 +39,19 @@ export function addPromotions({ http, db, clock, messaging }: OfferNeeds): void 
   );
 }
 
-function currentOffers(db: Db, now: Date): Promise<Promotion[]> {
-  const { publishedAt, validFrom, validTo } = promotions;
+function titleIn(language: Language, { title, titles }: Promotion): string {
+  return titles[language] ?? title;
+}
+
+async function offersFor(db: Db, userId: string, now: Date): Promise<Promotion[]> {
+  const { id, publishedAt, validFrom, validTo, maxUsesPerUser } = promotions;
+  const uses = db.$count(redemptions, usesBy(id, userId, await licenceFingerprintOf(db, userId)));
   return db
     .select()
     .from(promotions)
-    .where(and(isNotNull(publishedAt), lte(validFrom, now), gt(validTo, now)))
+    .where(
+      and(isNotNull(publishedAt), lte(validFrom, now), gt(validTo, now), gt(maxUsesPerUser, uses)),
+    )
     .orderBy(desc(publishedAt));
 }
 
@@ -98,8 +111,8 @@ function publishPromotion(
     const publishedAt = promotion.publishedAt ?? now;
     if (!messaging || promotion.notifiedAt) return { publishedAt };
     requireLive(promotion, now);
-    const { title, code } = promotion;
-    await messaging.broadcast(tx, noticeText('promotion', { title, code }));
+    const title = inEveryLanguage((language) => titleIn(language, promotion));
+    await messaging.broadcast(tx, noticeText('promotion', { title, code: promotion.code }));
     return { publishedAt, notifiedAt: now };
   });
 }

@@ -1,5 +1,5 @@
 import { normaliseCode } from '@scooter/core';
-import { and, eq, isNull, or } from 'drizzle-orm';
+import { and, eq, isNull, or, type Column, type SQL } from 'drizzle-orm';
 import { HOUR_MS, refuse, type Tx } from '../../platform';
 import type { Purse } from '../billing';
 import {
@@ -114,9 +114,18 @@ function countUses(
   userId: string,
   fingerprint: string | null,
 ): Promise<number> {
+  return tx.$count(redemptions, usesBy(promotion.id, userId, fingerprint));
+}
+
+/** Picks the uses that count against a rider: their own, and their licence's in earlier accounts. */
+export function usesBy(
+  promotionId: string | Column,
+  userId: string,
+  fingerprint: string | null,
+): SQL | undefined {
   const byLicence = fingerprint ? eq(redemptions.licenceFingerprint, fingerprint) : undefined;
-  return tx.$count(
-    redemptions,
-    and(eq(redemptions.promotionId, promotion.id), or(eq(redemptions.userId, userId), byLicence)),
+  return and(
+    eq(redemptions.promotionId, promotionId),
+    or(eq(redemptions.userId, userId), byLicence),
   );
 }

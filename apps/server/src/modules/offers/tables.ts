@@ -1,7 +1,16 @@
-import type { Currency } from '@scooter/core';
+import type { Currency, Language } from '@scooter/core';
 import type { Pass } from '@scooter/core/api';
 import { isNotNull } from 'drizzle-orm';
-import { boolean, index, integer, pgTable, primaryKey, text, uuid } from 'drizzle-orm/pg-core';
+import {
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
 import { centsColumn, idColumn, instantColumn } from '../../platform/database/columns';
 import { users } from '../identity/tables';
 
@@ -20,6 +29,8 @@ export const promotions = pgTable(
     id: idColumn(),
     code: text().notNull().unique(),
     title: text().notNull(),
+    /** A language that is left out gets `title`. */
+    titles: jsonb().$type<Partial<Record<Language, string>>>().notNull().default({}),
     creditCents: centsColumn(),
     currency: text().$type<Currency>().notNull(),
     validFrom: instantColumn().notNull(),

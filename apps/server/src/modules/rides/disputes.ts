@@ -8,13 +8,18 @@ import { viewTripForStaff } from './trips/staff-routes';
 import { amendTrip, lockTrip, lockTripOf } from './trips/store';
 import { listTrips, viewTrip } from './trips/views';
 
+const isDisputed = sql`${trips.state} = 'disputed'`;
+
 export function addDisputeRoutes(context: RideContext): void {
   const { http } = context;
   http.route('POST /trips/:id/dispute', async (call) =>
     viewTrip(context, await dispute(context, call)),
   );
+  http.route('GET /me/disputes', ({ userId, query }) =>
+    listTrips(context, sql`${isDisputed} and ${trips.userId} = ${userId}`, query, 'newest first'),
+  );
   http.route('GET /ops/disputes', ({ query }) =>
-    listTrips(context, sql`${trips.state} = 'disputed'`, query, 'oldest first'),
+    listTrips(context, isDisputed, query, 'oldest first'),
   );
   http.route(
     'POST /ops/trips/:id/refund',

@@ -11,13 +11,16 @@ const UNSET: SupportContacts = {
   insurerPhone: null,
 };
 
-async function storedContacts({ db }: Platform): Promise<SupportContacts> {
+async function storedContacts({ db }: { db: Db }): Promise<SupportContacts> {
   const [stored = UNSET] = await db.select().from(supportContacts);
   return stored;
 }
 
 /** What staff have set, with the `SUPPORT_EMAIL` setting where they have set no address. */
-export async function supportOf(platform: Platform): Promise<SupportContacts & { email: string }> {
+export async function supportOf(platform: {
+  db: Db;
+  config: Platform['config'];
+}): Promise<SupportContacts & { email: string }> {
   const stored = await storedContacts(platform);
   return { ...stored, email: stored.email ?? platform.config.supportEmail };
 }

@@ -9,15 +9,27 @@ import {
   pageQuery,
   text,
 } from '../schemas/common';
-import { contact, contactAndCode, licence, terms, user } from '../schemas/accounts';
+import {
+  contact,
+  contactAndCode,
+  licence,
+  personalDetails,
+  terms,
+  user,
+} from '../schemas/accounts';
 import type { EndpointTable } from '../endpoint';
+
+/** The city by whose date a licence has expired or not. Without one, the first city. */
+const profileQuery = z.object({ cityId: id.optional() });
+const codeSent = z.object({ expiresInSeconds: z.int() });
+const termsVersion = z.int32().min(1);
 
 export const accountEndpoints = {
   'POST /auth/otp': {
     access: 'public',
     summary: 'Send a one-time code',
     body: contact,
-    response: z.object({ expiresInSeconds: z.int() }),
+    response: codeSent,
   },
   'POST /auth/verify': {
     access: 'public',
@@ -26,22 +38,41 @@ export const accountEndpoints = {
     response: z.object({ token: z.string(), isNewUser: z.boolean() }),
   },
   'POST /auth/sign-out': { access: 'rider', summary: 'End this sign-in, and its pushes' },
-  'GET /me': { access: 'rider', summary: 'The signed-in rider', response: user },
+  'GET /me': {
+    access: 'rider',
+    summary: 'The signed-in rider',
+    query: profileQuery,
+    response: user,
+  },
   'PATCH /me': {
     access: 'rider',
     summary: 'Change the profile, accept the terms or name a referrer',
+    query: profileQuery,
     body: z
       .object({
         name: text(100),
         birthDate: calendarDate,
         language,
         acceptTerms: z.boolean(),
+        /** The version that the rider was shown. Accepting is refused if it is no longer current. */
+        termsVersion,
         referredByCode: optionalText(40),
         notificationsOn: z.boolean(),
         tripAlertsOn: z.boolean(),
       })
       .partial(),
     response: user,
+  },
+  'POST /me/contact/otp': {
+    access: 'rider',
+    summary: 'Send a one-time code to a new email or phone',
+    body: contact,
+    response: codeSent,
+  },
+  'POST /me/contact/verify': {
+    access: 'rider',
+    summary: 'Trade that code for the change, which the old address is told of',
+    body: contactAndCode,
   },
   'DELETE /me': { access: 'rider', summary: 'Delete the account' },
   'GET /me/export': {
@@ -69,8 +100,11 @@ export const accountEndpoints = {
   },
   'GET /terms': {
     access: 'public',
-    summary: 'The current terms, as a page',
-    query: z.object({ language: language.optional() }),
+    summary: 'The current terms, or that version, as a page',
+    query: z.object({
+      language: language.optional(),
+      version: z.coerce.number<number>().pipe(termsVersion).optional(),
+    }),
     download: 'text/html',
   },
   'GET /delete-account': {
@@ -92,7 +126,13 @@ export const accountEndpoints = {
     summary: 'Licences awaiting review, oldest first',
     query: pageQuery,
     response: list(
-      licence.extend({ name: z.string().nullable(), birthDate: calendarDate.nullable() }),
+      licence.extend({
+        ...personalDetails.shape,
+        /** What stands until `newDetails` is approved. */
+        earlierDetails: personalDetails.nullable(),
+        /** True if approving it hands the rider the block of an earlier account. */
+        carriesBlock: z.boolean(),
+      }),
     ),
   },
   'GET /ops/licences/:id/photos/:side': {
@@ -103,7 +143,8 @@ export const accountEndpoints = {
   },
   'POST /ops/licences/:id/approve': {
     access: 'agent',
-    summary: 'Approve a licence',
+    summary: 'Approve a licence, unless the rider’s details are no longer those `seen`',
+    body: z.object({ seen: personalDetails.optional() }),
     response: licence,
   },
   'POST /ops/licences/:id/reject': {

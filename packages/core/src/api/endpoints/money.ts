@@ -94,7 +94,11 @@ export const moneyEndpoints = {
     body: currencyQuery.extend({ durationHours, quotedCents: cents.optional() }),
     response: paymentOutcome,
   },
-  'GET /promotions': { access: 'rider', summary: 'Current offers', response: list(promotion) },
+  'GET /promotions': {
+    access: 'rider',
+    summary: 'Current offers that the rider has not used up',
+    response: list(promotion),
+  },
   'POST /promotions/redeem': {
     access: 'rider',
     summary: 'Redeem a code',
@@ -185,7 +189,7 @@ export const moneyEndpoints = {
   'PATCH /ops/promotions/:id': {
     access: 'agent',
     summary: 'Retitle a promotion or move its end',
-    body: promotionForm.pick({ title: true, validTo: true }).partial(),
+    body: promotionForm.pick({ title: true, titles: true, validTo: true }).partial(),
     response: staffPromotion,
   },
   'POST /ops/promotions/:id/publish': {

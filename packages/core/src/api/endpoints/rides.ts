@@ -124,6 +124,12 @@ export const rideEndpoints = {
     query: pageQuery,
     response: list(tripSummary),
   },
+  'GET /me/disputes': {
+    access: 'rider',
+    summary: 'Trips whose dispute awaits an answer',
+    query: pageQuery,
+    response: list(tripSummary),
+  },
   'GET /trips/:id': {
     access: 'rider',
     summary: 'One trip, with its cost lines and timeline',

@@ -12,6 +12,12 @@ import {
 
 export const licenceStatus = z.enum(['pending', 'approved', 'rejected', 'expired']);
 
+/** What staff compare with a licence's photos. */
+export const personalDetails = z.object({
+  name: z.string().nullable(),
+  birthDate: calendarDate.nullable(),
+});
+
 export const licence = z.object({
   id,
   userId: id,
@@ -22,6 +28,8 @@ export const licence = z.object({
   backPhotoUrl: z.string(),
   status: licenceStatus,
   rejectReason: z.string().nullable(),
+  /** A changed name or birth date, which becomes the rider's once this licence is approved. */
+  newDetails: personalDetails.nullable(),
   reviewedAt: instant.nullable(),
   createdAt: instant,
 });
@@ -34,6 +42,8 @@ export const user = z.object({
   phone: z.string().nullable(),
   email: z.string().nullable(),
   language,
+  /** False while `language` is only the default, which a phone's own may replace. */
+  hasOwnLanguage: z.boolean(),
   referralCode: z.string(),
   referredBy: id.nullable(),
   /** The balance in the default currency. `GET /wallet` has the others. */
@@ -63,5 +73,6 @@ export const contact = z.object({ email: optionalText(254), phone: optionalText(
 export const contactAndCode = contact.extend({ code: text(20) });
 
 export type Licence = z.input<typeof licence>;
+export type PersonalDetails = z.input<typeof personalDetails>;
 export type User = z.input<typeof user>;
 export type Terms = z.input<typeof terms>;

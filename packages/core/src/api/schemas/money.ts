@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { cents, currency, id, instant, priceCents, text } from './common';
+import { cents, currency, id, instant, language, optionalText, priceCents, text } from './common';
 
 export const durationHours = z.literal([24, 48]);
 export const currencyQuery = z.object({ currency: currency.optional() });
@@ -116,9 +116,13 @@ export const walletTx = z.object({
   refId: z.string(),
 });
 
+/** A language that is left out gets `title`. */
+const translatedTitles = z.partialRecord(language, optionalText(120));
+
 export const promotion = z.object({
   id,
   code: z.string(),
+  /** For a rider, in their language. */
   title: z.string(),
   creditCents: priceCents,
   currency,
@@ -127,6 +131,7 @@ export const promotion = z.object({
   maxUsesPerUser: z.int(),
 });
 export const staffPromotion = promotion.extend({
+  titles: z.partialRecord(language, z.string().optional()),
   publishedAt: instant.nullable(),
   notifiedAt: instant.nullable(),
   uses: z.int(),
@@ -138,6 +143,7 @@ const offerDate = instant.refine(
 export const promotionForm = z.object({
   code: text(40),
   title: text(120),
+  titles: translatedTitles.optional(),
   creditCents: priceCents.min(1),
   currency,
   validFrom: offerDate,

@@ -1,6 +1,8 @@
+import { utcDateOf } from '@scooter/core';
 import type { user } from '@scooter/core/api';
 import type { z } from 'zod';
-import type { Platform } from '../../../platform';
+import { dateIn, type Platform } from '../../../platform';
+import type { Cities } from '../../cities';
 import {
   describeRider,
   lockLiveRider,
@@ -11,20 +13,27 @@ import {
 import { balancesIn } from '../ledger';
 
 /** The data model puts a rider's credit on their profile, so its routes stand here, above identity. */
-export function addProfileRoutes(platform: Platform): void {
-  const { db, http, clock, config } = platform;
-  const describe = async (rider: Rider): Promise<z.output<typeof user>> => ({
-    ...(await describeRider(platform, rider)),
+export function addProfileRoutes({ db, http, clock, config }: Platform, cities: Cities): void {
+  /** Reserving judges a licence by the city's date, so its status must too. */
+  function todayIn(cityId = ''): string {
+    const city = cities.get(cityId) ?? cities.all()[0];
+    return city ? dateIn(city.timeZone, clock.now()) : utcDateOf(clock.now());
+  }
+  const describe = async (rider: Rider, cityId?: string): Promise<z.output<typeof user>> => ({
+    ...(await describeRider(db, rider, todayIn(cityId))),
     creditCents: (await balancesIn(db, rider.id, config.defaultCurrency)).creditCents,
   });
 
-  http.route('GET /me', async ({ userId }) => describe(await requireRider(db, userId)));
+  http.route('GET /me', async ({ userId, query }) =>
+    describe(await requireRider(db, userId), query.cityId),
+  );
 
-  http.route('PATCH /me', async ({ userId, body }) =>
+  http.route('PATCH /me', async ({ userId, query, body }) =>
     describe(
       await db.transaction(async (tx) =>
         updateRider(await lockLiveRider(tx, userId), body, clock.now()),
       ),
+      query.cityId,
     ),
   );
 }

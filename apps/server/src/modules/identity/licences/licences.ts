@@ -1,32 +1,32 @@
 import { createHmac } from 'node:crypto';
-import { and, eq, ne, notInArray, type SQL } from 'drizzle-orm';
+import { utcDateOf } from '@scooter/core';
+import type { PersonalDetails } from '@scooter/core/api';
+import { and, eq, ne, type SQL } from 'drizzle-orm';
 import {
   defineEvent,
   found,
   onlyRow,
-  refuse,
   staffRefusal,
   type Db,
   type Platform,
   type RiderDataHolder,
   type Tx,
 } from '../../../platform';
-import { lockLiveRider, lockRider } from '../riders/lock';
-import { licenceHolders, licences, type LicenceRow, type Rider } from '../tables';
+import { inheritBlockOf, leaveBlockOn } from '../riders/blocks';
+import { lockLiveRider, lockRider, type LockedRider } from '../riders/lock';
+import { saveRider } from '../riders/save';
+import { licences, type LicenceRow } from '../tables';
 import type { LicenceForm } from './form';
+import { heldLicences, openDetailsOf } from './held';
+import { areSameDetails } from './new-details';
+import { claimNumber, releaseNumbers } from './numbers';
 import { toView } from './view';
 
 export const licenceApproved = defineEvent<{ userId: string }>('licence.approved');
 
-const isApproved = eq(licences.status, 'approved');
-
 /** The same for every account that ever shows this licence. Null until staff have approved one. */
 export async function licenceFingerprintOf(db: Db, userId: string): Promise<string | null> {
-  const [licence] = await db
-    .select()
-    .from(licences)
-    .where(and(eq(licences.userId, userId), isApproved));
-  return licence?.fingerprint ?? null;
+  return (await heldLicences(db, userId)).approved?.fingerprint ?? null;
 }
 
 export class Licences {
@@ -34,14 +34,18 @@ export class Licences {
     name: 'licences',
     export: async (tx, userId) => {
       const rows = await tx.select().from(licences).where(eq(licences.userId, userId));
-      return rows.map((row) => toView(row, this.platform.clock.now(), 'rider'));
+      return rows.map((row) => toView(row, utcDateOf(this.platform.clock.now()), 'rider'));
     },
-    erase: (tx, userId) => this.remove(tx, userId),
+    erase: async (tx, userId) =>
+      leaveBlockOn(await lockRider(tx, userId), await this.remove(tx, userId)),
   };
 
   constructor(private readonly platform: Platform) {}
 
-  /** Takes the place of a pending or rejected licence. An approved one stays in force meanwhile. */
+  /**
+   * Takes the place of a pending or rejected licence, and carries on its change of details. An
+   * approved one stays in force meanwhile.
+   */
   submit(userId: string, { front, back, ...details }: LicenceForm): Promise<LicenceRow> {
     const { clock, config } = this.platform;
     const fingerprint = createHmac('sha256', config.secretKey)
@@ -51,6 +55,7 @@ export class Licences {
       { front, back },
       async (tx, { front: frontKey, back: backKey }) => {
         await lockLiveRider(tx, userId);
+        const { latest } = await heldLicences(tx, userId);
         await this.remove(tx, userId, ne(licences.status, 'approved'));
         await claimNumber(tx, userId, fingerprint);
         const licence = {
@@ -59,6 +64,7 @@ export class Licences {
           fingerprint,
           frontKey,
           backKey,
+          newDetails: openDetailsOf(latest),
           createdAt: clock.now(),
         };
         return onlyRow(
@@ -71,19 +77,25 @@ export class Licences {
     );
   }
 
-  async approve(tx: Tx, id: string): Promise<LicenceRow> {
-    const rider = await lockPending(tx, id);
-    await this.remove(tx, rider.id, isApproved);
-    const licence = await this.decide(tx, id, {
-      status: 'approved',
-      reviewedBirthDate: rider.birthDate,
-    });
+  async approve(tx: Tx, id: string, seen?: PersonalDetails): Promise<LicenceRow> {
+    const { rider, pending } = await lockPending(tx, id);
+    const details = pending.newDetails ?? rider;
+    if (seen && !areSameDetails(seen, details))
+      throw staffRefusal(
+        409,
+        'details_changed',
+        'The rider has changed their details since. Refresh, and check them again',
+      );
+    await leaveBlockOn(rider, await this.remove(tx, rider.id, ne(licences.id, id)));
+    await inheritBlockOf(rider, pending);
+    if (pending.newDetails) await saveRider(rider, pending.newDetails);
     tx.record(licenceApproved, { userId: rider.id });
-    return licence;
+    return this.decide(tx, id, { status: 'approved', reviewedBirthDate: details.birthDate });
   }
 
   async reject(tx: Tx, id: string, rejectReason: string): Promise<LicenceRow> {
-    const rider = await lockPending(tx, id);
+    const { rider } = await lockPending(tx, id);
+    await this.remove(tx, rider.id, eq(licences.status, 'rejected'));
     const licence = await this.decide(tx, id, { status: 'rejected', rejectReason });
     await releaseNumbers(tx, rider.id);
     return licence;
@@ -100,48 +112,35 @@ export class Licences {
     );
   }
 
-  private async remove(tx: Tx, userId: string, which?: SQL): Promise<void> {
+  private async remove(tx: Tx, userId: string, which?: SQL): Promise<LicenceRow[]> {
     const removed = await tx
       .delete(licences)
       .where(and(eq(licences.userId, userId), which))
       .returning();
-    if (removed.length === 0) return;
-    await this.platform.photos.discard(
-      tx,
-      removed.flatMap(({ frontKey, backKey }) => [frontKey, backKey]),
-    );
+    if (removed.length === 0) return removed;
+    // A licence that is reviewed again for new details shares its photos with the approved one.
+    const inUse = photosOf(await tx.select().from(licences).where(eq(licences.userId, userId)));
+    const unused = new Set(photosOf(removed).filter((key) => !inUse.includes(key)));
+    await this.platform.photos.discard(tx, [...unused]);
     await releaseNumbers(tx, userId);
+    return removed;
   }
 }
 
+function photosOf(rows: LicenceRow[]): string[] {
+  return rows.flatMap(({ frontKey, backKey }) => [frontKey, backKey]);
+}
+
 /** The status is read again under the rider's lock, so of two agents the second sees the first's decision. */
-async function lockPending(tx: Tx, id: string): Promise<Rider> {
+async function lockPending(
+  tx: Tx,
+  id: string,
+): Promise<{ rider: LockedRider; pending: LicenceRow }> {
   const read = async (): Promise<LicenceRow> =>
     found((await tx.select().from(licences).where(eq(licences.id, id)))[0]);
   const rider = await lockRider(tx, (await read()).userId);
-  const { status } = await read();
-  if (status !== 'pending')
-    throw staffRefusal(409, 'licence_decided', `This licence is already ${status}`);
-  return rider;
-}
-
-async function claimNumber(tx: Tx, userId: string, fingerprint: string): Promise<void> {
-  const rows = await tx
-    .insert(licenceHolders)
-    .values({ fingerprint, userId })
-    // An update that changes nothing, to get the holder's row back.
-    .onConflictDoUpdate({ target: licenceHolders.fingerprint, set: { fingerprint } })
-    .returning();
-  if (onlyRow(rows).userId !== userId) throw refuse.licence_in_use();
-}
-
-/** Frees the numbers that the rider no longer has a pending or approved licence for. */
-async function releaseNumbers(tx: Tx, userId: string): Promise<void> {
-  const held = tx
-    .select({ fingerprint: licences.fingerprint })
-    .from(licences)
-    .where(and(eq(licences.userId, userId), ne(licences.status, 'rejected')));
-  await tx
-    .delete(licenceHolders)
-    .where(and(eq(licenceHolders.userId, userId), notInArray(licenceHolders.fingerprint, held)));
+  const licence = await read();
+  if (licence.status !== 'pending')
+    throw staffRefusal(409, 'licence_decided', `This licence is already ${licence.status}`);
+  return { rider, pending: licence };
 }

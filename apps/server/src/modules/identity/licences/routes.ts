@@ -9,25 +9,29 @@ import {
   type Platform,
   type Tx,
 } from '../../../platform';
-import { licences, users, type LicenceRow } from '../tables';
+import { licenceBlocks, licences, users, type LicenceRow } from '../tables';
 import { readLicenceForm } from './form';
 import type { Licences } from './licences';
 import { toView, type LicenceView } from './view';
 
 const UPLOADS_PER_RIDER = { max: 30, windowMs: HOUR_MS };
 
-export const licenceReviewed = defineEvent<{ userId: string; rejectReason: string | null }>(
-  'licence.reviewed',
-);
+export const licenceReviewed = defineEvent<{
+  userId: string;
+  rejectReason: string | null;
+  hasNewDetails: boolean;
+}>('licence.reviewed');
 
 export function addLicenceRoutes(
   { db, http, clock, limits, photos }: Platform,
   desk: Licences,
 ): void {
+  const today = (): string => utcDateOf(clock.now());
+
   http.route('POST /me/licence', async ({ userId, request }) => {
     await limits.spend(`licence uploads by ${userId}`, UPLOADS_PER_RIDER);
-    const form = await readLicenceForm(request, utcDateOf(clock.now()));
-    return toView(await desk.submit(userId, form), clock.now(), 'rider');
+    const form = await readLicenceForm(request, today());
+    return toView(await desk.submit(userId, form), today(), 'rider');
   });
 
   http.route('GET /me/licence/:id/:side', async ({ userId, params: { id, side } }) => {
@@ -40,13 +44,14 @@ export function addLicenceRoutes(
   const decideAndTell = (decide: (tx: Tx) => Promise<LicenceRow>): Promise<LicenceView> =>
     db.transaction(async (tx) => {
       const licence = await decide(tx);
-      tx.record(licenceReviewed, { userId: licence.userId, rejectReason: licence.rejectReason });
-      return toView(licence, clock.now(), 'staff');
+      const { userId, rejectReason, newDetails } = licence;
+      tx.record(licenceReviewed, { userId, rejectReason, hasNewDetails: newDetails !== null });
+      return toView(licence, today(), 'staff');
     });
 
   http.route(
     'POST /ops/licences/:id/approve',
-    ({ params }) => decideAndTell((tx) => desk.approve(tx, params.id)),
+    ({ params, body }) => decideAndTell((tx) => desk.approve(tx, params.id, body.seen)),
     CONFIDENTIAL,
   );
   http.route(
@@ -57,9 +62,14 @@ export function addLicenceRoutes(
 
   http.route('GET /ops/licences', async ({ query }) => {
     const rows = await db
-      .select({ licence: licences, name: users.name, birthDate: users.birthDate })
+      .select({
+        licence: licences,
+        standing: { name: users.name, birthDate: users.birthDate },
+        blockOf: licenceBlocks.userId,
+      })
       .from(licences)
       .innerJoin(users, eq(users.id, licences.userId))
+      .leftJoin(licenceBlocks, eq(licenceBlocks.fingerprint, licences.fingerprint))
       .where(
         and(
           eq(licences.status, 'pending'),
@@ -69,7 +79,12 @@ export function addLicenceRoutes(
       .orderBy(licences.id)
       .limit(query.limit + 1);
     return toPage(
-      rows.map(({ licence, ...rider }) => ({ ...toView(licence, clock.now(), 'staff'), ...rider })),
+      rows.map(({ licence, standing, blockOf }) => ({
+        ...toView(licence, today(), 'staff'),
+        ...(licence.newDetails ?? standing),
+        earlierDetails: licence.newDetails && standing,
+        carriesBlock: blockOf !== null && blockOf !== licence.userId,
+      })),
       query,
     );
   });

@@ -1,20 +1,19 @@
-import { isLicenceValidOn, utcDateOf } from '@scooter/core';
+import { isLicenceValidOn } from '@scooter/core';
 import type { licence } from '@scooter/core/api';
-import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
-import type { Platform } from '../../../platform';
-import { licences, type LicenceRow } from '../tables';
+import type { Db } from '../../../platform';
+import type { LicenceRow } from '../tables';
+import { heldLicences, openDetailsOf } from './held';
 
 export type LicenceView = z.output<typeof licence>;
 
 /** Riders and staff fetch the photos from different routes. */
 type Viewer = 'rider' | 'staff';
 
-/** No city is in view here, so `expired` goes by the UTC date. Reserving goes by the city's. */
-export function toView(row: LicenceRow, now: Date, viewer: Viewer): LicenceView {
+export function toView(row: LicenceRow, today: string, viewer: Viewer): LicenceView {
   const { id, userId, number, expiry, categories, rejectReason, reviewedAt, createdAt } = row;
   const photosUrl = viewer === 'rider' ? `/me/licence/${id}` : `/ops/licences/${id}/photos`;
-  const hasExpired = row.status === 'approved' && !isLicenceValidOn(expiry, utcDateOf(now));
+  const hasExpired = row.status === 'approved' && !isLicenceValidOn(expiry, today);
   return {
     id,
     userId,
@@ -25,6 +24,7 @@ export function toView(row: LicenceRow, now: Date, viewer: Viewer): LicenceView 
     backPhotoUrl: `${photosUrl}/back`,
     status: hasExpired ? 'expired' : row.status,
     rejectReason,
+    newDetails: openDetailsOf(row),
     reviewedAt,
     createdAt,
   };
@@ -32,16 +32,14 @@ export function toView(row: LicenceRow, now: Date, viewer: Viewer): LicenceView 
 
 /** `licence` is the one sent last. */
 export async function readLicences(
-  { db, clock }: Platform,
+  db: Db,
   userId: string,
+  today: string,
   viewer: Viewer,
 ): Promise<{ licence: LicenceView | null; hasValidLicence: boolean }> {
-  const rows = await db.select().from(licences).where(eq(licences.userId, userId));
-  // Approving a licence removes its forerunner, so one that is not approved is always the newer.
-  const latest = rows.find(({ status }) => status !== 'approved') ?? rows[0];
-  const view = (row: LicenceRow): LicenceView => toView(row, clock.now(), viewer);
+  const { latest, approved } = await heldLicences(db, userId);
   return {
-    licence: latest ? view(latest) : null,
-    hasValidLicence: rows.some((row) => view(row).status === 'approved'),
+    licence: latest ? toView(latest, today, viewer) : null,
+    hasValidLicence: approved !== undefined && isLicenceValidOn(approved.expiry, today),
   };
 }

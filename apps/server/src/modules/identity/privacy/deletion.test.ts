@@ -57,9 +57,11 @@ async function signUp(rider: Rider): Promise<void> {
   const front = await sharp(await parkingPhoto())
     .withExif({ IFD0: { Artist: NAME } })
     .toBuffer();
+  // Each life needs its own, as the one before ended with a block.
+  const number = LICENCE_NUMBER + rider.userId.slice(-6);
   const send = async () =>
     rider.call('POST /me/licence', {
-      body: await licenceForm({ front, number: LICENCE_NUMBER, categories: 'A,B' }),
+      body: await licenceForm({ front, number, categories: 'A,B' }),
       ...once(),
     });
   await admin.call('POST /ops/licences/:id/reject', {
@@ -68,6 +70,21 @@ async function signUp(rider: Rider): Promise<void> {
     ...once(),
   });
   await admin.call('POST /ops/licences/:id/approve', { params: await send(), ...once() });
+}
+
+async function changeDetails(rider: Rider): Promise<void> {
+  const seen = { name: `${NAME} Jr`, birthDate: BIRTH_DATE };
+  const { licence } = await rider.call('PATCH /me', { body: seen });
+  await admin.call('POST /ops/licences/:id/approve', {
+    params: licence!,
+    body: { seen },
+    ...once(),
+  });
+  await rider.call('PATCH /me', { body: { name: `${NAME} Sr` } });
+  const email = `${NAME.replace(' ', '.').toLowerCase()}@example.org`;
+  await rider.call('POST /me/contact/otp', { body: { email }, ...once() });
+  const code = await sandbox.codeSentTo(email);
+  await rider.call('POST /me/contact/verify', { body: { email, code }, ...once() });
 }
 
 async function addCard(rider: Rider): Promise<void> {
@@ -142,7 +159,14 @@ describe.each([
   it('exports the rider’s data, then deletes every trace of them', async () => {
     const [filesBefore, customersBefore] = [await storedFiles(sandbox), liveCustomers()];
     const rider = await signIn(sandbox, contact);
-    for (const live of [signUp, addCard, rideAndComplain, bookAndCancel, hearFromStaff])
+    for (const live of [
+      signUp,
+      changeDetails,
+      addCard,
+      rideAndComplain,
+      bookAndCancel,
+      hearFromStaff,
+    ])
       await live(rider);
     const exported = JSON.stringify(await rider.call('GET /me/export'));
     expect(traces.filter((trace) => !exported.includes(trace))).toEqual([]);
@@ -183,6 +207,16 @@ describe('deleting an account', () => {
 
     expect((await rider.send('DELETE /me')).status).toBe(409);
     expect(await rider.call('GET /me')).toEqual(before);
+  });
+
+  it('can be warned of a dispute that is still open, and only of the rider’s own', async () => {
+    const [{ rider, params }, other] = [await wholeRide(sandbox), await sandbox.rider()];
+    const disputesOf = async (who: Rider) => (await who.call('GET /me/disputes')).items;
+    await rider.call('POST /trips/:id/dispute', { params, body: { reason: 'Too much' } });
+    expect([await disputesOf(rider), await disputesOf(other)]).toMatchObject([[params], []]);
+
+    await admin.call('POST /ops/trips/:id/uphold', { params, body: { note: 'It is right' } });
+    expect(await disputesOf(rider)).toEqual([]);
   });
 
   it('frees a reserved vehicle', async () => {

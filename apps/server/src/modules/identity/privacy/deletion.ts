@@ -51,6 +51,7 @@ const NO_PERSONAL_FIELDS = {
   name: null,
   birthDate: null,
   blockedReason: null,
+  expiryWarnedOn: null,
   notificationsOn: false,
   tripAlertsOn: false,
   searchTerms: [],

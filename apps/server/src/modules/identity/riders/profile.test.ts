@@ -1,6 +1,6 @@
 import type { RequestOf } from '@scooter/core/api';
 import { useSandbox, type Rider } from '@scooter/sandbox/testing';
-import { signIn } from '@scooter/sandbox/testing/accounts';
+import { newEmail, requestCode, signIn } from '@scooter/sandbox/testing/accounts';
 import { wholeRide } from '@scooter/sandbox/testing/ride';
 import { describe, expect, it } from 'vitest';
 
@@ -27,7 +27,25 @@ describe('the profile', () => {
     expect((await change(rider, {})).body).toEqual(before);
     expect((await change(rider, { referredByCode: '' })).body).toEqual(before);
     expect((await change(rider, { referredByCode: null })).body).toEqual(before);
-    expect((await change(rider, { language: 'fr' })).body).toEqual({ ...before, language: 'fr' });
+    expect((await change(rider, { language: 'fr' })).body).toEqual({
+      ...before,
+      language: 'fr',
+      hasOwnLanguage: true,
+    });
+  });
+
+  it('has a language of its own once one is chosen, or any but the default is known', async () => {
+    const [english, email] = [await signIn(sandbox), newEmail()];
+    expect((await english.call('GET /me')).hasOwnLanguage).toBe(false);
+    expect((await change(english, { language: 'en' })).body.hasOwnLanguage).toBe(true);
+
+    const body = { email, code: await requestCode(sandbox, { email }) };
+    await sandbox.call('POST /auth/verify', { body, headers: { 'accept-language': 'es' } });
+    const onEnglishPhone = await signIn(sandbox, { email });
+    expect(await onEnglishPhone.call('GET /me')).toMatchObject({
+      language: 'es',
+      hasOwnLanguage: true,
+    });
   });
 
   it('takes a rider from their eighteenth birthday', async () => {
@@ -57,7 +75,7 @@ describe('the profile', () => {
     const givenAt = (await sandbox.now()).toISOString();
     await change(rider, { acceptTerms: true, notificationsOn: true });
     const withdrawnAt = (await sandbox.advance(60)).toISOString();
-    await change(rider, { acceptTerms: true, notificationsOn: false });
+    await change(rider, { acceptTerms: true, notificationsOn: false, tripAlertsOn: false });
 
     expect(await rider.call('GET /me/export')).toMatchObject({
       profile: {
@@ -65,6 +83,7 @@ describe('the profile', () => {
           { subject: 'terms', termsVersion: 1, createdAt: givenAt },
           { subject: 'notifications', given: true, createdAt: givenAt },
           { subject: 'notifications', given: false, createdAt: withdrawnAt },
+          { subject: 'trip_alerts', given: false, createdAt: withdrawnAt },
         ],
       },
     });

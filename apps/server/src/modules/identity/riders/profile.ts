@@ -7,15 +7,15 @@ import {
   type Language,
 } from '@scooter/core';
 import type { user } from '@scooter/core/api';
-import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
-import { onlyRow, refuse, type Platform, type Tx } from '../../../platform';
+import { refuse, type Db, type Tx } from '../../../platform';
+import { askForDetails } from '../licences/new-details';
 import { readLicences } from '../licences/view';
-import { consents, users, type Rider } from '../tables';
-import { currentTermsVersion, readTermsVersion } from '../terms';
+import { consents, type Rider } from '../tables';
+import { readTermsVersion, requireCurrentTerms } from '../terms';
 import type { LockedRider } from './lock';
 import { chooseReferrer } from './referrer';
-import { searchTermsOf } from './search';
+import { saveRider } from './save';
 
 const SWITCH_CONSENTS = [
   ['notificationsOn', 'notifications'],
@@ -30,6 +30,7 @@ export interface RiderChanges {
   tripAlertsOn?: boolean;
   /** True accepts the current version. False withdraws nothing. */
   acceptTerms?: boolean;
+  termsVersion?: number;
   referredByCode?: string;
 }
 
@@ -41,42 +42,38 @@ export async function updateRider(
 ): Promise<Rider> {
   const { tx } = rider;
   const { language, notificationsOn, tripAlertsOn, referredByCode } = changes;
-  const acceptedTermsVersion = changes.acceptTerms ? currentTermsVersion : undefined;
-  const name = changes.name ? readName(changes.name) : rider.name;
-  const birthDate = changes.birthDate && readBirthDate(changes.birthDate, now);
-  const referredBy = referredByCode && (await chooseReferrer(rider, referredByCode));
-  const searchTerms = searchTermsOf({ ...rider, name });
-  const updated = onlyRow(
-    await tx
-      .update(users)
-      .set({
-        name,
-        birthDate,
-        language,
-        notificationsOn,
-        tripAlertsOn,
-        acceptedTermsVersion,
-        referredBy,
-        searchTerms,
-      })
-      .where(eq(users.id, rider.id))
-      .returning(),
-  );
+  const typed = {
+    name: changes.name && readName(changes.name),
+    birthDate: changes.birthDate && readBirthDate(changes.birthDate, now),
+  };
+  const updated = await saveRider(rider, {
+    ...(await askForDetails(rider, typed, now)),
+    ...(language && { language, hasChosenLanguage: true }),
+    notificationsOn,
+    tripAlertsOn,
+    acceptedTermsVersion: changes.acceptTerms
+      ? await requireCurrentTerms(tx, changes.termsVersion)
+      : undefined,
+    referredBy: referredByCode && (await chooseReferrer(rider, referredByCode)),
+  });
   await recordConsents(tx, rider, updated, now);
   return updated;
 }
 
 /** All of a rider's own profile but their credit. */
 export async function describeRider(
-  platform: Platform,
+  db: Db,
   rider: Rider,
+  today: string,
 ): Promise<Omit<z.output<typeof user>, 'creditCents'>> {
   return {
     ...rider,
-    ...(await readLicences(platform, rider.id, 'rider')),
+    ...(await readLicences(db, rider.id, today, 'rider')),
+    // English is also what an account gets when nothing is known, so it counts only if it was chosen.
+    hasOwnLanguage: rider.hasChosenLanguage || rider.language !== 'en',
     // Sign-in is our own, so there is no other identity to point at.
     authId: rider.id,
-    currentTermsVersion: await readTermsVersion(platform.db),
+    currentTermsVersion: await readTermsVersion(db),
   };
 }
 

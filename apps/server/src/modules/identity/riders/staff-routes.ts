@@ -1,34 +1,24 @@
-import { and, eq, isNull } from 'drizzle-orm';
-import { CONFIDENTIAL, found, type Db, type Platform } from '../../../platform';
+import { utcDateOf } from '@scooter/core';
+import { CONFIDENTIAL, type Platform } from '../../../platform';
 import { readLicences } from '../licences/view';
-import { users, type Rider } from '../tables';
+import { setBlock } from './blocks';
 import { requireRider } from './lock';
 import { searchRiders } from './search';
 
-export function addRiderDeskRoutes(platform: Platform): void {
-  const { db, http } = platform;
+export function addRiderDeskRoutes({ db, http, clock }: Platform): void {
   http.route('GET /ops/riders', ({ query }) => searchRiders(db, query));
   http.route('GET /ops/riders/:id', async ({ params }) => ({
     ...(await requireRider(db, params.id)),
-    ...(await readLicences(platform, params.id, 'staff')),
+    ...(await readLicences(db, params.id, utcDateOf(clock.now()), 'staff')),
   }));
   http.route(
     'POST /ops/riders/:id/block',
-    ({ params, body }) => setBlock(db, params.id, body.reason),
+    ({ params, body }) => db.transaction((tx) => setBlock(tx, params.id, body.reason)),
     CONFIDENTIAL,
   );
   http.route(
     'POST /ops/riders/:id/unblock',
-    ({ params }) => setBlock(db, params.id, null),
+    ({ params }) => db.transaction((tx) => setBlock(tx, params.id, null)),
     CONFIDENTIAL,
   );
-}
-
-async function setBlock(db: Db, userId: string, blockedReason: string | null): Promise<Rider> {
-  const [rider] = await db
-    .update(users)
-    .set({ blockedReason })
-    .where(and(eq(users.id, userId), isNull(users.deletedAt)))
-    .returning();
-  return found(rider);
 }

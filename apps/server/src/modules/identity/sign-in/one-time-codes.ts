@@ -12,8 +12,15 @@ import type { Contact } from '../riders/contact';
 import { oneTimeCodes } from '../tables';
 import { spendCodeRequest, spendSmsBudget } from './code-limits';
 
+const NOTICE_BY_PURPOSE = {
+  rider: 'sign_in_code',
+  staff: 'sign_in_code',
+  deletion: 'deletion_code',
+  contact: 'contact_code',
+} as const;
+
 /** A code opens only the door that it was asked for. */
-export type CodePurpose = 'rider' | 'staff' | 'deletion';
+export type CodePurpose = keyof typeof NOTICE_BY_PURPOSE;
 
 export interface CodeRequest {
   purpose: CodePurpose;
@@ -24,6 +31,8 @@ export interface CodeRequest {
   /** Goes through every step but the sending, so that the answers do not tell who has an account. */
   withhold?: boolean;
 }
+
+export const CODE_SENT = { expiresInSeconds: ONE_TIME_CODE_MINUTES * 60 };
 
 const TRIES = 5;
 const USED = 'used:';
@@ -87,7 +96,7 @@ export class OneTimeCodes {
 
   private async deliver({ purpose, contact, language }: CodeRequest, code: string): Promise<void> {
     // The code comes first, where a lock screen shows it.
-    const name = purpose === 'deletion' ? 'deletion_code' : 'sign_in_code';
+    const name = NOTICE_BY_PURPOSE[purpose];
     const message = noticeText(name, { code, minutes: ONE_TIME_CODE_MINUTES })[language];
     const outcome = await this.messenger(contact, message).catch((err: unknown) => {
       this.platform.log.error({ err }, 'a one-time code was not sent');

@@ -1,11 +1,9 @@
-import { ONE_TIME_CODE_MINUTES } from '@scooter/core';
 import { addMs, DAY_MS, refuse, REPEATABLE, type Platform } from '../../../platform';
 import { readContact } from '../riders/contact';
 import type { Staff } from '../staff/staff';
-import type { OneTimeCodes } from './one-time-codes';
+import { CODE_SENT, type OneTimeCodes } from './one-time-codes';
 import type { SignIns } from './sign-ins';
 
-const CODE_SENT = { expiresInSeconds: ONE_TIME_CODE_MINUTES * 60 };
 const STAFF_SIGN_IN_MS = 7 * DAY_MS;
 
 interface Needs {

@@ -8,7 +8,7 @@ const AUDITED_READS: EndpointKey[] = [
   'GET /ops/exports/trips',
   'GET /ops/exports/transactions',
 ];
-const TYPED_FIELDS = ['note', 'reason'];
+const TYPED_FIELDS = ['note', 'reason', 'seen'];
 
 type Description = Pick<typeof auditEntries.$inferInsert, 'targetId' | 'userId' | 'details'>;
 

@@ -38,11 +38,34 @@ describe('a rider’s standing', () => {
 
     await sandbox.advance(599);
     expect([await refusalFor(early), await refusalFor(young)]).toEqual([undefined, 'too_young']);
+    expect((await late.call('GET /me')).hasValidLicence).toBe(true);
     await sandbox.advance(1);
+    expect(await late.call('GET /me')).toMatchObject({
+      licence: { status: 'expired' },
+      hasValidLicence: false,
+    });
     expect([await refusalFor(late), await refusalFor(young)]).toEqual([
       'licence_expired',
       undefined,
     ]);
+  });
+
+  it('shows a licence’s status by the date in the city that is asked for', async () => {
+    const rider = await licensedRider({ expiry: '2030-03-04' });
+    const { currency, tariffs } = (await sandbox.call('GET /cities')).items[0]!;
+    const lisbon = await admin.call('POST /ops/cities', {
+      body: {
+        name: 'Lisbon',
+        currency,
+        tariffs,
+        timeZone: 'Europe/Lisbon',
+        centre: { lat: 38.72, lng: -9.14 },
+      },
+    });
+    const statusIn = async (cityId?: string) =>
+      (await rider.call('GET /me', { query: { cityId } })).licence?.status;
+
+    expect([await statusIn(), await statusIn(lisbon.id)]).toEqual(['expired', 'approved']);
   });
 
   it('never blocks finishing: not debt, an expired licence or a new sign-in', async () => {

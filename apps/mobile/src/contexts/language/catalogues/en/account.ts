@@ -27,6 +27,17 @@ export const account = {
   personal: {
     title: 'Personal data',
     saved: 'Your details are saved.',
+    inReview: 'We’ll check your new details against your licence.',
+    needsReview:
+      'We check a new name or date of birth against your licence. You can ride meanwhile.',
+  },
+  contact: {
+    title: 'How you sign in',
+    change: 'Change',
+    add: 'Add',
+    email: 'New email',
+    phone: 'New number',
+    intro: 'We’ll send a 6-digit code there. Nothing changes until you enter it.',
   },
   terms: {
     title: 'Terms of use',
@@ -48,12 +59,14 @@ export const account = {
     erasedDetail: 'Your name, contact details, licence, photos, routes and saved cards.',
     kept: 'What we keep',
     keptDetail:
-      'Accounting records without your name, and a fingerprint of your licence number that stops offers being claimed twice.',
+      'Accounting records without your name, and a fingerprint of your licence number that stops offers being claimed twice and keeps any block in force.',
     first: 'Before you go',
     firstDetail:
       'Trips, bookings and payments must be settled. A reservation is cancelled for you.',
     losesCredit: 'You will lose {{amount}} of unspent credit.',
     losesPass: 'You will lose the rest of your pass.',
+    losesDispute:
+      'We are still reviewing a fare for you. Deleting closes that review, with no answer and no refund.',
     action: 'Delete my account',
     question: 'Delete your account?',
     final: 'This can’t be undone.',

@@ -45,4 +45,12 @@ export const licence = {
     next: 'Send your renewed licence to keep riding.',
   },
   earlierStillValid: 'You can keep riding with your earlier licence.',
+  expiring: {
+    name: 'Expires soon',
+    next: 'Your licence expires on {{date}}. Send the renewed one to keep riding after that day.',
+  },
+  detailsPending:
+    'We’re checking your new details ({{wanted}}). Until then, the approved ones stand ({{standing}}).',
+  detailsRejected:
+    'We couldn’t approve your new details ({{wanted}}), so the approved ones stand ({{standing}}). Send a licence that shows the new ones, or change them back.',
 };

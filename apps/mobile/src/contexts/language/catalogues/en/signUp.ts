@@ -42,6 +42,7 @@ export const signUp = {
     badBirthDate: 'Enter your date of birth.',
     implausibleBirthDate: 'Check the year.',
     tooYoung: 'You must be at least {{age}} to ride.',
+    minor: 'We hold only the email or number that you gave. You can delete it now.',
     referral: 'Referral code (optional)',
     referralHint: 'You and your friend get credit after your first paid trip.',
     accept: 'I accept the terms of use',

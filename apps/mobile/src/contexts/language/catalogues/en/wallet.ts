@@ -94,6 +94,7 @@ export const wallet = {
     redeem: 'Redeem',
     redeemed: '{{amount}} added to your wallet.',
     current: 'Current offers',
+    tap: 'Tap an offer to add its credit.',
     none: 'None just now. Turn on notifications in your profile to hear of the next.',
     until: '{{code}} · until {{date}}',
     pushDenied: 'Allow notifications for Lampo in your phone’s settings too.',

@@ -29,6 +29,17 @@ export const account: typeof english = {
   personal: {
     title: 'Datos personales',
     saved: 'Tus datos se han guardado.',
+    inReview: 'Comprobaremos tus nuevos datos con tu carné.',
+    needsReview:
+      'Si cambias el nombre o la fecha de nacimiento, los comprobamos con tu carné. Mientras, puedes conducir.',
+  },
+  contact: {
+    title: 'Cómo inicias sesión',
+    change: 'Cambiar',
+    add: 'Añadir',
+    email: 'Nuevo correo',
+    phone: 'Nuevo número',
+    intro: 'Te enviaremos allí un código de 6 cifras. No cambia nada hasta que lo introduzcas.',
   },
   terms: {
     title: 'Condiciones de uso',
@@ -50,12 +61,14 @@ export const account: typeof english = {
     erasedDetail: 'Tu nombre, datos de contacto, carné, fotos, rutas y tarjetas guardadas.',
     kept: 'Qué conservamos',
     keptDetail:
-      'Registros contables sin tu nombre y una huella de tu número de carné, que impide usar una oferta dos veces.',
+      'Registros contables sin tu nombre y una huella de tu número de carné, que impide usar una oferta dos veces y mantiene cualquier bloqueo.',
     first: 'Antes de irte',
     firstDetail:
       'No puede haber viajes, alquileres ni pagos pendientes. Si tienes una reserva, se cancela.',
     losesCredit: 'Perderás {{amount}} de saldo sin usar.',
     losesPass: 'Perderás lo que queda de tu pase.',
+    losesDispute:
+      'Aún estamos revisando uno de tus viajes. Si eliminas la cuenta, la revisión se cierra sin respuesta ni reembolso.',
     action: 'Eliminar mi cuenta',
     question: '¿Eliminar tu cuenta?',
     final: 'No se puede deshacer.',

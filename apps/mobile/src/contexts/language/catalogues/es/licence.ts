@@ -48,4 +48,12 @@ export const licence: typeof english = {
     next: 'Envía tu carné renovado para seguir conduciendo.',
   },
   earlierStillValid: 'Puedes seguir conduciendo con tu carné anterior.',
+  expiring: {
+    name: 'Caduca pronto',
+    next: 'Tu carné caduca el {{date}}. Envía el renovado para seguir conduciendo después de ese día.',
+  },
+  detailsPending:
+    'Estamos comprobando tus nuevos datos ({{wanted}}). Hasta entonces valen los aprobados ({{standing}}).',
+  detailsRejected:
+    'No hemos podido aprobar tus nuevos datos ({{wanted}}), así que valen los aprobados ({{standing}}). Envía un carné que muestre los nuevos o vuelve a los anteriores.',
 };

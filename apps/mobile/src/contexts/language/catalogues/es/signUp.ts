@@ -44,6 +44,7 @@ export const signUp: typeof english = {
     badBirthDate: 'Indica tu fecha de nacimiento.',
     implausibleBirthDate: 'Revisa el año.',
     tooYoung: 'Debes tener al menos {{age}} años para conducir.',
+    minor: 'Solo guardamos el correo o el número que nos diste. Puedes eliminarlo ahora.',
     referral: 'Código de invitación (opcional)',
     referralHint: 'Ambos recibiréis saldo tras tu primer viaje de pago.',
     accept: 'Acepto las condiciones de uso',

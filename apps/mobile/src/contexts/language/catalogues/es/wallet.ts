@@ -96,6 +96,7 @@ export const wallet: typeof english = {
     redeem: 'Canjear',
     redeemed: '{{amount}} añadidos a tu monedero.',
     current: 'Ofertas actuales',
+    tap: 'Toca una oferta para añadir su saldo.',
     none: 'Ahora no hay ninguna. Activa las notificaciones en tu perfil para enterarte.',
     until: '{{code}} · hasta el {{date}}',
     pushDenied: 'Permite también las notificaciones de Lampo en los ajustes del teléfono.',

@@ -29,6 +29,18 @@ export const account: typeof english = {
   personal: {
     title: 'Données personnelles',
     saved: 'Vos informations sont enregistrées.',
+    inReview: 'Nous comparerons vos nouvelles informations à votre permis.',
+    needsReview:
+      'Nous comparons tout nouveau nom ou date de naissance à votre permis. Vous pouvez rouler en attendant.',
+  },
+  contact: {
+    title: 'Pour vous connecter',
+    change: 'Modifier',
+    add: 'Ajouter',
+    email: 'Nouvel e-mail',
+    phone: 'Nouveau numéro',
+    intro:
+      'Nous y enverrons un code à 6 chiffres. Rien ne change tant que vous ne l’avez pas saisi.',
   },
   terms: {
     title: 'Conditions d’utilisation',
@@ -51,12 +63,14 @@ export const account: typeof english = {
     erasedDetail: 'Vos nom, coordonnées, permis, photos, itinéraires et cartes enregistrées.',
     kept: 'Ce que nous conservons',
     keptDetail:
-      'Des écritures comptables anonymes et une empreinte de votre numéro de permis, qui empêche d’utiliser deux fois une offre.',
+      'Des écritures comptables anonymes et une empreinte de votre numéro de permis, qui empêche d’utiliser deux fois une offre et maintient un éventuel blocage.',
     first: 'Avant de partir',
     firstDetail:
       'Trajets, locations et paiements doivent être soldés. Une réservation en cours est annulée.',
     losesCredit: 'Vous perdrez {{amount}} de crédit non utilisé.',
     losesPass: 'Vous perdrez le reste de votre pass.',
+    losesDispute:
+      'Nous examinons encore l’un de vos trajets. La suppression clôt cet examen, sans réponse ni remboursement.',
     action: 'Supprimer mon compte',
     question: 'Supprimer votre compte\u00a0?',
     final: 'Cette action est irréversible.',

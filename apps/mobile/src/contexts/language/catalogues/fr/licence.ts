@@ -48,4 +48,12 @@ export const licence: typeof english = {
     next: 'Envoyez votre permis renouvelé pour continuer à rouler.',
   },
   earlierStillValid: 'Vous pouvez continuer à rouler avec votre permis précédent.',
+  expiring: {
+    name: 'Expire bientôt',
+    next: 'Votre permis expire le {{date}}. Envoyez le nouveau pour continuer à rouler après cette date.',
+  },
+  detailsPending:
+    'Nous vérifions vos nouvelles informations ({{wanted}}). D’ici là, les précédentes restent valables ({{standing}}).',
+  detailsRejected:
+    'Nous n’avons pas pu valider vos nouvelles informations ({{wanted}}). Les précédentes restent valables ({{standing}}). Envoyez un permis qui porte les nouvelles, ou rétablissez les précédentes.',
 };

@@ -44,6 +44,8 @@ export const signUp: typeof english = {
     badBirthDate: 'Indiquez votre date de naissance.',
     implausibleBirthDate: 'Vérifiez l’année.',
     tooYoung: 'Il faut avoir au moins {{age}} ans pour rouler.',
+    minor:
+      'Nous n’avons que l’e-mail ou le numéro que vous avez donné. Vous pouvez le supprimer dès maintenant.',
     referral: 'Code de parrainage (facultatif)',
     referralHint: 'Vous recevrez tous deux du crédit après votre premier trajet payant.',
     accept: 'J’accepte les conditions d’utilisation',

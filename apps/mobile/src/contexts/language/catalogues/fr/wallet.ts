@@ -97,6 +97,7 @@ export const wallet: typeof english = {
     redeem: 'Utiliser',
     redeemed: '{{amount}} ajoutés à votre portefeuille.',
     current: 'Offres en cours',
+    tap: 'Touchez une offre pour ajouter son crédit.',
     none: 'Aucune pour l’instant. Activez les notifications dans votre profil pour être prévenu.',
     until: '{{code}} · jusqu’au {{date}}',
     pushDenied: 'Autorisez aussi les notifications de Lampo dans les réglages du téléphone.',

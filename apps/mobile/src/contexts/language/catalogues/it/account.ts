@@ -29,6 +29,17 @@ export const account: typeof english = {
   personal: {
     title: 'Dati personali',
     saved: 'I tuoi dati sono stati salvati.',
+    inReview: 'Confronteremo i nuovi dati con la tua patente.',
+    needsReview:
+      'Se cambi nome o data di nascita, li confrontiamo con la patente. Nel frattempo puoi guidare.',
+  },
+  contact: {
+    title: 'Come accedi',
+    change: 'Cambia',
+    add: 'Aggiungi',
+    email: 'Nuova email',
+    phone: 'Nuovo numero',
+    intro: 'Ti invieremo lì un codice di 6 cifre. Non cambia nulla finché non lo inserisci.',
   },
   terms: {
     title: 'Condizioni d’uso',
@@ -50,12 +61,14 @@ export const account: typeof english = {
     erasedDetail: 'Nome, recapiti, patente, foto, percorsi e carte salvate.',
     kept: 'Cosa conserviamo',
     keptDetail:
-      'Le registrazioni contabili senza il tuo nome e un’impronta del numero di patente, che impedisce di usare due volte un’offerta.',
+      'Le registrazioni contabili senza il tuo nome e un’impronta del numero di patente, che impedisce di usare due volte un’offerta e mantiene un eventuale blocco.',
     first: 'Prima di andare',
     firstDetail:
       'Corse, noleggi e pagamenti devono essere conclusi. Una prenotazione in corso viene annullata.',
     losesCredit: 'Perderai {{amount}} di credito non speso.',
     losesPass: 'Perderai il tempo rimasto del tuo pass.',
+    losesDispute:
+      'Stiamo ancora verificando una tua corsa. Se elimini l’account, la verifica si chiude senza risposta né rimborso.',
     action: 'Elimina il mio account',
     question: 'Eliminare l’account?',
     final: 'Non potrai tornare indietro.',

@@ -47,4 +47,12 @@ export const licence: typeof english = {
     next: 'Invia la patente rinnovata per continuare a guidare.',
   },
   earlierStillValid: 'Puoi continuare a guidare con la patente precedente.',
+  expiring: {
+    name: 'In scadenza',
+    next: 'La tua patente scade il {{date}}. Invia quella rinnovata per continuare a guidare dopo quel giorno.',
+  },
+  detailsPending:
+    'Stiamo verificando i tuoi nuovi dati ({{wanted}}). Fino ad allora valgono quelli approvati ({{standing}}).',
+  detailsRejected:
+    'Non abbiamo potuto approvare i tuoi nuovi dati ({{wanted}}), quindi valgono quelli approvati ({{standing}}). Invia una patente che riporti i nuovi, oppure ripristina i precedenti.',
 };

@@ -44,6 +44,7 @@ export const signUp: typeof english = {
     badBirthDate: 'Indica la tua data di nascita.',
     implausibleBirthDate: 'Controlla l’anno.',
     tooYoung: 'Devi avere almeno {{age}} anni per guidare.',
+    minor: 'Conserviamo solo l’email o il numero che ci hai dato. Puoi eliminarlo subito.',
     referral: 'Codice invito (facoltativo)',
     referralHint: 'Riceverete entrambi del credito dopo la tua prima corsa a pagamento.',
     accept: 'Accetto le condizioni d’uso',

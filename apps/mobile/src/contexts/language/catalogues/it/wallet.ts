@@ -98,6 +98,7 @@ export const wallet: typeof english = {
     redeem: 'Riscatta',
     redeemed: '{{amount}} aggiunti al tuo portafoglio.',
     current: 'Offerte in corso',
+    tap: 'Tocca un’offerta per aggiungere il credito.',
     none: 'Nessuna al momento. Attiva le notifiche nel profilo per saperlo subito.',
     until: '{{code}} · fino al {{date}}',
     pushDenied: 'Consenti le notifiche di Lampo anche nelle impostazioni del telefono.',

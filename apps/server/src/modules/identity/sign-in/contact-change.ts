@@ -1,0 +1,53 @@
+import {
+  brokenConstraint,
+  defineEvent,
+  HOUR_MS,
+  refuse,
+  REPEATABLE,
+  type Platform,
+} from '../../../platform';
+import { contactOf, readContact, type Contact } from '../riders/contact';
+import { lockLiveRider, type LockedRider } from '../riders/lock';
+import { saveRider } from '../riders/save';
+import { CODE_SENT, type OneTimeCodes } from './one-time-codes';
+
+const CODES_PER_RIDER = { max: 10, windowMs: HOUR_MS };
+
+export const contactChanged = defineEvent<{
+  userId: string;
+  kind: Contact['kind'];
+  /** The address that was replaced or, if none was, the account's other one. */
+  oldContact: Contact | undefined;
+}>('rider.contact_changed');
+
+/** Every address is sent its code alike, so only its owner can learn whether it has an account. */
+export function addContactRoutes({ db, http, limits }: Platform, codes: OneTimeCodes): void {
+  http.route('POST /me/contact/otp', async ({ userId, body, language, request, requestKey }) => {
+    const contact = readContact(body);
+    await limits.spend(`contact codes by ${userId}`, CODES_PER_RIDER);
+    await codes.send({ purpose: 'contact', contact, language, ip: request.ip, requestKey });
+    return CODE_SENT;
+  });
+
+  http.route(
+    'POST /me/contact/verify',
+    async ({ userId, body, requestKey }) => {
+      const contact = readContact(body);
+      await codes.redeem('contact', contact, body.code, requestKey);
+      await db
+        .transaction(async (tx) => changeContact(await lockLiveRider(tx, userId), contact))
+        .catch((error: unknown) => {
+          throw brokenConstraint(error) ? refuse[`${contact.kind}_in_use`]() : error;
+        });
+    },
+    REPEATABLE,
+  );
+}
+
+async function changeContact(rider: LockedRider, { kind, address }: Contact): Promise<void> {
+  const replaced = rider[kind];
+  if (replaced === address) return;
+  await saveRider(rider, { [kind]: address });
+  const oldContact = replaced ? { kind, address: replaced } : contactOf(rider);
+  rider.tx.record(contactChanged, { userId: rider.id, kind, oldContact });
+}
