@@ -1,16 +1,13 @@
 import type { Currency } from '@scooter/core';
 import type { Pack, PassOffer, PaymentOutcome } from '@scooter/core/api';
 import {
-  useMutation,
   useQuery,
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { warnIfUnanswered } from '../contexts/api/failures';
+import { WALLET_KEY } from '../contexts/query/rideCache';
 import { useApi } from './useApi';
-import { useCardGateway } from './useCardGateway';
-import { useIntent } from './useIntent';
-import { useRefreshWallet } from './useWallet';
+import { usePurchase } from './usePurchases';
 
 export type Product = ({ kind: 'pack' } & Pack) | ({ kind: 'pass' } & PassOffer);
 export type Payable = Product | { kind: 'debt'; currency: Currency } | { kind: 'open'; id: string };
@@ -20,7 +17,8 @@ export function useShop(
 ): UseQueryResult<{ packs: Pack[]; passes: PassOffer[] }> {
   const api = useApi();
   return useQuery({
-    queryKey: ['shop', currency],
+    // Under the wallet's key, so that a refusal for a changed price brings the new one.
+    queryKey: [...WALLET_KEY, 'shop', currency],
     async queryFn() {
       const request = { query: { currency } };
       const [packs, passes] = await Promise.all([
@@ -32,24 +30,9 @@ export function useShop(
   });
 }
 
-/** Takes the rider through 3-D Secure if the bank asks. Backing out leaves the payment open. */
-export function useBankConfirmation(): (outcome: PaymentOutcome) => Promise<PaymentOutcome> {
-  const api = useApi();
-  const openGateway = useCardGateway();
-  return async (outcome) => {
-    const { action, paymentId } = outcome;
-    if (!action || !paymentId || !(await (await openGateway()).confirmPayment(action)))
-      return outcome;
-    return api.call('POST /payments/:id/retry', { params: { id: paymentId } });
-  };
-}
-
 export function usePay(): UseMutationResult<PaymentOutcome, Error, Payable> {
   const api = useApi();
-  const options = { intent: useIntent() };
-  const confirmWithBank = useBankConfirmation();
-
-  function begin(payable: Payable): Promise<PaymentOutcome> {
+  return usePurchase((payable: Payable, options) => {
     switch (payable.kind) {
       case 'pack':
         return api.call('POST /packs/:id/purchase', { params: { id: payable.id } }, options);
@@ -61,16 +44,11 @@ export function usePay(): UseMutationResult<PaymentOutcome, Error, Payable> {
           options,
         );
       }
+      // These cannot be paid twice, and an old key would answer for an old debt.
       case 'debt':
-        return api.call('POST /wallet/debt/pay', { body: { currency: payable.currency } }, options);
+        return api.call('POST /wallet/debt/pay', { body: { currency: payable.currency } });
       case 'open':
         return api.call('POST /payments/:id/retry', { params: { id: payable.id } });
     }
-  }
-
-  return useMutation({
-    mutationFn: async (payable: Payable) =>
-      confirmWithBank(await begin(payable).catch(warnIfUnanswered)),
-    onSettled: useRefreshWallet(),
   });
 }

@@ -12,12 +12,10 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { warnIfUnanswered } from '../contexts/api/failures';
 import { WALLET_KEY } from '../contexts/query/rideCache';
 import { useApi } from './useApi';
-import { useIntent } from './useIntent';
 import { usePagedList, type PagedList } from './usePagedList';
-import { useBankConfirmation } from './usePayments';
+import { usePurchase } from './usePurchases';
 import { useRefreshWallet } from './useWallet';
 
 type Stay = RequestOf<'POST /long-rentals/quote'>['body'];
@@ -45,18 +43,9 @@ export function useBook(): UseMutationResult<
   RequestOf<'POST /long-rentals'>['body']
 > {
   const api = useApi();
-  const intent = useIntent();
-  const confirmWithBank = useBankConfirmation();
-  return useMutation({
-    async mutationFn(body) {
-      const { payment } = await api
-        .call('POST /long-rentals', { body }, { intent })
-        .catch(warnIfUnanswered);
-      // The booking now exists and holds its stock. Bookings offers the bank's step again.
-      return confirmWithBank(payment).catch(() => payment);
-    },
-    onSettled: useRefreshWallet(),
-  });
+  return usePurchase(
+    async (body, options) => (await api.call('POST /long-rentals', { body }, options)).payment,
+  );
 }
 
 /** Under the wallet's key, since a payment is what confirms a booking. */

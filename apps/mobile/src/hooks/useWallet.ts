@@ -14,7 +14,7 @@ import { useApi } from './useApi';
 import { useCurrencies } from './useCities';
 import { usePagedList, type PagedList } from './usePagedList';
 
-const PENDING_POLL_MS = 3000;
+export const PENDING_POLL_MS = 3000;
 /** Staff may waive a debt, and another phone may pay it. */
 const DEBT_POLL_MS = 5000;
 
@@ -43,10 +43,10 @@ export function useAllWallets(): Wallet[] {
   return useQueries({ queries }).flatMap(({ data }) => data ?? []);
 }
 
-export function useTransactions(): PagedList<WalletTx> {
+export function useTransactions(currency: Currency): PagedList<WalletTx> {
   const api = useApi();
-  return usePagedList([...WALLET_KEY, 'transactions'], (query) =>
-    api.call('GET /wallet/transactions', { query }),
+  return usePagedList([...WALLET_KEY, 'transactions', currency], (query) =>
+    api.call('GET /wallet/transactions', { query: { ...query, currency } }),
   );
 }
 
@@ -56,10 +56,10 @@ export function useRefreshWallet(): () => Promise<void> {
   return useCallback(() => queryClient.invalidateQueries({ queryKey: WALLET_KEY }), [queryClient]);
 }
 
-/** A payment can settle in the background, and then the lists beside the balance are out of date. */
+/** A payment or debt can settle in the background, and then the lists beside the balance are out of date. */
 export function useRefreshWhenSettled(wallet: Wallet | undefined): void {
   const refresh = useRefreshWallet();
-  const openCount = wallet?.openPayments.length ?? 0;
+  const openCount = (wallet?.openPayments.length ?? 0) + (wallet?.debtCents ? 1 : 0);
   const lastCount = useRef(openCount);
   useEffect(() => {
     if (openCount < lastCount.current) void refresh();

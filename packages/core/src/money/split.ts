@@ -38,3 +38,7 @@ export function splitPrice({ kind, priceCents }: Priced, funds: Funds): Split {
     carriedCents: isCharged ? 0 : restCents,
   };
 }
+
+/** What a button asks the rider to pay: the price, and whatever its charge brings forward. */
+export const totalOf = ({ creditCents, cardCents, carriedCents }: Split): number =>
+  creditCents + cardCents + carriedCents;

@@ -11,9 +11,11 @@ export function addStripeRoutes(host: Host, simulator: StripeSimulator): void {
   host.route('GET /sandbox/stripe', z.object({}), switches);
   host.route(
     'POST /sandbox/stripe',
-    z.object({ outage: z.boolean(), decline: z.boolean() }).partial(),
-    ({ input }) => {
+    z.object({ outage: z.boolean(), decline: z.boolean(), silent: z.boolean() }).partial(),
+    ({ input: { silent, ...input } }) => {
       Object.assign(faults, input);
+      // It acts on every request, but neither answers nor calls back.
+      if (silent !== undefined) faults.lostAnswerRate = faults.webhookDropRate = Number(silent);
       return switches();
     },
   );

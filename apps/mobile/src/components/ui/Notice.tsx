@@ -18,15 +18,21 @@ const TONES = {
   info: { icon: faCircleInfo, color: 'muted' },
 } as const;
 
+interface NoticeAction {
+  label: string;
+  onPress: () => void;
+}
+
 interface NoticeProps {
   message: string;
   title?: string;
   tone?: keyof typeof TONES;
-  action?: { label: string; onPress: () => void };
+  action?: NoticeAction;
+  otherAction?: NoticeAction;
 }
 
 /** A refusal or a state, said in place. */
-export function Notice({ message, title, tone = 'danger', action }: NoticeProps): ReactElement {
+export function Notice({ message, title, tone = 'danger', action, otherAction }: NoticeProps): ReactElement {
   const { icon, color } = TONES[tone];
 
   useEffect(() => {
@@ -48,11 +54,15 @@ export function Notice({ message, title, tone = 'danger', action }: NoticeProps)
           </Text>
         </View>
         {action && (
-          <Touchable onPress={action.onPress} style={styles.action}>
-            <Text variant="strong" color="brand">
-              {action.label}
-            </Text>
-          </Touchable>
+          <View style={styles.actions}>
+            {(otherAction ? [action, otherAction] : [action]).map(({ label, onPress }) => (
+              <Touchable key={label} onPress={onPress} style={styles.action}>
+                <Text variant="strong" color="brand">
+                  {label}
+                </Text>
+              </Touchable>
+            ))}
+          </View>
         )}
       </View>
     </Plate>
@@ -63,5 +73,6 @@ const styles = StyleSheet.create({
   notice: { padding: space.md, flexDirection: 'row', gap: space.md },
   icon: { height: typeScale.body.lineHeight, justifyContent: 'center' },
   words: { flex: 1 },
-  action: { minHeight: TOUCH_TARGET, justifyContent: 'center', marginBottom: -space.md },
+  actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, marginBottom: -space.md },
+  action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, flexShrink: 1, justifyContent: 'center' },
 });

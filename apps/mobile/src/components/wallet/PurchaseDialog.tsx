@@ -1,10 +1,12 @@
-import { splitPrice } from '@scooter/core';
-import type { PaymentMethod, Wallet } from '@scooter/core/api';
+import { splitPrice, totalOf, type Split } from '@scooter/core';
+import type { PaymentMethod, Purchase, Wallet } from '@scooter/core/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useHasConnection } from '../../hooks/useHasConnection';
 import type { Product } from '../../hooks/usePayments';
+import { useOpenPurchases } from '../../hooks/usePurchases';
+import { useRidingBlock } from '../../hooks/useRidingBlock';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { PaymentSplit } from './PaymentSplit';
 
@@ -29,7 +31,10 @@ export function PurchaseDialog({
   const format = useFormat();
   const hasConnection = useHasConnection();
   const money = (cents: number): string => format.money(cents, product.currency);
-  const split = splitPrice(product, wallet);
+  const open = useOpenPurchases().find((purchase) => isOf(product, purchase));
+  const ridingBlock = useRidingBlock();
+  const block = product.kind === 'pass' && ridingBlock?.kind !== 'terms' ? ridingBlock : undefined;
+  const split = open ? splitOf(open) : splitPrice(product, wallet);
   const needsCard = split.cardCents > 0 && !card;
   const words =
     product.kind === 'pack'
@@ -47,15 +52,26 @@ export function PurchaseDialog({
   return (
     <ConfirmDialog
       visible
-      {...words}
+      title={words.title}
+      message={open ? t('wallet.open.resumes') : block ? t('wallet.passes.ridersOnly') : words.message}
       confirmLabel={
-        needsCard ? t('wallet.cards.add') : t('wallet.pay', { amount: money(product.priceCents) })
+        needsCard ? t('wallet.cards.add') : t('wallet.pay', { amount: money(totalOf(split)) })
       }
-      disabledReason={hasConnection ? undefined : t('common.needsConnection')}
+      disabledReason={hasConnection ? block?.reason : t('common.needsConnection')}
       onConfirm={needsCard ? onAddCard : onBuy}
       onCancel={onCancel}
     >
       <PaymentSplit split={split} card={card} />
     </ConfirmDialog>
   );
+}
+
+const isOf = (product: Product, { kind, currency, item }: Purchase): boolean =>
+  kind === product.kind &&
+  currency === product.currency &&
+  item === (product.kind === 'pack' ? product.id : String(product.durationHours));
+
+function splitOf({ currency, priceCents, creditCents, cardCents }: Purchase): Split {
+  const broughtForwardCents = creditCents + cardCents - priceCents;
+  return { currency, creditCents, cardCents, broughtForwardCents, carriedCents: 0 };
 }

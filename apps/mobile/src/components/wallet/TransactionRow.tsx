@@ -4,6 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { ListRow } from '../ui/ListRow';
 
+/** Where a row's money went, by its field and whether that is below or above zero. */
+const PARTS = [
+  ['creditCents', 'fromCredit', 'toCredit'],
+  ['cardCents', 'fromCard', 'toCard'],
+  ['outstandingCents', 'unpaid', 'returning'],
+] as const;
+
 export function TransactionRow({
   transaction,
   onPress,
@@ -14,16 +21,20 @@ export function TransactionRow({
   const { t } = useTranslation();
   const { money, dateTime } = useFormat();
   const { type, amountCents, creditCents, currency, createdAt } = transaction;
-  const creditPart =
-    creditCents === 0 || (creditCents === amountCents && amountCents > 0)
-      ? ''
-      : ` · ${t(creditCents < 0 ? 'wallet.history.fromCredit' : 'wallet.history.toCredit', { amount: money(Math.abs(creditCents), currency) })}`;
+  const isWaiver = type === 'goodwill' && creditCents === 0;
+  // Settling a debt adds nothing to the wallet, and its trips' own rows have billed it already.
+  const isGain = amountCents > 0 && type !== 'debt' && !isWaiver;
+  const parts = PARTS.flatMap(([field, below, above]) => {
+    const cents = transaction[field];
+    const amount = money(Math.abs(cents), currency);
+    return cents === 0 ? [] : t(`wallet.history.${cents < 0 ? below : above}`, { amount });
+  });
   return (
     <ListRow
-      title={t(`wallet.types.${type}`)}
-      detail={dateTime(createdAt) + creditPart}
-      value={(amountCents > 0 ? '+' : '') + money(amountCents, currency)}
-      valueColor={amountCents > 0 ? 'good' : undefined}
+      title={isWaiver ? t('wallet.history.waived') : t(`wallet.types.${type}`)}
+      detail={[dateTime(createdAt), ...parts].join('\n')}
+      value={(isGain ? '+' : '') + money(amountCents, currency)}
+      valueColor={isGain ? 'good' : undefined}
       onPress={onPress}
     />
   );

@@ -4,85 +4,74 @@ import { useTranslation } from 'react-i18next';
 import { useCards } from '../../hooks/useCards';
 import { useFormat } from '../../hooks/useFormat';
 import { useHasConnection } from '../../hooks/useHasConnection';
-import { usePay, useShop, type Payable, type Product } from '../../hooks/usePayments';
-import { useToast } from '../../hooks/useToast';
+import { useShop, type Payable, type Product } from '../../hooks/usePayments';
+import { useIsPaying } from '../../hooks/usePurchases';
 import { Button } from '../ui/Button';
-import { Notice } from '../ui/Notice';
 import { QueryView } from '../ui/QueryView';
-import { Refusal } from '../ui/Refusal';
 import { BalancePanel } from './BalancePanel';
-import { OpenPayments } from './OpenPayments';
+import { OpenPaymentNotice } from './OpenPaymentNotice';
+import { OpenPurchases } from './OpenPurchases';
 import { PurchaseDialog } from './PurchaseDialog';
 import { Shop } from './Shop';
 
-/** The balance, and every way of paying into it. */
-export function WalletBalance({
-  wallet,
-  onAddCard,
-}: {
+interface WalletBalanceProps {
   wallet: Wallet;
+  onPay: (payable: Payable) => void;
   onAddCard: () => void;
-}): ReactElement {
+}
+
+/** The balance, and every way of paying into it. */
+export function WalletBalance({ wallet, onPay, onAddCard }: WalletBalanceProps): ReactElement {
   const { t } = useTranslation();
   const { money } = useFormat();
-  const toast = useToast();
   const hasConnection = useHasConnection();
+  const isPaying = useIsPaying();
   const shop = useShop(wallet.currency);
   const card = useCards().data?.find(({ isDefault }) => isDefault);
-  const payment = usePay();
   const [product, setProduct] = useState<Product>();
-  const { currency, debtCents, carriedCents } = wallet;
+  const { currency, debtCents, carriedCents, openPayments } = wallet;
+  const forRides = openPayments.filter(({ purpose }) => purpose === 'trip' || purpose === 'debt');
+  const isDebtBeingPaid = forRides.some((it) => it.purpose === 'debt' && it.status === 'pending');
 
   // The dialog closes first, since iOS cannot show a bank's page over it.
-  function pay(payable: Payable): void {
+  function leaveDialog(next: () => void): void {
     setProduct(undefined);
-    payment.mutate(payable, {
-      onSuccess: ({ status }) =>
-        status === 'succeeded' && toast.confirm(t(`wallet.paid.${payable.kind}`)),
-      onError: () => void shop.refetch(),
-    });
-  }
-
-  function addCard(): void {
-    setProduct(undefined);
-    onAddCard();
+    next();
   }
 
   return (
     <>
       <BalancePanel wallet={wallet} />
-      {payment.isPending && <Notice tone="info" message={t('wallet.paying')} />}
-      <Refusal error={payment.error} cause={debtCents > 0} />
-      <OpenPayments
-        payments={wallet.openPayments}
-        onRetry={
-          hasConnection && !payment.isPending ? (id) => pay({ kind: 'open', id }) : undefined
-        }
-      />
-      {debtCents > 0 && (
+      <OpenPurchases only={(purchase) => purchase.currency === currency} />
+      {forRides.map((payment) => (
+        <OpenPaymentNotice
+          key={payment.id}
+          payment={payment}
+          onResume={() => onPay({ kind: 'open', id: payment.id })}
+        />
+      ))}
+      {debtCents > 0 && !isDebtBeingPaid && (
         <Button
           label={
             card
               ? t('wallet.pay', { amount: money(debtCents + carriedCents, currency) })
               : t('wallet.addCardToPay')
           }
-          disabled={payment.isPending}
+          disabled={isPaying}
           disabledReason={hasConnection ? undefined : t('common.needsConnection')}
-          onPress={card ? () => pay({ kind: 'debt', currency }) : addCard}
+          onPress={card ? () => onPay({ kind: 'debt', currency }) : onAddCard}
         />
       )}
       <QueryView query={shop} part={t('wallet.packs.title')}>
-        {(products) => (
-          <Shop {...products} onChoose={(chosen) => !payment.isPending && setProduct(chosen)} />
-        )}
+        {(products) => <Shop {...products} onChoose={(chosen) => !isPaying && setProduct(chosen)} />}
       </QueryView>
       {product && (
         <PurchaseDialog
           product={product}
           wallet={wallet}
           card={card}
-          onBuy={() => pay(product)}
-          onAddCard={addCard}
+          onBuy={() => leaveDialog(() => onPay(product))}
+          onAddCard={() => leaveDialog(onAddCard)}
           onCancel={() => setProduct(undefined)}
         />
       )}

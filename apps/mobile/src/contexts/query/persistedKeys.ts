@@ -8,7 +8,6 @@ export const PERSISTED_KEYS: readonly unknown[] = [
   'trip',
   'trips',
   'wallet',
-  'shop',
   'promotions',
   'rental-points',
 ];

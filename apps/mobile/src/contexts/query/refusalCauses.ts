@@ -70,7 +70,6 @@ export const REFUSAL_CAUSES: Partial<Record<string, CauseReader>> = {
   licence_pending: noValidLicence,
   licence_rejected: noValidLicence,
   licence_expired: noValidLicence,
-  licence_not_approved: noValidLicence,
   terms_not_accepted: inAccount((user) => user.acceptedTermsVersion !== user.currentTermsVersion),
 };
 

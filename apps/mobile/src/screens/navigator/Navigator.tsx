@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { BRAND_NAME } from '@scooter/core';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
+import { PurchaseNews } from '../../components/wallet/PurchaseNews';
 import { navigationRef } from '../../contexts/navigation/navigationRef';
 import { useLanguageSync } from '../../hooks/useLanguageSync';
 import { useMe } from '../../hooks/useMe';
@@ -50,6 +51,9 @@ function RiderStack(): ReactElement {
     <Stack.Navigator
       initialRouteName={hasSignedUp ? 'Map' : 'SignUpDetails'}
       screenOptions={SCREEN_OPTIONS}
+      screenLayout={({ options, children }) => (
+        <PurchaseNews isModal={options.presentation !== undefined}>{children}</PurchaseNews>
+      )}
     >
       {rideScreens()}
       {accountScreens()}

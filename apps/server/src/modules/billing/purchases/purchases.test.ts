@@ -159,6 +159,15 @@ describe('after 15 minutes', () => {
     expect(cardStatement(stripe, rider)).toEqual({ charged: [2900], refunded: [2900] });
   });
 
+  it('that a pass has lapsed is no longer news once another is bought', async () => {
+    const { rider } = await leftOpen('pass', NOT_REACHED);
+    await sandbox.advance(15 * 60);
+    await stripeReturns();
+    await BUY.pass(rider);
+
+    expect(await purchasesOf(rider)).toMatchObject([{ status: 'paid' }]);
+  });
+
   it('a pack still waits for Stripe', async () => {
     const { rider } = await leftOpen('pack', NOT_REACHED);
     await sandbox.advance(5 * 3600);

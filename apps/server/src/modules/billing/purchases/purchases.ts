@@ -8,7 +8,7 @@ import { defaultCardOf, requireDefaultCard } from '../cards/saved-cards';
 import type { Collector } from '../payments/collector';
 import { findPaymentFor, outcomeOf } from '../payments/payments';
 import { purchases, resumedPurchases } from '../tables';
-import { findOpenPurchase, findPurchase, markSeen, purchaseAskedBy, type Order } from './records';
+import { findOpenPurchase, findPurchase, forgetFailures, markSeen, purchaseAskedBy, type Order } from './records';
 
 /** Checks the order and gives its price. It may store what is sold, under the purchase's id. */
 export type Prepare = (rider: LockedRider, purchaseId: string) => Promise<number>;
@@ -97,6 +97,7 @@ export class Purchases {
     const { kind, currency } = order;
     const id = newId();
     const priceCents = await prepare(rider, id);
+    await forgetFailures(tx, userId, order);
     await tx.insert(purchases).values({ ...order, id, userId, priceCents, status: 'open' });
     await this.bills.withPurse(rider, currency, async (purse) => {
       const bill = purse.raise({ id, kind, totalCents: priceCents });

@@ -1,5 +1,5 @@
 import type { PurchaseEnding } from '@scooter/core/api';
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNotNull, ne, sql } from 'drizzle-orm';
 import {
   addMs,
   DAY_MS,
@@ -105,6 +105,15 @@ export async function markSeen(db: Db, riderId: string, purchaseId: string): Pro
     .update(purchases)
     .set({ newsUntil: null })
     .where(and(eq(id, purchaseId), eq(userId, riderId)));
+}
+
+/** Why an earlier try failed is no news to a rider who is buying that kind of thing again. */
+export async function forgetFailures(db: Db, riderId: string, order: Order): Promise<void> {
+  const isUnseenFailure = and(isNotNull(purchases.newsUntil), ne(status, 'paid'), eq(returnedCents, 0));
+  await db
+    .update(purchases)
+    .set({ newsUntil: null })
+    .where(and(eq(userId, riderId), eq(kind, order.kind), isUnseenFailure));
 }
 
 /** Purchases are accounting rows and hold nothing personal, so they are not erased. */
