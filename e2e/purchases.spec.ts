@@ -153,11 +153,11 @@ inEachLanguage(() => {
     const [pack] = (await rider.call('GET /packs')).items;
     await rider.call('POST /packs/:id/purchase', { params: { id: pack!.id } });
     await openApp(page, rider, { at: vehicle });
-    await expect(button(page, t('ride.active.slide'))).toBeVisible();
+    await expect(button(page, t('ride.trip.slide'))).toBeVisible();
     await stripeReturns(sandbox);
 
     await expect(shown(page, t('wallet.ended.declined'))).toBeInViewport({ ratio: 1 });
-    await expect(button(page, t('ride.active.slide'))).toBeInViewport();
+    await expect(button(page, t('ride.trip.slide'))).toBeInViewport();
   });
 
   test('a charge that goes through after cancelling is returned, and shows so', async ({

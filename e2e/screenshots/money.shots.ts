@@ -20,7 +20,7 @@ tour('wallet', async ({ app, page, sandbox }) => {
   try {
     await press(page, /^€?10[.,]00/);
     await app.confirm('wallet.pay');
-    await app.shot('wallet-pending', 'wallet.open.pending');
+    await app.shot('wallet-pending', 'wallet.open.cancel');
   } finally {
     await sandbox.setStripe({ outage: false });
   }
@@ -40,6 +40,12 @@ tour('3-D Secure', async ({ app, page, sandbox }) => {
   await app.shot('wallet-bank-check', 'testBank.secureTitle');
   await app.press('common.cancel');
   await app.shot('wallet-unconfirmed', 'wallet.open.confirm');
+  await press(page, /^€?10[.,]00/);
+  await app.shot('wallet-resume', 'wallet.open.resumes');
+  await app.confirm('common.cancel');
+  await app.press('common.back');
+  await sandbox.advance(15 * 60);
+  await app.shot('map-purchase-lapsed', 'wallet.ended.lapsed');
 });
 
 tour('debt', async ({ app, page, sandbox }) => {

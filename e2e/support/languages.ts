@@ -6,6 +6,7 @@ import { LANGUAGES, type Language } from '@scooter/core';
 const require = createRequire(import.meta.url);
 const { formatsFor } = require('../../apps/mobile/src/contexts/language/formats');
 const { DEFAULT_LANGUAGE, i18n } = require('../../apps/mobile/src/contexts/language/i18n');
+require('../../apps/mobile/src/contexts/sandbox/texts').addSandboxTexts();
 
 const LOCALES: Record<Language, string> = { en: 'en-GB', es: 'es-ES', fr: 'fr-FR', it: 'it-IT' };
 
