@@ -92,7 +92,9 @@ inEachLanguage(() => {
     // A real city would stay in every later test's list.
     await page.route('**/cities', async (route) => {
       const { items } = await (await route.fetch()).json();
-      await route.fulfill({ json: { items: [...items, { ...items[0], id: 'ch', currency: 'CHF' }] } });
+      await route.fulfill({
+        json: { items: [...items, { ...items[0], id: 'ch', currency: 'CHF' }] },
+      });
     });
     await openWallet(page, rider);
     const amount = euros(FARE_CENTS);

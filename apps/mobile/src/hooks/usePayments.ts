@@ -1,10 +1,6 @@
 import type { Currency } from '@scooter/core';
 import type { Pack, PassOffer, PaymentOutcome } from '@scooter/core/api';
-import {
-  useQuery,
-  type UseMutationResult,
-  type UseQueryResult,
-} from '@tanstack/react-query';
+import { useQuery, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
 import { WALLET_KEY } from '../contexts/query/rideCache';
 import { useApi } from './useApi';
 import { usePurchase } from './usePurchases';

@@ -15,7 +15,9 @@ import { useCardGateway } from './useCardGateway';
 import { PENDING_POLL_MS, useRefreshWallet } from './useWallet';
 
 export type OpenPurchase = Purchase & { status: 'pending' | 'requires_action' };
-export type EndedPurchase = Purchase & { status: Exclude<Purchase['status'], OpenPurchase['status']> };
+export type EndedPurchase = Purchase & {
+  status: Exclude<Purchase['status'], OpenPurchase['status']>;
+};
 
 const PURCHASES_KEY = [...WALLET_KEY, 'purchases'];
 const PAYING_KEY = ['paying'];

@@ -45,7 +45,11 @@ export class Driver extends Client {
     await this.sandbox(`vehicles/${vehicleId}`, change);
   }
 
-  async setStripe(faults: { outage?: boolean; decline?: boolean; silent?: boolean }): Promise<void> {
+  async setStripe(faults: {
+    outage?: boolean;
+    decline?: boolean;
+    silent?: boolean;
+  }): Promise<void> {
     await this.sandbox('stripe', faults);
   }
 

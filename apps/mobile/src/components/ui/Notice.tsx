@@ -32,7 +32,13 @@ interface NoticeProps {
 }
 
 /** A refusal or a state, said in place. */
-export function Notice({ message, title, tone = 'danger', action, otherAction }: NoticeProps): ReactElement {
+export function Notice({
+  message,
+  title,
+  tone = 'danger',
+  action,
+  otherAction,
+}: NoticeProps): ReactElement {
   const { icon, color } = TONES[tone];
 
   useEffect(() => {
@@ -74,5 +80,10 @@ const styles = StyleSheet.create({
   icon: { height: typeScale.body.lineHeight, justifyContent: 'center' },
   words: { flex: 1 },
   actions: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.xl, marginBottom: -space.md },
-  action: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET, flexShrink: 1, justifyContent: 'center' },
+  action: {
+    minHeight: TOUCH_TARGET,
+    minWidth: TOUCH_TARGET,
+    flexShrink: 1,
+    justifyContent: 'center',
+  },
 });

@@ -53,7 +53,9 @@ export function PurchaseDialog({
     <ConfirmDialog
       visible
       title={words.title}
-      message={open ? t('wallet.open.resumes') : block ? t('wallet.passes.ridersOnly') : words.message}
+      message={
+        open ? t('wallet.open.resumes') : block ? t('wallet.passes.ridersOnly') : words.message
+      }
       confirmLabel={
         needsCard ? t('wallet.cards.add') : t('wallet.pay', { amount: money(totalOf(split)) })
       }

@@ -63,7 +63,9 @@ export function WalletBalance({ wallet, onPay, onAddCard }: WalletBalanceProps):
         />
       )}
       <QueryView query={shop} part={t('wallet.packs.title')}>
-        {(products) => <Shop {...products} onChoose={(chosen) => !isPaying && setProduct(chosen)} />}
+        {(products) => (
+          <Shop {...products} onChoose={(chosen) => !isPaying && setProduct(chosen)} />
+        )}
       </QueryView>
       {product && (
         <PurchaseDialog

@@ -50,7 +50,12 @@ export function WalletScreen({ navigation, route }: ScreenProps<'Wallet'>): Reac
   );
 
   return (
-    <Screen title={t('wallet.title')} onBack={() => navigation.goBack()} scroll={false} footer={footer}>
+    <Screen
+      title={t('wallet.title')}
+      onBack={() => navigation.goBack()}
+      scroll={false}
+      footer={footer}
+    >
       <QueryView query={walletQuery}>
         {(wallet) => (
           <Statement

@@ -8,7 +8,14 @@ import { defaultCardOf, requireDefaultCard } from '../cards/saved-cards';
 import type { Collector } from '../payments/collector';
 import { findPaymentFor, outcomeOf } from '../payments/payments';
 import { purchases, resumedPurchases } from '../tables';
-import { findOpenPurchase, findPurchase, forgetFailures, markSeen, purchaseAskedBy, type Order } from './records';
+import {
+  findOpenPurchase,
+  findPurchase,
+  forgetFailures,
+  markSeen,
+  purchaseAskedBy,
+  type Order,
+} from './records';
 
 /** Checks the order and gives its price. It may store what is sold, under the purchase's id. */
 export type Prepare = (rider: LockedRider, purchaseId: string) => Promise<number>;

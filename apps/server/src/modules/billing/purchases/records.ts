@@ -109,7 +109,11 @@ export async function markSeen(db: Db, riderId: string, purchaseId: string): Pro
 
 /** Why an earlier try failed is no news to a rider who is buying that kind of thing again. */
 export async function forgetFailures(db: Db, riderId: string, order: Order): Promise<void> {
-  const isUnseenFailure = and(isNotNull(purchases.newsUntil), ne(status, 'paid'), eq(returnedCents, 0));
+  const isUnseenFailure = and(
+    isNotNull(purchases.newsUntil),
+    ne(status, 'paid'),
+    eq(returnedCents, 0),
+  );
   await db
     .update(purchases)
     .set({ newsUntil: null })
