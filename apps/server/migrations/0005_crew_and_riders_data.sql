@@ -43,7 +43,7 @@ UPDATE long_rentals SET due_at = created_at WHERE status IN ('requested', 'confi
 UPDATE long_rentals
 SET cancelled_as = CASE WHEN purchases.status = 'paid' THEN 'rider' ELSE 'unpaid' END
 FROM purchases WHERE purchases.id = long_rentals.id AND long_rentals.status = 'cancelled';--> statement-breakpoint
-FROM "long_rentals" r WHERE r."id" = "purchases"."id";--> statement-breakpoint
+-- A vehicle's page lists its damage reports by this column.
 
 UPDATE damage_reports SET vehicle_id = trips.vehicle_id, user_id = trips.user_id
 FROM trips WHERE trips.id = damage_reports.trip_id AND damage_reports.vehicle_id IS NULL;

@@ -36,7 +36,7 @@ export async function readWorkbook(
     const sheets = await readXlsxFile(Buffer.from(zipSync(parts, { level: 0 })));
     return sheets.map(({ sheet, data }) => ({
       name: sheet,
-      rows: data.map((cells) => cells.map((cell) => (cell === null ? '' : String(cell)))),
+      rows: data.map((cells) => cells.map(toText)),
     }));
   } catch (error) {
     if (error instanceof FileProblem) throw error;
@@ -48,6 +48,13 @@ export async function readWorkbook(
       `The file ${cause}. Save it as a plain .xlsx or as "CSV UTF-8".`,
     );
   }
+}
+
+/** A spreadsheet keeps 15 digits, so a longer number is written as the rounded one that it is. */
+function toText(cell: unknown): string {
+  if (cell instanceof Date) return cell.toISOString();
+  if (typeof cell === 'number') return Math.abs(cell) < 1e15 ? String(cell) : cell.toExponential();
+  return typeof cell === 'string' || typeof cell === 'boolean' ? String(cell) : '';
 }
 
 const tooLarge = (what: string): FileProblem =>
@@ -79,7 +86,7 @@ function unpack(bytes: Uint8Array): Record<string, Buffer> {
 }
 
 /** A cell with a value: its column's letters and its row's number. One that is only formatted closes itself. */
-const FILLED_CELL = /<(?:\w+:)?c\s[^<>]*?\br=["']([A-Z]+)(\d+)["'][^<>]*(?<!\/)>/g;
+const FILLED_CELL = /<(?:\w+:)?c\s[^<>]{0,200}?\br=["']([A-Z]+)(\d+)["'][^<>]{0,200}(?<!\/)>/g;
 
 const ROW = /<(?:\w+:)?row\s[^<>]*?\br=["']([^"']*)/g;
 

@@ -15,6 +15,7 @@ interface Top {
 }
 
 export const ROWS_TO_HEADER = 51;
+const MAX_HEADING_LENGTH = 60;
 
 function missingFrom(columns: (Column | undefined)[]): Column[] {
   const place: Column[] = columns.includes('imei') ? [] : ['lat', 'lng'];
@@ -57,9 +58,11 @@ function missingColumns(missing: Column[], cells: string[]): FileProblem {
 /** Every column that is not read and has a heading, or else has something in it. */
 export function ignoredColumns({ headings, positions }: Header, rows: string[][]): string[] {
   const read = new Set(Object.values(positions));
+  const filled = new Set<number>();
+  for (const cells of rows) cells.forEach((cell, position) => cell.trim() && filled.add(position));
   return headings.flatMap((heading, position) => {
     if (read.has(position)) return [];
-    if (heading !== '') return heading.slice(0, 60);
-    return rows.some((cells) => cells[position]?.trim()) ? `column ${position + 1}` : [];
+    if (heading !== '') return heading.slice(0, MAX_HEADING_LENGTH);
+    return filled.has(position) ? `column ${position + 1}` : [];
   });
 }

@@ -18,9 +18,11 @@ import { COLUMNS, typeNamed, type Column } from './words';
 export type FleetRow = Pick<VehicleRow, Column>;
 type Cells = Record<Column, string>;
 
+const FORMAT_AS_TEXT = 'format the column as text and enter it again';
 const MAX_DEGREES = { lat: 90, lng: 180 };
 const DECIMAL = /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i;
 const ROUNDED = /^\d([.,]\d+)?E\+\d+$/i;
+const WORKBOOK_DATE = /^\d{4}-\d\d-\d\dT[\d:.]+Z$/;
 /** How people and exports keep a spreadsheet from making a number of text. */
 const MARKED_AS_TEXT = /^'(\d+)$|^="(.*)"$/;
 
@@ -35,6 +37,8 @@ export function readRow(row: string[], header: Header, centre: LatLng): FleetRow
     cells[column] = text ? tidyText(text).replace(MARKED_AS_TEXT, '$1$2') : '';
     if (/[\p{Cc}\p{Cs}\uFFFD]/u.test(cells[column]))
       return [`${column} has an unreadable character; save the file as "CSV UTF-8"`];
+    if (WORKBOOK_DATE.test(cells[column]))
+      return [`${column} was made a date by a spreadsheet; ${FORMAT_AS_TEXT}`];
   }
   const problems: string[] = [];
   const plate = readPlate(cells.plate, problems);
@@ -50,7 +54,7 @@ export function readRow(row: string[], header: Header, centre: LatLng): FleetRow
 }
 
 const wasRounded = (name: string, text: string): string =>
-  `${name} ${quote(text)} was rounded by a spreadsheet; format the column as text and enter it again`;
+  `${name} ${quote(text)} was rounded by a spreadsheet; ${FORMAT_AS_TEXT}`;
 
 function readPlate(text: string, problems: string[]): string {
   if (plateKey(text) === '') problems.push('plate is missing');

@@ -64,6 +64,19 @@ describe('a workbook', () => {
   });
 });
 
+it('does not take a date for a plate, nor a number that has lost digits for a VIN', async () => {
+  const date = { value: new Date('2024-03-01'), format: 'dd/mm/yyyy' };
+  const rows = [
+    [date, 'bike', 40.4, -3.7],
+    ['B', 'bike', 40.4, -3.7, 1.23456789012345e16],
+  ];
+  const bytes = await workbook({ Fleet: [['plate', 'type', 'lat', 'lng', 'vin'], ...rows] });
+  expect((await problemWith(bytes)).fields).toEqual({
+    'row 2': expect.stringContaining('plate was made a date'),
+    'row 3': expect.stringContaining('was rounded by a spreadsheet'),
+  });
+});
+
 describe('a refused workbook', () => {
   const manyRows = () =>
     Array.from(
