@@ -142,3 +142,32 @@ test('the browser’s Back asks before it drops what was typed', async ({ page, 
   await expect(dialog(page).getByLabel('Code')).toHaveValue('SPRING');
   await expect(page).toHaveURL(/promotions$/);
 });
+
+test('a box profile is corrected, with a warning when that concerns the lock', async ({
+  page,
+  sandbox,
+}) => {
+  const admin = await sandbox.admin();
+  await openOffice(page, admin, 'profiles');
+  await click(row(page, 'govecs'), 'Correct');
+  await fill(dialog(page), { 'Sound the horn': 'bocina¡', 'Helmet present': '' });
+  await click(dialog(page), 'Save profile');
+  await expect(dialog(page).getByLabel('Sound the horn')).toHaveAccessibleDescription(/unaccented/);
+  await expect(dialog(page).getByText('This changes the lock')).toBeHidden();
+  await fill(dialog(page), { 'Sound the horn': 'govecs_horn 2' });
+  await dialog(page).getByLabel('Locked when it is').selectOption('1');
+  await expect(dialog(page).getByText('This changes the lock')).toBeVisible();
+  await submit(page, 'Save profile');
+  await expect(row(page, 'govecs')).toContainText('Id 1121 is 1');
+  const stored = async () => (await admin.call('GET /ops/profiles')).items[1];
+  expect((await stored()).data).toMatchObject({
+    commands: { horn: 'govecs_horn 2' },
+    ids: { helmetPresent: null },
+  });
+
+  await click(row(page, 'govecs'), 'Correct');
+  await click(dialog(page), 'Fill in the defaults');
+  await submit(page, 'Save profile');
+  const { data, defaults } = await stored();
+  expect(data).toEqual(defaults);
+});

@@ -197,6 +197,7 @@ export async function busyOffice(sandbox: Driver): Promise<Record<string, string
     'promotions',
     'rental-points',
     'terms',
+    'profiles',
     'staff',
     'audit',
   ];

@@ -1,4 +1,5 @@
 export * from './account';
+export * from './box-profile';
 export * from './geo';
 export * from './http';
 export * from './money';

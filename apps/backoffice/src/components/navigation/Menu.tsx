@@ -1,5 +1,6 @@
 import {
   CalendarDays,
+  Cpu,
   FileText,
   Gauge,
   History,
@@ -62,6 +63,7 @@ export function Menu(): ReactNode {
         <Item to={paths.support} label="Help contacts" icon={LifeBuoy} />
         <Item to={paths.terms} label="Terms" icon={FileText} />
         <AdminOnly>
+          <Item to={paths.profiles} label="Box profiles" icon={Cpu} />
           <Item to={paths.staff} label="Staff" icon={KeyRound} />
           <Item to={paths.audit} label="Audit log" icon={History} />
         </AdminOnly>

@@ -16,6 +16,7 @@ export const paths = {
   rentalPoints: '/rental-points',
   support: '/support',
   terms: '/terms',
+  profiles: '/profiles',
   staff: '/staff',
   audit: '/audit',
 };

@@ -49,6 +49,12 @@ const EVENTS: Record<string, Wording | undefined> = {
   'vehicle.command': ({ action }) => `Told to ${wordsFor(ACTIONS, action)}`,
   'vehicle.command_failed': ({ action, outcome }) =>
     `Did not ${wordsFor(ACTIONS, action)}: ${wordsFor(FAILURES, outcome)}`,
+  'vehicle.reported_late': ({ locked, speedKmh, alarms }) =>
+    [
+      `Stored record: ${locked ? 'locked' : 'unlocked'}`,
+      `${Number(speedKmh)} km/h`,
+      ...(alarms as string[]),
+    ].join(', '),
   'vehicle.withdrawn': 'Withdrawn from service',
   'vehicle.released': 'Released for service',
   'vehicle.taken_in_hand': 'Taken in hand for work',

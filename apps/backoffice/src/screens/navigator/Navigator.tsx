@@ -42,6 +42,7 @@ const screens: RouteObject[] = [
   {
     Component: AdminGate,
     children: [
+      screen(paths.profiles, () => import('../vehicles/ProfilesScreen')),
       screen(paths.staff, () => import('../company/StaffScreen')),
       screen(paths.audit, () => import('../company/AuditScreen')),
     ],

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { boxProfile } from './fleet';
 
-export const MAX_COMMAND_LENGTH = 160;
-export const MAX_BOX_ID = 65_535;
+const MAX_COMMAND_LENGTH = 160;
+const MAX_BOX_ID = 65_535;
 
 const words = z
   .string()

@@ -1,5 +1,4 @@
-import { isDeepStrictEqual } from 'node:util';
-import { BOX_PROFILES, type BoxProfile } from '@scooter/core';
+import { BOX_PROFILES, changesLock, readsLockAlike, type BoxProfile } from '@scooter/core';
 import type { BoxProfileData, BoxProfileView } from '@scooter/core/api';
 import { and, eq, isNull } from 'drizzle-orm';
 import { DEFAULT_PROFILES } from '../../../gateways/vehicles';
@@ -8,12 +7,6 @@ import { lockIdentities } from '../life/identity';
 import { VEHICLE_TOPIC } from '../registry/loader';
 import { boxProfiles, vehicles } from '../tables';
 import { PROFILE_TOPIC, type BoxDirectory } from './directory';
-
-const aboutTheLock = ({ commands, lock }: BoxProfileData): unknown[] => [
-  commands.lock,
-  commands.unlock,
-  lock,
-];
 
 export function addProfileRoutes({ http, db, changes }: Platform, directory: BoxDirectory): void {
   const fittedWith = (name: BoxProfile): ReturnType<typeof and> =>
@@ -33,7 +26,7 @@ export function addProfileRoutes({ http, db, changes }: Platform, directory: Box
       .values({ name, data })
       .onConflictDoUpdate({ target: boxProfiles.name, set: { data } });
     await changes.publish(tx, PROFILE_TOPIC, [name]);
-    if (isDeepStrictEqual(aboutTheLock(before), aboutTheLock(data))) return;
+    if (!changesLock(before, data)) return;
 
     const unproved = await tx
       .update(vehicles)
@@ -42,7 +35,7 @@ export function addProfileRoutes({ http, db, changes }: Platform, directory: Box
       .returning({ id: vehicles.id, state: vehicles.state });
     const held = unproved.filter(({ state }) => state === 'in_trip' || state === 'reserved');
     // Their trips would take the new reading for a lock that had turned.
-    if (held.length > 0 && !isDeepStrictEqual(before.lock, data.lock))
+    if (held.length > 0 && !readsLockAlike(before.lock, data.lock))
       throw staffRefusal(
         409,
         'vehicle_held',
