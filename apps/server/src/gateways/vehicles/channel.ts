@@ -1,4 +1,4 @@
-import type { BoxProfile } from '@scooter/core';
+import type { BoxProfile, Track } from '@scooter/core';
 import type { BoxProfileData } from '@scooter/core/api';
 import type { Logger } from 'pino';
 import type { Answer, CommandMessage, ReportMessage } from './protocol';
@@ -22,7 +22,7 @@ export interface KnownVehicle {
   readonly imei: string | null;
   readonly profile: BoxProfile | null;
   readonly batteryPct: number;
-  readonly report: { locked: boolean; speedKmh: number; timing: Stamp } | null;
+  readonly report: { locked: boolean; speedKmh: number; timing: Stamp; track: Track } | null;
 }
 
 export interface VehicleDirectory {

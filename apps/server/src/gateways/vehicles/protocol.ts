@@ -22,6 +22,7 @@ export const commandMessage = z.object({ id: commandId, action, expiresAt: z.int
 
 /** The signals that mean trouble. */
 export const ALARMS = ['towing', 'crash', 'unplugged'] as const;
+export const SIGNALS = [...ALARMS, 'topCaseOpen', 'helmetPresent'] as const;
 
 /** Each is absent where the vehicle does not say. */
 const signals = z
@@ -78,10 +79,7 @@ export const fixOf = ({ lat, lng }: ReportMessage): LatLng | null =>
   lat == null || lng == null ? null : { lat, lng };
 
 /** The message that a payload holds, or null if it holds anything else. */
-export function decode<Message>(
-  schema: z.ZodType<Message>,
-  payload: Buffer | string,
-): Message | null {
+export function decode<Message>(schema: z.ZodType<Message>, payload: Buffer): Message | null {
   if (payload.length > MAX_MESSAGE_BYTES) return null;
   try {
     return schema.parse(JSON.parse(payload.toString()));

@@ -21,6 +21,7 @@ export { Fleet } from './fleet';
 export { BY_SERVER, vehicleWithdrawn, whereabouts, type Cause } from './history';
 export { DEFAULT_FULL_RANGE_KM } from './imports/import-batch';
 export { VEHICLE_TOPIC } from './registry/loader';
+export { placesReportedLate } from './reports/past-reports';
 export { AWAITING_LOCK } from './states';
 export type { LiveVehicle, Placement, Report, VehicleRow } from './types';
 export type { Outage } from './uptime';

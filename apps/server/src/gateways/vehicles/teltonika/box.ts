@@ -23,18 +23,22 @@ export class Box implements Session {
   readonly courier: Courier;
   private readonly interpreter: Interpreter;
   private isGone = false;
+  readonly vehicleId: string;
 
   constructor(
-    readonly vehicleId: string,
+    vehicle: KnownVehicle,
     private readonly imei: string,
     private readonly connection: Connection,
     private readonly post: Post,
   ) {
-    this.interpreter = new Interpreter(imei);
+    const vehicleId = vehicle.id;
+    this.vehicleId = vehicleId;
+    this.interpreter = new Interpreter(imei, vehicle);
     this.courier = new Courier({
+      nowMs: post.nowMs,
       errands: () => (this.isGone ? [] : post.errands.of(vehicleId)),
       lastReport: () => post.directory.get(vehicleId)?.report ?? null,
-      wordsFor: (action) => this.fitting()?.profile.commands[action] ?? null,
+      profile: () => this.fitting()?.profile,
       write: (words) => connection.sendCommand(words),
       answer: (answer) => post.answer(vehicleId, answer),
       recall: () => this.drop(),
@@ -54,13 +58,13 @@ export class Box implements Session {
     const before = vehicle.report;
     const reports = records
       .sort((a, b) => a.atMs - b.atMs)
-      .map((record) => this.interpreter.read(record, vehicle, profile, nowMs));
+      .map((record) => this.interpreter.read(record, profile, nowMs));
     const keeping = this.post.report(this.vehicleId, reports);
     const { report } = vehicle;
     if (report && report !== before) {
       const { sentAt } = report.timing;
       const showsLock = records.some(({ atMs, io }) => atMs === sentAt && io.has(profile.lock.id));
-      this.courier.takeRecord(nowMs - sentAt, showsLock ? report.locked : null);
+      this.courier.takeRecord(report.locked, showsLock ? profile.lock : null);
     }
     return keeping;
   }

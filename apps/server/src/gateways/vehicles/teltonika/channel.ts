@@ -1,7 +1,8 @@
 import { Counter, Gauge, type Registry } from 'prom-client';
 import type { Channel, ChannelNeeds, Hearer, VehicleDirectory } from '../channel';
 import type { Answer, CommandMessage } from '../protocol';
-import type { Relay, Relayed } from '../relay';
+import type { Relay } from '../relay';
+import type { Relayed } from '../relay-packets';
 import { Box, type Post } from './box';
 import type { Reception } from './connection';
 import { Errands } from './errands';
@@ -123,7 +124,7 @@ export class TeltonikaChannel implements Channel {
     return {
       admit: async (imei, connection) => {
         const vehicle = await directory.findByImei(imei);
-        return vehicle ? new Box(vehicle.id, imei, connection, post) : null;
+        return vehicle ? new Box(vehicle, imei, connection, post) : null;
       },
       countRefusal: (reason) => this.refusals.inc({ reason }),
       logFailure: (err) => log.error({ err }, 'serving a Teltonika box failed'),
@@ -149,8 +150,11 @@ export class TeltonikaChannel implements Channel {
       },
       report: (vehicleId, reports) => {
         presence.hearFrom(vehicleId);
-        for (const report of reports) relay.send({ kind: 'report', vehicleId, report });
-        return this.hearer?.keep(vehicleId, reports);
+        for (const report of reports) relay.sendReport(vehicleId, report);
+        const keeping = this.hearer?.keep(vehicleId, reports);
+        // What is worth storing may be what a rider on another process is waiting for.
+        if (keeping) relay.hurry();
+        return keeping;
       },
       answer: (vehicleId, answer) => {
         relay.send({ kind: 'answer', vehicleId, answer });

@@ -13,7 +13,7 @@ import {
 import { readRecords, type BoxRecord } from './records';
 
 /** Time for a TLS handshake too, on a slow mobile network. */
-export const HANDSHAKE_TIMEOUT_MS = 8000;
+const HANDSHAKE_TIMEOUT_MS = 8000;
 const MAX_BAD_CRCS_IN_A_ROW = 3;
 /** More than this is waiting only for a peer that reads nothing. */
 const MAX_UNSENT_BYTES = 4096;
@@ -50,9 +50,8 @@ export class Connection {
     private readonly tcp: Socket,
     private readonly socket: Socket,
     private readonly reception: Reception,
-    handshakeTimeoutMs: number,
   ) {
-    this.handshakeTimer = setTimeout(() => this.refuse('stalled_handshake'), handshakeTimeoutMs);
+    this.handshakeTimer = setTimeout(() => this.refuse('stalled_handshake'), HANDSHAKE_TIMEOUT_MS);
     socket.on('data', (chunk: Buffer) => {
       this.reader.push(chunk);
       this.readOn();

@@ -1,14 +1,15 @@
+import { isInTouch, readsLockAlike } from '@scooter/core';
+import type { BoxProfileData } from '@scooter/core/api';
 import type { KnownVehicle } from '../channel';
 import { lockStateAfter, MAX_ANSWER_LENGTH, type Action, type Answer } from '../protocol';
 import type { Errand } from './errands';
 
-/** Two records of an unlocked vehicle, with a little to spare. An older one says nothing of its speed. */
-const FRESH_RECORD_MS = 12_000;
-
 export interface CourierNeeds {
+  nowMs(): number;
   errands(): Errand[];
   lastReport(): KnownVehicle['report'];
-  wordsFor(action: Action): string | null;
+  /** Undefined once the box is no longer this vehicle's. */
+  profile(): BoxProfileData | undefined;
   write(words: string): void;
   answer(answer: Answer): void;
   /** Throws away whatever the box has not received, with the connection. */
@@ -30,6 +31,8 @@ export class Courier {
   private lastSignOfLife = 0;
   /** What the last record showed of the lock, unless we have since asked for the opposite. */
   private showsLocked: boolean | null = null;
+  /** A corrected profile would have read that record another way. */
+  private readBy: BoxProfileData['lock'] | null = null;
 
   constructor(private readonly needs: CourierNeeds) {
     this.fromBefore = needs.errands().filter(({ action }) => action === 'lock');
@@ -42,14 +45,17 @@ export class Courier {
     this.sendNext();
   }
 
-  /** For a record that has become the vehicle's last report. */
-  takeRecord(ageMs: number, locked: boolean | null): void {
+  /** For a record that has become the vehicle's last report. Without `readBy`, it left the lock out. */
+  takeRecord(locked: boolean, readBy: BoxProfileData['lock'] | null): void {
     this.lastSignOfLife += 1;
-    this.showsLocked = locked ?? this.showsLocked;
+    if (readBy) {
+      this.showsLocked = locked;
+      this.readBy = readBy;
+    }
     const errands = this.needs.errands();
     if (errands.length === 0) return;
     for (const errand of errands) if (this.sent.has(errand)) this.confirmIfShown(errand);
-    if (ageMs > FRESH_RECORD_MS) return;
+    if (!this.isInTouch()) return;
     this.fromBefore = [];
     this.refuseLocksIfMoving();
     this.sendNext();
@@ -64,16 +70,18 @@ export class Courier {
     this.answer(errand, result, words.slice(0, MAX_ANSWER_LENGTH));
     // A lock that is already as asked causes no record.
     this.confirmIfShown(errand);
-    this.endTurn();
+    this.sendNext();
   }
 
   sendNext(): void {
-    if (this.turn) return;
+    if (this.turn && this.needs.nowMs() < (this.unresponded?.expiresAt ?? 0)) return;
+    clearTimeout(this.turn);
+    this.turn = undefined;
     for (const errand of this.needs.errands()) {
       if (this.sent.has(errand) || this.fromBefore.includes(errand)) continue;
       if (errand.action === 'lock' && this.isMoving()) continue;
-      const words = this.needs.wordsFor(errand.action);
-      if (words !== null) return this.send(errand, words);
+      const words = this.needs.profile()?.commands[errand.action];
+      if (words) return this.send(errand, words);
       this.answer(errand, 'unsupported');
     }
   }
@@ -83,7 +91,10 @@ export class Courier {
     if (locked !== null && locked !== this.showsLocked) this.showsLocked = null;
     this.sent.add(errand);
     this.unresponded = errand;
-    this.turn = setTimeout(() => this.endTurn(), errand.lifeMs / 2).unref();
+    this.turn = setTimeout(() => {
+      this.turn = undefined;
+      this.sendNext();
+    }, errand.lifeMs / 2).unref();
     if (locked) this.recallIfUnheard(errand);
     this.needs.write(words);
   }
@@ -94,19 +105,22 @@ export class Courier {
     setTimeout(() => this.lastSignOfLife === lastSignOfLife && this.needs.recall(), lifeMs).unref();
   }
 
-  private endTurn(): void {
-    clearTimeout(this.turn);
-    this.turn = undefined;
-    this.sendNext();
-  }
-
   private confirmIfShown(errand: Errand): void {
-    if (this.showsLocked !== null && this.showsLocked === lockStateAfter(errand.action))
+    const { showsLocked, readBy } = this;
+    if (showsLocked === null || showsLocked !== lockStateAfter(errand.action)) return;
+    const profile = this.needs.profile();
+    if (profile && readBy && readsLockAlike(readBy, profile.lock))
       this.answerAll(errand.action, 'done');
   }
 
+  /** One that went silent while moving gets no lock either, but that counts as no answer. */
   private refuseLocksIfMoving(): void {
-    if (this.isMoving()) this.answerAll('lock', 'moving');
+    if (this.isMoving() && this.isInTouch()) this.answerAll('lock', 'moving');
+  }
+
+  private isInTouch(): boolean {
+    const report = this.needs.lastReport();
+    return report !== null && isInTouch(report.track, this.needs.nowMs());
   }
 
   private isMoving(): boolean {

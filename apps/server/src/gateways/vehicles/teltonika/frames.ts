@@ -36,9 +36,9 @@ const CRC_TABLE = Uint16Array.from({ length: 256 }, (_, byte) => {
 });
 
 /** CRC-16/ARC. */
-export function crc16(bytes: Uint8Array): number {
+export function crc16(bytes: Uint8Array, from = 0, to = bytes.length): number {
   let crc = 0;
-  for (let at = 0; at < bytes.length; at++)
+  for (let at = from; at < to; at++)
     crc = (crc >>> 8) ^ (CRC_TABLE[(crc ^ (bytes[at] ?? 0)) & 0xff] ?? 0);
   return crc;
 }
@@ -92,10 +92,10 @@ export class FrameReader {
   }
 }
 
+const ACKNOWLEDGEMENTS = Array.from({ length: 256 }, (_, count) => uint32(count));
+
 /** Any count but the frame's own makes the box send the frame again. */
-export function acknowledgement(count: number): Buffer {
-  return uint32(count);
-}
+export const acknowledgement = (count: number): Buffer => ACKNOWLEDGEMENTS[count] ?? uint32(count);
 
 export function commandFrame(words: string): Buffer {
   const text = Buffer.from(words, 'latin1');

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { readFile } from 'node:fs/promises';
 import { BlockList, createServer, isIPv6, type AddressInfo, type Socket } from 'node:net';
 import { createSecureContext, TLSSocket } from 'node:tls';
-import { Connection, HANDSHAKE_TIMEOUT_MS, type Reception } from './connection';
+import { Connection, type Reception } from './connection';
 
 /** Finds a box that has vanished, and keeps a mobile network from forgetting an idle link. */
 const TCP_KEEP_ALIVE_MS = 120_000;
@@ -15,7 +15,6 @@ export interface GatewaySettings {
   /** Addresses and CIDR ranges. */
   networks: string[];
   tls?: { certFile: string; keyFile: string };
-  handshakeTimeoutMs?: number;
 }
 
 export interface Listener {
@@ -24,7 +23,7 @@ export interface Listener {
 }
 
 export async function listenForBoxes(
-  { host, port, networks, tls, handshakeTimeoutMs = HANDSHAKE_TIMEOUT_MS }: GatewaySettings,
+  { host, port, networks, tls }: GatewaySettings,
   reception: Reception,
 ): Promise<Listener> {
   const listed = toBlockList(networks);
@@ -42,7 +41,7 @@ export async function listenForBoxes(
       }
       const socket = secureContext ? new TLSSocket(tcp, { isServer: true, secureContext }) : tcp;
       sockets.add(socket.on('close', () => sockets.delete(socket)));
-      new Connection(tcp, socket, reception, handshakeTimeoutMs);
+      new Connection(tcp, socket, reception);
     },
   );
   await once(server.listen({ host, port, backlog: BACKLOG }), 'listening');

@@ -1,4 +1,4 @@
-import { CODEC_8, CODEC_8_EXTENDED } from './frames';
+import { CODEC_8, CODEC_8_EXTENDED, crc16 } from './frames';
 
 const DEGREE = 10_000_000;
 const VALUE_WIDTHS = [1, 2, 4, 8];
@@ -6,6 +6,8 @@ const VALUE_WIDTHS = [1, 2, 4, 8];
 const FIXED_BYTES = 24;
 
 export interface BoxRecord {
+  /** Tells a repeat from another record of the same millisecond. */
+  checksum: number;
   atMs: number;
   lat: number;
   lng: number;
@@ -50,6 +52,7 @@ export function readRecords(body: Buffer): BoxRecord[] | null {
     const io = readIo(cursor, codec === CODEC_8_EXTENDED);
     if (cursor.isOverrun) return null;
     records.push({
+      checksum: crc16(body, at, cursor.at),
       atMs: body.readUInt32BE(at) * 2 ** 32 + body.readUInt32BE(at + 4),
       lng: body.readInt32BE(at + 9) / DEGREE,
       lat: body.readInt32BE(at + 13) / DEGREE,

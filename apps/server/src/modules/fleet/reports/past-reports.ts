@@ -1,8 +1,8 @@
 import { distanceM, DRIFT_M } from '@scooter/core';
 import type { LatLng } from '@scooter/core/api';
-import { and, desc, eq, inArray, lte } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, lte, sql } from 'drizzle-orm';
 import { ALARMS, fixOf, type ReportMessage } from '../../../gateways/vehicles';
-import type { EventSubject, Platform, Tx } from '../../../platform';
+import type { Db, EventSubject, Platform, Tx } from '../../../platform';
 import { events } from '../../../platform/tables';
 import { reportedLate, stateChanged } from '../history';
 import type { LiveVehicle } from '../types';
@@ -77,6 +77,24 @@ export class PastReports {
       });
     }
   }
+}
+
+/** Where a trip went while its vehicle could not say so. */
+export async function placesReportedLate(
+  db: Db,
+  { id, vehicleId }: { id: string; vehicleId: string },
+): Promise<(LatLng & { at: Date })[]> {
+  return db
+    .select({ at: events.at, lat: sql<number>`${events.lat}`, lng: sql<number>`${events.lng}` })
+    .from(events)
+    .where(
+      and(
+        eq(events.vehicleId, vehicleId),
+        eq(events.tripId, id),
+        eq(events.kind, reportedLate.name),
+        isNotNull(events.lat),
+      ),
+    );
 }
 
 /** A position during a trip is its rider's data, and is not kept if they have deleted their account. */

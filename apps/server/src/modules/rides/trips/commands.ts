@@ -73,6 +73,7 @@ export async function requireObeyed(
 ): Promise<void> {
   const outcome = await fleet.command(vehicleId, action, cause);
   if (outcome === 'broker_down') throw refuse.unavailable();
+  if (outcome === 'unsupported') throw action === 'horn' ? refuse.no_horn() : refuse.no_top_case();
   if (outcome !== 'confirmed') throw refuse.vehicle_no_response();
 }
 
