@@ -59,8 +59,8 @@ test('staff are promoted and lose access, and the audit log says who did it', as
 }) => {
   const { email, client } = await hire(sandbox, 'agent');
   await openOffice(page, await sandbox.admin(), 'staff');
-  await click(row(page, email), 'Make administrator');
-  await submit(page, 'Change role');
+  await click(row(page, email), 'Edit');
+  await submit(page, 'Save', { Role: 'Administrator' });
   expect((await client.call('GET /ops/me')).role).toBe('admin');
   await click(row(page, email), 'End access');
   await submit(page, 'End access');

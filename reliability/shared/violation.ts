@@ -5,6 +5,7 @@ export type Invariant =
   | 'no fare above the true one'
   | 'no lock on a ridden vehicle'
   | 'only a tow ends a trip as carried off'
+  | 'no false alarm'
   | 'distances are true'
   | 'an undisturbed fare is exact'
   | 'no acknowledged write lost'

@@ -93,6 +93,7 @@ export class Ride {
     if (isEndedByStaff)
       world.interruptions.push(() => {
         riddenUntilEndM = move.riddenM;
+        world.street.everMisused.add(vehicleId);
         return this.haveStaffEndIt();
       });
     const from = world.nowMs;

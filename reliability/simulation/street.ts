@@ -16,6 +16,8 @@ const SHARE_WITHOUT_ODOMETER = 1 / 3;
 export class Street {
   readonly traffic = new Traffic();
   readonly lockedUnderRiders: string[] = [];
+  /** Towed, or ridden on after staff ended the trip. */
+  readonly everMisused = new Set<string>();
   private readonly faulty = new Set<Twin>();
   private readonly unlockListeners = new Map<string, () => void>();
   private onMap: Vehicle[] = [];
@@ -78,6 +80,7 @@ export class Street {
 
   /** It happens between this round and the next. */
   move(vehicleId: string, kind: Move['kind'], dice: Dice): Move {
+    if (kind === 'tow') this.everMisused.add(vehicleId);
     return this.traffic.order(this.twin(vehicleId), kind, dice);
   }
 

@@ -1,3 +1,4 @@
+import { ALARM_KINDS } from '@scooter/core';
 import type { City } from '@scooter/core/api';
 import type { Client } from '@scooter/sandbox/testing/client';
 import { NO_FAULTS, type StripeSimulator } from '@scooter/sandbox/stripe';
@@ -76,6 +77,7 @@ export class World implements Shop {
   async turn(): Promise<void> {
     await this.sandbox.standIns.fleet.settle();
     await this.check();
+    await this.clearAlarms();
     this.tally.add('rounds');
     this.street.repairSome(this.dice);
     this.changeStripesMood();
@@ -84,7 +86,7 @@ export class World implements Shop {
     this.street.showMap((await this.scenery.onlooker.call('GET /vehicles', { query })).items);
   }
 
-  /** Stops every fault, and expects the server to clear up with no help from riders or staff. */
+  /** Stops every fault, and expects the server to clear up with no help but with alarms. */
   async calmDown(): Promise<void> {
     const { platform, fleet } = this.sandbox.server;
     await this.check();
@@ -92,6 +94,7 @@ export class World implements Shop {
     this.street.stopNoise(this.vehicleIds);
     Object.assign(this.stripe.faults, NO_FAULTS);
     for (const minutes of CALM_ROUNDS) await this.pass(minutes);
+    await this.clearAlarms();
     await this.tripChecks.countDistances();
     checkDistances(this.tally);
     await auditAtRest(platform.db, this.stripe, this.promises);
@@ -132,6 +135,22 @@ export class World implements Shop {
     await auditHolds(db);
     await this.tripChecks.check(this.diaries.splice(0));
     if (this.tally.of('rounds') % ROUNDS_PER_LEDGER_CHECK === 0) await auditLedger(db);
+  }
+
+  /** Staff find each vehicle safe. */
+  private async clearAlarms(): Promise<void> {
+    const admin = await this.sandbox.admin();
+    for (const kind of ALARM_KINDS) {
+      const { items } = await admin.call('GET /ops/alerts', { query: { kind, limit: 100 } });
+      requireNone(
+        'no false alarm',
+        items.filter(({ vehicleId }) => !this.street.everMisused.has(vehicleId ?? '')),
+      );
+      for (const { id } of items) {
+        await admin.call('POST /ops/alerts/:id/resolve', { params: { id } });
+        this.tally.add('theft alarms');
+      }
+    }
   }
 
   /** Never under two minutes, by when the server knows that a silent vehicle's report is old. */

@@ -46,4 +46,6 @@ FROM purchases WHERE purchases.id = long_rentals.id AND long_rentals.status = 'c
 -- A vehicle's page lists its damage reports by this column.
 
 UPDATE damage_reports SET vehicle_id = trips.vehicle_id, user_id = trips.user_id
-FROM trips WHERE trips.id = damage_reports.trip_id AND damage_reports.vehicle_id IS NULL;
+FROM trips WHERE trips.id = damage_reports.trip_id AND damage_reports.vehicle_id IS NULL;--> statement-breakpoint
+
+UPDATE vehicles SET has_alarm = true WHERE id IN (SELECT vehicle_id FROM alerts WHERE kind = 'moved_while_locked' AND closed_at IS NULL);

@@ -7,7 +7,15 @@ export {
   type NewCity,
   type ZoneFile,
 } from './modules/cities';
-export { VEHICLE_TOPIC, type LiveVehicle, type Placement, type VehicleRow } from './modules/fleet';
+export {
+  droppedOff,
+  jobDone,
+  takenInHand,
+  VEHICLE_TOPIC,
+  type LiveVehicle,
+  type Placement,
+  type VehicleRow,
+} from './modules/fleet';
 export { lockRider, readContact, updateRider } from './modules/identity';
 export {
   allPacks,

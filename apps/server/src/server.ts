@@ -60,7 +60,7 @@ async function startModules(platform: Platform, vehicleTimeoutMs: (vehicleId: st
   const identity = await startIdentity(platform);
   const messaging = startMessaging(platform);
   const cities = await startCities(platform);
-  const fleet = await startFleet({ ...platform, cities, vehicleTimeoutMs });
+  const fleet = await startFleet({ ...platform, messaging, cities, vehicleTimeoutMs });
   const billing = startBilling({ ...platform, messaging, cities });
   startOffers({ ...platform, messaging, billing });
   startRides({ ...platform, messaging, cities, fleet, billing });

@@ -18,8 +18,10 @@ export type VehicleState = (typeof VEHICLE_STATES)[number];
 /** Why a vehicle is not on the riders' map, the weightiest first. */
 export const OFF_MAP_REASONS = [
   'retired',
+  'alarm',
   'in_trip',
   'reserved',
+  'in_hand',
   'maintenance',
   'duplicate_plate',
   'needs_check',
@@ -66,8 +68,19 @@ export const CURRENCIES = [
 ] as const;
 export type Currency = (typeof CURRENCIES)[number];
 
-export const STAFF_ROLES = ['agent', 'admin'] as const;
+export const STAFF_ROLES = ['crew', 'agent', 'admin'] as const;
 export type StaffRole = (typeof STAFF_ROLES)[number];
+
+/** Alerts that call whoever is on call, and keep a vehicle off the map until staff clear them. */
+export const ALARM_KINDS = [
+  'moved_while_locked',
+  'unlocked_without_trip',
+  'unplugged',
+  'crash',
+] as const;
+export type AlarmKind = (typeof ALARM_KINDS)[number];
+export const isAlarm = (kind: string): kind is AlarmKind =>
+  (ALARM_KINDS as readonly string[]).includes(kind);
 
 export const DAMAGE_PARTS = [
   'brakes',

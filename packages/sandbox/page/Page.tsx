@@ -5,6 +5,7 @@ import { Action } from './panel/controls';
 import { Faults } from './panel/Faults';
 import { Pushes } from './panel/Pushes';
 import { Steps } from './panel/Steps';
+import { Street } from './panel/Street';
 import { Time } from './panel/Time';
 import { useFollowCity, useRider } from './useRider';
 
@@ -33,6 +34,8 @@ export function Page(): ReactNode {
         <Time />
         <h2>Break something</h2>
         <Faults vehicleId={rider?.vehicle?.id} />
+        <h2>Run the fleet</h2>
+        <Street />
         <h2>Pushes sent</h2>
         <Pushes />
       </div>

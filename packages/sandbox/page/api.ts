@@ -18,8 +18,8 @@ export async function sandbox<Answer>(path: string, data?: object): Promise<Answ
   ).data;
 }
 
-export const newStaffToken = async (): Promise<string> =>
-  (await sandbox<{ token: string }>('staff', {})).token;
+export const newStaffToken = async (role?: 'crew'): Promise<string> =>
+  (await sandbox<{ token: string }>('staff', { role })).token;
 
 export function messageOf(error: Error): string {
   return (axios.isAxiosError<ErrorBody>(error) && error.response?.data.message) || error.message;

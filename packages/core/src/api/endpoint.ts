@@ -1,10 +1,11 @@
 import type { z } from 'zod';
 
 /**
- * Who may call an endpoint. An administrator may do all that an agent may. A `signed` endpoint
- * checks a proof of its own, such as a webhook signature or a trip's upload token.
+ * Who may call an endpoint. An administrator may do all that an agent may, and an agent all that
+ * the crew may. A `signed` endpoint checks a proof of its own, such as a webhook signature or a
+ * trip's upload token.
  */
-export type Access = 'public' | 'rider' | 'agent' | 'admin' | 'signed';
+export type Access = 'public' | 'rider' | 'crew' | 'agent' | 'admin' | 'signed';
 
 export interface Endpoint {
   access: Access;

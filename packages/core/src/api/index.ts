@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { accountEndpoints } from './endpoints/accounts';
 import { cityEndpoints } from './endpoints/cities';
+import { crewEndpoints } from './endpoints/crew';
 import type { PathParamName } from './endpoint';
 import { fleetEndpoints } from './endpoints/fleet';
 import { moneyEndpoints } from './endpoints/money';
@@ -13,6 +14,7 @@ export * from './schemas/accounts';
 export * from './schemas/boxes';
 export * from './schemas/cities';
 export * from './schemas/common';
+export * from './schemas/crew';
 export * from './endpoint';
 export * from './schemas/fleet';
 export * from './schemas/money';
@@ -27,6 +29,7 @@ export const endpoints = {
   ...accountEndpoints,
   ...cityEndpoints,
   ...fleetEndpoints,
+  ...crewEndpoints,
   ...rideEndpoints,
   ...moneyEndpoints,
   ...rentalEndpoints,

@@ -6,6 +6,7 @@ import { z } from 'zod';
 import type { Host, StandIn, StandInOptions } from '../stand-in';
 import { type Broker, startBroker } from './broker';
 import { type Adjustment, FAULTS, INVERSIONS, obeysAtOnce } from './condition';
+import { announceMove, playCrew } from './crew';
 import { Deliveries } from './deliveries';
 import { FleetMemory } from './memory';
 import { Simulator } from './simulator';
@@ -93,12 +94,17 @@ export class SandboxFleet implements StandIn {
       await deliveries.settle();
     });
 
-    host.route('POST /sandbox/vehicles/:id', adjustment, async ({ input, params }) => {
-      const twin = found(this.simulator.get(params.id ?? ''));
+    const change = async (twin: SimulatedVehicle, input: Adjustment): Promise<void> => {
       await deliveries.connected();
+      await announceMove(host.server, twin, input);
       this.showBerthBeforeCarrying(twin, input);
       this.simulator.adjust(twin, input);
       await deliveries.settle();
+    };
+    playCrew(host.server, this.simulator, change);
+    host.route('POST /sandbox/vehicles/:id', adjustment, async ({ input, params }) => {
+      const twin = found(this.simulator.get(params.id ?? ''));
+      await change(twin, input);
       return { id: twin.id, ...twin.condition };
     });
   }

@@ -12,15 +12,24 @@ const riderOptions = z.object({
     .nullish(),
 });
 
-/** Ready-made riders and an administrator, for tests and the demo page. */
+const staffOptions = z.object({ role: z.enum(['admin', 'crew']).default('admin') });
+
+/** Ready-made riders and staff, for tests and the demo page. */
 export function startPeople(): StandIn {
   return {
     attach(host) {
       const { server } = host;
       const { staff, signIns } = server.identity;
       host.route('POST /sandbox/riders', riderOptions, ({ input }) => createRider(server, input));
-      host.route('POST /sandbox/staff', z.object({}), async () => {
-        const { id } = await staff.createAdministrator('admin@lampo.example', 'Sandbox admin');
+      host.route('POST /sandbox/staff', staffOptions, async ({ input }) => {
+        const { id } =
+          input.role === 'admin'
+            ? await staff.createAdministrator('admin@lampo.example', 'Sandbox admin')
+            : await staff.reinstate({
+                email: 'crew@lampo.example',
+                name: 'Sandbox crew',
+                role: 'crew',
+              });
         // It never lapses, since skipping time would otherwise sign it out.
         return { token: await signIns.beginForStaff(id, null) };
       });

@@ -51,6 +51,20 @@ export const SETTING_GROUPS: Record<string, Setting[]> = {
       effect: 'Beyond it, the vehicle leaves the map.',
     },
   ],
+  'The crew’s list': [
+    {
+      key: 'crewBatteryPct',
+      label: 'Battery to swap',
+      unit: '%',
+      effect: 'Below it, the crew see the vehicle.',
+    },
+    {
+      key: 'idleDays',
+      label: 'Longest time unridden',
+      unit: 'days',
+      effect: 'Then the crew see the vehicle.',
+    },
+  ],
   'Faulty vehicles': [
     {
       key: 'faultMinutes',

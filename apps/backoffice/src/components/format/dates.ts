@@ -4,6 +4,7 @@ const DAY_MS = 86_400_000;
 
 const instantFormat = new Intl.DateTimeFormat(LOCALE, { dateStyle: 'medium', timeStyle: 'short' });
 const timeFormat = new Intl.DateTimeFormat(LOCALE, { timeStyle: 'medium' });
+const clockFormat = new Intl.DateTimeFormat(LOCALE, { timeStyle: 'short' });
 // A calendar date parses as midnight UTC, and must not slip a day in another zone.
 const dateFormat = new Intl.DateTimeFormat(LOCALE, { dateStyle: 'medium', timeZone: 'UTC' });
 const dayFormat = new Intl.DateTimeFormat(LOCALE, {
@@ -14,6 +15,7 @@ const dayFormat = new Intl.DateTimeFormat(LOCALE, {
 
 export const formatInstant = (iso: string): string => instantFormat.format(new Date(iso));
 export const formatTime = (iso: string): string => timeFormat.format(new Date(iso));
+export const formatClock = (iso: string): string => clockFormat.format(new Date(iso));
 export const formatDate = (date: string): string => dateFormat.format(new Date(date));
 export const formatDay = (date: string): string => dayFormat.format(new Date(date));
 

@@ -24,7 +24,11 @@ export const BOX_LABELS: Record<BoxProfile | 'mqtt', string> = {
   outputs: 'Teltonika, outputs',
 };
 
-export const ROLE_LABELS: Record<StaffRole, string> = { agent: 'Agent', admin: 'Administrator' };
+export const ROLE_LABELS: Record<StaffRole, string> = {
+  crew: 'Crew',
+  agent: 'Agent',
+  admin: 'Administrator',
+};
 
 export const LANGUAGE_LABELS: Record<Language, string> = {
   en: 'English',
@@ -70,6 +74,11 @@ export function bookingStatus({ status, isOverdue, cancelledAs }: StaffRental): 
   if (cancelledAs === 'no_show') return { label: 'No-show', tone: 'muted' };
   if (cancelledAs === 'unpaid') return { label: 'Not paid', tone: 'muted' };
   return BOOKING_STATUSES[isOverdue ? 'overdue' : status];
+}
+
+export function lockLabel(locked: boolean | null): string {
+  if (locked === null) return 'Unknown';
+  return locked ? 'Locked' : 'Unlocked';
 }
 
 export function riderStatus(rider: RiderSummary): Status {

@@ -5,7 +5,7 @@ import { useRef, type ReactNode } from 'react';
 import { useKey } from '../../hooks/useKey';
 import { KeyHint } from './KeyHint';
 
-const TYPING_PAUSE_MS = 250;
+export const TYPING_PAUSE_MS = 250;
 
 interface Props {
   label: string;

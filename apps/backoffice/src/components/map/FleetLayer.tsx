@@ -14,7 +14,7 @@ const LAYER_IDS = ['fleet-dots', 'fleet-pins'];
 /** Further out, vehicles are dots, which cost the same to draw however many overlap. */
 const PIN_ZOOM = 14;
 
-function fleetLayers(palette: Palette): LayerSpecification[] {
+function fleetLayers(palette: Palette, forThumbs: boolean): LayerSpecification[] {
   const colours = Object.fromEntries(
     VEHICLE_STATES.map((state) => [state, palette[VEHICLE_STATUSES[state].tone]]),
   );
@@ -24,6 +24,7 @@ function fleetLayers(palette: Palette): LayerSpecification[] {
       type: 'circle',
       source,
       maxzoom: PIN_ZOOM,
+      layout: { visibility: forThumbs ? 'none' : 'visible' },
       paint: {
         'circle-color': ['to-color', ['get', ['get', 'state'], ['literal', colours]]],
         'circle-radius': ['interpolate', ['linear'], ['zoom'], 9, 2, PIN_ZOOM, 6],
@@ -35,9 +36,10 @@ function fleetLayers(palette: Palette): LayerSpecification[] {
       id: 'fleet-pins',
       type: 'symbol',
       source,
-      minzoom: PIN_ZOOM,
+      minzoom: forThumbs ? 0 : PIN_ZOOM,
       layout: {
         'icon-image': ['get', 'pin'],
+        'icon-size': forThumbs ? 1.5 : 1,
         'icon-allow-overlap': true,
         'icon-ignore-placement': true,
       },
@@ -48,12 +50,14 @@ function fleetLayers(palette: Palette): LayerSpecification[] {
 interface Props {
   vehicles: MapVehicle[];
   onOpen?: (vehicleId: string) => void;
+  /** Large pins at every zoom, for a short list on a phone. */
+  forThumbs?: boolean;
 }
 
-export function FleetLayer({ vehicles, onOpen }: Props): null {
+export function FleetLayer({ vehicles, onOpen, forThumbs = false }: Props): null {
   const map = useMap();
   const palette = usePalette();
-  const layers = useMemo(() => fleetLayers(palette), [palette]);
+  const layers = useMemo(() => fleetLayers(palette, forThumbs), [palette, forThumbs]);
   const drawn = useRef<{ on?: GeoJSONSource; vehicles: MapVehicle[] }>({ vehicles: [] });
   useGeoJsonLayers(source, layers);
   useFeatureClicks(LAYER_IDS, onOpen);

@@ -3,6 +3,8 @@ export const paths = {
   queue: (name: string): string => `/queues/${name}`,
   vehicles: '/vehicles',
   vehicle: (id: string): string => `/vehicles/${id}`,
+  crew: '/crew',
+  crewVehicle: (id: string): string => `/crew/${id}`,
   riders: '/riders',
   rider: (id: string): string => `/riders/${id}`,
   trips: '/trips',

@@ -29,7 +29,8 @@ export const ALERT_KINDS: Record<AlertKind, { label: string; advice: string }> =
   },
   outside_area: {
     label: 'Outside the area',
-    advice: 'It stands too far outside the service area to be offered to riders. Bring it back.',
+    advice:
+      'It stands too far outside the service area to be offered to riders. Bring it back, or call its rider if it is still in a trip.',
   },
   no_fix: {
     label: 'No GPS fix',
@@ -49,7 +50,22 @@ export const ALERT_KINDS: Record<AlertKind, { label: string; advice: string }> =
   moved_while_locked: {
     label: 'Carried off',
     advice:
-      'It moved while locked in a pause, so the trip was ended. Find out whether it was towed or stolen.',
+      'It moved while locked. Any reservation or paused trip was ended. Follow its trail to find out whether it was towed or stolen.',
+  },
+  unlocked_without_trip: {
+    label: 'Unlocked with no trip',
+    advice:
+      'It was unlocked or ridden with no trip and no job. It is sent a lock once it has parked. Follow its trail, and send someone.',
+  },
+  unplugged: {
+    label: 'Unplugged',
+    advice:
+      'Its box has lost the vehicle’s power, and reports only while its own battery lasts. Send someone now.',
+  },
+  crash: {
+    label: 'Crash',
+    advice:
+      'It reported a crash. If it is in a trip, open that and call the rider now. Have it checked before it is ridden again.',
   },
   flat_battery: {
     label: 'Flat battery',

@@ -1,4 +1,4 @@
-import { NativeSelect, TextInput } from '@mantine/core';
+import { NativeSelect, TextInput, type NativeSelectProps } from '@mantine/core';
 import type { ReactNode } from 'react';
 import { useSubmitForm } from '../../hooks/useSubmitForm';
 import type { BodyOf, Submit } from '../../types/data';
@@ -7,6 +7,17 @@ import { FormDialog } from '../forms/FormDialog';
 import { isEmailAddress, isFilled } from '../forms/rules';
 
 type Values = BodyOf<'POST /ops/staff'>;
+
+export function RoleSelect(props: NativeSelectProps): ReactNode {
+  return (
+    <NativeSelect
+      label="Role"
+      description="Crew work on vehicles and see nothing of riders. Agents work the desk. Administrators also set prices, zones and terms, and manage staff."
+      data={optionsOf(ROLE_LABELS)}
+      {...props}
+    />
+  );
+}
 
 export function StaffDialog({ onSubmit }: { onSubmit: Submit<Values> }): ReactNode {
   const form = useSubmitForm<Values>({
@@ -23,12 +34,7 @@ export function StaffDialog({ onSubmit }: { onSubmit: Submit<Values> }): ReactNo
     >
       <TextInput label="Name" data-autofocus {...form.getInputProps('name')} />
       <TextInput type="email" label="Email" {...form.getInputProps('email')} />
-      <NativeSelect
-        label="Role"
-        description="Administrators also set prices, zones and terms, and manage staff."
-        data={optionsOf(ROLE_LABELS)}
-        {...form.getInputProps('role')}
-      />
+      <RoleSelect {...form.getInputProps('role')} />
     </FormDialog>
   );
 }

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useZones } from '../../hooks/api/useCityMap';
 import { Plate } from '../layout/Plate';
 import { Split } from '../layout/Split';
+import { TrailMap } from './TrailMap';
 import { VehicleFacts, VehicleMap, VehicleReadouts } from './VehicleSummary';
 
 export function VehicleOverview({
@@ -13,6 +14,7 @@ export function VehicleOverview({
   children?: ReactNode;
 }): ReactNode {
   const zones = useZones(vehicle.cityId);
+  const Whereabouts = vehicle.offMapReasons.includes('alarm') ? TrailMap : VehicleMap;
   const aside = (
     <>
       <Plate title="Now">
@@ -24,7 +26,7 @@ export function VehicleOverview({
   return (
     <Split aside={aside}>
       <VehicleReadouts vehicle={vehicle} />
-      <VehicleMap vehicle={vehicle} zones={zones.data} />
+      <Whereabouts vehicle={vehicle} zones={zones.data} />
     </Split>
   );
 }

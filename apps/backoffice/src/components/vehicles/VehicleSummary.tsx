@@ -4,18 +4,13 @@ import { BatteryGauge } from '../data/BatteryGauge';
 import { Facts, Readouts } from '../data/Facts';
 import { StatusTag } from '../data/StatusTag';
 import { formatInstant } from '../format/dates';
-import { VEHICLE_TYPE_LABELS } from '../format/labels';
+import { lockLabel, VEHICLE_TYPE_LABELS } from '../format/labels';
 import { formatNumber } from '../format/numbers';
 import { FleetLayer } from '../map/FleetLayer';
 import { frameOf, toPosition } from '../map/geometry';
 import { MapView } from '../map/MapView';
 import { ZoneLayer } from '../map/ZoneLayer';
 import { vehicleStatus } from './offMap';
-
-function lockLabel(locked: boolean | null): string {
-  if (locked === null) return 'Unknown';
-  return locked ? 'Locked' : 'Unlocked';
-}
 
 export function VehicleReadouts({ vehicle }: { vehicle: FleetVehicle }): ReactNode {
   return (

@@ -1,6 +1,7 @@
-import type { VehicleState } from '@scooter/core';
+import type { AlarmKind, VehicleState } from '@scooter/core';
 import type { VehicleEvent } from '../../types/fleet';
 import { sentence } from '../format/labels';
+import { ALERT_KINDS } from '../queue/alertKinds';
 import { TRIP_STEP_LABELS } from '../trips/TripTimeline';
 
 type Names = Record<string, string | undefined>;
@@ -59,6 +60,14 @@ const EVENTS: Record<string, Wording | undefined> = {
   'vehicle.released': 'Released for service',
   'vehicle.taken_in_hand': 'Taken in hand for work',
   'vehicle.handed_back': 'Handed back after work',
+  'vehicle.picked_up': 'Picked up',
+  'vehicle.dropped_off': 'Dropped off',
+  'vehicle.job_done': ({ repaired, note }) =>
+    ['Job done', ...(repaired as string[]).map((part) => `${sentence(part)} repaired`), note]
+      .filter((words) => typeof words === 'string')
+      .join('. '),
+  'vehicle.alarm': ({ alarm }) => `Alarm: ${ALERT_KINDS[alarm as AlarmKind].label.toLowerCase()}`,
+  'vehicle.alarm_cleared': 'Its alarms were cleared',
   'vehicle.edited': ({ changes }, cities) =>
     Object.entries(changes as Record<string, Change>)
       .map(([field, change]) => describeChange(field, change, cities))

@@ -9,8 +9,18 @@ export const OFF_MAP_TEXTS: Record<OffMapReason, Status & { advice: string }> = 
     tone: 'muted',
     advice: 'It has left the fleet. Its trips and history are kept.',
   },
+  alarm: {
+    label: 'Alarm',
+    tone: 'danger',
+    advice: 'It may be stolen or damaged. Close its alarms under Alerts once it is safe.',
+  },
   in_trip: { ...VEHICLE_STATUSES.in_trip, advice: 'A rider has it until their trip ends.' },
   reserved: { ...VEHICLE_STATUSES.reserved, advice: 'A rider is on their way to it.' },
+  in_hand: {
+    label: 'Being worked on',
+    tone: 'warning',
+    advice: 'It returns when the crew are done, or by itself if they forget.',
+  },
   maintenance: {
     ...VEHICLE_STATUSES.maintenance,
     advice: 'It is out of service until staff release it.',

@@ -8,7 +8,7 @@ export const RECORDS = 'records';
 
 type Options<Data> = Pick<
   UseQueryOptions<Data>,
-  'refetchInterval' | 'refetchOnWindowFocus' | 'staleTime' | 'structuralSharing'
+  'refetchInterval' | 'refetchOnWindowFocus' | 'staleTime' | 'structuralSharing' | 'placeholderData'
 >;
 
 export function useApiQuery<K extends EndpointKey>(

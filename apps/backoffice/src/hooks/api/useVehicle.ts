@@ -1,4 +1,4 @@
-import type { FleetVehicle } from '@scooter/core/api';
+import type { FleetVehicle, ResponseOf } from '@scooter/core/api';
 import type { Loadable } from '../../types/data';
 import { useApiQuery } from './useApiQuery';
 
@@ -6,4 +6,12 @@ const POLL_MS = 5000;
 
 export function useVehicle(id: string): Loadable<FleetVehicle> {
   return useApiQuery('GET /ops/vehicles/:id', { params: { id } }, { refetchInterval: POLL_MS });
+}
+
+export function useTrail(id: string): Loadable<ResponseOf<'GET /ops/vehicles/:id/trail'>> {
+  return useApiQuery(
+    'GET /ops/vehicles/:id/trail',
+    { params: { id } },
+    { refetchInterval: POLL_MS },
+  );
 }

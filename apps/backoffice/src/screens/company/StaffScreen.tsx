@@ -6,6 +6,7 @@ import { ROLE_LABELS } from '../../components/format/labels';
 import { ActionButton, DialogButton } from '../../components/forms/buttons';
 import { ConfirmDialog } from '../../components/forms/ConfirmDialog';
 import { ListPage } from '../../components/layout/ListPage';
+import { AccessDialog } from '../../components/staff/AccessDialog';
 import { StaffDialog } from '../../components/staff/StaffDialog';
 import { useApiAction } from '../../hooks/api/useApiAction';
 import { useApiList } from '../../hooks/api/useApiList';
@@ -14,10 +15,8 @@ import { useWorkspace } from '../../hooks/useContexts';
 function Actions({ member }: { member: StaffMember }): ReactNode {
   const params = { id: member.id };
   const change = useApiAction('PATCH /ops/staff/:id', 'Access changed');
-  const role = member.role === 'admin' ? 'agent' : 'admin';
-  const roleName = ROLE_LABELS[role].toLowerCase();
+  const isMe = useWorkspace().me.id === member.id;
 
-  if (useWorkspace().me.id === member.id) return 'This is you';
   if (!member.active)
     return (
       <ActionButton
@@ -28,15 +27,10 @@ function Actions({ member }: { member: StaffMember }): ReactNode {
     );
   return (
     <>
-      <DialogButton label={`Make ${roleName}`} compact>
-        <ConfirmDialog
-          title={`Make ${member.name} an ${roleName}?`}
-          effect="Only administrators set prices, zones and terms, and manage staff."
-          submitLabel="Change role"
-          onConfirm={() => change({ params, body: { role } })}
-        />
+      <DialogButton label="Edit" compact>
+        <AccessDialog member={member} isMe={isMe} onSubmit={(body) => change({ params, body })} />
       </DialogButton>
-      <DialogButton label="End access" compact>
+      <DialogButton label="End access" compact disabled={isMe}>
         <ConfirmDialog
           title={`End access for ${member.name}?`}
           effect="They are signed out at once. What they did stays in the audit log."
@@ -53,6 +47,11 @@ const columns: Column<StaffMember>[] = [
   { header: 'Name', cell: ({ name }) => <b>{name}</b> },
   { header: 'Email', cell: ({ email }) => email },
   { header: 'Role', cell: ({ role }) => ROLE_LABELS[role] },
+  {
+    header: 'On call',
+    cell: ({ isOnCall, active, phone }) =>
+      isOnCall && active && (phone ? `Email, and text to ${phone}` : 'Email'),
+  },
   {
     header: 'Access',
     cell: ({ active }) =>

@@ -1,22 +1,18 @@
-import { ActionIcon, Group, Text } from '@mantine/core';
-import { LogOut } from 'lucide-react';
+import { Group, Text } from '@mantine/core';
 import type { ReactNode } from 'react';
-import { Outlet, ScrollRestoration } from 'react-router';
+import { Navigate, Outlet, ScrollRestoration } from 'react-router';
 import { Loaded } from '../../components/data/Loaded';
 import { ROLE_LABELS } from '../../components/format/labels';
 import { Shell } from '../../components/layout/Shell';
 import { Menu } from '../../components/navigation/Menu';
+import { paths } from '../../components/navigation/paths';
+import { SignOutButton } from '../../components/staff/SignOutButton';
 import { WorkspaceContext } from '../../contexts/WorkspaceContext';
 import { useWorkspaceQuery } from '../../hooks/api/useWorkspaceQuery';
-import { useSession, useWorkspace } from '../../hooks/useContexts';
-import { useTask } from '../../hooks/useTask';
+import { useWorkspace } from '../../hooks/useContexts';
 
 function Account(): ReactNode {
   const { me } = useWorkspace();
-  const { api, forgetToken } = useSession();
-  const task = useTask();
-  // The desk is signed out even if the server cannot be told.
-  const signOut = (): Promise<unknown> => api.call('POST /ops/auth/sign-out').finally(forgetToken);
   return (
     <Group justify="space-between" wrap="nowrap" gap="xs">
       <div style={{ minWidth: 0 }}>
@@ -27,18 +23,18 @@ function Account(): ReactNode {
           {ROLE_LABELS[me.role]}
         </Text>
       </div>
-      <ActionIcon
-        variant="default"
-        size="lg"
-        className="cut-button"
-        aria-label="Sign out"
-        title="Sign out"
-        loading={task.isRunning}
-        onClick={() => void task.run(signOut)}
-      >
-        <LogOut size={16} />
-      </ActionIcon>
+      <SignOutButton />
     </Group>
+  );
+}
+
+/** The frame of every screen but the crew's, which are all that the crew get. */
+export function DeskFrame(): ReactNode {
+  if (useWorkspace().me.role === 'crew') return <Navigate to={paths.crew} replace />;
+  return (
+    <Shell menu={<Menu />} account={<Account />}>
+      <Outlet />
+    </Shell>
   );
 }
 
@@ -47,9 +43,7 @@ export function WorkspaceScreen(): ReactNode {
     <Loaded query={useWorkspaceQuery()}>
       {(workspace) => (
         <WorkspaceContext value={workspace}>
-          <Shell menu={<Menu />} account={<Account />}>
-            <Outlet />
-          </Shell>
+          <Outlet />
           <ScrollRestoration />
         </WorkspaceContext>
       )}

@@ -3,6 +3,7 @@ import { createBrowserRouter, type RouteObject } from 'react-router';
 import { RouterProvider } from 'react-router/dom';
 import { Loading } from '../../components/data/Loaded';
 import { paths } from '../../components/navigation/paths';
+import { DeskFrame } from '../frame/WorkspaceScreen';
 import { CrashScreen } from '../problems/CrashScreen';
 import { NotFoundScreen } from '../problems/NotFoundScreen';
 import { AdminGate } from './AdminGate';
@@ -50,12 +51,24 @@ const screens: RouteObject[] = [
   { path: '*', Component: NotFoundScreen },
 ];
 
+const crewScreens: RouteObject = {
+  ...screen(paths.crew, () => import('../crew/CrewFrame')),
+  index: false,
+  children: [
+    screen('', () => import('../crew/CrewWorkScreen')),
+    screen(paths.crewVehicle(':id'), () => import('../crew/CrewVehicleScreen')),
+  ],
+};
+
 const router = createBrowserRouter(
   [
     {
       Component: SessionGate,
       ErrorBoundary: CrashScreen,
-      children: [{ ErrorBoundary: CrashScreen, children: screens }],
+      children: [
+        crewScreens,
+        { Component: DeskFrame, children: [{ ErrorBoundary: CrashScreen, children: screens }] },
+      ],
     },
   ],
   { basename: import.meta.env.BASE_URL },

@@ -1,4 +1,5 @@
 import { Text } from '@mantine/core';
+import { isAlarm } from '@scooter/core';
 import type { ReactNode } from 'react';
 import { Notice } from '../../components/data/Notice';
 import { formatInstant } from '../../components/format/dates';
@@ -41,8 +42,11 @@ export default function AlertsScreen(): ReactNode {
         const { label, advice } = ALERT_KINDS[alert.kind];
         const close = (): Promise<unknown> => resolve({ params: { id: alert.id } });
         const notice = (
-          <Notice tone="warning" title={label}>
+          <Notice tone={isAlarm(alert.kind) ? 'danger' : 'warning'} title={label}>
             <Text>{advice}</Text>
+            {isAlarm(alert.kind) && (
+              <Text>Riders see it again once all its alarms are closed.</Text>
+            )}
           </Notice>
         );
         const { vehicleId, plate, tripId } = alert;

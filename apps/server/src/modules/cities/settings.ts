@@ -6,6 +6,8 @@ export const DEFAULT_SETTINGS: CitySettings = {
   maxPauseMinutes: 6 * 60,
   silentMinutes: 30,
   minBatteryPct: 10,
+  crewBatteryPct: 20,
+  idleDays: 3,
   unusedReservationsPerHour: 3,
   faultMinutes: 3,
   faultDistanceM: 100,

@@ -69,7 +69,8 @@ describe('a command', () => {
 describe('a vehicle that nobody rides', () => {
   it('is locked when it turns out to be unlocked, but not at a red light', async () => {
     const { id } = await openFleetOfOne(sandbox);
-    await sandbox.setVehicle(id, { locked: false, speedKmh: 15 });
+    await sandbox.setVehicle(id, { speedKmh: 15 });
+    await fleet.command(id, 'unlock', { by: 'server' });
     expect([isLocked(id), fleet.isRentable(id)]).toEqual([false, false]);
     await sandbox.setVehicle(id, { speedKmh: 0 });
     await sandbox.advance(179);

@@ -15,6 +15,7 @@ import type { Registry } from './registry/registry';
 import { Intake } from './reports/intake';
 import { AWAITING_LOCK, changeState, type StateChange } from './states';
 import { vehicles } from './tables';
+import { Alarms } from './theft/alarms';
 import type {
   AnswerListener,
   CommandOutcome,
@@ -28,6 +29,7 @@ import { Uptime, UPTIME_RECORDS, type Outage } from './uptime';
 export class Fleet {
   readonly importer: Importer;
   readonly handling: Handling;
+  readonly alarms: Alarms;
   /** Raises and closes the alerts about vehicles' own condition now. It never rejects. */
   readonly checkConditions: () => Promise<unknown>;
   private readonly uptimes: Map<Channel, Uptime>;
@@ -41,6 +43,7 @@ export class Fleet {
   ) {
     this.importer = new Importer(needs);
     this.handling = new Handling(needs, registry);
+    this.alarms = new Alarms(needs, registry);
     this.uptimes = new Map(
       (['broker', 'boxes'] as const).map((name) => [
         channels[name],

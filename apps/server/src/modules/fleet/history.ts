@@ -1,10 +1,11 @@
-import type { VehicleState } from '@scooter/core';
+import type { AlarmKind, DamagePart, VehicleState } from '@scooter/core';
 import type { CitySettings } from '@scooter/core/api';
 import type { Action, ALARMS } from '../../gateways/vehicles';
 import { addMs, DAY_MS, defineEvent, type EventSubject } from '../../platform';
 import { DEFAULT_SETTINGS } from '../cities';
 import type { FleetNeeds } from '.';
 import type { Changes } from './life/changes';
+import { pruneTrails } from './theft/trail';
 import type { CommandOutcome, LiveVehicle } from './types';
 
 /** Who did something to a vehicle, and on whose ride. */
@@ -13,7 +14,11 @@ export type Cause = Required<Pick<EventSubject, 'by'>> &
 
 export const BY_SERVER: Cause = { by: 'server' };
 
-export const stateChanged = defineEvent<{ from: VehicleState; to: VehicleState }>('vehicle.state');
+export const stateChanged = defineEvent<{
+  from: VehicleState;
+  to: VehicleState;
+  isHandBack?: true;
+}>('vehicle.state');
 export const commandSent = defineEvent<{ action: Action }>('vehicle.command');
 export const commandFailed = defineEvent<{ action: Action; outcome: CommandOutcome }>(
   'vehicle.command_failed',
@@ -37,15 +42,26 @@ export const vehicleRetired = defineEvent<{
   plate: string;
   imei: string | null;
 }>('vehicle.retired');
+export const pickedUp = defineEvent('vehicle.picked_up');
+export const droppedOff = defineEvent<{ vehicleId: string }>('vehicle.dropped_off');
+export const jobDone = defineEvent<{ vehicleId: string; note?: string; repaired: DamagePart[] }>(
+  'vehicle.job_done',
+);
+
+export const alarmRaised = defineEvent<{ vehicleId: string; alarm: AlarmKind }>('vehicle.alarm');
+export const alarmCleared = defineEvent('vehicle.alarm_cleared');
 
 /** Which vehicle an event is about, and where it is. */
 export function whereabouts({ id, cityId, lat, lng }: LiveVehicle): EventSubject {
   return { vehicleId: id, cityId, lat, lng };
 }
 
-export async function pruneEvents({ cities, events, clock }: FleetNeeds): Promise<boolean> {
-  const prune = (cityId: string | null, { historyDays }: CitySettings): Promise<boolean> =>
-    events.prune(cityId, addMs(clock.now(), -historyDays * DAY_MS));
+export async function pruneEvents({ db, cities, events, clock }: FleetNeeds): Promise<boolean> {
+  async function prune(cityId: string | null, { historyDays }: CitySettings): Promise<boolean> {
+    const before = addMs(clock.now(), -historyDays * DAY_MS);
+    if (cityId) await pruneTrails(db, cityId, before);
+    return events.prune(cityId, before);
+  }
   let hasMore = await prune(null, DEFAULT_SETTINGS);
   for (const { id, settings } of cities.all()) hasMore = (await prune(id, settings)) || hasMore;
   return hasMore;

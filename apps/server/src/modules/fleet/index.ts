@@ -1,8 +1,9 @@
 import { Gauge } from 'prom-client';
 import { Channels } from '../../gateways/vehicles';
-import { HOUR_MS, type Platform } from '../../platform';
+import { HOUR_MS, SECOND_MS, type Platform } from '../../platform';
 import type { Cities } from '../cities';
-import { addAlertRoutes } from './alerts/alerts';
+import type { Messaging } from '../messaging';
+import { addAlertRoutes } from './alerts/routes';
 import { BoxDirectory } from './boxes/directory';
 import { addProfileRoutes } from './boxes/profile-routes';
 import { Fleet } from './fleet';
@@ -15,10 +16,23 @@ import { addMapRoutes } from './map/routes';
 import { followDatabase } from './registry/loader';
 import { Registry } from './registry/registry';
 import { addStaffVehicleRoutes } from './staff-routes';
+import { callOnCall } from './theft/calls';
+import { TheftWatch } from './theft/watch';
 
 export { closeAlert, raiseAlert, type TripAlert } from './alerts/alerts';
+export { addCrewRoutes } from './crew/routes';
+export type { DamageDesk } from './crew/work';
 export { Fleet } from './fleet';
-export { BY_SERVER, vehicleWithdrawn, whereabouts, type Cause } from './history';
+export {
+  alarmRaised,
+  BY_SERVER,
+  droppedOff,
+  jobDone,
+  takenInHand,
+  vehicleWithdrawn,
+  whereabouts,
+  type Cause,
+} from './history';
 export { DEFAULT_FULL_RANGE_KM } from './imports/import-batch';
 export { VEHICLE_TOPIC } from './registry/loader';
 export { placesReportedLate } from './reports/past-reports';
@@ -28,11 +42,12 @@ export type { Outage } from './uptime';
 export { describeVehicle } from './vehicle';
 
 export interface FleetNeeds extends Platform {
+  messaging: Messaging;
   cities: Cities;
   vehicleTimeoutMs: (vehicleId: string) => number;
 }
 
-/** Vehicles, their reports, commands and history, the map, alerts and fleet files. */
+/** Vehicles, their reports, commands and history, the map, alerts, the crew's work and fleet files. */
 export async function startFleet(needs: FleetNeeds): Promise<Fleet> {
   const registry = new Registry(needs.cities, needs.clock);
   const directory = new BoxDirectory(needs, registry);
@@ -45,8 +60,11 @@ export async function startFleet(needs: FleetNeeds): Promise<Fleet> {
   addEditingRoutes(needs, fleet);
   addCredentialRoutes(needs, fleet, channels.broker);
   followIdleness(needs);
-  addAlertRoutes(needs);
+  addAlertRoutes(needs, fleet);
+  const watch = new TheftWatch(needs, fleet.alarms);
+  fleet.onReport((vehicle, message) => watch.takeReport(vehicle, message));
 
+  needs.jobs.sweep('call whoever is on call', SECOND_MS, () => callOnCall(needs));
   needs.jobs.sweep('prune events', HOUR_MS, () => pruneEvents(needs));
   await followDatabase(needs, registry);
   await directory.start();

@@ -1,15 +1,28 @@
 import { OFF_MAP_REASONS, type OffMapReason } from '@scooter/core';
+import { MINUTE_MS } from '../../platform';
 import { AWAITING_LOCK } from './states';
 import type { LiveVehicle, MapRules } from './types';
 import { isLost, isLowOnBattery, isSilent } from './vehicle';
 
 type Obstacle = (vehicle: LiveVehicle, rules: MapRules, nowMs: number) => boolean;
 
+/** A few reports of a locked vehicle. */
+const SETTLING_MS = 5 * MINUTE_MS;
+
+/** The crew have just left it, and its fixes have yet to agree on where. */
+function isSettling({ handledUntil, report }: LiveVehicle, nowMs: number): boolean {
+  if (!handledUntil || !report || nowMs >= handledUntil.getTime() + SETTLING_MS) return false;
+  return report.track.locatedAt !== report.track.at;
+}
+
 const OBSTACLES: Record<OffMapReason, Obstacle> = {
   retired: ({ retiredAt }) => retiredAt !== null,
+  alarm: ({ hasAlarm }) => hasAlarm,
   in_trip: ({ state }) => state === 'in_trip',
   reserved: ({ state }) => state === 'reserved',
-  maintenance: ({ state }) => state === 'maintenance',
+  in_hand: ({ handledBy }) => handledBy !== null,
+  maintenance: ({ state, handledBy, isWithdrawn }) =>
+    state === 'maintenance' && (isWithdrawn || !handledBy),
   duplicate_plate: ({ isDuplicate }) => isDuplicate,
   needs_check: ({ needsCheck }) => needsCheck,
   awaiting_lock: ({ state }) => state === AWAITING_LOCK,
@@ -19,7 +32,7 @@ const OBSTACLES: Record<OffMapReason, Obstacle> = {
   silent: (vehicle, rules, nowMs) => vehicle.report !== null && isSilent(vehicle, rules, nowMs),
   unlocked: ({ state, report }) => state === 'available' && report?.locked === false,
   outside_area: ({ isOutsideArea, report }) => report !== null && isOutsideArea,
-  no_fix: isLost,
+  no_fix: (vehicle, _rules, nowMs) => isLost(vehicle) || isSettling(vehicle, nowMs),
   no_tariff: ({ type }, { tariffs }) => tariffs[type] === undefined,
 };
 const ALL_OBSTACLES = Object.values(OBSTACLES);

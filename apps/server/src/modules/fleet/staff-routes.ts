@@ -1,33 +1,16 @@
-import type { Action } from '../../gateways/vehicles';
-import { refuse, staffRefusal, withJsonArray, type Refusal } from '../../platform';
+import { withJsonArray } from '../../platform';
 import type { FleetNeeds } from '.';
 import { staffNames } from '../identity';
-import { lockVehicle } from './crew/handling';
 import type { Fleet } from './fleet';
 import { requireUnheld, vehicleHeld } from './life/guards';
+import { commandForStaff } from './staff-commands';
 import { describeForStaff, searchVehicles, staffStateOf } from './staff-view';
-
-export const brokerDown = (): Refusal =>
-  staffRefusal(
-    503,
-    'broker_unavailable',
-    'The MQTT broker did not do this. Check it and the server’s log, then try again',
-  );
+import { lockVehicle } from './stored';
 
 export function addStaffVehicleRoutes(
   { http, db, changes, cities, events, clock }: FleetNeeds,
   fleet: Fleet,
 ): void {
-  async function command(id: string, action: Action, staffId: string): Promise<void> {
-    const outcome = await fleet.command(id, action, { by: 'staff', staffId });
-    if (outcome === 'moving')
-      throw staffRefusal(409, 'vehicle_moving', 'The vehicle is moving, so it will not lock');
-    if (outcome === 'broker_down') throw brokerDown();
-    if (outcome === 'unsupported')
-      throw staffRefusal(409, 'unsupported_command', 'This vehicle’s profile has no such command');
-    if (outcome === 'no_answer') throw refuse.vehicle_no_response();
-  }
-
   http.route('GET /ops/vehicles', async ({ query }) => {
     await changes.fresh();
     if (query.cityId) cities.require(query.cityId);
@@ -73,12 +56,12 @@ export function addStaffVehicleRoutes(
     await changes.catchUp();
     // The meter would go on running for a rider who could no longer ride.
     if (fleet.require(id).state === 'in_trip') throw vehicleHeld();
-    await command(id, 'lock', staffId);
+    await commandForStaff(fleet, id, 'lock', staffId);
     await fleet.idle();
     return describeForStaff(fleet, fleet.require(id));
   });
 
   http.route('POST /ops/vehicles/:id/horn', ({ params, staffId }) =>
-    command(params.id, 'horn', staffId),
+    commandForStaff(fleet, params.id, 'horn', staffId),
   );
 }

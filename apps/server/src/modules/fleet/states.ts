@@ -15,6 +15,8 @@ export const OFF_THE_MAP = 'offline' satisfies VehicleState;
 export interface StateChange {
   from: VehicleState | readonly VehicleState[];
   to: VehicleState;
+  /** It only leaves the hands of staff, and may have been in service all along. */
+  isHandBack?: true;
 }
 
 const updateState = prepared('change_vehicle_state', (db) => {
@@ -22,7 +24,7 @@ const updateState = prepared('change_vehicle_state', (db) => {
   const to = sql`${sql.placeholder('to')}::text`;
   const isKeptOut = sql`(${vehicles.isWithdrawn} or ${vehicles.handledBy} is not null)`;
   // The caller's memory may lag an edit on another process, and would quote the old city's tariff.
-  const isAsOffered = sql`not ${vehicles.needsCheck} and not ${vehicles.isDuplicate} and ${vehicles.cityId} = ${sql.placeholder('cityId')}`;
+  const isAsOffered = sql`not ${vehicles.hasAlarm} and not ${vehicles.needsCheck} and not ${vehicles.isDuplicate} and ${vehicles.cityId} = ${sql.placeholder('cityId')}`;
   const before = db
     .select({ id, state })
     .from(vehicles)
@@ -53,14 +55,14 @@ const updateState = prepared('change_vehicle_state', (db) => {
 export async function changeState(
   tx: Tx,
   vehicle: LiveVehicle,
-  { from, to }: StateChange,
+  { from, to, isHandBack }: StateChange,
   cause: Cause,
 ): Promise<boolean> {
   const { id, cityId } = vehicle;
   const [changed] = await updateState(tx).execute({ id, cityId, from: [from].flat(), to });
   if (!changed) return false;
   if (changed.from !== changed.to)
-    tx.record(stateChanged, { ...whereabouts(vehicle), ...cause, ...changed });
+    tx.record(stateChanged, { ...whereabouts(vehicle), ...cause, ...changed, isHandBack });
   return true;
 }
 

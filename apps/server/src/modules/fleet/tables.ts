@@ -54,6 +54,9 @@ export const vehicles = pgTable(
     handledUntil: instantColumn(),
     /** While it is in hand, the server leaves it unlocked until then. */
     unlockedUntil: instantColumn(),
+    isPickedUp: boolean().notNull().default(false),
+    /** It has an open alert of one of the `ALARM_KINDS`. */
+    hasAlarm: boolean().notNull().default(false),
     fullRangeKm: doublePrecision().notNull(),
     placedLat: doublePrecision().notNull(),
     placedLng: doublePrecision().notNull(),
@@ -130,6 +133,9 @@ export const alerts = pgTable(
     closedAt: instantColumn(),
     /** When its cause ended. Until then it is not raised again, even if staff closed it. */
     curedAt: instantColumn(),
+    /** When whoever is on call is due to be told, until they have been. */
+    callAt: instantColumn(),
+    calledAt: instantColumn(),
   },
   (table) => [
     uniqueIndex('alerts_once_per_trip')
@@ -141,6 +147,12 @@ export const alerts = pgTable(
     uniqueIndex('alerts_once_per_condition')
       .on(table.kind, table.vehicleId)
       .where(sql`${table.tripId} is null and ${table.curedAt} is null`),
+    index('alerts_to_call')
+      .on(table.callAt)
+      .where(sql`${table.callAt} is not null and ${table.closedAt} is null`),
+    index('alerts_called')
+      .on(table.calledAt)
+      .where(sql`${table.calledAt} is not null`),
     index('alerts_open')
       .on(table.id)
       .where(sql`${table.closedAt} is null`),
@@ -148,6 +160,20 @@ export const alerts = pgTable(
       .on(table.kind, table.id)
       .where(sql`${table.closedAt} is null`),
   ],
+);
+
+/** Where a vehicle went during its latest alarm. */
+export const trailPoints = pgTable(
+  'trail_points',
+  {
+    id: idColumn(),
+    vehicleId: uuid().notNull(),
+    cityId: uuid().notNull(),
+    lat: doublePrecision().notNull(),
+    lng: doublePrecision().notNull(),
+    at: instantColumn().notNull(),
+  },
+  (table) => [index().on(table.vehicleId, table.id), index().on(table.cityId, table.at)],
 );
 
 /** One row for each channel to vehicles, which every process renews. A gap in it is an outage. */

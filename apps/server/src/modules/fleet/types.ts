@@ -63,6 +63,11 @@ export interface LiveVehicle {
   readonly handledBy: string | null;
   /** Set once they have unlocked it: after this, it is locked again. */
   readonly unlockedUntil: Date | null;
+  readonly handledUntil: Date | null;
+  readonly isPickedUp: boolean;
+  readonly hasAlarm: boolean;
+  /** It stands where an import or the crew said that it would. */
+  readonly isWherePlaced: boolean;
   readonly fullRangeKm: number;
   /** From the last report, or from the import until there is one. */
   readonly lat: number;

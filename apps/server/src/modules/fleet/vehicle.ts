@@ -1,4 +1,10 @@
-import type { BoxProfile, VehicleState, VehicleType } from '@scooter/core';
+import {
+  BEYOND_DRIFT_M,
+  distanceM,
+  type BoxProfile,
+  type VehicleState,
+  type VehicleType,
+} from '@scooter/core';
 import type { LatLng, Vehicle } from '@scooter/core/api';
 import type { Timing } from '../../gateways/vehicles';
 import { MINUTE_MS } from '../../platform';
@@ -85,6 +91,18 @@ export class TrackedVehicle implements LiveVehicle, Linked<TrackedVehicle> {
   get unlockedUntil(): Date | null {
     return this.stored.unlockedUntil;
   }
+  get handledUntil(): Date | null {
+    return this.stored.handledUntil;
+  }
+  get isPickedUp(): boolean {
+    return this.stored.isPickedUp;
+  }
+  get hasAlarm(): boolean {
+    return this.stored.hasAlarm;
+  }
+  get isWherePlaced(): boolean {
+    return isWherePlaced(this.stored, this);
+  }
 
   get fullRangeKm(): number {
     return this.stored.fullRangeKm;
@@ -120,6 +138,9 @@ export class TrackedVehicle implements LiveVehicle, Linked<TrackedVehicle> {
       .isNearService(this, rules.settings.maxOutsideAreaM);
   }
 }
+
+export const isWherePlaced = ({ placedLat, placedLng }: StoredVehicle, place: LatLng): boolean =>
+  distanceM({ lat: placedLat, lng: placedLng }, place) <= BEYOND_DRIFT_M;
 
 const silentFromMs = (report: Report, rules: MapRules): number =>
   report.reportedAtMs + rules.settings.silentMinutes * MINUTE_MS;

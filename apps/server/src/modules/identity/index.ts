@@ -25,6 +25,7 @@ export { describeRider, updateRider } from './riders/profile';
 export { riderReferred } from './riders/referrer';
 export { contactChanged } from './sign-in/contact-change';
 export { staffNames } from './staff/names';
+export { onCallContacts } from './staff/on-call';
 export { users, type Rider } from './tables';
 
 export interface Identity {

@@ -69,6 +69,9 @@ export const staffMembers = pgTable('staff_members', {
   name: text().notNull(),
   role: text().$type<StaffRole>().notNull(),
   active: boolean().notNull().default(true),
+  isOnCall: boolean().notNull().default(false),
+  /** For alarms by text. */
+  phone: text(),
   createdAt: instantColumn().notNull(),
 });
 

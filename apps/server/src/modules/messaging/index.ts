@@ -1,20 +1,23 @@
-import { createMessenger } from '../../gateways/messenger';
+import { createMessenger, type Message } from '../../gateways/messenger';
 import { createPush } from '../../gateways/push';
 import { MINUTE_MS, SECOND_MS, type NoticeText, type Platform, type Tx } from '../../platform';
 import { addAccountNotices } from './account-notices';
 import { sendBroadcastPage } from './broadcasts';
 import { sendMessages, sendPushes, stageNotice, type Notice } from './notices';
+import { sendStaffNotices, stageForOnCall } from './on-call';
 import { addPushTokenRoute, messagingData } from './push-tokens';
 import { checkReceipts } from './pushes';
 import { broadcasts } from './tables';
 
 export type { Notice } from './notices';
 
-/** Both stage their work in `tx`, so nothing goes out unless it commits. */
+/** All stage their work in `tx`, so nothing goes out unless it commits. */
 export interface Messaging {
   send(tx: Tx, userId: string, notice: Notice): Promise<void>;
   /** An offer, pushed to every rider who has agreed to them. */
   broadcast(tx: Tx, text: NoticeText): Promise<void>;
+  /** An email, and a text where they have a phone, to each member of staff who is on call. */
+  tellOnCall(tx: Tx, message: Message): Promise<void>;
 }
 
 /** Email, SMS and push. */
@@ -27,6 +30,7 @@ export function startMessaging(platform: Platform): Messaging {
 
   platform.onClose(() => push.close());
   jobs.sweep('send messages', SECOND_MS, () => sendMessages(platform, messenger));
+  jobs.sweep('send staff notices', SECOND_MS, () => sendStaffNotices(platform, messenger));
   jobs.sweep('send pushes', SECOND_MS, () => sendPushes(platform, push));
   jobs.sweep('send broadcasts', SECOND_MS, () => sendBroadcastPage(platform, push));
   jobs.sweep('check push receipts', MINUTE_MS, () => checkReceipts(platform, push));
@@ -36,6 +40,7 @@ export function startMessaging(platform: Platform): Messaging {
 
   return {
     send,
+    tellOnCall: (tx, message) => stageForOnCall(tx, message, clock.now()),
     async broadcast(tx, text) {
       await tx.insert(broadcasts).values({ text, dueAt: clock.now() });
     },

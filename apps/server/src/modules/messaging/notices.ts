@@ -25,7 +25,7 @@ export const BACK_OFF = { firstWaitSeconds: 60, longestWaitSeconds: 256 * 60 };
 /** For a push that an earlier release queued. Nearly all of those were about a ride. */
 const UNNAMED_TARGET: PushTarget = { screen: 'trip' };
 
-const CHANNELS = {
+export const CHANNELS = {
   // Tried for 3 minutes: a push is about this moment.
   push: { batch: 100, maxAttempts: 3 },
   // Tried for about a day.

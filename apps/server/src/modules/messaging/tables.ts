@@ -1,5 +1,6 @@
 import type { PushTarget } from '@scooter/core';
 import { index, integer, jsonb, pgTable, text, uuid } from 'drizzle-orm/pg-core';
+import type { Message } from '../../gateways/messenger';
 import type { NoticeText } from '../../platform';
 import { idColumn, instantColumn } from '../../platform/database/columns';
 import type { Contact } from '../identity';
@@ -23,11 +24,19 @@ export const pushTokens = pgTable(
   (table) => [index().on(table.signInId), index().on(table.userId), index().on(table.receiptDueAt)],
 );
 
-const outboxColumns = () => ({
+const retryColumns = () => ({
   id: idColumn(),
-  text: jsonb().$type<NoticeText>().notNull(),
   attempts: integer().notNull().default(0),
   dueAt: instantColumn().notNull(),
+});
+
+const outboxColumns = () => ({ ...retryColumns(), text: jsonb().$type<NoticeText>().notNull() });
+
+/** What is still to be sent to a member of staff who was on call. */
+export const staffNotices = pgTable('staff_notices', {
+  ...retryColumns(),
+  contact: jsonb().$type<Contact>().notNull(),
+  message: jsonb().$type<Message>().notNull(),
 });
 
 /** What is still to be sent to one rider. */

@@ -1,5 +1,7 @@
 import { MINUTE_MS, SECOND_MS } from '../../platform';
+import { addCrewRoutes } from '../fleet';
 import type { RideContext, RideNeeds } from './context';
+import { crewDesk } from './damage/crew-desk';
 import { addDamageRoutes } from './damage/routes';
 import { addDisputeRoutes } from './disputes';
 import { addFareReviewRoute } from './fare-reviews';
@@ -31,6 +33,7 @@ export function startRides(needs: RideNeeds): void {
   addDisputeRoutes(context);
   addFareReviewRoute(context);
   addDamageRoutes(context);
+  addCrewRoutes(context, crewDesk(context.clock));
   followWithdrawals(context);
   riderData.add(reservationData(context)).add(tripData(context)).add(damageData(context));
 

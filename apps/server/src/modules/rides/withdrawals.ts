@@ -1,22 +1,24 @@
 import { and, eq } from 'drizzle-orm';
-import { noticeText } from '../../platform';
-import { vehicleWithdrawn } from '../fleet';
+import { noticeText, type Tx } from '../../platform';
+import { alarmRaised, vehicleWithdrawn } from '../fleet';
 import { lockRider } from '../identity';
 import type { RideContext } from './context';
 import { giveUp } from './reservations/holds';
 import { reservations } from './tables';
 import { refreshTripOn } from './trips/change';
 
-/** Tells whoever holds a vehicle that was withdrawn. Should this be lost, their next step or report finds out. */
+/** Tells whoever holds a vehicle that was withdrawn or stolen. Should this be lost, their next step or report finds out. */
 export function followWithdrawals(context: RideContext): void {
-  context.events.on(vehicleWithdrawn, async (tx, { vehicleId }) => {
+  async function tellHolder(tx: Tx, { vehicleId }: { vehicleId: string }): Promise<void> {
     // After the commit, since a rider's locks come before a vehicle's.
     tx.afterCommit(async () => {
       await context.changes.catchUp();
       await cancelReservationOn(context, vehicleId);
       await refreshTripOn(context, vehicleId);
     });
-  });
+  }
+  context.events.on(vehicleWithdrawn, tellHolder);
+  context.events.on(alarmRaised, tellHolder);
 }
 
 async function cancelReservationOn(

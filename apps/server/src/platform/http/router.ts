@@ -28,6 +28,7 @@ declare module 'fastify' {
 
 const ROLES_BY_ACCESS: Partial<Record<Access, Principal['role'][]>> = {
   rider: ['rider'],
+  crew: ['crew', 'agent', 'admin'],
   agent: ['agent', 'admin'],
   admin: ['admin'],
 };

@@ -25,7 +25,7 @@ type Parsed<E, Part extends string, Otherwise> =
 
 type Caller<Access> = Access extends 'rider'
   ? { userId: string; sessionId: string }
-  : Access extends 'agent' | 'admin'
+  : Access extends StaffRole
     ? { staffId: string; sessionId: string }
     : unknown;
 

@@ -25,7 +25,7 @@ export const cityEndpoints = {
   },
 
   'GET /ops/cities': {
-    access: 'agent',
+    access: 'crew',
     summary: 'Cities with their settings',
     response: list(cityWithSettings),
   },

@@ -3,6 +3,8 @@ import { boxProfileData, boxProfileView } from '../schemas/boxes';
 import { dryRunQuery } from '../schemas/cities';
 import {
   id,
+  instant,
+  latLng,
   latLngQuery,
   list,
   MAX_IMPORT_BYTES,
@@ -72,6 +74,11 @@ export const fleetEndpoints = {
     summary: 'A vehicle’s states, trips and commands, newest first',
     query: pageQuery,
     response: list(vehicleEvent),
+  },
+  'GET /ops/vehicles/:id/trail': {
+    access: 'agent',
+    summary: 'Where a vehicle went during its latest alarm, oldest first',
+    response: list(latLng.extend({ at: instant })),
   },
   'GET /ops/cities/:id/fleet': {
     access: 'agent',

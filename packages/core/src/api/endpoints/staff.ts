@@ -24,9 +24,9 @@ export const staffEndpoints = {
     body: contactAndCode,
     response: z.object({ token: z.string() }),
   },
-  'POST /ops/auth/sign-out': { access: 'agent', summary: 'End this sign-in' },
+  'POST /ops/auth/sign-out': { access: 'crew', summary: 'End this sign-in' },
   'GET /ops/me': {
-    access: 'agent',
+    access: 'crew',
     summary: 'The signed-in member of staff',
     response: staffMember,
   },
@@ -40,8 +40,10 @@ export const staffEndpoints = {
   },
   'PATCH /ops/staff/:id': {
     access: 'admin',
-    summary: 'Change a role, or end access',
-    body: z.object({ role, active: z.boolean() }).partial(),
+    summary: 'Change a role or who is on call, or end access',
+    body: z
+      .object({ role, active: z.boolean(), isOnCall: z.boolean(), phone: text(40).nullable() })
+      .partial(),
     response: staffMember,
   },
   'GET /ops/audit': {

@@ -15,6 +15,9 @@ export const citySettings = z.object({
   maxPauseMinutes: minutes,
   silentMinutes: minutes,
   minBatteryPct: z.int().min(0).max(100),
+  /** The crew see a vehicle with less charge than this, or unridden for this long. */
+  crewBatteryPct: z.int().min(0).max(100),
+  idleDays: z.int().min(1).max(365),
   unusedReservationsPerHour: z.int().min(1).max(100),
   /** A fault reported within this time and distance of the unlock makes the trip free. */
   faultMinutes: minutes,

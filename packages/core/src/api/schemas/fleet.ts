@@ -7,10 +7,11 @@ import {
   plateKey,
   tidyText,
 } from '../../vehicle-identity';
-import { BOX_PROFILES, OFF_MAP_REASONS, VEHICLE_STATES } from '../../vocabulary';
+import { ALARM_KINDS, BOX_PROFILES, OFF_MAP_REASONS, VEHICLE_STATES } from '../../vocabulary';
 import { id, instant, vehicleType } from './common';
 
 export const MAX_NEAREST_VEHICLES = 1000;
+export const MAX_TRAIL_POINTS = 2000;
 
 export const vehicleState = z.enum(VEHICLE_STATES);
 
@@ -132,7 +133,7 @@ export const alertKind = z.enum([
   'no_fix',
   'wrong_clock',
   'duplicate_plate',
-  'moved_while_locked',
+  ...ALARM_KINDS,
   'flat_battery',
   'long_trip',
   'fare_review',

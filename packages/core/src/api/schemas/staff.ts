@@ -10,6 +10,9 @@ export const staffMember = z.object({
   name: z.string(),
   role,
   active: z.boolean(),
+  /** They hear of alarms by email, and by text if they have a phone. */
+  isOnCall: z.boolean(),
+  phone: z.string().nullable(),
   createdAt: instant,
 });
 

@@ -12,6 +12,9 @@ const SHORT_WALK_M = 300;
 const CITY_RADIUS_M = 6000;
 /** Keeps a vehicle off zone borders, and off other vehicles' pins. */
 const CLEARANCE_M = 30;
+/** Work for the crew, though riders still see them. */
+const LOW_COUNT = 5;
+const LOW_PCT = 15;
 
 /** The same fleet on every run: densest at the centre, and all of it on legal ground. */
 export function scatterVehicles(city: DemoCity, parking: ParkingIndex): PlacedRow[] {
@@ -32,6 +35,8 @@ export function scatterVehicles(city: DemoCity, parking: ParkingIndex): PlacedRo
       placed++;
     }
   }
+  for (const vehicle of vehicles.filter(({ type }) => type === 'scooter').slice(-LOW_COUNT))
+    vehicle.batteryPct = LOW_PCT;
   return vehicles;
 }
 

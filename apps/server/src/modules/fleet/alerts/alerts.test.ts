@@ -73,8 +73,9 @@ it('does not count our own broker’s outage as a vehicle’s silence', async ()
 
 it('raises a missed lock once for a trip, and closes it when the vehicle locks', async () => {
   const { id } = await openFleetOfOne(sandbox);
-  await sandbox.setVehicle(id, { fault: 'deaf', locked: false });
+  await sandbox.setVehicle(id, { fault: 'deaf' });
   await forceState(sandbox, id, 'available', 'offline');
+  await sandbox.setVehicle(id, { locked: false });
   const alert = { kind: 'no_lock', vehicleId: id, tripId: randomUUID() } as const;
   await raise(alert);
   await raise(alert);

@@ -1,13 +1,12 @@
+import type { AlarmKind } from '@scooter/core';
 import type { AlertKind } from '@scooter/core/api';
-import { and, eq, getTableColumns, gt, isNotNull, isNull, sql, type SQL } from 'drizzle-orm';
-import { found, toPage, type Db, type Platform, type Tx } from '../../../platform';
-import { stateChanged } from '../history';
-import { AWAITING_LOCK } from '../states';
-import { alerts, vehicles } from '../tables';
+import { and, eq, isNotNull, sql, type SQL } from 'drizzle-orm';
+import type { Db, Tx } from '../../../platform';
+import { alerts } from '../tables';
 import type { ConditionKind } from './conditions';
 
 export interface TripAlert {
-  kind: Exclude<AlertKind, ConditionKind | RiderAlert['kind']>;
+  kind: Exclude<AlertKind, ConditionKind | AlarmKind | RiderAlert['kind']>;
   vehicleId: string;
   tripId: string;
 }
@@ -56,42 +55,4 @@ export async function cureAlerts(db: Db, which: SQL | undefined, now: Date): Pro
     .update(alerts)
     .set({ curedAt: now, closedAt: sql`coalesce(${alerts.closedAt}, ${now.toISOString()})` })
     .where(which);
-}
-
-export function addAlertRoutes({ http, db, clock, events }: Platform): void {
-  // A vehicle that awaited its lock moves on by itself only once it has confirmed one.
-  events.on(stateChanged, async (tx, { vehicleId = '', from, by }) => {
-    if (from !== AWAITING_LOCK || by !== 'server') return;
-    await cureAlerts(
-      tx,
-      and(eq(alerts.kind, 'no_lock'), isNull(alerts.closedAt), eq(alerts.vehicleId, vehicleId)),
-      clock.now(),
-    );
-  });
-  http.route('GET /ops/alerts', async ({ query }) => {
-    const { id, kind, vehicleId } = alerts;
-    const rows = await db
-      .select({ ...getTableColumns(alerts), plate: vehicles.plate })
-      .from(alerts)
-      .leftJoin(vehicles, eq(vehicles.id, vehicleId))
-      .where(
-        and(
-          isNull(alerts.closedAt),
-          query.kind && eq(kind, query.kind),
-          query.cursor === undefined ? undefined : gt(id, query.cursor),
-        ),
-      )
-      .orderBy(id)
-      .limit(query.limit + 1);
-    return toPage(rows, query);
-  });
-
-  http.route('POST /ops/alerts/:id/resolve', async ({ params }) => {
-    const [alert] = await db
-      .update(alerts)
-      .set({ closedAt: sql`coalesce(${alerts.closedAt}, ${clock.now().toISOString()})` })
-      .where(eq(alerts.id, params.id))
-      .returning({ id: alerts.id });
-    found(alert);
-  });
 }

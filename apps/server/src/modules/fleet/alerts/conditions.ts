@@ -1,25 +1,40 @@
 import { and, eq, isNull, sql } from 'drizzle-orm';
 import type { Channels } from '../../../gateways/vehicles';
-import { MINUTE_MS, SECOND_MS } from '../../../platform';
+import { addMs, MINUTE_MS, SECOND_MS } from '../../../platform';
 import type { FleetNeeds } from '..';
 import type { Registry } from '../registry/registry';
 import { alerts } from '../tables';
-import type { LiveVehicle, MapRules } from '../types';
+import type { CityDirectory, LiveVehicle, MapRules } from '../types';
 import { isLost, isLowOnBattery, isSilent } from '../vehicle';
 import { cureAlerts } from './alerts';
 
 const isParked = ({ state }: LiveVehicle): boolean => state !== 'in_trip';
+
+/** A rider may leave the area, and is warned. From this far they are hardly coming back. */
+const FAR_OUTSIDE_M = 10_000;
+/** Time for a few more fixes to take back a false position. */
+const CALL_AFTER_MS = 3 * MINUTE_MS;
+
+type Condition = (
+  vehicle: LiveVehicle,
+  rules: MapRules,
+  nowMs: number,
+  cities: CityDirectory,
+) => boolean;
 
 /** Staff already know of a vehicle that was never connected. */
 const CONDITIONS = {
   low_battery: (vehicle, rules) => vehicle.report !== null && isLowOnBattery(vehicle, rules),
   silent_vehicle: (vehicle, rules, nowMs) =>
     vehicle.report !== null && !vehicle.hasWrongClock && isSilent(vehicle, rules, nowMs),
-  outside_area: (vehicle) => vehicle.report !== null && isParked(vehicle) && vehicle.isOutsideArea,
+  outside_area: (vehicle, _rules, _nowMs, cities) =>
+    vehicle.report !== null &&
+    vehicle.isOutsideArea &&
+    (isParked(vehicle) || !cities.parking(vehicle.cityId).isNearService(vehicle, FAR_OUTSIDE_M)),
   no_fix: (vehicle) => isParked(vehicle) && isLost(vehicle),
   wrong_clock: (vehicle) => vehicle.hasWrongClock,
   duplicate_plate: (vehicle) => vehicle.isDuplicate,
-} satisfies Record<string, (vehicle: LiveVehicle, rules: MapRules, nowMs: number) => boolean>;
+} satisfies Record<string, Condition>;
 
 export type ConditionKind = keyof typeof CONDITIONS;
 const CONDITION_KINDS = Object.keys(CONDITIONS) as ConditionKind[];
@@ -51,7 +66,10 @@ export class ConditionWatch {
   /** Staff already know of a vehicle in maintenance. */
   private note(vehicle: LiveVehicle, rules: MapRules, nowMs: number): void {
     for (const kind of CONDITION_KINDS) {
-      if (vehicle.state !== 'maintenance' && CONDITIONS[kind](vehicle, rules, nowMs))
+      if (
+        vehicle.state !== 'maintenance' &&
+        CONDITIONS[kind](vehicle, rules, nowMs, this.platform.cities)
+      )
         this.troubled[kind].add(vehicle);
       else this.troubled[kind].delete(vehicle);
     }
@@ -109,11 +127,17 @@ export class ConditionWatch {
   private async raise(kind: ConditionKind, troubled: LiveVehicle[]): Promise<void> {
     const { db, clock } = this.platform;
     const createdAt = clock.now();
+    const rows = troubled.map(({ id: vehicleId, isWherePlaced }) => {
+      const isCalled = kind === 'outside_area' && !isWherePlaced;
+      return {
+        kind,
+        vehicleId,
+        createdAt,
+        callAt: isCalled ? addMs(createdAt, CALL_AFTER_MS) : null,
+      };
+    });
     // Sorted, so that two processes raising the same alerts cannot deadlock.
-    const vehicleIds = troubled.map((vehicle) => vehicle.id).sort();
-    await db
-      .insert(alerts)
-      .values(vehicleIds.map((vehicleId) => ({ kind, vehicleId, createdAt })))
-      .onConflictDoNothing();
+    rows.sort((a, b) => (a.vehicleId < b.vehicleId ? -1 : 1));
+    await db.insert(alerts).values(rows).onConflictDoNothing();
   }
 }

@@ -1,5 +1,5 @@
 import type { LatLng } from '@scooter/core/api';
-import { and, eq, isNotNull, lte } from 'drizzle-orm';
+import { and, isNotNull, lte } from 'drizzle-orm';
 import {
   addMs,
   found,
@@ -11,9 +11,9 @@ import {
 } from '../../../platform';
 import { BY_SERVER, handedBack, takenInHand, whereabouts, type Cause } from '../history';
 import { requireInService, requireUnheld } from '../life/guards';
-import { VEHICLE_TOPIC } from '../registry/loader';
 import type { Registry } from '../registry/registry';
 import { AWAITING_LOCK, changeState } from '../states';
+import { lockVehicle, writeVehicle } from '../stored';
 import { vehicles } from '../tables';
 import type { StoredVehicle } from '../vehicle';
 
@@ -24,10 +24,11 @@ const takenByAnother = (): Refusal =>
   staffRefusal(409, 'job_taken', 'A colleague is working on this vehicle');
 
 export interface Grip {
-  /** It is handed back by itself after this. Taking it again never shortens that. */
+  /** It is handed back by itself after this. One that stays picked up keeps any longer time. */
   forMs: number;
   /** It may stand unlocked for this long. */
   unlockedForMs?: number;
+  isPickedUp?: boolean;
 }
 
 /**
@@ -42,26 +43,29 @@ export class Handling {
     platform.jobs.sweep('hand back vehicles', SWEEP_EVERY_MS, () => this.handBackLapsed());
   }
 
-  /** Refuses a vehicle that a rider or a colleague holds. */
-  async take(tx: Tx, id: string, staffId: string, { forMs, unlockedForMs }: Grip): Promise<void> {
+  /** Refuses a vehicle that a rider or a colleague holds. Gives it as it was before. */
+  async take(tx: Tx, id: string, staffId: string, grip: Grip): Promise<StoredVehicle> {
     const stored = await lockVehicle(tx, id);
     const now = this.platform.clock.now();
     requireUnheld(requireInService(stored));
     if (stored.handledBy !== null && stored.handledBy !== staffId) throw takenByAnother();
     const isNew = stored.handledBy === null;
-    const untilMs = Math.max(now.getTime() + forMs, stored.handledUntil?.getTime() ?? 0);
-    await this.write(tx, id, {
+    const { forMs, unlockedForMs, isPickedUp = stored.isPickedUp } = grip;
+    const keptMs = isPickedUp ? (stored.handledUntil?.getTime() ?? 0) : 0;
+    await writeVehicle(this.platform, tx, id, {
       handledBy: staffId,
-      handledUntil: new Date(untilMs),
+      handledUntil: new Date(Math.max(now.getTime() + forMs, keptMs)),
+      isPickedUp,
       unlockedUntil: unlockedForMs === undefined ? undefined : addMs(now, unlockedForMs),
       // One that was imported in maintenance must stay there afterwards.
       isWithdrawn: isNew && stored.state === 'maintenance' ? true : undefined,
     });
-    if (!isNew) return;
+    if (!isNew) return stored;
     const vehicle = found(this.registry.get(id));
     const cause: Cause = { by: 'staff', staffId };
     tx.record(takenInHand, { ...whereabouts(vehicle), ...cause });
     await changeState(tx, vehicle, { from: stored.state, to: 'maintenance' }, cause);
+    return stored;
   }
 
   /** Does nothing unless this member has it. An unlocked one awaits its lock, like one after a trip. */
@@ -72,16 +76,21 @@ export class Handling {
 
   /** Says where staff have put a vehicle, so that it raises no alarm by turning up there. */
   place(tx: Tx, id: string, { lat, lng }: LatLng): Promise<void> {
-    return this.write(tx, id, { placedLat: lat, placedLng: lng });
+    return writeVehicle(this.platform, tx, id, { placedLat: lat, placedLng: lng });
   }
 
   private async letGo(tx: Tx, id: string, cause: Cause): Promise<void> {
     const vehicle = found(this.registry.get(id));
     const handledUntil = this.platform.clock.now();
-    await this.write(tx, id, { handledBy: null, handledUntil, unlockedUntil: null });
+    await writeVehicle(this.platform, tx, id, {
+      handledBy: null,
+      handledUntil,
+      unlockedUntil: null,
+      isPickedUp: false,
+    });
     tx.record(handedBack, { ...whereabouts(vehicle), ...cause });
     const to = vehicle.report?.locked === false ? AWAITING_LOCK : 'available';
-    await changeState(tx, vehicle, { from: 'maintenance', to }, cause);
+    await changeState(tx, vehicle, { from: 'maintenance', to, isHandBack: true }, cause);
   }
 
   private async handBackLapsed(): Promise<boolean> {
@@ -103,14 +112,4 @@ export class Handling {
     await changes.catchUp();
     return true;
   }
-
-  private async write(tx: Tx, id: string, fields: Partial<StoredVehicle>): Promise<void> {
-    await tx.update(vehicles).set(fields).where(eq(vehicles.id, id));
-    await this.platform.changes.publish(tx, VEHICLE_TOPIC, [id]);
-  }
-}
-
-export async function lockVehicle(tx: Tx, id: string): Promise<StoredVehicle> {
-  const [stored] = await tx.select().from(vehicles).where(eq(vehicles.id, id)).for('no key update');
-  return found(stored);
 }

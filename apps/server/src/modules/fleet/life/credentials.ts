@@ -3,7 +3,7 @@ import type { VehicleCredentials, VehicleLink } from '../../../gateways/vehicles
 import { CONFIDENTIAL, csvHeading, csvLines, SECOND_MS, staffRefusal } from '../../../platform';
 import type { Fleet } from '../fleet';
 import { comesBefore } from '../registry/registry';
-import { brokerDown } from '../staff-routes';
+import { brokerDown } from '../staff-commands';
 import type { LiveVehicle } from '../types';
 import { requireInService } from './guards';
 import { Revocations } from './revocations';

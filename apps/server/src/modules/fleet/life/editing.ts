@@ -2,7 +2,7 @@ import { IDENTIFIER_NAMES, plateKey } from '@scooter/core';
 import { and, desc, eq, isNull } from 'drizzle-orm';
 import type { FleetNeeds } from '..';
 import { wrongField, type Tx } from '../../../platform';
-import { lockVehicle } from '../crew/handling';
+import { lockVehicle } from '../stored';
 import type { Fleet } from '../fleet';
 import { vehicleEdited, vehicleRetired, whereabouts, type Cause } from '../history';
 import { VEHICLE_TOPIC } from '../registry/loader';

@@ -4,10 +4,13 @@ import type { LiveVehicle } from '../types';
 export const vehicleHeld = (): Refusal =>
   staffRefusal(409, 'vehicle_held', 'A rider holds this vehicle. Wait, or end their trip first');
 
+export const isWithRider = ({ state }: Pick<LiveVehicle, 'state'>): boolean =>
+  state === 'reserved' || state === 'in_trip';
+
 export function requireUnheld<Vehicle extends Pick<LiveVehicle, 'state'>>(
   vehicle: Vehicle,
 ): Vehicle {
-  if (vehicle.state === 'reserved' || vehicle.state === 'in_trip') throw vehicleHeld();
+  if (isWithRider(vehicle)) throw vehicleHeld();
   return vehicle;
 }
 

@@ -19,7 +19,7 @@ export function readEmail(typed: string): string {
   return normaliseEmail(typed);
 }
 
-function readPhone(typed: string): string {
+export function readPhone(typed: string): string {
   const phone = isPhoneLike(typed) ? parsePhoneNumberFromString(compactPhone(typed)) : undefined;
   // Lengths only: a list of valid ranges would turn away every number newer than the library.
   if (!phone?.isPossible()) throw refuse.bad_phone();

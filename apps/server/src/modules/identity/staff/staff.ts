@@ -7,11 +7,12 @@ import {
   type Platform,
   type Tx,
 } from '../../../platform';
-import { readEmail } from '../riders/contact';
+import { readEmail, readPhone } from '../riders/contact';
 import type { SignIns } from '../sign-in/sign-ins';
 import { staffMembers, type StaffMember } from '../tables';
 
-const ADMINISTRATOR = { role: 'admin', active: true } as const;
+type NewMember = Pick<StaffMember, 'email' | 'name' | 'role'>;
+
 const isAdministrator = and(eq(staffMembers.role, 'admin'), eq(staffMembers.active, true));
 
 export class Staff {
@@ -28,11 +29,7 @@ export class Staff {
     return member;
   }
 
-  async add({
-    email,
-    name,
-    role,
-  }: Pick<StaffMember, 'email' | 'name' | 'role'>): Promise<StaffMember> {
+  async add({ email, name, role }: NewMember): Promise<StaffMember> {
     const { db, clock } = this.platform;
     const [member] = await db
       .insert(staffMembers)
@@ -45,12 +42,17 @@ export class Staff {
 
   /** Someone who is already on the staff becomes an administrator, so this also undoes a lock-out. */
   createAdministrator(email: string, name: string): Promise<StaffMember> {
+    return this.reinstate({ email, name, role: 'admin' });
+  }
+
+  /** Adds a member, or gives one who is known this role and their access back. */
+  reinstate({ email, name, role }: NewMember): Promise<StaffMember> {
     const { db, clock } = this.platform;
     return db.transaction(async (tx) => {
       const rows = await tx
         .insert(staffMembers)
-        .values({ email: readEmail(email), name, ...ADMINISTRATOR, createdAt: clock.now() })
-        .onConflictDoUpdate({ target: staffMembers.email, set: ADMINISTRATOR })
+        .values({ email: readEmail(email), name, role, createdAt: clock.now() })
+        .onConflictDoUpdate({ target: staffMembers.email, set: { role, active: true } })
         .returning();
       return this.announce(tx, onlyRow(rows));
     });
@@ -58,7 +60,7 @@ export class Staff {
 
   changeAccess(
     id: string,
-    access: Partial<Pick<StaffMember, 'role' | 'active'>>,
+    { role, phone, ...flags }: Partial<Pick<StaffMember, 'role' | 'active' | 'isOnCall' | 'phone'>>,
   ): Promise<StaffMember> {
     return this.platform.db.transaction(async (tx) => {
       // Locked, so that two administrators cannot each remove the other.
@@ -70,7 +72,7 @@ export class Staff {
         .for('no key update');
       const [member] = await tx
         .update(staffMembers)
-        .set({ role: access.role ?? staffMembers.role, active: access.active })
+        .set({ role: role ?? staffMembers.role, phone: phone && readPhone(phone), ...flags })
         .where(eq(staffMembers.id, id))
         .returning();
       if ((await tx.$count(staffMembers, isAdministrator)) === 0) {

@@ -84,6 +84,7 @@ function catchUp(stored: TripRow, around: Surroundings, now: number): TripRow {
   );
   const trip = passDeadlines(reported, around, now);
   if (trip.state === 'starting' && trip.reportedParts.length > 0) return end(trip, 'fault', now);
+  if (trip.state === 'starting' && around.vehicle.hasAlarm) return end(trip, 'withdrawn', now);
   if (!isLiveTrip(trip.state) || !around.vehicle.isWithdrawn) return trip;
   // A rider whose own report withdrew the vehicle needs no telling.
   if (trip.reportedParts.some((part) => SAFETY_PARTS.includes(part))) return trip;

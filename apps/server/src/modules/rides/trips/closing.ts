@@ -21,7 +21,6 @@ const ALERT_BY_END_REASON: Partial<Record<EndReason, TripAlert['kind']>> = {
   paused_too_long: 'abandoned_trip',
   too_long: 'long_trip',
   flat_battery: 'flat_battery',
-  carried_off: 'moved_while_locked',
 };
 
 /** Fixes the price at the meter's stop, and starts the wait for a photo that is still to come. */
@@ -94,6 +93,13 @@ async function letVehicleGo(
   const to = needsLock ? AWAITING_LOCK : 'available';
   await fleet.changeState(tx, vehicleId, { from: 'in_trip', to }, cause);
 
+  if (endReason === 'carried_off')
+    await fleet.alarms.raise(tx, {
+      kind: 'moved_while_locked',
+      vehicleId,
+      tripId,
+      from: ended.spot,
+    });
   const kind = ALERT_BY_END_REASON[endReason];
   if (kind) await raiseAlert(tx, { kind, vehicleId, tripId }, clock.now());
   // It closes by itself when the vehicle locks, which a sound one does once it is parked.

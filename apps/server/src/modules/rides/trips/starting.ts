@@ -54,13 +54,14 @@ export async function cancelTrip(context: RideContext, stored: TripRow): Promise
   return trip;
 }
 
-/** A vehicle that was withdrawn, or has lost its price, since it was reserved is let go at no cost to the rider. */
+/** A vehicle that was withdrawn, has raised an alarm or has lost its price, since it was reserved is let go at no cost to the rider. */
 async function requireInService(
   context: RideContext,
   { id }: ReservationRow,
   vehicle: LiveVehicle,
 ): Promise<void> {
-  if (!vehicle.isWithdrawn && context.cities.require(vehicle.cityId).tariffs[vehicle.type]) return;
+  const isOffered = !vehicle.isWithdrawn && !vehicle.hasAlarm;
+  if (isOffered && context.cities.require(vehicle.cityId).tariffs[vehicle.type]) return;
   await context.db.transaction((tx) =>
     giveUp(tx, context.fleet, id, {
       status: 'cancelled',

@@ -1,0 +1,109 @@
+import { Button } from '@mantine/core';
+import { distanceM } from '@scooter/core';
+import type { CrewVehicle, LatLng } from '@scooter/core/api';
+import { useState, type MouseEvent, type ReactNode } from 'react';
+import { CloseDialogContext } from '../../contexts/DialogContext';
+import { useApiAction } from '../../hooks/api/useApiAction';
+import { useTask } from '../../hooks/useTask';
+import { Failure } from '../data/Notice';
+import { ConfirmDialog } from '../forms/ConfirmDialog';
+import { DoneDialog } from './DoneDialog';
+import { ButtonGrid, THUMB_BUTTON, ThumbButton } from './parts';
+
+const BESIDE_M = 100;
+const PATH = 'POST /ops/crew/vehicles/:id';
+
+interface Props {
+  vehicle: CrewVehicle;
+  street: NonNullable<CrewVehicle['street']>;
+  phone: LatLng | null;
+  dropAt: LatLng | null;
+}
+
+function useSteps({ id }: CrewVehicle, dropAt: LatLng | null) {
+  const params = { id };
+  const bind = (action: (request: { params: typeof params }) => Promise<unknown>) => () =>
+    action({ params });
+  const dropOff = useApiAction(`${PATH}/drop-off`, 'Dropped off');
+  return {
+    Horn: bind(useApiAction(`${PATH}/horn`, 'Horn sounded')),
+    Unlock: bind(useApiAction(`${PATH}/unlock`, 'Unlocked')),
+    Lock: bind(useApiAction(`${PATH}/lock`, 'Locked')),
+    Open: bind(useApiAction(`${PATH}/open`, 'Opened')),
+    'Take the job': bind(useApiAction(`${PATH}/take`, 'The job is yours')),
+    'Give up': bind(useApiAction(`${PATH}/give-up`, 'Left to a colleague')),
+    'Pick up': bind(useApiAction(`${PATH}/pick-up`, 'Picked up')),
+    'Drop off': () => dropOff({ params, body: { position: dropAt ?? undefined } }),
+  };
+}
+type Step = keyof ReturnType<typeof useSteps>;
+
+export function JobControls({ vehicle, street, phone, dropAt }: Props): ReactNode {
+  const { id, plate, job, heldBy } = vehicle;
+  const steps = useSteps(vehicle, dropAt);
+  const finish = useApiAction(`${PATH}/done`, 'Job done');
+  const task = useTask();
+  const [pressed, setPressed] = useState<Step>();
+  const [asking, setAsking] = useState<'Unlock' | 'Open' | 'Done' | null>(null);
+  const isBeside = phone !== null && distanceM(phone, street) <= BESIDE_M;
+
+  function press(step: Step, { detail }: MouseEvent): void {
+    // The second tap of a double tap would land on the button that takes this one's place.
+    if (detail > 1) return;
+    if (!isBeside && (step === 'Unlock' || step === 'Open')) return setAsking(step);
+    setPressed(step);
+    void task.run(steps[step]);
+  }
+
+  const button = (step: Step, primary = false): ReactNode => (
+    <ThumbButton
+      primary={primary}
+      loading={task.isRunning && pressed === step}
+      disabled={task.isRunning || (heldBy === 'colleague' && step !== 'Horn')}
+      onClick={(event) => press(step, event)}
+    >
+      {step}
+    </ThumbButton>
+  );
+  const done = (
+    <ThumbButton primary disabled={task.isRunning} onClick={() => setAsking('Done')}>
+      Done
+    </ThumbButton>
+  );
+
+  return (
+    <>
+      <Failure error={task.error} />
+      <ButtonGrid>
+        <Button
+          {...THUMB_BUTTON}
+          component="a"
+          href={`https://www.google.com/maps/dir/?api=1&destination=${street.lat},${street.lng}`}
+          target="_blank"
+          rel="noreferrer"
+        >
+          Directions
+        </Button>
+        {button('Horn')}
+        {button(street.locked === false ? 'Lock' : 'Unlock')}
+        {button('Open')}
+        {!job?.isPickedUp && button('Pick up')}
+        {job && !job.isPickedUp && button('Give up')}
+      </ButtonGrid>
+      {job && !job.isPickedUp ? done : button(job ? 'Drop off' : 'Take the job', true)}
+      <CloseDialogContext value={() => setAsking(null)}>
+        {asking === 'Done' && (
+          <DoneDialog vehicle={vehicle} onSubmit={(body) => finish({ params: { id }, body })} />
+        )}
+        {asking && asking !== 'Done' && (
+          <ConfirmDialog
+            title={`${asking} ${plate}?`}
+            effect="Your phone does not place you beside it, and anyone there could use it."
+            submitLabel={asking}
+            onConfirm={steps[asking]}
+          />
+        )}
+      </CloseDialogContext>
+    </>
+  );
+}

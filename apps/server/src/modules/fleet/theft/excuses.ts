@@ -1,0 +1,63 @@
+import { distanceM, STAYED_PUT_M } from '@scooter/core';
+import type { LatLng } from '@scooter/core/api';
+import { MINUTE_MS, type Platform } from '../../../platform';
+import { alarmCleared, commandSent, droppedOff, vehicleWithdrawn } from '../history';
+import { AWAITING_LOCK } from '../states';
+import { isWherePlaced, type StoredVehicle } from '../vehicle';
+import type { Sign } from './signs';
+
+/** A vehicle may obey an unlock this long after it was sent. */
+const LATE_UNLOCK_MS = 5 * MINUTE_MS;
+
+/** Newest first. */
+export type History = Awaited<ReturnType<Platform['events']['ofVehicle']>>['items'];
+
+/** Whether staff, a rider or the server itself account for a sign, given where the vehicle then was. */
+export function isExcused(
+  sign: Sign,
+  place: LatLng,
+  stored: StoredVehicle,
+  history: History,
+): boolean {
+  const { what, sinceMs, from = place } = sign;
+  if (isWithStaff(stored, history) || sinceMs < (stored.handledUntil?.getTime() ?? 0)) return true;
+  const isInTrip = stored.state === 'in_trip';
+  // What began before its last trip ended is that trip's doing.
+  const isOfLastTrip = sinceMs < stored.idleSince.getTime();
+  // A box may send a record again long after staff have dealt with it.
+  const isDealtWith = history.some(
+    ({ kind, at }) => kind === alarmCleared.name && at.getTime() > sinceMs,
+  );
+  const hasArrived = isWherePlaced(stored, place) && distanceM(from, place) > STAYED_PUT_M;
+  switch (what) {
+    case 'crash':
+      return isDealtWith;
+    case 'unplugged':
+      return isDealtWith || isOfLastTrip;
+    case 'towing':
+      return isDealtWith || isOfLastTrip || isInTrip;
+    case 'carried':
+      return isOfLastTrip || hasArrived;
+    case 'ridden':
+      return isInTrip || hasArrived;
+    case 'unlocked':
+      return isInTrip || stored.state === AWAITING_LOCK || wasToldToUnlock(history, sinceMs);
+  }
+}
+
+/** A vehicle that a rider's report withdrew still stands in the street. */
+function isWithStaff({ state, handledBy, needsCheck }: StoredVehicle, history: History): boolean {
+  if (handledBy || needsCheck) return true;
+  if (state !== 'maintenance') return false;
+  const last = history.find(({ kind }) => [vehicleWithdrawn.name, droppedOff.name].includes(kind));
+  return !last || last.by === 'staff';
+}
+
+function wasToldToUnlock(history: History, sinceMs: number): boolean {
+  return history.some(
+    ({ kind, data, at }) =>
+      kind === commandSent.name &&
+      data.action === 'unlock' &&
+      at.getTime() >= sinceMs - LATE_UNLOCK_MS,
+  );
+}
