@@ -55,6 +55,11 @@ export function testUpgrade(release: string, storage: Storage): void {
     });
   });
 
+  it('gives trip alerts only to riders who had notifications on', async () => {
+    const { notificationsOn, tripAlertsOn } = await as('riding').call('GET /me');
+    expect([notificationsOn, tripAlertsOn]).toEqual([false, false]);
+  });
+
   it('lets the live trip be ridden on, finished and paid', async () => {
     const trip = await liveTripOf('riding');
     const params = { id: trip.id };
