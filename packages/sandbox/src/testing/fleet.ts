@@ -28,8 +28,7 @@ let boxesIssued = 1000;
 
 /** For a row: a simulated Teltonika box that has passed its check. Without a make, they take turns. */
 export function newBox(make?: Make): Pick<VehicleRow, 'imei' | 'profile' | 'isChecked'> {
-  const box = twinBox(boxesIssued++);
-  return make && box.profile !== make ? newBox(make) : { ...box, isChecked: true };
+  return { ...twinBox(boxesIssued++, make), isChecked: true };
 }
 
 export const rowAt = (

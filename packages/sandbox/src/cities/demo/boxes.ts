@@ -1,11 +1,12 @@
 import type { VehicleRow } from '@scooter/server';
-import { twinBox } from '../../fleet/teltonika/imei';
+import { MAKES, twinBox } from '../../fleet/teltonika/imei';
 
 /** A demo moped with a Teltonika box has a plate that says so, followed by its serial. */
 export const BOX_PLATE_PREFIX = 'TFT ';
 
-/** Among a city's mopeds, of which the first stand near its centre. Each make gets a third. */
-const FITTED_INDEXES = [5, 6, 7, 50, 100, 150, 200, 225, 250];
+/** Among a city's mopeds, whose first eight stand near its centre. The makes take three each. */
+const FITTED_INDEXES = [7, 200, 210, 6, 220, 230, 240, 250, 255];
+const BOXES_PER_MAKE = FITTED_INDEXES.length / MAKES.length;
 const SERIALS_PER_CITY = 100;
 
 export function fitBoxes<Row extends VehicleRow>(rows: Row[], cityIndex: number): Row[] {
@@ -13,6 +14,7 @@ export function fitBoxes<Row extends VehicleRow>(rows: Row[], cityIndex: number)
     const place = FITTED_INDEXES.indexOf(index);
     if (place < 0) return row;
     const serial = (cityIndex + 1) * SERIALS_PER_CITY + place;
-    return { ...row, ...twinBox(serial), plate: `${BOX_PLATE_PREFIX}${serial}`, isChecked: true };
+    const box = twinBox(serial, MAKES[Math.floor(place / BOXES_PER_MAKE)]);
+    return { ...row, ...box, plate: `${BOX_PLATE_PREFIX}${serial}`, isChecked: true };
   });
 }

@@ -12,11 +12,11 @@ function luhnDigit(digits: string): number {
   return (10 - (sum % 10)) % 10;
 }
 
-/** A simulated box, as the columns of an import. Serials, up to 99,999, take the makes in turn. */
-export function twinBox(serial: number): { imei: string; profile: Make } {
-  const makeIndex = serial % MAKES.length;
-  const digits = `${TWIN_PREFIX}${makeIndex}${String(serial).padStart(5, '0')}`;
-  return { imei: `${digits}${luhnDigit(digits)}`, profile: MAKES[makeIndex] ?? 'askoll' };
+/** A simulated box, as the columns of an import. Without a make, serials (to 99,999) take each in turn. */
+export function twinBox(serial: number, make?: Make): { imei: string; profile: Make } {
+  const profile = make ?? MAKES[serial % MAKES.length] ?? MAKES[0];
+  const digits = `${TWIN_PREFIX}${MAKES.indexOf(profile)}${String(serial).padStart(5, '0')}`;
+  return { imei: `${digits}${luhnDigit(digits)}`, profile };
 }
 
 /** What a simulated box is really wired to, whatever profile the server has. Undefined for a real box. */
