@@ -17,6 +17,7 @@ import {
 } from '../support/office';
 import { sandboxAfterOutage } from '../support/outage';
 import { test } from '../support/sandbox';
+import { importBox, runCheck } from '../support/teltonika';
 import { capture, isWanted, SCHEMES, type Look } from './capture';
 
 const looksOf = (device: string, { viewport }: typeof DESK): Look[] =>
@@ -115,6 +116,21 @@ test('a vehicle’s life', async ({ page, sandbox }) => {
   await shoot(page, 'vehicle-off-the-map');
   await page.getByRole('row').nth(12).scrollIntoViewIfNeeded();
   await shoot(page, 'vehicle-history');
+});
+
+test('a vehicle’s check', async ({ page, sandbox }) => {
+  test.skip(!LAPTOP_LOOKS.some(isWanted));
+  const admin = await sandbox.admin();
+  const { id } = await importBox(admin);
+  await openOffice(page, admin, `vehicles/${id}`);
+  for (const inverted of ['both', 'none'] as const) {
+    await sandbox.setVehicle(id, { inverted });
+    await click(page, 'Check');
+    await shoot(page, 'check');
+    await runCheck(page);
+    await shoot(page, inverted === 'none' ? 'check-passed' : 'check-failed');
+    await click(dialog(page), 'Done');
+  }
 });
 
 test('a held fare', async ({ page }) => {

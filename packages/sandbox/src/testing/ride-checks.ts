@@ -14,7 +14,10 @@ export async function isOnMap(driver: Driver, { id, cityId }: Vehicle): Promise<
 }
 
 /** What the simulated vehicle's lock really is, whatever the server believes. */
-export function isLocked({ standIns }: TestSandbox, { id }: Vehicle): boolean | undefined {
+export function isLocked(
+  { standIns }: TestSandbox,
+  { id }: Pick<Vehicle, 'id'>,
+): boolean | undefined {
   return standIns.fleet.simulator.get(id)?.condition.locked;
 }
 
@@ -25,7 +28,10 @@ export async function openAlertsOf(driver: Driver, { trip }: Ride): Promise<Aler
 }
 
 /** The kinds of a vehicle's open alerts, with or without a trip. */
-export async function openAlertsOn(driver: Driver, { id }: Vehicle): Promise<AlertKind[]> {
+export async function openAlertsOn(
+  driver: Driver,
+  { id }: Pick<Vehicle, 'id'>,
+): Promise<AlertKind[]> {
   const { items } = await (await driver.admin()).call('GET /ops/alerts', { query: { limit: 100 } });
   return items.filter(({ vehicleId }) => vehicleId === id).map(({ kind }) => kind);
 }

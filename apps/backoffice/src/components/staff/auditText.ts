@@ -24,6 +24,7 @@ const ACTIONS: Record<Change, string> & Partial<Record<EndpointKey, string>> = {
   'POST /ops/vehicles/:id/retire': 'Retired a vehicle',
   'POST /ops/vehicles/:id/maintenance': 'Withdrew or released a vehicle',
   'POST /ops/vehicles/:id/lock': 'Locked a vehicle',
+  'POST /ops/vehicles/:id/check': 'Checked a vehicle',
   'POST /ops/vehicles/:id/horn': 'Sounded a horn',
   'POST /ops/vehicles/:id/credentials': 'Issued vehicle credentials',
   'PUT /ops/profiles/:name': 'Corrected a box profile',

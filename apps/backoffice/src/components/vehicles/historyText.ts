@@ -68,6 +68,7 @@ const EVENTS: Record<string, Wording | undefined> = {
       .join('. '),
   'vehicle.alarm': ({ alarm }) => `Alarm: ${ALERT_KINDS[alarm as AlarmKind].label.toLowerCase()}`,
   'vehicle.alarm_cleared': 'Its alarms were cleared',
+  'vehicle.checked': ({ problem }) => (problem ? 'Failed its check' : 'Passed its check'),
   'vehicle.edited': ({ changes }, cities) =>
     Object.entries(changes as Record<string, Change>)
       .map(([field, change]) => describeChange(field, change, cities))

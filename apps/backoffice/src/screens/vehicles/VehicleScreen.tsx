@@ -5,6 +5,7 @@ import { Plate } from '../../components/layout/Plate';
 import { ParentLink } from '../../components/navigation/links';
 import { paths } from '../../components/navigation/paths';
 import { TripTable } from '../../components/trips/TripTable';
+import { CheckButton } from '../../components/vehicles/CheckButton';
 import { OffMapNotice } from '../../components/vehicles/OffMapNotice';
 import { VehicleActions } from '../../components/vehicles/VehicleActions';
 import { VehicleDamage } from '../../components/vehicles/VehicleDamage';
@@ -20,7 +21,14 @@ export default function VehicleScreen(): ReactNode {
     <Page
       title={vehicle.data?.plate ?? 'Vehicle'}
       parent={<ParentLink to={paths.vehicles}>Vehicles</ParentLink>}
-      actions={vehicle.data && <VehicleActions vehicle={vehicle.data} />}
+      actions={
+        vehicle.data && (
+          <>
+            <CheckButton vehicle={vehicle.data} />
+            <VehicleActions vehicle={vehicle.data} />
+          </>
+        )
+      }
     >
       <Loaded query={vehicle}>
         {(loaded) => (

@@ -56,12 +56,17 @@ export class Commands {
     });
   }
 
-  async ask(vehicle: LiveVehicle, action: Action, cause: Cause): Promise<CommandOutcome> {
+  async ask(
+    vehicle: LiveVehicle,
+    action: Action,
+    cause: Cause,
+    timeoutMs = this.platform.vehicleTimeoutMs(vehicle.id),
+  ): Promise<CommandOutcome> {
     const { events, clock } = this.platform;
     if (action === 'lock' && cause.by === 'rider')
       this.lockAskedAtMs.set(vehicle.id, clock.now().getTime());
     await events.note(commandSent, { ...whereabouts(vehicle), ...cause, action });
-    const outcome = await this.sendAndWait(vehicle, action);
+    const outcome = await this.sendAndWait(vehicle, action, timeoutMs);
     this.outcomes.inc({ action, outcome });
     // It names no rider and no place, since the rider may have deleted their account meanwhile.
     if (outcome !== 'confirmed')
@@ -76,8 +81,8 @@ export class Commands {
 
   /** Sends at once, so that no later command can overtake this one while it is being logged. */
   tell(vehicle: LiveVehicle, action: Action, cause: Cause): void {
-    const { events, jobs } = this.platform;
-    this.send(vehicle, this.newCommand(vehicle, action));
+    const { events, jobs, vehicleTimeoutMs } = this.platform;
+    this.send(vehicle, this.newCommand(action, vehicleTimeoutMs(vehicle.id)));
     jobs.spawn('logging a command', () =>
       events.note(commandSent, { ...whereabouts(vehicle), ...cause, action }),
     );
@@ -110,9 +115,8 @@ export class Commands {
     for (const wait of [...this.waits.values()].flat()) wait.end('broker_down');
   }
 
-  private newCommand({ id }: LiveVehicle, action: Action): CommandMessage {
-    const { clock, vehicleTimeoutMs } = this.platform;
-    return { id: randomUUID(), action, expiresAt: clock.now().getTime() + vehicleTimeoutMs(id) };
+  private newCommand(action: Action, timeoutMs: number): CommandMessage {
+    return { id: randomUUID(), action, expiresAt: this.platform.clock.now().getTime() + timeoutMs };
   }
 
   /** A slow clock gets no less time, since it may only seem slow. */
@@ -121,7 +125,11 @@ export class Commands {
     this.channels.of(vehicle).send(vehicle.id, command, clockLeadMs);
   }
 
-  private sendAndWait(vehicle: LiveVehicle, action: Action): Promise<CommandOutcome> {
+  private sendAndWait(
+    vehicle: LiveVehicle,
+    action: Action,
+    timeoutMs: number,
+  ): Promise<CommandOutcome> {
     const vehicleId = vehicle.id;
     const channel = this.channels.of(vehicle);
     if (channel.listeningSinceMs === null) return Promise.resolve('broker_down');
@@ -131,10 +139,10 @@ export class Commands {
     return new Promise((resolve) => {
       const timer = setTimeout(
         () => wait.end(isOurFault() ? 'broker_down' : 'no_answer'),
-        this.platform.vehicleTimeoutMs(vehicleId),
+        timeoutMs,
       );
       const wait: Wait = {
-        command: this.newCommand(vehicle, action),
+        command: this.newCommand(action, timeoutMs),
         end: (outcome) => {
           clearTimeout(timer);
           this.forget(vehicleId, wait);

@@ -126,11 +126,16 @@ export class Fleet {
     await this.changeState(tx, id, { from: 'maintenance', to: 'available' }, cause);
   }
 
-  /** Waits for the vehicle, up to the vehicle timeout. Never call it inside a transaction. */
-  async command(id: string, action: Action, cause: Cause): Promise<CommandOutcome> {
+  /** Waits for the vehicle, by default up to the vehicle timeout. Never call it inside a transaction. */
+  async command(
+    id: string,
+    action: Action,
+    cause: Cause,
+    timeoutMs?: number,
+  ): Promise<CommandOutcome> {
     // So that the answer meets the state that the caller has just committed.
     await this.needs.changes.fresh();
-    return this.commands.ask(requireInService(this.require(id)), action, cause);
+    return this.commands.ask(requireInService(this.require(id)), action, cause, timeoutMs);
   }
 
   /** For a command that nobody waits for. Whatever the vehicle does then arrives as a report. */

@@ -1,5 +1,5 @@
 import type { AlarmKind, DamagePart, VehicleState } from '@scooter/core';
-import type { CitySettings } from '@scooter/core/api';
+import type { CheckProblem, CitySettings } from '@scooter/core/api';
 import type { Action, ALARMS } from '../../gateways/vehicles';
 import { addMs, DAY_MS, defineEvent, type EventSubject } from '../../platform';
 import { DEFAULT_SETTINGS } from '../cities';
@@ -36,6 +36,7 @@ export const vehicleWithdrawn = defineEvent<{ vehicleId: string }>('vehicle.with
 export const vehicleReleased = defineEvent('vehicle.released');
 export const takenInHand = defineEvent('vehicle.taken_in_hand');
 export const handedBack = defineEvent('vehicle.handed_back');
+export const vehicleChecked = defineEvent<{ problem: CheckProblem | null }>('vehicle.checked');
 export const vehicleEdited = defineEvent<{ vehicleId: string; changes: Changes }>('vehicle.edited');
 export const vehicleRetired = defineEvent<{
   vehicleId: string;

@@ -6,6 +6,7 @@ import type { Messaging } from '../messaging';
 import { addAlertRoutes } from './alerts/routes';
 import { BoxDirectory } from './boxes/directory';
 import { addProfileRoutes } from './boxes/profile-routes';
+import { addCheckRoute } from './check/routes';
 import { Fleet } from './fleet';
 import { pruneEvents } from './history';
 import { addImportRoute } from './imports/routes';
@@ -56,6 +57,7 @@ export async function startFleet(needs: FleetNeeds): Promise<Fleet> {
   addMapRoutes(needs, registry);
   addStaffVehicleRoutes(needs, fleet);
   addProfileRoutes(needs, directory);
+  addCheckRoute(needs, fleet, directory);
   addImportRoute(needs, fleet);
   addEditingRoutes(needs, fleet);
   addCredentialRoutes(needs, fleet, channels.broker);

@@ -66,11 +66,12 @@ export async function changeState(
   return true;
 }
 
-export type Custody = Pick<LiveVehicle, 'state' | 'unlockedUntil'>;
+export type Custody = Pick<LiveVehicle, 'state' | 'unlockedUntil' | 'needsCheck'>;
 
 export async function readCustody(db: Db, id: string): Promise<Custody | undefined> {
+  const { state, unlockedUntil, needsCheck } = vehicles;
   const [row] = await db
-    .select({ state: vehicles.state, unlockedUntil: vehicles.unlockedUntil })
+    .select({ state, unlockedUntil, needsCheck })
     .from(vehicles)
     .where(eq(vehicles.id, id));
   return row;

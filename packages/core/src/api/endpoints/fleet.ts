@@ -20,6 +20,7 @@ import {
   fleetVehicle,
   vehicle,
   vehicleChanges,
+  vehicleCheck,
   vehicleEdit,
   vehicleEvent,
   vehicleState,
@@ -99,6 +100,16 @@ export const fleetEndpoints = {
     access: 'agent',
     summary: 'Lock a vehicle that is standing still',
     response: fleetVehicle,
+  },
+  'POST /ops/vehicles/:id/check': {
+    access: 'agent',
+    summary:
+      'Unlock, lock, open the top case and sound the horn. Only a pass returns it to the map',
+    body: z.object({
+      /** What someone at the vehicle finds. Nothing else shows a command and a report that are both reversed. */
+      seenLocked: z.boolean().optional(),
+    }),
+    response: vehicleCheck,
   },
   'POST /ops/vehicles/:id/horn': { access: 'agent', summary: 'Sound the horn' },
   'POST /ops/vehicles/:id/credentials': {

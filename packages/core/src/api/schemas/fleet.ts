@@ -122,6 +122,34 @@ export const vehicleEvent = z.object({
   data: z.record(z.string(), z.unknown()),
 });
 
+/** Why a vehicle failed its check. */
+const checkProblem = z.enum([
+  'no_report',
+  'contradicted',
+  'not_turned',
+  'moving',
+  'broker_down',
+  'box_changed',
+]);
+export const vehicleCheck = z.object({
+  /** The lock alone decides. */
+  passed: z.boolean(),
+  problem: checkProblem.nullable(),
+  lockedAtStart: z.boolean().nullable(),
+  /** Each command that was sent, and the lock as the vehicle then reported it. */
+  steps: z.array(
+    z.object({
+      action: z.enum(['unlock', 'lock', 'open_top_case', 'horn']),
+      outcome: z.enum(['confirmed', 'moving', 'no_answer', 'broker_down', 'unsupported']),
+      locked: z.boolean().nullable(),
+      /** A box's own response, which proves nothing. */
+      words: z.string().nullable(),
+    }),
+  ),
+  /** As last reported, if it reports that at all. */
+  topCaseOpen: z.boolean().nullable(),
+});
+
 export const alertKind = z.enum([
   'no_unlock',
   'no_lock',
@@ -156,6 +184,8 @@ export const alert = z.object({
 export type Vehicle = z.input<typeof vehicle>;
 export type FleetVehicle = z.input<typeof fleetVehicle>;
 export type FleetImport = z.input<typeof fleetImport>;
+export type VehicleCheck = z.input<typeof vehicleCheck>;
+export type CheckProblem = z.input<typeof checkProblem>;
 export type VehicleChanges = z.input<typeof vehicleChanges>;
 export type Alert = z.input<typeof alert>;
 export type AlertKind = z.input<typeof alertKind>;

@@ -5,12 +5,16 @@ import { BY_SERVER } from '../history';
 import { AWAITING_LOCK, changeState, readCustody, type Custody } from '../states';
 import type { LiveVehicle, Report } from '../types';
 
-function needsLock({ state, unlockedUntil }: Custody, locked: boolean, clock: Clock): boolean {
+function needsLock(
+  { state, unlockedUntil, needsCheck }: Custody,
+  locked: boolean,
+  clock: Clock,
+): boolean {
   if (state === AWAITING_LOCK) return true;
   if (locked) return false;
-  return unlockedUntil
-    ? unlockedUntil <= clock.now()
-    : state === 'available' || state === 'reserved';
+  if (unlockedUntil) return unlockedUntil <= clock.now();
+  // An unchecked box may have its polarity wrong, and a lock would then open it.
+  return !needsCheck && (state === 'available' || state === 'reserved');
 }
 
 /**
