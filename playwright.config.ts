@@ -2,6 +2,7 @@ import { defineConfig } from '@playwright/test';
 import { launchOptions, PHONE } from './e2e/support/browser';
 
 const dataSpecs = '**/*.data.spec.ts';
+const servicesSpecs = '**/*.services.spec.ts';
 const installSpecs = '**/*.install.spec.ts';
 
 export default defineConfig({
@@ -24,7 +25,9 @@ export default defineConfig({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'browser', testIgnore: [dataSpecs, installSpecs] },
+    { name: 'browser', testIgnore: [dataSpecs, servicesSpecs, installSpecs] },
+    // These start PostgreSQL and Mosquitto.
+    { name: 'services', testMatch: servicesSpecs },
     { name: 'install', testMatch: installSpecs },
     // These read real operators' files, which are not part of the project.
     { name: 'data', testMatch: dataSpecs },

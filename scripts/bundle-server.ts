@@ -2,7 +2,7 @@ import { readdir, rm } from 'node:fs/promises';
 import { basename, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { build } from 'esbuild';
-import { dependencies } from '../package.json';
+import manifest from '../package.json' with { type: 'json' };
 
 const ROOT = fileURLToPath(new URL('..', import.meta.url));
 
@@ -21,7 +21,7 @@ export async function bundleServer(outdir = 'apps/server/dist'): Promise<void> {
     format: 'esm',
     platform: 'node',
     target: 'node20',
-    external: Object.keys(dependencies),
+    external: Object.keys(manifest.dependencies),
     metafile: true,
     logLevel: 'warning',
   });

@@ -20,6 +20,7 @@ import { LOOPBACK } from './ports';
 import { startPostgres, type Postgres } from './postgres';
 import { ServeProcess } from './serve-process';
 import { inThrowawayFolder, type OnClose } from './throwaway';
+import { installWebApps } from './web-apps';
 
 const GATEWAY_SETTINGS = { TELTONIKA_HOST: LOOPBACK, TELTONIKA_NETWORKS: LOOPBACK };
 
@@ -27,6 +28,8 @@ export interface ClusterOptions {
   processes?: number;
   /** Whether each process runs a Teltonika gateway. A simulated box dials any of them. */
   gateways?: boolean;
+  /** Whether the processes serve the rider app and the back office. */
+  webApps?: boolean;
   /** These win over the cluster's own. Photos go to a shared folder unless S3 is set here. */
   settings?: Settings;
 }
@@ -66,6 +69,7 @@ export interface Cluster extends World {
 export function startCluster(options: ClusterOptions = {}): Promise<Cluster> {
   return inThrowawayFolder(async (folder, onClose) => {
     const cli = await installBundle(folder);
+    if (options.webApps) await installWebApps(folder);
     const postgres = await startPostgres(folder);
     onClose(() => postgres.daemon.kill());
     const settings = {

@@ -9,3 +9,4 @@ export { s3Client, startSeaweed, type S3Settings } from './seaweed';
 export { ServeProcess } from './serve-process';
 export { inThrowawayFolder, type OnClose } from './throwaway';
 export { waitUntil } from './wait';
+export { installWebApps } from './web-apps';

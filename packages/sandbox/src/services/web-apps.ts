@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import { mkdir, symlink } from 'node:fs/promises';
 import { dirname, join, relative } from 'node:path';
-import { run } from '@scooter/sandbox/services';
 import { paths } from '@scooter/server';
+import { run } from './programs';
 
 /** Puts the two web builds where a server that was installed in `folder` looks for them. */
 export async function installWebApps(folder: string): Promise<void> {
