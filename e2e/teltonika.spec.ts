@@ -47,10 +47,10 @@ test.describe(() => {
     await expect(dialog(page).getByRole('alert')).toContainText('Passed');
     await expect(dialog(page).locator('tbody tr')).toHaveText([
       /^BeforeLocked$/,
-      /^UnlockConfirmed.+Unlocked$/,
-      /^LockConfirmed.+Locked$/,
-      /^Top caseConfirmed.+top case open$/,
-      /^HornConfirmed.+/,
+      /^UnlockAnswered.+Unlocked$/,
+      /^LockAnswered.+Locked$/,
+      /^Top caseAnswered.+top case open$/,
+      /^HornAnswered.+/,
     ]);
     await expectAccessible(page);
     await click(dialog(page), 'Done');

@@ -35,7 +35,7 @@ const STEP_NAMES: Record<Step['action'], string> = {
 };
 
 const OUTCOMES: Record<Step['outcome'], Status> = {
-  confirmed: { label: 'Confirmed', tone: 'good' },
+  confirmed: { label: 'Answered', tone: 'good' },
   moving: { label: 'Moving', tone: 'warning' },
   no_answer: { label: 'Not confirmed', tone: 'danger' },
   broker_down: { label: 'Our fault', tone: 'warning' },

@@ -10,7 +10,7 @@ import { Recorder } from './records';
 import { responseFrame } from './wire';
 
 /** Nobody has documented what a box answers, so these say nothing of what happened. */
-const RESPONSES = ['OK', 'Command executed', 'CAN command sent, status:0', 'Timeout:INFINITY'];
+const RESPONSES = ['OK', 'Command executed', 'CAN command sent, status:0', 'Accepted'];
 const GET_RECORD = 'getrecord';
 const NEWEST_FIRST_RATE = 0.5;
 const REPEATED_BACKLOG_RATE = 0.3;

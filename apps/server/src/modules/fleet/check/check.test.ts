@@ -1,4 +1,5 @@
 import { useSandbox } from '@scooter/sandbox/testing';
+import { FittedBox } from '@scooter/sandbox/testing/fitted-box';
 import { forceState, MAKES, newBox, openFleetOfOne } from '@scooter/sandbox/testing/fleet';
 import { isLocked, openAlertsOn } from '@scooter/sandbox/testing/ride-checks';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
@@ -50,6 +51,23 @@ describe('a new box', () => {
     const result = await check(id);
     expect(actionsOf(result)).toEqual(['lock', 'unlock', 'lock', 'open_top_case', 'horn']);
     expect([result.passed, fleet.isRentable(id)]).toEqual([true, true]);
+  });
+
+  it('passes by obeying the lock commands, though it ignores the top case and the horn', async () => {
+    const fitted = await FittedBox.create(sandbox, { isChecked: false });
+    const command = fleet.command.bind(fleet);
+    const spy = vi
+      .spyOn(fleet, 'command')
+      .mockImplementation((id, action, cause, ms) => command(id, action, cause, ms && 50));
+    onTestFinished(() => spy.mockRestore());
+    const checking = check(fitted.id);
+    expect([await fitted.obey(), await fitted.obey()]).toEqual([
+      'askoll_unlock 0',
+      'askoll_unlock 1',
+    ]);
+    const { passed, steps } = await checking;
+    expect([passed, steps.at(-1).outcome]).toEqual([true, 'no_answer']);
+    expect(fleet.isRentable(fitted.id)).toBe(true);
   });
 
   it('stays in maintenance after passing, if it was there', async () => {
