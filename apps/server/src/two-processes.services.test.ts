@@ -2,6 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { s3Client, startCluster } from '@scooter/sandbox/services';
 import { bookProblems } from '@scooter/sandbox/testing/books';
 import { beginRide, parkingPhoto, reserve } from '@scooter/sandbox/testing/ride';
+import { openCity } from '@scooter/sandbox/testing/zones';
 import { sql } from 'drizzle-orm';
 import mqtt from 'mqtt';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
@@ -37,6 +38,23 @@ describe('a change on one process reaches the other', () => {
       const changes = await onlooker.call('GET /vehicles/changes', { query: { cityId, cursor } });
       return changes.removedIds.includes(vehicle.id);
     });
+  });
+
+  it('a corrected plate, a move and a retirement', async () => {
+    const params = { id: vehicles.pop().id };
+    const onlooker = second.as(await cluster.rider());
+    const changesIn = (cityId, cursor?) => onlooker.call('GET /vehicles/changes', { query: { cityId, cursor } });
+    const other = await openCity(cluster.admin);
+    const { cursor } = await changesIn(cityId);
+
+    const body = { plate: 'MOVED 1', cityId: other.id };
+    await cluster.admin.call('PATCH /ops/vehicles/:id', { params, body });
+    await expectToSpread('A move', async () => (await changesIn(cityId, cursor)).removedIds.includes(params.id));
+    const arrived = await changesIn(other.id);
+    expect(arrived.vehicles).toMatchObject([body]);
+
+    await cluster.admin.call('POST /ops/vehicles/:id/retire', { params });
+    await expectToSpread('A retirement', async () => (await changesIn(other.id, arrived.cursor)).removedIds.includes(params.id));
   });
 
   it('a price', async () => {

@@ -10,13 +10,19 @@ import classes from '../data/data.module.css';
 
 const PREVIEW_ROWS = 5;
 
+/** Two short values, one above the other, so that every column fits. */
+const pair = (upper?: string, lower?: string): ReactNode =>
+  (upper ?? lower) && (
+    <>
+      <Text inherit textWrap="nowrap">{upper}</Text>
+      <Text inherit c="dimmed">{lower}</Text>
+    </>
+  );
+
 const COLUMNS: Column<FleetImport['vehicles'][number]>[] = [
-  { header: 'Plate', cell: (row) => row.plate },
-  { header: 'Type', cell: (row) => VEHICLE_TYPE_LABELS[row.type] },
-  { header: 'Model', cell: (row) => row.model },
-  { header: 'VIN', cell: (row) => row.vin },
-  { header: 'IMEI', cell: (row) => row.imei },
-  { header: 'Profile', cell: (row) => row.profile },
+  { header: 'Plate', cell: (row) => pair(row.plate, VEHICLE_TYPE_LABELS[row.type]) },
+  { header: 'Model and VIN', cell: (row) => pair(row.model, row.vin) },
+  { header: 'Box', cell: (row) => pair(row.imei, row.profile) },
   { header: 'Latitude', kind: 'figure', cell: (row) => row.lat?.toFixed(5) },
   { header: 'Longitude', kind: 'figure', cell: (row) => row.lng?.toFixed(5) },
 ];

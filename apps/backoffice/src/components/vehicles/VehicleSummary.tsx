@@ -12,6 +12,9 @@ import { MapView } from '../map/MapView';
 import { ZoneLayer } from '../map/ZoneLayer';
 import { vehicleStatus } from './offMap';
 
+/** One that was imported with a box may have been given none. */
+const hasPosition = ({ imei, reportedAt }: FleetVehicle): boolean => !imei || reportedAt !== null;
+
 export function VehicleReadouts({ vehicle }: { vehicle: FleetVehicle }): ReactNode {
   return (
     <Readouts
@@ -32,9 +35,7 @@ export function VehicleFacts({ vehicle }: { vehicle: FleetVehicle }): ReactNode 
         Type: VEHICLE_TYPE_LABELS[vehicle.type],
         Helmets: vehicle.helmetCount,
         Position:
-          vehicle.imei && !vehicle.reportedAt
-            ? 'Unknown'
-            : `${vehicle.lat.toFixed(5)}, ${vehicle.lng.toFixed(5)}`,
+          hasPosition(vehicle) ? `${vehicle.lat.toFixed(5)}, ${vehicle.lng.toFixed(5)}` : 'Unknown',
         'Last report': vehicle.reportedAt ? formatInstant(vehicle.reportedAt) : 'Never',
         'Idle since': vehicle.idleSince && formatInstant(vehicle.idleSince),
       }}
@@ -49,7 +50,7 @@ export function VehicleMap({
   vehicle: FleetVehicle;
   zones: Zones | undefined;
 }): ReactNode {
-  const vehicles = useMemo(() => [vehicle], [vehicle]);
+  const vehicles = useMemo(() => [vehicle].filter(hasPosition), [vehicle]);
   return (
     <MapView label="Where the vehicle is" frame={frameOf([toPosition(vehicle)])}>
       <ZoneLayer zones={zones} />

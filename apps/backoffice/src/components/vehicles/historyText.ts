@@ -45,7 +45,7 @@ function describeChange(field: string, { from, to }: Change, cities: Names): str
 type Wording = string | ((data: VehicleEvent['data'], cities: Names) => string);
 
 const EVENTS: Record<string, Wording | undefined> = {
-  'trip.step': ({ step }) => wordsFor(TRIP_STEP_LABELS, step),
+  'trip.step': ({ step }) => `Trip: ${wordsFor(TRIP_STEP_LABELS, step).toLowerCase()}`,
   'vehicle.state': ({ to }) => wordsFor(STATES, to),
   'vehicle.command': ({ action }) => `Told to ${wordsFor(ACTIONS, action)}`,
   'vehicle.command_failed': ({ action, outcome }) =>

@@ -1,3 +1,4 @@
+import { Text } from '@mantine/core';
 import type { City, FleetVehicle } from '@scooter/core/api';
 import type { ReactNode } from 'react';
 import { BatteryGauge } from '../../components/data/BatteryGauge';
@@ -37,7 +38,7 @@ const IDLE_HOURS = {
 
 const PLATE: Column<FleetVehicle> = {
   header: 'Plate',
-  cell: ({ id, plate }) => <RowLink to={paths.vehicle(id)}>{plate}</RowLink>,
+  cell: ({ id, plate }) => <Text inherit textWrap="nowrap"><RowLink to={paths.vehicle(id)}>{plate}</RowLink></Text>,
 };
 const CONDITION: Column<FleetVehicle>[] = [
   { header: 'Type', cell: ({ type }) => VEHICLE_TYPE_LABELS[type] },
