@@ -43,18 +43,23 @@ describe('a change on one process reaches the other', () => {
   it('a corrected plate, a move and a retirement', async () => {
     const params = { id: vehicles.pop().id };
     const onlooker = second.as(await cluster.rider());
-    const changesIn = (cityId, cursor?) => onlooker.call('GET /vehicles/changes', { query: { cityId, cursor } });
+    const changesIn = (cityId, cursor?) =>
+      onlooker.call('GET /vehicles/changes', { query: { cityId, cursor } });
     const other = await openCity(cluster.admin);
     const { cursor } = await changesIn(cityId);
 
     const body = { plate: 'MOVED 1', cityId: other.id };
     await cluster.admin.call('PATCH /ops/vehicles/:id', { params, body });
-    await expectToSpread('A move', async () => (await changesIn(cityId, cursor)).removedIds.includes(params.id));
+    await expectToSpread('A move', async () =>
+      (await changesIn(cityId, cursor)).removedIds.includes(params.id),
+    );
     const arrived = await changesIn(other.id);
     expect(arrived.vehicles).toMatchObject([body]);
 
     await cluster.admin.call('POST /ops/vehicles/:id/retire', { params });
-    await expectToSpread('A retirement', async () => (await changesIn(other.id, arrived.cursor)).removedIds.includes(params.id));
+    await expectToSpread('A retirement', async () =>
+      (await changesIn(other.id, arrived.cursor)).removedIds.includes(params.id),
+    );
   });
 
   it('a price', async () => {

@@ -14,8 +14,12 @@ const PREVIEW_ROWS = 5;
 const pair = (upper?: string, lower?: string): ReactNode =>
   (upper ?? lower) && (
     <>
-      <Text inherit textWrap="nowrap">{upper}</Text>
-      <Text inherit c="dimmed">{lower}</Text>
+      <Text inherit textWrap="nowrap">
+        {upper}
+      </Text>
+      <Text inherit c="dimmed">
+        {lower}
+      </Text>
     </>
   );
 

@@ -10,7 +10,10 @@ export function OffMapNotice({ vehicle }: { vehicle: FleetVehicle }): ReactNode 
     <Notice tone={vehicleStatus(vehicle).tone} title="Not on the riders’ map">
       {vehicle.offMapReasons.map((reason) => (
         <Text key={reason} size="sm">
-          <Text span inherit fw={600}>{OFF_MAP_TEXTS[reason].label}.</Text>{' '}{OFF_MAP_TEXTS[reason].advice}
+          <Text span inherit fw={600}>
+            {OFF_MAP_TEXTS[reason].label}.
+          </Text>{' '}
+          {OFF_MAP_TEXTS[reason].advice}
         </Text>
       ))}
     </Notice>

@@ -34,8 +34,9 @@ export function VehicleFacts({ vehicle }: { vehicle: FleetVehicle }): ReactNode 
         State: <StatusTag {...vehicleStatus(vehicle)} />,
         Type: VEHICLE_TYPE_LABELS[vehicle.type],
         Helmets: vehicle.helmetCount,
-        Position:
-          hasPosition(vehicle) ? `${vehicle.lat.toFixed(5)}, ${vehicle.lng.toFixed(5)}` : 'Unknown',
+        Position: hasPosition(vehicle)
+          ? `${vehicle.lat.toFixed(5)}, ${vehicle.lng.toFixed(5)}`
+          : 'Unknown',
         'Last report': vehicle.reportedAt ? formatInstant(vehicle.reportedAt) : 'Never',
         'Idle since': vehicle.idleSince && formatInstant(vehicle.idleSince),
       }}

@@ -38,7 +38,11 @@ const IDLE_HOURS = {
 
 const PLATE: Column<FleetVehicle> = {
   header: 'Plate',
-  cell: ({ id, plate }) => <Text inherit textWrap="nowrap"><RowLink to={paths.vehicle(id)}>{plate}</RowLink></Text>,
+  cell: ({ id, plate }) => (
+    <Text inherit textWrap="nowrap">
+      <RowLink to={paths.vehicle(id)}>{plate}</RowLink>
+    </Text>
+  ),
 };
 const CONDITION: Column<FleetVehicle>[] = [
   { header: 'Type', cell: ({ type }) => VEHICLE_TYPE_LABELS[type] },
