@@ -2,10 +2,9 @@ import { IDENTIFIER_NAMES, plateKey } from '@scooter/core';
 import { and, desc, eq, isNull } from 'drizzle-orm';
 import type { FleetNeeds } from '..';
 import { wrongField, type Tx } from '../../../platform';
-import { lockVehicle } from '../stored';
+import { lockVehicle, writeVehicle } from '../stored';
 import type { Fleet } from '../fleet';
 import { vehicleEdited, vehicleRetired, whereabouts, type Cause } from '../history';
-import { VEHICLE_TOPIC } from '../registry/loader';
 import { describeForStaff } from '../staff-view';
 import { vehicles } from '../tables';
 import type { StoredVehicle } from '../vehicle';
@@ -17,11 +16,6 @@ import { lockIdentities, Owners } from './identity';
 export function addEditingRoutes(needs: FleetNeeds, fleet: Fleet): void {
   const { http, db, changes, cities, clock, events } = needs;
 
-  async function write(tx: Tx, id: string, fields: Partial<StoredVehicle>): Promise<void> {
-    await tx.update(vehicles).set(fields).where(eq(vehicles.id, id));
-    await changes.publish(tx, VEHICLE_TOPIC, [id]);
-  }
-
   async function edit(tx: Tx, vehicle: StoredVehicle, wanted: Edit, cause: Cause): Promise<void> {
     const { id } = requireInService(vehicle);
     const made = changesOf(vehicle, wanted.imei === null ? { profile: null, ...wanted } : wanted);
@@ -31,7 +25,7 @@ export function addEditingRoutes(needs: FleetNeeds, fleet: Fleet): void {
     const { id: cityId } = cities.require(edited.cityId);
     requireWholeBox(edited);
     await requireOwnIdentity(tx, vehicle, wanted);
-    await write(tx, id, edited);
+    await writeVehicle(needs, tx, id, edited);
     const subject = { ...whereabouts(fleet.require(id)), ...cause, vehicleId: id, cityId };
     tx.record(vehicleEdited, { ...subject, changes: made });
   }
@@ -48,7 +42,12 @@ export function addEditingRoutes(needs: FleetNeeds, fleet: Fleet): void {
     if (vehicle.retiredAt) return;
     const { id, state, plate, imei } = requireUnheld(vehicle);
     await fleet.changeState(tx, id, { from: state, to: 'maintenance' }, cause);
-    await write(tx, id, { retiredAt: clock.now(), isWithdrawn: true, imei: null, profile: null });
+    await writeVehicle(needs, tx, id, {
+      retiredAt: clock.now(),
+      isWithdrawn: true,
+      imei: null,
+      profile: null,
+    });
     const subject = { ...whereabouts(fleet.require(id)), ...cause, vehicleId: id };
     tx.record(vehicleRetired, { ...subject, plate, imei });
   }
@@ -61,7 +60,7 @@ export function addEditingRoutes(needs: FleetNeeds, fleet: Fleet): void {
       .where(and(eq(vehicles.plateKey, plateKey(plate)), isNull(vehicles.retiredAt)))
       .orderBy(vehicles.isDuplicate, desc(vehicles.id))
       .limit(1);
-    if (first?.isDuplicate) await write(tx, first.id, { isDuplicate: false });
+    if (first?.isDuplicate) await writeVehicle(needs, tx, first.id, { isDuplicate: false });
   }
 
   async function change(
