@@ -8,6 +8,7 @@ import {
   expectReceipt,
   finishTrip,
   openApp,
+  resumeButton,
   openBesideVehicle,
   openVehicle,
   slideToFinish,
@@ -121,7 +122,7 @@ test('the app reopens on the ride, in each of its states', async ({ page, sandbo
   await whileClosed(() => rider.call('POST /trips/:id/start', { params }));
   await expect(page.getByRole('switch')).not.toBeChecked();
   await whileClosed(() => rider.call('POST /trips/:id/pause', { params }));
-  await expect(page.getByRole('switch')).toBeChecked();
+  await expect(resumeButton(page)).toBeVisible();
   await whileClosed(() => rider.call('POST /trips/:id/park', { params, body: {} }));
 
   await button(page, 'Back to riding').click();

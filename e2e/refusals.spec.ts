@@ -9,6 +9,7 @@ import {
   button,
   expectReceipt,
   openApp,
+  returnToApp,
   slideToFinish,
   standAt,
   takeParkingPhoto,
@@ -61,7 +62,7 @@ inEachLanguage(() => {
     await finishRide(sandbox, ride);
     await expectReceipt(page);
     await beginRide(sandbox, ride);
-    await page.evaluate('document.dispatchEvent(new Event("visibilitychange"))');
+    await returnToApp(page);
     await expect(button(page, t('ride.trip.slide'))).toBeVisible();
     await expect(alert(page)).toBeHidden();
   });
@@ -98,7 +99,7 @@ inEachLanguage(() => {
     const decline = await alert(page).first().innerText();
     const { id } = await addCard(rider, 'pm_card_visa');
     await rider.call('POST /wallet/cards/:id/default', { params: { id } });
-    await page.evaluate('document.dispatchEvent(new Event("visibilitychange"))');
+    await returnToApp(page);
 
     await expect(shown(page, decline)).toHaveCount(0);
   });

@@ -6,6 +6,7 @@ import {
   expectReceipt,
   finishTrip,
   openApp,
+  resumeButton,
   slideToFinish,
   takeParkingPhoto,
 } from './support/rider';
@@ -58,7 +59,7 @@ test('a trip that the server pauses and then ends says so', async ({ page, sandb
 
   await sandbox.advance(31 * 60);
   await expect(page.getByText(/so we locked it/)).toBeVisible();
-  await expect(page.getByRole('switch')).toBeChecked();
+  await expect(resumeButton(page)).toBeVisible();
 
   await sandbox.advance(6 * 3600);
   await expectReceipt(page);

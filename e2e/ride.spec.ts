@@ -237,7 +237,7 @@ test('a whole ride needs only the keyboard', async ({ page, sandbox }) => {
   await press('START');
   await press('Pause and lock', 'switch');
   await expect(page.getByText('Paused and locked')).toBeVisible();
-  await press('Pause and lock', 'switch');
+  await press(/^Resume/);
   await expect(page.getByRole('switch')).not.toBeChecked();
   await press('Slide to finish');
   await press(/helmets/, 'checkbox');

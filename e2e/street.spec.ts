@@ -11,6 +11,7 @@ import {
   expectReceipt,
   finishTrip,
   openApp,
+  resumeButton,
   slide,
   slideToFinish,
   standAt,
@@ -155,7 +156,7 @@ test.describe('pausing', () => {
     await openApp(page, ride.rider, { at: offsetByM(ride.vehicle, 0, 2000) });
     await expect(page.getByText('Your vehicle is 2 km away')).toBeVisible();
 
-    await pauseSwitch(page).click();
+    await resumeButton(page).click();
     await expect(page.getByRole('dialog')).toContainText('You are 2 km from the vehicle');
     await expectAccessible(page);
     await button(page, 'Show the way back').click();
@@ -163,7 +164,7 @@ test.describe('pausing', () => {
 
     await standAt(page, offsetByM(ride.vehicle, 0, 40));
     await expect(page.getByText(/^Your vehicle is/)).toBeHidden();
-    await pauseSwitch(page).click();
+    await resumeButton(page).click();
     await expect(pauseSwitch(page)).not.toBeChecked();
   });
 
@@ -171,7 +172,7 @@ test.describe('pausing', () => {
     const ride = await beginRide(sandbox);
     await ride.rider.call('POST /trips/:id/pause', { params: ride.params });
     await openApp(page, ride.rider, { cityId: ride.vehicle.cityId });
-    await pauseSwitch(page).click();
+    await resumeButton(page).click();
     await expect(page.getByRole('dialog')).toContainText('We can’t tell whether you’re at');
     await button(page, 'Cancel').click();
 

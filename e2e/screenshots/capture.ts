@@ -1,4 +1,5 @@
 import { expect, type Page } from '@playwright/test';
+import { addInsets } from '../support/browser';
 
 export const SCHEMES = ['light', 'dark'] as const;
 
@@ -48,6 +49,7 @@ export async function capture(page: Page, name: string, looks: Look[]) {
   await page.evaluate(() => document.querySelector<HTMLElement>(':focus')?.blur());
   for (const { name: folder, colorScheme, viewport, hasLargeText } of wanted) {
     await page.setViewportSize(viewport);
+    await addInsets(page);
     await page.emulateMedia({ colorScheme });
     const style = hasLargeText ? await page.evaluateHandle(enlargeText) : undefined;
     await drawn(page);
@@ -55,5 +57,6 @@ export async function capture(page: Page, name: string, looks: Look[]) {
     await style?.evaluate((element) => element.remove());
   }
   await page.setViewportSize(wanted[0].viewport);
+  await addInsets(page);
   await page.emulateMedia({ colorScheme: wanted[0].colorScheme });
 }

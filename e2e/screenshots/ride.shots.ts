@@ -1,6 +1,7 @@
 import { offsetByM } from '@scooter/core';
 import {
   beginRide,
+  cityNamed,
   freshVehicle,
   legalSpotNear,
   reserve,
@@ -8,7 +9,7 @@ import {
 } from '@scooter/sandbox/testing/ride';
 import { cutServer } from '../support/network';
 import { noParkingSpot } from '../support/places';
-import { button, openApp, standAt } from '../support/rider';
+import { button, openApp, returnToApp, standAt } from '../support/rider';
 import { expect } from '../support/sandbox';
 import { tour } from './tour';
 
@@ -42,14 +43,19 @@ tour('ride', async ({ app, page, sandbox }) => {
   await app.text('ride.trip.mayPark').waitFor();
   await page.getByRole('switch').click();
   await app.shot('ride-paused', 'ride.trip.paused');
-  await page.getByRole('switch').click();
+  await app.press('ride.trip.resume');
   await page.getByRole('switch', { checked: false }).waitFor();
   await app.shot('ride-riding');
+  await app.press('help.title');
+  await app.shot('help', 'help.call');
+  await app.shot('help-answers', 'help.answer.wrong');
+  await app.press('common.close');
   await app.slide('ride.trip.slide');
   await app.shot('ride-finish', 'ride.finish.helmetFirst');
   await page.getByRole('checkbox').check();
   await app.press('ride.finish.shutter');
   await app.shot('receipt', 'receipt.total');
+  await app.shot('receipt-route', 'receipt.timeline');
 
   await app.press('fault.damageTitle');
   await app.shot('receipt-damage', 'fault.partLabel');
@@ -61,10 +67,26 @@ tour('ride', async ({ app, page, sandbox }) => {
   await app.shot('receipt-dispute-sent', 'receipt.report.thanks');
   await app.press('receipt.report.back');
   await app.shot('receipt-disputed', 'receipt.dispute.open');
+  const [{ id }] = (await rider.call('GET /trips')).items;
+  const refund = { params: { id }, body: { amountCents: 100, note: 'The lock was slow.' } };
+  await (await sandbox.admin()).call('POST /ops/trips/:id/refund', refund);
+  await returnToApp(page);
+  await app.shot('receipt-refunded', 'receipt.lowered');
   await app.press('common.done');
   await app.goTo('receipt.history.title');
   await button(page, new RegExp(`${vehicle.plate} ·`)).waitFor();
   await app.shot('history');
+});
+
+tour('another city', async ({ app, page, sandbox }) => {
+  const rider = await sandbox.rider();
+  const { centre } = await cityNamed(rider, 'Rome');
+  await openApp(page, rider, { at: centre, cityId: (await cityNamed(rider)).id });
+  await app.shot('map-other-city', 'map.youAreIn');
+  await app.press('map.nearest');
+  await page.getByRole('listitem').first().click();
+  await app.press('map.reserve');
+  await app.shot('map-far-vehicle', 'map.farTitle');
 });
 
 tour('ride faults', async ({ app, page, sandbox }) => {

@@ -58,7 +58,7 @@ tour('street pauses', async ({ app, page, sandbox }) => {
   await app.shot('street-best-price', 'ride.meter.capReached');
 
   await standAt(page, offsetByM(vehicle, 1200, 1600));
-  await page.getByRole('switch').click();
+  await app.press('ride.trip.resume');
   await app.shot('street-far-resume', 'ride.farResume.title');
   await app.confirm('ride.farResume.showWay');
   await app.shot('street-way-back', 'ride.trip.wayBack');

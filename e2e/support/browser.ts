@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { CDPSession, Page } from '@playwright/test';
 import which from 'which';
 
 export const PHONE = { viewport: { width: 390, height: 844 } };
@@ -14,9 +14,17 @@ export const launchOptions = {
   ],
 };
 
-/** Gives a page the notch and home bar of a phone. Desk-sized pages have neither. */
+const sessions = new WeakMap<Page, CDPSession>();
+
+function insetsAt({ width, height }: typeof PHONE.viewport) {
+  if (width > PHONE.viewport.width) return { top: 0, bottom: 0 };
+  return height < PHONE.viewport.height ? { top: 20, bottom: 0 } : { top: 47, bottom: 34 };
+}
+
+/** Gives a page the status bar, notch and home bar that a phone of its size has. */
 export async function addInsets(page: Page) {
-  if ((page.viewportSize()?.width ?? 0) > PHONE.viewport.width) return;
-  const session = await page.context().newCDPSession(page);
-  await session.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 47, bottom: 34 } });
+  const session = sessions.get(page) ?? (await page.context().newCDPSession(page));
+  sessions.set(page, session);
+  const insets = insetsAt(page.viewportSize() ?? DESK.viewport);
+  await session.send('Emulation.setSafeAreaInsetsOverride', { insets });
 }

@@ -15,6 +15,13 @@ declare const sessionStorage: typeof localStorage;
 export const button = (page: Page, name: string | RegExp): Locator =>
   page.getByRole('button', { name, exact: true });
 
+export const resumeButton = (page: Page): Locator =>
+  page.getByRole('button', { name: t('ride.trip.resume', { plate: '' }) });
+
+/** What the browser does when the rider comes back to the app. */
+export const returnToApp = (page: Page) =>
+  page.evaluate('document.dispatchEvent(new Event("visibilitychange"))');
+
 export const pinOf = (page: Page, { plate }: Vehicle): Locator =>
   page.locator(`.map-pin[aria-label*=" ${plate},"]`);
 

@@ -129,7 +129,7 @@ test('far from a paused vehicle, the map draws the way back and resuming asks fi
   const [way] = await screen.findAllByTestId('polyline');
   expect(way.props.coordinates[0]).toEqual({ latitude: phoneAt.lat, longitude: phoneAt.lng });
 
-  await press('Pause and lock', 'switch');
+  await press(/^Resume/);
   await screen.findByText('Unlock from here?');
   expect((await readTrip(ride)).locked).toBe(true);
   await press('Unlock anyway');

@@ -11,18 +11,23 @@ export function isInCity(position: LatLng, city: City): boolean {
   return distanceM(position, city.centre) <= CITY_RADIUS_M;
 }
 
+/** The city that the rider stands in. */
+export function useCityAt(position: LatLng | null): City | undefined {
+  const { data: cities } = useCities();
+  if (!position) return undefined;
+  return cities
+    ?.filter((city) => isInCity(position, city))
+    .sort((a, b) => distanceM(position, a.centre) - distanceM(position, b.centre))[0];
+}
+
 /** The city on the map. Until the rider picks one, the one that they stand in is picked for them. */
 export function useMapCity(position: LatLng | null): City | undefined {
   const { city, hasChosen, choose } = useCity();
-  const { data: cities } = useCities();
+  const hereId = useCityAt(position)?.id;
 
   useEffect(() => {
-    if (hasChosen || !position || !cities) return;
-    const [nearest] = cities
-      .filter((candidate) => isInCity(position, candidate))
-      .sort((a, b) => distanceM(position, a.centre) - distanceM(position, b.centre));
-    if (nearest) choose(nearest.id);
-  }, [hasChosen, position, cities, choose]);
+    if (!hasChosen && hereId) choose(hereId);
+  }, [hasChosen, hereId, choose]);
 
   return city;
 }

@@ -13,6 +13,13 @@ export interface ParkingQuestion {
   phone: LatLng | null;
 }
 
+interface Verdict {
+  mayPark: boolean;
+  hasLeftArea: boolean;
+  /** Where the vehicle is taken to be. */
+  spot?: LatLng;
+}
+
 export function useParkingIndex(zones: Zones | undefined): ParkingIndex | undefined {
   return useMemo(() => zones && createParkingIndex(zones), [zones]);
 }
@@ -25,7 +32,7 @@ export function useParkingVerdict({
   index,
   trip: { vehicle, locatedAt, waiver },
   phone,
-}: ParkingQuestion): { mayPark: boolean; hasLeftArea: boolean } | undefined {
+}: ParkingQuestion): Verdict | undefined {
   const now = useNow();
   const hasConnection = useHasConnection();
   if (waiver === 'fault') return { mayPark: true, hasLeftArea: false };
@@ -37,5 +44,9 @@ export function useParkingVerdict({
     phone,
     now,
   });
-  return { mayPark: isLegal, hasLeftArea: !isLegal && !index.isNearService(spot, LEFT_AREA_M) };
+  return {
+    spot,
+    mayPark: isLegal,
+    hasLeftArea: !isLegal && !index.isNearService(spot, LEFT_AREA_M),
+  };
 }

@@ -8,13 +8,17 @@ import {
   useQuery,
   useQueryClient,
   type UseMutationResult,
+  type UseQueryResult,
 } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { Platform } from 'react-native';
 import { NO_RIDE, RIDE_KEY, storeRide, WALLET_KEY } from '../contexts/query/rideCache';
 import { useApi } from './useApi';
 import { useAppConfig } from './useAppConfig';
+import { useHasConnection } from './useHasConnection';
 import { useIntent } from './useIntent';
 import { ME_KEY } from './useMe';
+import { useServerClock } from './useServerClock';
 
 /** A new route is asked for only after about 100 m, since each one is paid for. */
 const ROUTE_KEY_DECIMALS = 3;
@@ -54,13 +58,29 @@ export function useCancelReservation(
 }
 
 /** A reservation that is no longer the live one, to learn how it ended. */
-export function usePastReservation(id: string): Reservation | undefined {
+export function usePastReservation(
+  id: string,
+): UseQueryResult<ResponseOf<'GET /reservations/:id'>> {
   const api = useApi();
   return useQuery({
     queryKey: ['reservation', id],
     queryFn: () => api.call('GET /reservations/:id', { params: { id } }),
     gcTime: 0,
-  }).data;
+  });
+}
+
+/** With no connection the server cannot say that a reservation has run out, but its clock can. */
+export function useExpiryOffline(reservation: Reservation | null): void {
+  const queryClient = useQueryClient();
+  const clock = useServerClock();
+  const hasConnection = useHasConnection();
+  const expiresAt = reservation?.expiresAt;
+  useEffect(() => {
+    if (hasConnection || !expiresAt) return;
+    const leftMs = Math.max(0, Date.parse(expiresAt) - clock.now());
+    const timer = setTimeout(() => void storeRide(queryClient, NO_RIDE), leftMs);
+    return () => clearTimeout(timer);
+  }, [hasConnection, expiresAt, clock, queryClient]);
 }
 
 export function useHorn(id: string): UseMutationResult<unknown, ApiError, void> {

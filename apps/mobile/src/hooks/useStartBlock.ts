@@ -1,4 +1,4 @@
-import { checkStartPosition, distanceM, START_RADIUS_M } from '@scooter/core';
+import { checkStartPosition, START_RADIUS_M, startDistanceM } from '@scooter/core';
 import type { LatLng } from '@scooter/core/api';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from './useFormat';
@@ -16,7 +16,7 @@ export function useStartBlock(vehicle: LatLng): string | undefined {
   if (check === 'ok') return undefined;
   if (check === 'imprecise') return t('ride.reservation.imprecise');
   return t('ride.reservation.tooFar', {
-    distance: format.distance(distanceM(position, vehicle)),
+    distance: format.distance(startDistanceM(position, vehicle)),
     limit: format.distance(START_RADIUS_M),
   });
 }

@@ -1,5 +1,5 @@
 import { isLiveTrip } from '@scooter/core';
-import type { Trip, TripSummary } from '@scooter/core/api';
+import type { LatLng, Trip, TripSummary } from '@scooter/core/api';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { tripKey, TRIPS_KEY } from '../contexts/query/rideCache';
 import { useApi } from './useApi';
@@ -35,4 +35,14 @@ export function useDispute(id: string): TripAction<string> {
   return useTripAction((reason) =>
     api.call('POST /trips/:id/dispute', { params: { id }, body: { reason } }, { intent }),
   );
+}
+
+/** Too long to be kept on the phone, so a receipt read with no connection goes without it. */
+export function useTripRoute(id: string): LatLng[] | undefined {
+  const api = useApi();
+  return useQuery({
+    queryKey: ['trip-route', id],
+    queryFn: async () => (await api.call('GET /trips/:id/route', { params: { id } })).points,
+    gcTime: 0,
+  }).data;
 }

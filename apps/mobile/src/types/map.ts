@@ -11,7 +11,8 @@ export interface MapPlace extends LatLng {
 }
 
 /** Zoom levels count 512-point tiles, as MapLibre's do. Without a zoom, the map keeps its own. */
-export type MapFocus = { centre: LatLng; zoom?: number } | { fit: readonly LatLng[] };
+export type MapFocus =
+  { centre: LatLng; zoom?: number } | { fit: readonly LatLng[]; paddingPt?: number };
 
 export type Bounds = [west: number, south: number, east: number, north: number];
 

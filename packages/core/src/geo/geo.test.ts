@@ -92,6 +92,27 @@ describe('the parking index', () => {
     expect(index.distanceToLegalM(at(550, 550), 10)).toBe(Infinity);
   });
 
+  it.each([
+    ['a ban', at(550, 590), 10, 0],
+    ['a hole', at(180, 150), 20, 90],
+    ['far outside', at(4000, 5000), 5000, 217],
+  ])('points the way to park from %s', (_, from, metres, degrees) => {
+    const way = index.wayToLegal(from);
+    expect(way.distanceM / metres).toBeCloseTo(1, 2);
+    expect(Math.round(way.bearingDegrees) % 360).toBe(degrees);
+  });
+
+  it('points no way from legal ground, or from another region', () => {
+    expect(index.wayToLegal(at(50, 50))).toBeUndefined();
+    expect(index.wayToLegal(at(90_000, 0))).toBeUndefined();
+  });
+
+  it('points past a sliver between two bans', () => {
+    const bans = [box(100, 100, 200, 400), box(200.2, 100, 400, 400)];
+    const split = createParkingIndex(zonesOf([[box(0, 0, 1000, 1000)]], bans));
+    expect(split.wayToLegal(at(190, 250)).distanceM).toBeCloseTo(90, 0);
+  });
+
   it('does not count a border that lies inside a ban as legal ground', () => {
     const straddled = createParkingIndex(zonesOf([[box(0, 0, 100, 100)]], [box(-9, 40, 30, 54)]));
     expect(straddled.distanceToLegalM(at(-3, 50), 20)).toBeCloseTo(5, 1);

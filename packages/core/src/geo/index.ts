@@ -1,2 +1,8 @@
 export { distanceM, METRES_PER_DEGREE_LAT, metresPerDegreeLng, offsetByM } from './distance';
-export { createParkingIndex, mayPark, PARKING_TOLERANCE_M, type ParkingIndex } from './parking';
+export {
+  createParkingIndex,
+  mayPark,
+  PARKING_TOLERANCE_M,
+  type ParkingIndex,
+  type Way,
+} from './parking';

@@ -5,23 +5,35 @@ const PROBE_M = 0.001;
 
 type IsLegal = (x: number, y: number) => boolean;
 
+/** In metres east and north of the origin. */
+interface Offset {
+  x: number;
+  y: number;
+}
+
 /**
- * The distance from the origin to the nearest stretch of edge that has legal ground beside it.
+ * The point nearest to the origin on any stretch of edge that has legal ground `depthM` beside it.
  * Edges are in metres. The nearest edge alone would not do: it may lie inside another ban.
  */
-export function nearestLegalBorderM(edges: Edge[], isLegal: IsLegal): number {
+export function nearestLegalBorder(
+  edges: Edge[],
+  isLegal: IsLegal,
+  depthM = PROBE_M,
+): Offset | undefined {
   const nearestFirst = edges
     .map((edge) => ({ edge, edgeM: distanceFromOrigin(edge) }))
     .sort((a, b) => a.edgeM - b.edgeM);
+  let best: Edge | undefined;
   let bestM = Infinity;
   for (const { edge, edgeM } of nearestFirst) {
     if (edgeM >= bestM) break;
     for (const stretch of splitAtCrossings(edge, edges)) {
       const stretchM = distanceFromOrigin(stretch);
-      if (stretchM < bestM && bordersLegalGround(stretch, isLegal)) bestM = stretchM;
+      if (stretchM < bestM && bordersLegalGround(stretch, isLegal, depthM))
+        [best, bestM] = [stretch, stretchM];
     }
   }
-  return bestM;
+  return best && nearestToOrigin(best);
 }
 
 /** The part of the edge within `radiusM` of the origin: none, or one. */
@@ -46,19 +58,24 @@ function splitAtCrossings(edge: Edge, others: Edge[]): Edge[] {
   return [0, ...cuts].map((from, position) => stretchOf(edge, from, cuts[position] ?? 1));
 }
 
-function bordersLegalGround(stretch: Edge, isLegal: IsLegal): boolean {
+function bordersLegalGround(stretch: Edge, isLegal: IsLegal, depthM: number): boolean {
   const length = lengthOf(stretch);
   if (length < PROBE_M) return false;
   const { x1, y1, x2, y2 } = stretch;
   const [x, y] = [(x1 + x2) / 2, (y1 + y2) / 2];
-  const [acrossX, acrossY] = [((y1 - y2) * PROBE_M) / length, ((x2 - x1) * PROBE_M) / length];
+  const [acrossX, acrossY] = [((y1 - y2) * depthM) / length, ((x2 - x1) * depthM) / length];
   return isLegal(x + acrossX, y + acrossY) || isLegal(x - acrossX, y - acrossY);
 }
 
-function distanceFromOrigin(edge: Edge): number {
+function nearestToOrigin(edge: Edge): Offset {
   const fraction = Math.min(1, Math.max(0, footOfOrigin(edge)));
   const { x1, y1 } = stretchOf(edge, fraction, fraction);
-  return Math.hypot(x1, y1);
+  return { x: x1, y: y1 };
+}
+
+function distanceFromOrigin(edge: Edge): number {
+  const { x, y } = nearestToOrigin(edge);
+  return Math.hypot(x, y);
 }
 
 /** Where the edge's line comes nearest to the origin, as a fraction of the way along the edge. */

@@ -8,3 +8,6 @@ export const MAX_VEHICLE_ATTEMPTS = 2;
 
 /** A rider is warned from here on. */
 export const LOW_RANGE_KM = 5;
+
+/** Further than this, a rider would hardly reach a vehicle before its reservation ends. */
+export const FAR_TO_RESERVE_M = 2000;

@@ -11,3 +11,9 @@ export function checkStartPosition(position: Position, vehicle: LatLng): StartCh
   if ((position.accuracyM ?? Infinity) > START_ACCURACY_M) return 'imprecise';
   return distanceM(position, vehicle) > START_RADIUS_M ? 'too_far' : 'ok';
 }
+
+/** The distance to show. One that is too far never rounds down to the limit itself. */
+export function startDistanceM(position: LatLng, vehicle: LatLng): number {
+  const metres = distanceM(position, vehicle);
+  return metres > START_RADIUS_M ? Math.max(metres, START_RADIUS_M + 1) : metres;
+}

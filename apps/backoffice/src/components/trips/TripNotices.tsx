@@ -43,6 +43,19 @@ export function TripNotices({ trip }: { trip: Trip }): ReactNode {
         </Notice>
       )}
       <DisputeNotice dispute={trip.dispute} />
+      {trip.refunds.map(
+        ({ amountCents, note }, index) =>
+          note &&
+          note !== trip.dispute?.note && (
+            <Notice
+              key={index}
+              tone="good"
+              title={`Refunded ${formatMoney(amountCents, trip.currency)}`}
+            >
+              <Text size="sm">Our note: {note}</Text>
+            </Notice>
+          ),
+      )}
     </>
   );
 }

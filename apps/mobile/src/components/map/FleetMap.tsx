@@ -31,7 +31,7 @@ export const FleetMap = memo(function FleetMap(props: FleetMapProps): ReactEleme
   const isReady = hasLoaded && size.height > 0;
 
   const moveTo = useLatestCallback((target: MapFocus) => {
-    const move = { isAnimated, fitPaddingPt: fitPaddingPt(size.height, inset) };
+    const move = { isAnimated, fitPaddingPt: fitPaddingPt(target, size.height, inset) };
     if (map.current) moveCamera(map.current, target, move);
   });
   const pressPin = useLatestCallback((pin: Pin) => {

@@ -28,9 +28,14 @@ export function boundsToFit(points: readonly LatLng[]): Bounds {
 }
 
 /** Null where the controls leave no room to fit anything, which both maps would refuse. */
-export function fitPaddingPt(mapHeightPt: number, { top, bottom }: MapInset): number | null {
+export function fitPaddingPt(
+  focus: MapFocus,
+  mapHeightPt: number,
+  { top, bottom }: MapInset,
+): number | null {
+  const wantedPt = ('fit' in focus ? focus.paddingPt : undefined) ?? FIT_PADDING_PT;
   const freeHeightPt = mapHeightPt - top - bottom;
-  return freeHeightPt > 0 ? Math.floor(Math.min(FIT_PADDING_PT, freeHeightPt / 3)) : null;
+  return freeHeightPt > 0 ? Math.floor(Math.min(wantedPt, freeHeightPt / 3)) : null;
 }
 
 /** Where a map starts, before it knows its size. */

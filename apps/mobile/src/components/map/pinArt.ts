@@ -46,13 +46,15 @@ function label(text: string, x: number, y: number, size: number): string {
   return `<text x="${x}" y="${y}" font-size="${size}" font-family="${PIN_FONT}, Saira SemiBold" text-anchor="middle" fill="${onPanel}">${text}</text>`;
 }
 
-function batteryBars(lit: number): string {
-  return [0, 1, 2, 3, 4]
-    .map(
-      (bar) =>
-        `<path d="M${41 + bar * 6} 33h4.5l-2 7h-4.5z" fill="${onPanel}" opacity="${bar < lit ? 1 : 0.3}"/>`,
-    )
-    .join('');
+/** Inside a battery's outline, the kilometres read as what is left in it and not as a distance. */
+function battery(range: string, lit: number): string {
+  const outline = `<path d="M36.5 16.5H70v23H36.5zM70 25h1.5v6H70" fill="none" stroke="${onPanel}" stroke-width="1.3" stroke-linejoin="round"/>`;
+  const bars = [0, 1, 2, 3, 4].map(
+    (bar) =>
+      `<path d="M${40.5 + bar * 5.6} 31h4.4l-1.6 6h-4.4z" fill="${onPanel}" opacity="${bar < lit ? 1 : 0.3}"/>`,
+  );
+  const figure = label(`${range} km`, 53.3, 27.5, range.length > 2 ? 8.8 : 10.4);
+  return `<g class="battery">${outline}${figure}${bars.join('')}</g>`;
 }
 
 function shapes(look: PinLook): string {
@@ -60,9 +62,8 @@ function shapes(look: PinLook): string {
     case 'vehicle':
       return (
         badge(68, look.type === 'bike' ? bike : brand) +
-        glyph(look.type, 12) +
-        label(`${look.range} km`, 55.5, 28, look.range.length > 2 ? 10 : 11.5) +
-        batteryBars(look.bars)
+        glyph(look.type, 11) +
+        battery(look.range, look.bars)
       );
     case 'staleVehicle':
       return badge(42, STALE_GREY) + glyph(look.type, 30);

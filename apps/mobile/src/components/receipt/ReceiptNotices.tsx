@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 import { useSupport } from '../../hooks/useSupport';
 import { Notice } from '../ui/Notice';
+import { DecisionNotices } from './DecisionNotices';
 
 interface ReceiptNoticesProps {
   trip: Trip;
@@ -73,8 +74,7 @@ export function ReceiptNotices({
   onSettle,
 }: ReceiptNoticesProps): ReactElement {
   const { t } = useTranslation();
-  const { dispute, waiver } = trip;
-  const verdict = dispute && t(`receipt.dispute.${dispute.status}`);
+  const { waiver } = trip;
   return (
     <>
       <EndingNotice trip={trip} />
@@ -86,13 +86,7 @@ export function ReceiptNotices({
       )}
       <EarnedPassNotice trip={trip} />
       <PaymentNotice trip={trip} onSettle={onSettle} />
-      {verdict && (
-        <Notice
-          tone={dispute.status === 'refunded' ? 'good' : 'info'}
-          title={dispute.note ? verdict : undefined}
-          message={dispute.note ?? verdict}
-        />
-      )}
+      <DecisionNotices trip={trip} />
       {isPhotoQueued && <Notice tone="info" message={t('receipt.photoQueued')} />}
     </>
   );

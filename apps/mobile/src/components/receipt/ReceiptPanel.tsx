@@ -12,13 +12,16 @@ import { tripSeconds } from './tripSeconds';
 export function ReceiptPanel({ trip }: { trip: Trip }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const { costCents, netCents, currency } = trip;
+  const money = (cents: number): string => format.money(cents, currency);
   return (
     <Panel>
-      <Readout
-        size="display"
-        label={t('receipt.total')}
-        value={format.money(trip.costCents, trip.currency)}
-      />
+      <Readout size="display" label={t('receipt.total')} value={money(netCents)} />
+      {netCents < costCents && (
+        <Text variant="strong" color="good">
+          {t('receipt.lowered', { fare: money(costCents), amount: money(costCents - netCents) })}
+        </Text>
+      )}
       <View style={styles.readouts}>
         <Readout label={t('receipt.duration')} value={format.clock(tripSeconds(trip))} />
         <Readout label={t('map.distance')} value={format.distance(trip.distanceKm * 1000)} />

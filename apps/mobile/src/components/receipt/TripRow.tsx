@@ -22,7 +22,8 @@ export function TripRow({
     if (isLive) return [t('receipt.history.live')];
     if (!trip.startAt) return [t('receipt.history.notStarted')];
     const figures = [format.duration(tripSeconds(trip)), format.distance(trip.distanceKm * 1000)];
-    return trip.state === 'disputed' ? [...figures, t('receipt.history.disputed')] : figures;
+    if (trip.state === 'disputed') return [...figures, t('receipt.history.disputed')];
+    return trip.netCents < trip.costCents ? [...figures, t('receipt.event.refunded')] : figures;
   }
 
   return (
@@ -31,7 +32,7 @@ export function TripRow({
       iconColor={trip.vehicleType === 'bike' ? 'bike' : 'brand'}
       title={format.dateTime(trip.startAt ?? trip.createdAt)}
       detail={[trip.plate, ...summary()].join(' · ')}
-      value={isLive ? undefined : format.money(trip.costCents, trip.currency)}
+      value={isLive ? undefined : format.money(trip.netCents, trip.currency)}
       onPress={onPress}
     />
   );

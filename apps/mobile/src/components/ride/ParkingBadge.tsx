@@ -2,28 +2,28 @@ import { faBan } from '@fortawesome/free-solid-svg-icons/faBan';
 import { faSquareParking } from '@fortawesome/free-solid-svg-icons/faSquareParking';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { cuts, space, TOUCH_TARGET } from '../../contexts/theme/tokens';
 import { useParkingVerdict, type ParkingQuestion } from '../../hooks/useParking';
 import { Plate } from '../ui/Plate';
 import { Fact } from '../vehicle/Fact';
+import { WayToPark } from './WayToPark';
 
 export function ParkingBadge(question: ParkingQuestion): ReactNode {
   const { t } = useTranslation();
   const verdict = useParkingVerdict(question);
   if (!verdict) return null;
-  const fact = verdict.mayPark
+  const { index } = question;
+  const { mayPark, spot } = verdict;
+  const fact = mayPark
     ? ({ icon: faSquareParking, color: 'good', text: t('ride.trip.mayPark') } as const)
     : ({ icon: faBan, color: 'danger', text: t('ride.trip.noParking') } as const);
   return (
-    <Plate
-      role="status"
-      aria-live="polite"
-      outline={fact.color}
-      cut={cuts.small}
-      style={styles.badge}
-    >
-      <Fact {...fact} />
+    <Plate outline={fact.color} cut={cuts.small} style={styles.badge}>
+      <View role="status" aria-live="polite">
+        <Fact {...fact} />
+      </View>
+      {!mayPark && index && spot && <WayToPark index={index} lat={spot.lat} lng={spot.lng} />}
     </Plate>
   );
 }
@@ -33,6 +33,7 @@ const styles = StyleSheet.create({
     flexShrink: 1,
     minHeight: TOUCH_TARGET,
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     justifyContent: 'center',
   },
 });

@@ -1,3 +1,4 @@
+import { LOW_RANGE_KM } from '@scooter/core';
 import type { Trip, Wallet } from '@scooter/core/api';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,17 +21,31 @@ export function TripPanel({
 }): ReactElement {
   const { t } = useTranslation();
   const isPaused = trip.state === 'paused';
+  const pause = trip.locked ? 'paused' : 'pausedUnlocked';
+  const { vehicle } = trip;
   return (
     <Panel style={styles.panel}>
       <View style={styles.status}>
-        <FocusedHeading>
-          <Text variant="label" color={isPaused ? 'warning' : 'muted'}>
-            {isPaused
-              ? t(trip.locked ? 'ride.trip.paused' : 'ride.trip.pausedUnlocked')
-              : `${t('ride.trip.riding')} · ${wholePlate(trip.plate)}`}
-          </Text>
-        </FocusedHeading>
-        {trip.vehicle && <Battery pct={trip.vehicle.batteryPct} />}
+        <View style={styles.state}>
+          <FocusedHeading>
+            <Text variant="label" color={isPaused ? 'warning' : 'muted'}>
+              {t(`ride.trip.${isPaused ? pause : 'riding'}`)}
+            </Text>
+            <Text variant="strong">{wholePlate(trip.plate)}</Text>
+          </FocusedHeading>
+        </View>
+        {vehicle && (
+          <View style={styles.charge}>
+            <Battery pct={vehicle.batteryPct} />
+            <Text
+              variant="caption"
+              color={vehicle.rangeKm <= LOW_RANGE_KM ? 'warning' : 'muted'}
+              align="right"
+            >
+              {t('ride.trip.range', { range: `${Math.floor(vehicle.rangeKm)} km` })}
+            </Text>
+          </View>
+        )}
       </View>
       <Meter trip={trip} />
       {wallet && <FareCover wallet={wallet} />}
@@ -46,4 +61,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: space.sm,
   },
+  state: { flexShrink: 1 },
+  charge: { flexShrink: 1, alignItems: 'flex-end' },
 });

@@ -11,13 +11,17 @@ interface FactProps {
   text: string;
   /** Makes the fact stand out. */
   color?: ColorName;
+  /** Turns the icon clockwise. */
+  turnDegrees?: number;
 }
 
 /** One short line behind an icon. */
-export function Fact({ icon, text, color }: FactProps): ReactElement {
+export function Fact({ icon, text, color, turnDegrees = 0 }: FactProps): ReactElement {
   return (
     <View style={styles.fact}>
-      <Icon icon={icon} size={16} color={color ?? 'muted'} />
+      <View style={{ transform: [{ rotate: `${turnDegrees}deg` }] }}>
+        <Icon icon={icon} size={16} color={color ?? 'muted'} />
+      </View>
       <Text variant={color ? 'strong' : 'body'} color={color} style={styles.text}>
         {text}
       </Text>

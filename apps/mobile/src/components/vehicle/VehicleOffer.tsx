@@ -1,8 +1,9 @@
-import { RESERVATION_MINUTES } from '@scooter/core';
+import { distanceM, FAR_TO_RESERVE_M, RESERVATION_MINUTES } from '@scooter/core';
 import type { City, LatLng, Vehicle } from '@scooter/core/api';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GreyedThemeProvider } from '../../contexts/theme/ThemeContext';
+import { useFormat } from '../../hooks/useFormat';
 import { useHasConnection } from '../../hooks/useHasConnection';
 import { useRefusal } from '../../hooks/useRefusal';
 import { useReserve } from '../../hooks/useReservation';
@@ -10,6 +11,7 @@ import type { RidingBlock } from '../../hooks/useRidingBlock';
 import { useWallet } from '../../hooks/useWallet';
 import { BlockFix } from '../account/BlockFix';
 import { Button } from '../ui/Button';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { Notice } from '../ui/Notice';
 import { Text } from '../ui/Text';
 import { VehicleDetails } from './VehicleDetails';
@@ -29,6 +31,7 @@ interface VehicleOfferProps {
 export function VehicleOffer(props: VehicleOfferProps): ReactElement {
   const { vehicle, city, position, block } = props;
   const { t } = useTranslation();
+  const format = useFormat();
   const hasConnection = useHasConnection();
   const { data: wallet } = useWallet(city.currency);
   const reserve = useReserve();
@@ -39,6 +42,14 @@ export function VehicleOffer(props: VehicleOfferProps): ReactElement {
 
   // A block says the same as the refusal that it brings.
   const refusal = useRefusal(reserve.error, block?.kind);
+
+  const awayM = position ? distanceM(position, vehicle) : 0;
+  const [isAsking, setAsking] = useState(false);
+
+  function send(): void {
+    setAsking(false);
+    reserve.mutate(vehicle.id, { onSuccess: props.onReserved });
+  }
 
   return (
     <>
@@ -55,7 +66,16 @@ export function VehicleOffer(props: VehicleOfferProps): ReactElement {
         label={t('map.reserve')}
         busy={reserve.isPending}
         disabledReason={reason}
-        onPress={() => reserve.mutate(vehicle.id, { onSuccess: props.onReserved })}
+        onPress={awayM > FAR_TO_RESERVE_M ? () => setAsking(true) : send}
+      />
+      <ConfirmDialog
+        visible={isAsking}
+        title={t('map.farTitle', { distance: format.distance(awayM) })}
+        message={t('map.far', { minutes: RESERVATION_MINUTES })}
+        confirmLabel={t('map.reserveAnyway')}
+        disabledReason={reason}
+        onConfirm={send}
+        onCancel={() => setAsking(false)}
       />
       {block && (
         <BlockFix block={block}>{(action) => <Button variant="secondary" {...action} />}</BlockFix>

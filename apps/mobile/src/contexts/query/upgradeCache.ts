@@ -1,9 +1,19 @@
 import { NO_FREE_SECONDS } from '@scooter/core';
-import type { Trip } from '@scooter/core/api';
+import type { Trip, TripSummary } from '@scooter/core/api';
+import type { InfiniteData } from '@tanstack/react-query';
 import type { PersistedClient } from '@tanstack/react-query-persist-client';
 import type { Ride } from './rideCache';
 
 const FIRST_RELEASE = '1.0.0';
+
+function withNet<Summary extends TripSummary>(trip: Summary): Summary {
+  const added: Partial<TripSummary> = { netCents: trip.costCents };
+  return { ...added, ...trip };
+}
+
+function upgradeHistory({ pages, ...rest }: InfiniteData<{ items: TripSummary[] }>): unknown {
+  return { ...rest, pages: pages.map((page) => ({ ...page, items: page.items.map(withNet) })) };
+}
 
 /** What the first release's trips lack, with the values under which they read as they did then. */
 function upgradeTrip(trip: Trip): Trip {
@@ -18,12 +28,14 @@ function upgradeTrip(trip: Trip): Trip {
     resumableUntil: null,
     reportedParts: [],
     isWithdrawn: false,
+    refunds: [],
   };
-  return { ...added, ...trip };
+  return { ...added, ...withNet(trip) };
 }
 
 function upgradeData(kind: unknown, data: unknown): unknown {
   if (kind === 'trip') return upgradeTrip(data as Trip);
+  if (kind === 'trips') return upgradeHistory(data as InfiniteData<{ items: TripSummary[] }>);
   if (kind !== 'ride') return data;
   const { reservation, trip } = data as Ride;
   return { reservation, trip: trip && upgradeTrip(trip) };

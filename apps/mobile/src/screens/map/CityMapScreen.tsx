@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { City } from '@scooter/core/api';
 import { useMemo, useState, type ReactElement } from 'react';
+import { CityOffer } from '../../components/map/CityOffer';
 import { FleetMap } from '../../components/map/FleetMap';
 import { MapBottomBar } from '../../components/map/MapBottomBar';
 import { MapLayout } from '../../components/map/MapLayout';
@@ -76,6 +77,7 @@ export function CityMapScreen({ city, navigation }: CityMapScreenProps): ReactEl
               onMenu={() => navigation.navigate('Drawer')}
               onCity={() => navigation.navigate('CityPicker')}
             />
+            {!sheet && position && <CityOffer shown={city} position={position} />}
             {!sheet && <MapNotice block={block} failure={fleet.error?.message} />}
           </>
         }

@@ -7,7 +7,7 @@ import { Dock } from '../../components/map/Dock';
 import { MapLayout } from '../../components/map/MapLayout';
 import { awayFromVehicle } from '../../components/ride/awayFromVehicle';
 import { ParkingBadge } from '../../components/ride/ParkingBadge';
-import { PauseSwitch } from '../../components/ride/PauseSwitch';
+import { PauseControl } from '../../components/ride/PauseControl';
 import { RideMap } from '../../components/ride/RideMap';
 import { Slider } from '../../components/ride/Slider';
 import { TopCaseButton } from '../../components/ride/TopCaseButton';
@@ -106,7 +106,7 @@ export function ActiveTripScreen({
               text={t('ride.trip.wayBack', { distance: format.distance(awayM) })}
             />
           ) : null}
-          <PauseSwitch
+          <PauseControl
             trip={trip}
             away={away}
             isWaiting={command.isPending}

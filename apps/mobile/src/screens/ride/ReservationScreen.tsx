@@ -1,6 +1,6 @@
 import { faBullhorn } from '@fortawesome/free-solid-svg-icons/faBullhorn';
 import { faCheck } from '@fortawesome/free-solid-svg-icons/faCheck';
-import { distanceM } from '@scooter/core';
+import { startDistanceM } from '@scooter/core';
 import type { Reservation } from '@scooter/core/api';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -80,7 +80,7 @@ export function ReservationScreen({
             actions={[begin, cancel, horn]}
             causes={{ too_far_from_vehicle: isAway, position_imprecise: isAway }}
           />
-          {position && <Walk route={route} straightM={distanceM(position, vehicle)} />}
+          {position && <Walk route={route} straightM={startDistanceM(position, vehicle)} />}
           {status === 'denied' && (
             <SettingsOpener permission="location" onRetry={retry}>
               {(open) => (

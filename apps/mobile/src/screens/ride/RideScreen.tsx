@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { NO_RIDE } from '../../contexts/query/rideCache';
 import { useAndroidBack } from '../../hooks/useAndroidBack';
 import { useFinishes } from '../../hooks/useFinishes';
+import { useExpiryOffline } from '../../hooks/useReservation';
 import { isUnderWay, useRide } from '../../hooks/useRide';
 import type { FaultSource } from '../../types/fault';
 import type { ScreenProps } from '../../types/navigation';
@@ -27,6 +28,8 @@ export function RideScreen({ navigation }: ScreenProps<'Ride'>): ReactElement {
   const isLive = isUnderWay(ride);
   const [lastLive, setLastLive] = useState(ride);
   if (isLive && ride !== lastLive) setLastLive(ride);
+
+  useExpiryOffline(ride.reservation);
 
   const isEmpty = !isUnderWay(lastLive);
   useEffect(() => {

@@ -10,6 +10,7 @@ import { PaymentLines } from '../../components/receipt/PaymentLines';
 import { ReceiptNotices } from '../../components/receipt/ReceiptNotices';
 import { ReceiptPanel } from '../../components/receipt/ReceiptPanel';
 import { Timeline } from '../../components/receipt/Timeline';
+import { TripRoute } from '../../components/receipt/TripRoute';
 import { CalledOff } from '../../components/ride/CalledOff';
 import { Outcome } from '../../components/ride/Outcome';
 import { RidePage } from '../../components/ride/RidePage';
@@ -77,6 +78,7 @@ function ReceiptBody({ trip }: { trip: Trip }): ReactElement {
       />
       <FareLines trip={trip} />
       <PaymentLines trip={trip} />
+      {trip.distanceKm > 0 && <TripRoute trip={trip} />}
       <Timeline trip={trip} />
       <View>
         <ListRow

@@ -20,6 +20,7 @@ export interface TripFare {
 }
 
 export interface FareDescription {
+  netCents: number;
   creditUsedCents: number;
   /** The whole charge, with whatever was brought forward. */
   cardChargeCents: number;
@@ -79,7 +80,9 @@ function describe(bill: Bill, charge: Charge | null): FareDescription {
   const collectedLaterCents = isAnothersCharge ? bill.cardCents : 0;
   const cardChargeCents = bill.cardCents - collectedLaterCents + bill.broughtForwardCents;
   const involvesCard = cardChargeCents + owedAs('pending') + owedAs('debt') > 0;
+  const refundedCents = bill.refundedToCardCents + bill.refundedToCreditCents;
   return {
+    netCents: bill.totalCents - bill.waivedCents - refundedCents,
     creditUsedCents: bill.creditCents,
     cardChargeCents,
     payment: {
@@ -89,7 +92,7 @@ function describe(bill: Bill, charge: Charge | null): FareDescription {
       carriedCents: owedAs('carried') + collectedLaterCents,
       broughtForwardCents: bill.broughtForwardCents,
       waivedCents: bill.waivedCents,
-      refundedCents: bill.refundedToCardCents + bill.refundedToCreditCents,
+      refundedCents,
       refundableCents: bill.totalCents - bill.refundedCents,
       card:
         involvesCard && charge?.cardBrand && charge.cardLast4

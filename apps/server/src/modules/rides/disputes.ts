@@ -4,8 +4,9 @@ import { lockLiveRider } from '../identity';
 import type { RideContext } from './context';
 import { note } from './lifecycle/steps';
 import { trips, type TripRow } from './tables';
+import { decisionNotice } from './trips/notices';
 import { viewTripForStaff } from './trips/staff-routes';
-import { amendTrip, lockTrip, lockTripOf } from './trips/store';
+import { amendTrip, lockTrip, lockTripOf, type LockedTrip } from './trips/store';
 import { listTrips, viewTrip } from './trips/views';
 
 const isDisputed = sql`${trips.state} = 'disputed'`;
@@ -57,9 +58,10 @@ function dispute(
 }
 
 function refund(
-  { db, clock, billing }: RideContext,
+  context: RideContext,
   { params, body, requestKey }: Call<'POST /ops/trips/:id/refund'>,
 ): Promise<TripRow> {
+  const { db, billing } = context;
   return db.transaction(async (tx) => {
     const { rider, trip } = await lockTrip(tx, params.id);
     if (!wasBilled(trip)) throw staffRefusal(409, 'not_billed', 'This trip has no fare to refund');
@@ -73,21 +75,21 @@ function refund(
     )
       throw decidedByColleague();
     await billing.bills.refund(rider, order);
-    return amendTrip({ rider, trip }, settle(trip, 'refunded', body.note, clock.now()));
+    return answer(context, { rider, trip }, { amountCents, note: body.note ?? null });
   });
 }
 
 function uphold(
-  { db, clock }: RideContext,
+  context: RideContext,
   { params, body }: Call<'POST /ops/trips/:id/uphold'>,
 ): Promise<TripRow> {
-  return db.transaction(async (tx) => {
+  return context.db.transaction(async (tx) => {
     const { rider, trip } = await lockTrip(tx, params.id);
     const { dispute } = trip;
     if (!dispute) throw staffRefusal(409, 'no_open_dispute', 'This trip has no open dispute');
     if (dispute.status === 'upheld' && dispute.note === body.note) return trip;
     if (dispute.status !== 'open') throw decidedByColleague();
-    return amendTrip({ rider, trip }, settle(trip, 'upheld', body.note, clock.now()));
+    return answer(context, { rider, trip }, { amountCents: 0, note: body.note });
   });
 }
 
@@ -96,17 +98,21 @@ function decidedByColleague(): Refusal {
   return staffRefusal(409, 'already_decided', message);
 }
 
-function settle(
-  trip: TripRow,
-  status: 'refunded' | 'upheld',
-  answer: string | undefined,
-  now: Date,
-): TripRow {
-  const { dispute } = trip;
+/** Notes what staff took off a fare, which may be nothing, settles its dispute and tells the rider. */
+async function answer(
+  { clock, messaging }: RideContext,
+  locked: LockedTrip,
+  decision: TripRow['refunds'][number],
+): Promise<TripRow> {
+  const { rider, trip } = locked;
+  const { dispute, refunds } = trip;
+  const status = decision.amountCents > 0 ? 'refunded' : 'upheld';
   const earlierNote = dispute?.status === status ? dispute.note : null;
-  return {
-    ...note(trip, status, now.getTime()),
+  if (!rider.deletedAt) await messaging.send(rider.tx, rider.id, decisionNotice(trip, decision));
+  return amendTrip(locked, {
+    ...note(trip, status, clock.now().getTime()),
     state: 'ended',
-    dispute: dispute && { ...dispute, status, note: answer ?? earlierNote },
-  };
+    dispute: dispute && { ...dispute, status, note: decision.note ?? earlierNote },
+    refunds: status === 'refunded' && !rider.deletedAt ? [...refunds, decision] : refunds,
+  });
 }

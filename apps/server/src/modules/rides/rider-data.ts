@@ -106,7 +106,7 @@ async function* exportTrips(tx: Db, userId: string): AsyncGenerator<object[]> {
 }
 
 function tripsWithRoutes(tx: Db, userId: string, afterId?: string): Promise<{ id: string }[]> {
-  const { id, plate, state, startAt, endAt, currency, costCents, dispute } = trips;
+  const { id, plate, state, startAt, endAt, currency, costCents, dispute, refunds } = trips;
   const travel = { startLat: trips.startLat, startLng: trips.startLng, distanceM: trips.distanceM };
   const { lat, lng, version } = tripPoints;
   const points = tx
@@ -117,7 +117,19 @@ function tripsWithRoutes(tx: Db, userId: string, afterId?: string): Promise<{ id
     .where(eq(tripPoints.tripId, id));
   const route = sql`${points}`;
   return tx
-    .select({ id, plate, state, startAt, endAt, currency, costCents, dispute, ...travel, route })
+    .select({
+      id,
+      plate,
+      state,
+      startAt,
+      endAt,
+      currency,
+      costCents,
+      dispute,
+      refunds,
+      ...travel,
+      route,
+    })
     .from(trips)
     .where(and(eq(trips.userId, userId), afterId ? gt(id, afterId) : undefined))
     .orderBy(asc(id))
@@ -141,6 +153,7 @@ async function anonymiseTrips(tx: Tx, userId: string): Promise<void> {
       photoDueAt: null,
       photoReview: null,
       dispute: null,
+      refunds: [],
     })
     .where(eq(trips.userId, userId));
 }

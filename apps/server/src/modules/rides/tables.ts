@@ -188,6 +188,7 @@ export const trips = pgTable(
     /** When a photo that is still missing gets flagged. */
     photoDueAt: instantColumn(),
     photoReview: jsonb().$type<{ verdict: 'good' | 'bad'; note: string | null }>(),
+    refunds: jsonb().$type<Trip['refunds']>().notNull().default([]),
     dispute: jsonb().$type<NonNullable<Trip['dispute']>>(),
   },
   (table) => [

@@ -37,7 +37,11 @@ export const rideEndpoints = {
     status: 201,
     response: reservation,
   },
-  'GET /reservations/:id': { access: 'rider', summary: 'One reservation', response: reservation },
+  'GET /reservations/:id': {
+    access: 'rider',
+    summary: 'One reservation, with the trip that it became',
+    response: reservation.extend({ tripId: id.nullable() }),
+  },
   'DELETE /reservations/:id': {
     access: 'rider',
     summary: 'Cancel a reservation',
@@ -134,6 +138,11 @@ export const rideEndpoints = {
     access: 'rider',
     summary: 'One trip, with its cost lines and timeline',
     response: trip,
+  },
+  'GET /trips/:id/route': {
+    access: 'rider',
+    summary: 'Where the vehicle went on this trip',
+    response: z.object({ points: z.array(latLng) }),
   },
   'POST /trips/:id/damage': {
     access: 'rider',

@@ -74,6 +74,8 @@ export const tripSummary = z.object({
   parkingPhotoUrl: z.string().nullable(),
   currency,
   costCents: cents,
+  /** The cost, less whatever has since been refunded or waived. */
+  netCents: cents,
   creditUsedCents: cents,
   passId: id.nullable(),
   cardChargeCents: cents,
@@ -154,6 +156,8 @@ export const trip = tripSummary.extend({
   /** Time between the meter's stop and the trip's end, which the fair meter left out. */
   unbilledSeconds: z.int(),
   payment: tripPayment.nullable(),
+  /** What staff took off the fare, oldest first, with their word to the rider. */
+  refunds: z.array(z.object({ amountCents: cents, note: z.string().nullable() })),
   dispute: z
     .object({
       reason: z.string(),

@@ -119,7 +119,7 @@ export class WebMap {
       this.map.easeTo({ ...motion, center: centre, zoom, offset: [0, (top - bottom) / 2] });
       return;
     }
-    const pad = fitPaddingPt(this.map.getContainer().clientHeight, this.inset);
+    const pad = fitPaddingPt(focus, this.map.getContainer().clientHeight, this.inset);
     if (pad === null) return this.reportViewport();
     const padding = { top: top + pad, bottom: bottom + pad / 2, left: pad, right: pad };
     this.map.fitBounds(boundsToFit(focus.fit), { ...motion, padding, linear: true });

@@ -3,6 +3,7 @@ import { MINUTE_MS, refuse, REPEATABLE } from '../../../platform';
 import type { RideContext } from '../context';
 import type { ReservationRow } from '../tables';
 import { requireObeyed } from '../trips/commands';
+import { tripIdOf } from '../trips/store';
 import { letGo, ownReservation, requireActive, viewReservation } from './holds';
 import { reserve } from './reserving';
 
@@ -21,9 +22,10 @@ export function addReservationRoutes(context: RideContext): void {
     REPEATABLE,
   );
 
-  http.route('GET /reservations/:id', async ({ userId, params }) =>
-    viewReservation(context, await ownReservation(db, userId, params.id)),
-  );
+  http.route('GET /reservations/:id', async ({ userId, params }) => ({
+    ...viewReservation(context, await ownReservation(db, userId, params.id)),
+    tripId: await tripIdOf(db, params.id),
+  }));
 
   http.route('DELETE /reservations/:id', async ({ userId, params }) =>
     viewReservation(context, await cancel(context, userId, params.id)),

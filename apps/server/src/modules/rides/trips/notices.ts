@@ -1,5 +1,5 @@
 import type { PushTarget } from '@scooter/core';
-import { noticeText, type Texts } from '../../../platform';
+import { moneyText, noticeText, type Texts } from '../../../platform';
 import type { Notice } from '../../messaging';
 import type { EndReason, TripEvent, TripRow } from '../tables';
 
@@ -38,4 +38,17 @@ export function noticeOf(
   const push: PushTarget =
     step === 'ended' ? { screen: 'receipt', tripId: id } : { screen: 'trip' };
   return { push, message: !WARNINGS.includes(name), text: noticeText(name, { plate }) };
+}
+
+/** Staff's refund, or their answer that a disputed fare stands. */
+export function decisionNotice(
+  { id, plate, currency }: TripRow,
+  { amountCents, note }: TripRow['refunds'][number],
+): Notice {
+  const gaps = { plate, amount: moneyText(amountCents, currency), note: note ? `\n${note}` : '' };
+  return {
+    push: { screen: 'receipt', tripId: id },
+    message: true,
+    text: noticeText(amountCents > 0 ? 'fare_refunded' : 'fare_upheld', gaps),
+  };
 }

@@ -9,7 +9,7 @@ import { requireObeyed } from './commands';
 import { finishTrip, parkTrip } from './finishing';
 import { pauseTrip, resumeTrip } from './pausing';
 import { cancelTrip, slideToStart, startTrip } from './starting';
-import { loadOwnTrip } from './store';
+import { loadOwnTrip, routeOf } from './store';
 import { listTrips, viewTrip, type TripView } from './views';
 
 interface OwnTripCall {
@@ -70,6 +70,9 @@ export function addTripRoutes(context: RideContext): void {
   });
 
   http.route('GET /trips/:id', (call) => act(call, changeTrip));
+  http.route('GET /trips/:id/route', async (call) => ({
+    points: await routeOf(db, await ownTrip(call)),
+  }));
   http.route('GET /trips', ({ userId, query }) =>
     listTrips(context, eq(trips.userId, userId), query, 'newest first'),
   );

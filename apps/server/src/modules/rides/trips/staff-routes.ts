@@ -1,14 +1,13 @@
 import { isLiveTrip } from '@scooter/core';
 import type { LatLng } from '@scooter/core/api';
-import { and, asc, eq, isNotNull, isNull } from 'drizzle-orm';
+import { and, eq, isNotNull, isNull } from 'drizzle-orm';
 import { CONFIDENTIAL } from '../../../platform';
-import { placesReportedLate } from '../../fleet';
 import { requireRider } from '../../identity';
 import type { RideContext } from '../context';
 import { end } from '../lifecycle/steps';
-import { tripPoints, trips, type TripRow } from '../tables';
+import { trips, type TripRow } from '../tables';
 import { changeTrip } from './change';
-import { loadTrip } from './store';
+import { loadTrip, routeOf } from './store';
 import { listTrips, viewTrip, type TripView } from './views';
 
 export type StaffTripView = TripView & { riderName: string | null; route: LatLng[] };
@@ -52,20 +51,10 @@ export async function viewTripForStaff(
 ): Promise<StaffTripView> {
   const { db } = context;
   const rider = await requireRider(db, trip.userId);
-  const heard = await db
-    .select({ at: tripPoints.at, lat: tripPoints.lat, lng: tripPoints.lng })
-    .from(tripPoints)
-    .where(eq(tripPoints.tripId, trip.id))
-    .orderBy(asc(tripPoints.version));
-  const points = [...heard, ...(await placesReportedLate(db, trip))]
-    .sort((a, b) => Number(a.at) - Number(b.at))
-    .map(({ lat, lng }) => ({ lat, lng }));
-  const { startLat: lat, startLng: lng } = trip;
-  const route = lat === null || lng === null ? points : [{ lat, lng }, ...points];
   return {
     ...(await viewTrip(context, trip)),
     photoUploadToken: null,
     riderName: rider.name,
-    route,
+    route: await routeOf(db, trip),
   };
 }

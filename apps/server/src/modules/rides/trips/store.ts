@@ -1,7 +1,9 @@
-import { and, desc, eq, isNull, sql } from 'drizzle-orm';
+import type { LatLng } from '@scooter/core/api';
+import { and, asc, desc, eq, isNull, sql } from 'drizzle-orm';
 import { found, placeholdersFor, prepared, valuesOf, type Db, type Tx } from '../../../platform';
+import { placesReportedLate } from '../../fleet';
 import { lockRider, type LockedRider } from '../../identity';
-import { trips, type TripRow } from '../tables';
+import { tripPoints, trips, type TripRow } from '../tables';
 
 const givenId = sql.placeholder('id');
 const selectTrip = prepared('trip', (db) => db.select().from(trips).where(eq(trips.id, givenId)));
@@ -46,6 +48,27 @@ export async function liveTripOn(db: Db, vehicleId: string): Promise<TripRow | u
 export async function lastTripOn(db: Db, vehicleId: string): Promise<TripRow | undefined> {
   const [trip] = await selectLast(db).execute({ id: vehicleId });
   return trip;
+}
+
+export async function tripIdOf(db: Db, reservationId: string): Promise<string | null> {
+  const [trip] = await db
+    .select({ id: trips.id })
+    .from(trips)
+    .where(eq(trips.reservationId, reservationId));
+  return trip?.id ?? null;
+}
+
+export async function routeOf(db: Db, trip: TripRow): Promise<LatLng[]> {
+  const heard = await db
+    .select({ at: tripPoints.at, lat: tripPoints.lat, lng: tripPoints.lng })
+    .from(tripPoints)
+    .where(eq(tripPoints.tripId, trip.id))
+    .orderBy(asc(tripPoints.version));
+  const points = [...heard, ...(await placesReportedLate(db, trip))]
+    .sort((a, b) => Number(a.at) - Number(b.at))
+    .map(({ lat, lng }) => ({ lat, lng }));
+  const { startLat: lat, startLng: lng } = trip;
+  return lat === null || lng === null ? points : [{ lat, lng }, ...points];
 }
 
 /** A trip as it is now, locked after its rider, for a change that is part of a wider transaction. */

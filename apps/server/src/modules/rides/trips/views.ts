@@ -36,6 +36,7 @@ function summarise(trip: TripRow, fare: FareDescription | undefined): TripSummar
     endLat: leftAt?.lat ?? null,
     endLng: leftAt?.lng ?? null,
     parkingPhotoUrl: trip.photoKey && photoUrlOf(trip),
+    netCents: fare?.netCents ?? trip.costCents,
     creditUsedCents: fare?.creditUsedCents ?? 0,
     cardChargeCents: fare?.cardChargeCents ?? 0,
   };

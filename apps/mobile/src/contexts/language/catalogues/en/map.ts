@@ -14,6 +14,8 @@ export const map = {
   },
   menu: 'Menu',
   city: 'Change city: {{name}}',
+  youAreIn: 'You are in {{name}}.',
+  showCity: 'Show {{name}}',
   locate: 'Centre on my position',
   nearest: 'Nearest vehicles',
   nearestEmpty: 'No vehicle is free right now. Try another type, or look again in a few minutes.',
@@ -30,6 +32,9 @@ export const map = {
   credit: 'Your {{amount}} credit is used first',
   reserve: 'Reserve',
   reserveNote: 'Held for {{minutes}} minutes, free of charge',
+  farTitle: 'This vehicle is {{distance}} away',
+  far: 'We hold it for only {{minutes}} minutes, and you must be at it to start.',
+  reserveAnyway: 'Reserve anyway',
   block: {
     noConnection: 'You need a connection to reserve.',
     taken: 'This vehicle is no longer available.',

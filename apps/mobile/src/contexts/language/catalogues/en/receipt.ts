@@ -1,6 +1,9 @@
 export const receipt = {
   title: 'Receipt',
   total: 'Total',
+  lowered: '{{fare}}, less {{amount}} taken off',
+  takenOff: 'We took {{amount}} off this fare.',
+  route: 'Route',
   duration: 'Duration',
   fare: 'Fare',
   line: {

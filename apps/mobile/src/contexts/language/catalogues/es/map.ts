@@ -16,6 +16,8 @@ export const map: typeof english = {
   },
   menu: 'Menú',
   city: 'Cambiar de ciudad: {{name}}',
+  youAreIn: 'Estás en {{name}}.',
+  showCity: 'Ver {{name}}',
   locate: 'Centrar en mi posición',
   nearest: 'Vehículos cercanos',
   nearestEmpty: 'No hay vehículos libres ahora. Prueba otro tipo o vuelve a mirar en unos minutos.',
@@ -32,6 +34,9 @@ export const map: typeof english = {
   credit: 'Primero se usa tu saldo de {{amount}}',
   reserve: 'Reservar',
   reserveNote: 'Te lo guardamos {{minutes}} minutos, gratis',
+  farTitle: 'Este vehículo está a {{distance}}',
+  far: 'Solo lo guardamos {{minutes}} minutos, y debes estar junto a él para empezar.',
+  reserveAnyway: 'Reservar igualmente',
   block: {
     noConnection: 'Necesitas conexión para reservar.',
     taken: 'Este vehículo ya no está disponible.',

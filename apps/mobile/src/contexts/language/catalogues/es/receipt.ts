@@ -3,6 +3,9 @@ import type { receipt as english } from '../en/receipt';
 export const receipt: typeof english = {
   title: 'Recibo',
   total: 'Total',
+  lowered: '{{fare}}, menos {{amount}} descontados',
+  takenOff: 'Hemos descontado {{amount}} de este viaje.',
+  route: 'Recorrido',
   duration: 'Duración',
   fare: 'Tarifa',
   line: {

@@ -16,6 +16,8 @@ export const map: typeof english = {
   },
   menu: 'Menu',
   city: 'Changer de ville : {{name}}',
+  youAreIn: 'Vous êtes à {{name}}.',
+  showCity: 'Afficher {{name}}',
   locate: 'Centrer sur ma position',
   nearest: 'Véhicules proches',
   nearestEmpty:
@@ -33,6 +35,9 @@ export const map: typeof english = {
   credit: 'Votre crédit de {{amount}} est utilisé en premier',
   reserve: 'Réserver',
   reserveNote: 'Réservé {{minutes}} minutes, sans frais',
+  farTitle: 'Ce véhicule est à {{distance}}',
+  far: 'Nous ne le gardons que {{minutes}} minutes, et vous devez être sur place pour démarrer.',
+  reserveAnyway: 'Réserver quand même',
   block: {
     noConnection: 'Il faut une connexion pour réserver.',
     taken: 'Ce véhicule n’est plus disponible.',

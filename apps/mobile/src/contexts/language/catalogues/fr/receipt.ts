@@ -3,6 +3,9 @@ import type { receipt as english } from '../en/receipt';
 export const receipt: typeof english = {
   title: 'Reçu',
   total: 'Total',
+  lowered: '{{fare}}, moins {{amount}} déduits',
+  takenOff: 'Nous avons déduit {{amount}} de ce trajet.',
+  route: 'Parcours',
   duration: 'Durée',
   fare: 'Tarif',
   line: {

@@ -16,6 +16,8 @@ export const map: typeof english = {
   },
   menu: 'Menu',
   city: 'Cambia città: {{name}}',
+  youAreIn: 'Sei a {{name}}.',
+  showCity: 'Mostra {{name}}',
   locate: 'Centra sulla mia posizione',
   nearest: 'Veicoli più vicini',
   nearestEmpty:
@@ -33,6 +35,9 @@ export const map: typeof english = {
   credit: 'Prima si usa il tuo credito di {{amount}}',
   reserve: 'Prenota',
   reserveNote: 'Lo teniamo per {{minutes}} minuti, gratis',
+  farTitle: 'Questo veicolo è a {{distance}}',
+  far: 'Lo teniamo solo per {{minutes}} minuti, e devi essere lì per partire.',
+  reserveAnyway: 'Prenota comunque',
   block: {
     noConnection: 'Serve una connessione per prenotare.',
     taken: 'Questo veicolo non è più disponibile.',

@@ -3,6 +3,9 @@ import type { receipt as english } from '../en/receipt';
 export const receipt: typeof english = {
   title: 'Ricevuta',
   total: 'Totale',
+  lowered: '{{fare}}, meno {{amount}} tolti',
+  takenOff: 'Abbiamo tolto {{amount}} da questa corsa.',
+  route: 'Percorso',
   duration: 'Durata',
   fare: 'Tariffa',
   line: {
