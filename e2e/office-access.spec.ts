@@ -91,6 +91,7 @@ const DIALOG_BUTTONS: Record<string, string> = {
   city: 'Edit settings',
   promotions: 'New promotion',
   'rental-points': 'Open a rental point',
+  support: 'Edit contacts',
   terms: 'Write new terms',
 };
 

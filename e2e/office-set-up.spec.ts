@@ -115,6 +115,26 @@ test('a rental point opens with a model, and its stock changes', async ({ page, 
   await expect(row(page, 'Volt 125')).toContainText(/A1.*5 of 5.*€40\.00.*€179\.00/);
 });
 
+test('the help contacts change, and a number that a phone could not dial is marked', async ({
+  page,
+  sandbox,
+}) => {
+  await openOffice(page, await sandbox.admin());
+  await goTo(page, 'Help contacts');
+  await click(page, 'Edit contacts');
+  await fill(dialog(page), { 'Support phone': '930 000 000', 'Policy number': '' });
+  await click(dialog(page), 'Save contacts');
+  await expect(dialog(page).getByText(/with its country code/)).toBeVisible();
+  await submit(page, 'Save contacts', { 'Support phone': '+34 930 000 000' });
+
+  await expect(fact(page, 'Policy number')).toHaveText('Not set');
+  expect((await sandbox.call('GET /app-config')).support).toMatchObject({
+    email: 'support@lampo.example',
+    phone: '+34 930 000 000',
+    insurerPolicy: null,
+  });
+});
+
 test('new terms must be accepted again', async ({ page, sandbox }) => {
   const rider = await sandbox.rider();
   const version = (await rider.call('GET /me')).currentTermsVersion + 1;

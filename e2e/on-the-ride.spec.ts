@@ -60,7 +60,7 @@ inEachLanguage(() => {
 
     const range = `${Math.floor(vehicle.rangeKm)} km`;
     await expect(shown(page, t('ride.trip.range', { range }))).toBeVisible();
-    const way = t('ride.trip.wayToPark', { distance: '40 m', direction: t('ride.compass.n') });
+    const way = `40 m ${t('ride.compass.n')}`;
     await expect(shown(page, way)).toBeVisible();
     await standAt(page, north(45));
     await expect(shown(page, t('ride.trip.mayPark'))).toBeVisible();

@@ -196,6 +196,7 @@ export async function busyOffice(sandbox: Driver): Promise<Record<string, string
     'pricing',
     'promotions',
     'rental-points',
+    'support',
     'terms',
     'profiles',
     'staff',

@@ -75,7 +75,8 @@ test('a queued finish says since when the phone was offline', async () => {
   await screen.findByText(/^Your trip ended at/);
 
   phone.hasNetwork = true;
-  await screen.findByText('Connection lost');
+  await screen.findByText('Photo taken');
+  expect((await readTrip(ride)).freeTime).toMatchObject([{ reason: 'no_connection' }]);
   expect(finishesSent.at(-1)?.offlineSince).toBe(since);
 });
 

@@ -110,6 +110,7 @@ ALTER TABLE "long_rentals" ADD COLUMN "pick_up_condition" text;--> statement-bre
 ALTER TABLE "long_rentals" ADD COLUMN "returned_at" timestamp (3) with time zone;--> statement-breakpoint
 ALTER TABLE "long_rentals" ADD COLUMN "return_mileage_km" integer;--> statement-breakpoint
 ALTER TABLE "long_rentals" ADD COLUMN "return_condition" text;--> statement-breakpoint
+ALTER TABLE "trips" ADD COLUMN "refunds" jsonb DEFAULT '[]'::jsonb NOT NULL;--> statement-breakpoint
 ALTER TABLE "resumed_purchases" ADD CONSTRAINT "resumed_purchases_purchase_id_purchases_id_fk" FOREIGN KEY ("purchase_id") REFERENCES "public"."purchases"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "licence_blocks" ADD CONSTRAINT "licence_blocks_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "rental_extensions" ADD CONSTRAINT "rental_extensions_booking_id_long_rentals_id_fk" FOREIGN KEY ("booking_id") REFERENCES "public"."long_rentals"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint

@@ -53,7 +53,7 @@ function battery(range: string, lit: number): string {
     (bar) =>
       `<path d="M${40.5 + bar * 5.6} 31h4.4l-1.6 6h-4.4z" fill="${onPanel}" opacity="${bar < lit ? 1 : 0.3}"/>`,
   );
-  const figure = label(`${range} km`, 53.3, 27.5, range.length > 2 ? 8.8 : 10.4);
+  const figure = label(`${range} km`, 53.3, 27.5, range.length > 2 ? 8.4 : 10);
   return `<g class="battery">${outline}${figure}${bars.join('')}</g>`;
 }
 

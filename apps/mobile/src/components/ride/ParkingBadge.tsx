@@ -32,7 +32,7 @@ const styles = StyleSheet.create({
   badge: {
     flexShrink: 1,
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: space.md,
+    paddingHorizontal: space.sm,
     paddingVertical: space.xs,
     justifyContent: 'center',
   },

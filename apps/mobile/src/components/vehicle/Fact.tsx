@@ -11,17 +11,13 @@ interface FactProps {
   text: string;
   /** Makes the fact stand out. */
   color?: ColorName;
-  /** Turns the icon clockwise. */
-  turnDegrees?: number;
 }
 
 /** One short line behind an icon. */
-export function Fact({ icon, text, color, turnDegrees = 0 }: FactProps): ReactElement {
+export function Fact({ icon, text, color }: FactProps): ReactElement {
   return (
     <View style={styles.fact}>
-      <View style={{ transform: [{ rotate: `${turnDegrees}deg` }] }}>
-        <Icon icon={icon} size={16} color={color ?? 'muted'} />
-      </View>
+      <Icon icon={icon} size={16} color={color ?? 'muted'} />
       <Text variant={color ? 'strong' : 'body'} color={color} style={styles.text}>
         {text}
       </Text>

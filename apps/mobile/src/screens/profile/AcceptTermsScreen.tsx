@@ -6,6 +6,7 @@ import { SubmitButton } from '../../components/forms/SubmitButton';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { Text } from '../../components/ui/Text';
+import { useRefusal } from '../../hooks/useRefusal';
 import { useTerms, useTermsOnOffer } from '../../hooks/useTerms';
 import { useToast } from '../../hooks/useToast';
 import type { ScreenProps } from '../../types/navigation';
@@ -24,7 +25,7 @@ export function AcceptTermsScreen({ navigation }: ScreenProps<'AcceptTerms'>): R
   const form = {
     submit: () => update.mutate(undefined, { onSuccess }),
     isSubmitting: update.isPending,
-    refusal: update.error?.message,
+    refusal: useRefusal(update.error)?.message,
   };
 
   const footer = terms.data !== undefined && (

@@ -9,6 +9,7 @@
   background: var(--map-ground);
   color: var(--map-ink);
   font: 11px Saira_600SemiBold;
+  pointer-events: none;
 }
 
 .maplibregl-map .maplibregl-ctrl.maplibregl-ctrl-attrib {

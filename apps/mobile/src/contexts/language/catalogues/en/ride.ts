@@ -71,7 +71,7 @@ export const ride = {
     withdrawn: 'This vehicle is out of service. Park as soon as it’s safe, and finish.',
     lowRange: 'Only {{range}} of range left. Park soon.',
     leftArea: 'You’ve left the service area. Ride back into it to finish.',
-    wayToPark: 'Park {{distance}} {{direction}}',
+    wayToPark: 'Park {{where}}',
     resume: 'Resume {{plate}}',
     range: '{{range}} range',
     wayBack: 'Your vehicle is {{distance}} away',

@@ -73,7 +73,7 @@ export const ride: typeof english = {
     withdrawn: 'Este vehículo está fuera de servicio. Aparca en cuanto sea seguro y termina.',
     lowRange: 'Solo quedan {{range}} de autonomía. Aparca pronto.',
     leftArea: 'Has salido del área de servicio. Vuelve a ella para terminar.',
-    wayToPark: 'Aparca a {{distance}} {{direction}}',
+    wayToPark: 'Aparca a {{where}}',
     resume: 'Reanudar {{plate}}',
     range: '{{range}} de autonomía',
     wayBack: 'Tu vehículo está a {{distance}}',

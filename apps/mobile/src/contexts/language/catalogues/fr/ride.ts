@@ -74,7 +74,7 @@ export const ride: typeof english = {
     withdrawn: 'Ce véhicule est hors service. Garez-vous dès que possible, puis terminez.',
     lowRange: 'Plus que {{range}} d’autonomie. Garez-vous bientôt.',
     leftArea: 'Vous avez quitté la zone de service. Revenez-y pour terminer.',
-    wayToPark: 'Garez-vous à {{distance}} {{direction}}',
+    wayToPark: 'Garez-vous à {{where}}',
     resume: 'Reprendre {{plate}}',
     range: '{{range}} d’autonomie',
     wayBack: 'Votre véhicule est à {{distance}}',

@@ -73,7 +73,7 @@ export const ride: typeof english = {
     withdrawn: 'Questo veicolo è fuori servizio. Parcheggia appena è sicuro e termina.',
     lowRange: 'Restano solo {{range}} di autonomia. Parcheggia presto.',
     leftArea: 'Sei fuori dall’area di servizio. Rientra per terminare.',
-    wayToPark: 'Parcheggia a {{distance}} {{direction}}',
+    wayToPark: 'Parcheggia a {{where}}',
     resume: 'Riprendi {{plate}}',
     range: '{{range}} di autonomia',
     wayBack: 'Il tuo veicolo è a {{distance}}',
