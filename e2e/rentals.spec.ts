@@ -33,6 +33,8 @@ for (const timezoneId of ['Pacific/Auckland', 'America/Los_Angeles']) {
       await field(page, 'Return day').fill(endDate);
       await expectAccessible(page);
       await press(page, 'Book and pay €179.00');
+      await expectAccessible(page);
+      await press(page, 'Pay €179.00');
       await expect(shown(page, 'Confirmed')).toBeVisible();
       expect((await rider.call('GET /long-rentals')).items).toMatchObject([
         { model: '125cc', startDate, endDate },

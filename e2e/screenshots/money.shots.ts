@@ -89,7 +89,14 @@ tour('rentals', async ({ app, page, sandbox }) => {
   await page.mouse.wheel(0, 2000);
   await app.shot('rentals-quote');
   await app.press('rentals.book');
+  await app.shot('rentals-checkout', 'common.cancel');
+  await app.press('wallet.pay');
   await app.shot('rentals-bookings', 'rentals.status.confirmed');
   await app.press('rentals.cancel.action');
   await app.shot('rentals-cancel', 'rentals.cancel.title');
+  await app.press('rentals.cancel.keep');
+  await app.press('rentals.view');
+  await app.shot('rentals-details', 'rentals.reference');
+  await app.press('rentals.extend.title');
+  await app.shot('rentals-extend', 'rentals.extend.price');
 });

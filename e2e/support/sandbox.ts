@@ -50,4 +50,7 @@ export const test = base.extend<
   ],
 });
 
+/** Flags that only repeat the default. Each list of them gets a server of its own. */
+export const ownServer = () => ['--host', '127.0.0.1'];
+
 export { expect };

@@ -9,7 +9,7 @@ import { expect, test as base } from './sandbox';
 export const DECLINING_CARD = 'pm_card_chargeCustomerFail';
 export const AUTHENTICATING_CARD = 'pm_card_authenticationRequired';
 
-const NO_FAULTS = { outage: false, silent: false };
+const NO_FAULTS = { outage: false, silent: false, refundStatus: 'succeeded' } as const;
 
 /** Leaves Stripe working for the next test. */
 export const test = base.extend<{ mendStripe: void }>({

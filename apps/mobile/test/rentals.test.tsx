@@ -17,6 +17,7 @@ it('books from a pin on the map for the days picked, and cancels for a full refu
   await pickDate('Pick-up day', toLocalDate(startDate));
   await pickDate('Return day', toLocalDate(endDate));
   await press('Book and pay €160.00');
+  await press('Pay €160.00');
   await screen.findByText('Confirmed');
   expect((await rider.call('GET /long-rentals')).items).toMatchObject([
     { pointId: paris.id, model: '125cc', startDate, endDate },
@@ -33,6 +34,7 @@ it('takes a refusal down once the rider chooses another model', async () => {
   await press(/^Paris Bastille/);
   await press(/^125cc/, 'radio');
   await press('Book and pay €40.00');
+  await press('Pay €40.00');
   await screen.findByText(/card was declined/);
 
   await press(/^50cc/, 'radio');

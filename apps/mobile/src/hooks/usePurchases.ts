@@ -1,5 +1,5 @@
 import type { PaymentOutcome, Purchase } from '@scooter/core/api';
-import { Intent, type CallOptions } from '@scooter/core/client';
+import { Intent, type ApiError, type CallOptions } from '@scooter/core/client';
 import {
   useIsMutating,
   useMutation,
@@ -76,7 +76,7 @@ export function usePurchaseNews(): { news?: EndedPurchase; markSeen: (news: Purc
  */
 export function usePurchase<Input>(
   begin: (input: Input, options: CallOptions) => Promise<PaymentOutcome>,
-): UseMutationResult<PaymentOutcome, Error, Input> {
+): UseMutationResult<PaymentOutcome, ApiError, Input> {
   const api = useApi();
   const queryClient = useQueryClient();
   const openGateway = useCardGateway();

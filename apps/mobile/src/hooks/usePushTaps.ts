@@ -17,7 +17,7 @@ function open({ navigate }: Navigation, target: PushTarget): void {
     case 'wallet':
       return navigate('Wallet', { currency: target.currency });
     case 'booking':
-      return navigate('Bookings');
+      return navigate('BookingDetail', { bookingId: target.bookingId });
     case 'licence':
       return navigate('Licence');
     case 'offers':

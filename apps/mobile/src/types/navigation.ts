@@ -41,6 +41,8 @@ type RentalParams = {
   RentalPoints: undefined;
   Booking: { pointId: string };
   Bookings: undefined;
+  BookingDetail: { bookingId: string };
+  ExtendBooking: { bookingId: string };
 };
 
 export type StackParams = AccountParams & RideParams & WalletParams & RentalParams;

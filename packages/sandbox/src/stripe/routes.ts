@@ -11,7 +11,14 @@ export function addStripeRoutes(host: Host, simulator: StripeSimulator): void {
   host.route('GET /sandbox/stripe', z.object({}), switches);
   host.route(
     'POST /sandbox/stripe',
-    z.object({ outage: z.boolean(), decline: z.boolean(), silent: z.boolean() }).partial(),
+    z
+      .object({
+        outage: z.boolean(),
+        decline: z.boolean(),
+        silent: z.boolean(),
+        refundStatus: z.enum(['succeeded', 'pending', 'failed']),
+      })
+      .partial(),
     ({ input: { silent, ...input } }) => {
       Object.assign(faults, input);
       // It acts on every request, but neither answers nor calls back.

@@ -49,6 +49,7 @@ export class Driver extends Client {
     outage?: boolean;
     decline?: boolean;
     silent?: boolean;
+    refundStatus?: 'succeeded' | 'pending' | 'failed';
   }): Promise<void> {
     await this.sandbox('stripe', faults);
   }

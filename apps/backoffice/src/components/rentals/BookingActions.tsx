@@ -50,7 +50,7 @@ function CancelDialog({ booking }: { booking: StaffRental }): ReactNode {
       form={form}
       title="Cancel this booking?"
       effect={`Its days go back on sale, and ${formatMoney(refundCents, currency)} is refunded.`}
-      submitLabel="Cancel and refund"
+      submitLabel="Yes, cancel and refund"
       destructive
     >
       <TextInput

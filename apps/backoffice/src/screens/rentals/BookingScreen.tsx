@@ -45,7 +45,7 @@ function Booking({ booking }: { booking: StaffRental }): ReactNode {
       <Facts
         of={{
           Price: formatMoney(booking.priceCents, currency),
-          'Late fee': formatMoney(booking.lateCancelFeeCents, currency),
+          'Fee if cancelled late': status === 'confirmed' && ifAny(booking.lateCancelFeeCents),
           Refund: ifAny(booking.refundCents),
           'Of which still on its way': ifAny(booking.refundPendingCents),
           'Of which as credit': ifAny(booking.refundCreditCents),

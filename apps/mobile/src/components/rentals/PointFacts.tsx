@@ -6,12 +6,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Fact } from '../vehicle/Fact';
 
-export function PointFacts({ point }: { point: RentalPoint }): ReactElement {
+export function PointFacts({
+  point,
+}: {
+  point: Pick<RentalPoint, 'address' | 'opensAt' | 'closesAt'>;
+}): ReactElement {
   const { t } = useTranslation();
   return (
     <View>
-      <Fact icon={faLocationDot} text={point.address} />
-      <Fact icon={faClock} text={t('rentals.open', { hours: point.openingHours })} />
+      {point.address !== '' && <Fact icon={faLocationDot} text={point.address} />}
+      <Fact
+        icon={faClock}
+        text={t('rentals.open', { hours: `${point.opensAt}–${point.closesAt}` })}
+      />
     </View>
   );
 }

@@ -4,25 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../contexts/theme/tokens';
 import { useFormat } from '../../hooks/useFormat';
-import { useNow } from '../../hooks/useNow';
 import { Panel } from '../ui/Panel';
 import { Readout } from '../ui/Readout';
 import { Text } from '../ui/Text';
+import { CancellationTerms } from './CancellationTerms';
 
-const MINUTE_MS = 60_000;
-
-export function QuotePanel({
-  quote,
-  lateFeeCents,
-}: {
-  quote: RentalQuote;
-  lateFeeCents: number;
-}): ReactElement {
+export function QuotePanel({ quote }: { quote: RentalQuote }): ReactElement {
   const { t } = useTranslation();
-  const { money, dateTime } = useFormat();
-  const { priceCents, currency, months, days, freeCancellationUntil } = quote;
-  const isFree = useNow(MINUTE_MS) <= Date.parse(freeCancellationUntil);
-  const fee = money(Math.min(lateFeeCents, priceCents), currency);
+  const { money } = useFormat();
+  const { priceCents, currency, months, days } = quote;
   return (
     <Panel>
       <View style={styles.figures}>
@@ -40,11 +30,9 @@ export function QuotePanel({
         )}
       </View>
       <Text variant="caption" color="muted">
-        {t('rentals.cheapestMix')}{' '}
-        {isFree
-          ? t('rentals.freeThenFee', { date: dateTime(freeCancellationUntil), fee })
-          : t('rentals.feeNow', { fee })}
+        {t('rentals.cheapestMix')}
       </Text>
+      <CancellationTerms terms={quote} />
     </Panel>
   );
 }

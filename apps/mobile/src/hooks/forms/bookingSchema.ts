@@ -21,3 +21,7 @@ export function bookingSchema(t: TFunction, today: string): ObjectSchema<Booking
     },
   );
 }
+
+export function extensionSchema(t: TFunction): ObjectSchema<Pick<BookingValues, 'endDate'>> {
+  return object({ endDate: string().required(t('common.chooseDate')) });
+}

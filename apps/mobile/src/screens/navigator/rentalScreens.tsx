@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { BookingDetailScreen } from '../rentals/BookingDetailScreen';
 import { BookingScreen } from '../rentals/BookingScreen';
 import { BookingsScreen } from '../rentals/BookingsScreen';
+import { ExtendBookingScreen } from '../rentals/ExtendBookingScreen';
 import { RentalPointsScreen } from '../rentals/RentalPointsScreen';
 import { Stack } from './Stack';
 
@@ -10,6 +12,8 @@ export function rentalScreens(): ReactElement {
       <Stack.Screen name="RentalPoints" component={RentalPointsScreen} />
       <Stack.Screen name="Booking" component={BookingScreen} />
       <Stack.Screen name="Bookings" component={BookingsScreen} />
+      <Stack.Screen name="BookingDetail" component={BookingDetailScreen} />
+      <Stack.Screen name="ExtendBooking" component={ExtendBookingScreen} />
     </Stack.Group>
   );
 }

@@ -1,26 +1,25 @@
-import { addDays, checkStay, splitPrice } from '@scooter/core';
+import { addDays, checkStay } from '@scooter/core';
 import type { RentalPoint } from '@scooter/core/api';
-import type { ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { BlockFix } from '../../components/account/BlockFix';
+import { StayDates } from '../../components/rentals/BookingFacts';
+import { CancellationTerms } from '../../components/rentals/CancellationTerms';
+import { Checkout } from '../../components/rentals/Checkout';
 import { DateRangeFields } from '../../components/rentals/DateRangeFields';
 import { ModelChoice } from '../../components/rentals/ModelChoice';
 import { PointFacts } from '../../components/rentals/PointFacts';
 import { QuotePanel } from '../../components/rentals/QuotePanel';
-import { Button } from '../../components/ui/Button';
 import { DoubleTapShield } from '../../components/ui/DoubleTapShield';
 import { Notice } from '../../components/ui/Notice';
 import { Screen } from '../../components/ui/Screen';
-import { PaymentSplit } from '../../components/wallet/PaymentSplit';
+import { Text } from '../../components/ui/Text';
+import { OpenPurchases } from '../../components/wallet/OpenPurchases';
 import { bookingSchema, type BookingValues } from '../../hooks/forms/bookingSchema';
 import { useApiForm } from '../../hooks/forms/useApiForm';
-import { useCards } from '../../hooks/useCards';
-import { useFormat } from '../../hooks/useFormat';
-import { useHasConnection } from '../../hooks/useHasConnection';
+import { useLiveBookings } from '../../hooks/useBookings';
+import { useOpenPurchases } from '../../hooks/usePurchases';
 import { useBook, useQuote, useRentalPoints } from '../../hooks/useRentals';
-import { useRidingBlock } from '../../hooks/useRidingBlock';
-import { useWallet } from '../../hooks/useWallet';
 import type { ScreenProps } from '../../types/navigation';
 
 type Navigation = ScreenProps<'Booking'>['navigation'];
@@ -44,13 +43,7 @@ function BookingForm({
   navigation: Navigation;
 }): ReactElement {
   const { t } = useTranslation();
-  const { money } = useFormat();
-  const hasConnection = useHasConnection();
-  const block = useRidingBlock();
-  const { data: wallet } = useWallet(point.currency);
-  const card = useCards().data?.find(({ isDefault }) => isDefault);
   const book = useBook();
-
   const form = useApiForm<BookingValues>({
     schema: bookingSchema(t, point.today),
     defaultValues: {
@@ -58,12 +51,17 @@ function BookingForm({
       startDate: addDays(point.today, 2),
       endDate: addDays(point.today, 3),
     },
-    async send(values) {
-      await book.mutateAsync(
-        { ...values, pointId: point.id, quotedCents: quote?.priceCents },
-        { onError: () => void quoteQuery.refetch() },
-      );
-      navigation.replace('Bookings');
+    async send(values): Promise<void> {
+      const { status } = await book.mutateAsync({
+        ...values,
+        pointId: point.id,
+        quotedCents: quote?.priceCents,
+        quotedFeeCents: quote?.lateCancelFeeCents,
+        isAnother: Boolean(ownBookingId),
+      });
+      if (status === 'succeeded') return navigation.replace('Bookings');
+      // The payment may fail yet, so the form stays until it is decided.
+      setAwaitedId((await quoteQuery.refetch()).data?.ownBookingId);
     },
   });
   const [model, startDate, endDate] = useWatch({
@@ -75,57 +73,58 @@ function BookingForm({
     problem === null ? { pointId: point.id, model, startDate, endDate } : undefined,
   );
   const quote = quoteQuery.data;
-  const split =
-    quote?.available &&
-    wallet &&
-    splitPrice({ kind: 'booking', priceCents: quote.priceCents }, wallet);
-  const needsCard = split && split.cardCents > 0 && !card;
-  const dayCents = point.offers.find((offer) => offer.model === model)?.dayCents ?? 0;
-  const refusal = form.refusal ?? quoteQuery.error?.message;
+  // While it is being paid, that booking is this very one.
+  const ownBookingId = book.isPending ? undefined : quote?.ownBookingId;
+  const isOwn = ({ id }: { id: string }): boolean => id === ownBookingId;
+  const isUnpaid = useOpenPurchases().some(isOwn);
 
-  function whyNot(): string | undefined {
-    if (!hasConnection) return t('common.needsConnection');
-    if (problem !== null) return t('rentals.checkDates');
-    return quote?.available === false ? t('rentals.soldOut') : undefined;
-  }
+  const [awaitedId, setAwaitedId] = useState<string | null>();
+  const awaited = useLiveBookings().data?.find(({ id }) => id === awaitedId);
+  useEffect(() => {
+    if (awaited?.status === 'confirmed') navigation.replace('Bookings');
+  }, [awaited?.status, navigation]);
 
-  const action = block ? (
-    <BlockFix block={block}>
-      {(fix) => <Notice tone="warning" message={block.reason} action={fix} />}
-    </BlockFix>
-  ) : (
-    <Button
-      label={
-        needsCard
-          ? t('wallet.addCardToPay')
-          : t('rentals.book', {
-              amount: quote ? money(quote.priceCents, quote.currency) : '',
-            }).trim()
-      }
-      busy={form.isSubmitting}
-      disabled={!quote}
-      disabledReason={whyNot()}
-      onPress={needsCard ? () => navigation.navigate('AddCard') : form.submit}
-    />
+  // The booking itself says more than that its answer was lost.
+  const hasTurnedUp = ownBookingId && book.error?.code === 'may_have_paid';
+  const checkout = (
+    <>
+      {ownBookingId && (
+        <Notice
+          tone="info"
+          message={t('rentals.own')}
+          action={{
+            label: t('rentals.view'),
+            onPress: () => navigation.navigate('BookingDetail', { bookingId: ownBookingId }),
+          }}
+        />
+      )}
+      <Checkout
+        form={hasTurnedUp ? { ...form, refusal: undefined } : form}
+        quoteQuery={quoteQuery}
+        currency={point.currency}
+        label="rentals.book"
+        title={t(ownBookingId ? 'rentals.askAnother' : 'rentals.ask', { model })}
+      >
+        <Text>{point.name}</Text>
+        {quote && <StayDates startDate={startDate} endDate={endDate} />}
+        {quote && <CancellationTerms terms={quote} />}
+      </Checkout>
+    </>
+  );
+  const footer = (
+    <>
+      <OpenPurchases only={isOwn} />
+      {!isUnpaid && checkout}
+      <DoubleTapShield />
+    </>
   );
 
   return (
-    <Screen
-      title={point.name}
-      onBack={() => navigation.goBack()}
-      footer={
-        <>
-          {refusal !== undefined && <Notice message={refusal} />}
-          {action}
-          <DoubleTapShield />
-        </>
-      }
-    >
+    <Screen title={point.name} onBack={() => navigation.goBack()} footer={footer}>
       <PointFacts point={point} />
-      <ModelChoice point={point} control={form.control} />
       <DateRangeFields control={form.control} today={point.today} problem={problem} />
-      {quote && <QuotePanel quote={quote} lateFeeCents={dayCents * point.lateCancelFeeDays} />}
-      {split && <PaymentSplit split={split} card={card} />}
+      <ModelChoice point={point} control={form.control} />
+      {quote && <QuotePanel quote={quote} />}
     </Screen>
   );
 }

@@ -2,15 +2,14 @@ import type { LongRental } from '@scooter/core/api';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BookingCard } from '../../components/rentals/BookingCard';
-import { ConfirmDialog } from '../../components/ui/ConfirmDialog';
+import { CancelDialog } from '../../components/rentals/CancelBooking';
 import { EmptyState } from '../../components/ui/EmptyState';
 import { MoreButton } from '../../components/ui/MoreButton';
 import { QueryView } from '../../components/ui/QueryView';
 import { Screen } from '../../components/ui/Screen';
 import { Section } from '../../components/ui/Section';
 import { space } from '../../contexts/theme/tokens';
-import { useFormat } from '../../hooks/useFormat';
-import { useBookings, useCancelBooking } from '../../hooks/useRentals';
+import { useBookings, useLiveBookings } from '../../hooks/useBookings';
 import type { ScreenProps } from '../../types/navigation';
 
 const GROUPS: ['active' | 'upcoming' | 'past', LongRental['status'][]][] = [
@@ -22,16 +21,11 @@ const GROUPS: ['active' | 'upcoming' | 'past', LongRental['status'][]][] = [
 export function BookingsScreen({ navigation }: ScreenProps<'Bookings'>): ReactElement {
   const { t } = useTranslation();
   const bookings = useBookings();
+  const { data: live = [] } = useLiveBookings();
   const [cancellingId, setCancellingId] = useState<string>();
-  // Found anew at each render, so that the refund shown follows the server's.
-  const cancelling = bookings.data?.find(({ id }) => id === cancellingId);
 
-  function askToCancel(id: string): void {
-    void bookings.refetch();
-    setCancellingId(id);
-  }
-
-  function groups(items: LongRental[]): ReactElement[] {
+  function groups(latest: LongRental[]): ReactElement[] {
+    const items = [...latest, ...live.filter(({ id }) => !latest.some((one) => one.id === id))];
     return GROUPS.flatMap(([name, statuses]) => {
       const cards = items
         .filter(({ status }) => statuses.includes(status))
@@ -39,8 +33,8 @@ export function BookingsScreen({ navigation }: ScreenProps<'Bookings'>): ReactEl
           <BookingCard
             key={booking.id}
             booking={booking}
-            onCancel={() => askToCancel(booking.id)}
-            onPay={() => navigation.navigate('Wallet', { currency: booking.currency })}
+            onCancel={() => setCancellingId(booking.id)}
+            onOpen={() => navigation.navigate('BookingDetail', { bookingId: booking.id })}
           />
         ));
       return cards.length === 0 ? (
@@ -73,42 +67,13 @@ export function BookingsScreen({ navigation }: ScreenProps<'Bookings'>): ReactEl
         }
       </QueryView>
       <MoreButton list={bookings} label={t('rentals.older')} />
-      {cancelling && (
-        <CancelDialog booking={cancelling} onClose={() => setCancellingId(undefined)} />
+      {cancellingId && (
+        <CancelDialog
+          key={cancellingId}
+          bookingId={cancellingId}
+          onClose={() => setCancellingId(undefined)}
+        />
       )}
     </Screen>
-  );
-}
-
-function CancelDialog({
-  booking,
-  onClose,
-}: {
-  booking: LongRental;
-  onClose: () => void;
-}): ReactElement {
-  const { t } = useTranslation();
-  const { money } = useFormat();
-  const { mutate, isPending, error } = useCancelBooking();
-  const { status, priceCents, currency } = booking;
-  const refundCents = booking.refundIfCancelledCents ?? booking.refundCents;
-  const amounts = {
-    refund: money(refundCents, currency),
-    fee: money(priceCents - refundCents, currency),
-  };
-  const terms = status === 'requested' ? 'unpaid' : refundCents < priceCents ? 'late' : 'free';
-  return (
-    <ConfirmDialog
-      visible
-      destructive
-      title={t('rentals.cancel.title')}
-      message={t(`rentals.cancel.${terms}`, amounts)}
-      confirmLabel={t('rentals.cancel.confirm')}
-      cancelLabel={t('rentals.cancel.keep')}
-      busy={isPending}
-      error={error?.message}
-      onConfirm={() => mutate(booking, { onSuccess: onClose })}
-      onCancel={onClose}
-    />
   );
 }
