@@ -28,10 +28,12 @@ inEachLanguage(() => {
     sandbox,
   }) => {
     const rider = await sandbox.rider();
+    await page.setViewportSize({ width: 375, height: 667 });
     await openWallet(page, rider);
     await sandbox.setStripe({ outage: true });
+    await button(page, PASS).evaluate((tile) => tile.scrollIntoView());
     await buy(page, PASS);
-    await expect(saying(page, t('wallet.open.pending'))).toBeInViewport();
+    await expect(saying(page, t('wallet.open.pending'))).toBeInViewport({ ratio: 1 });
 
     await page.reload();
     await openFromMenu(page, t('wallet.title'));
@@ -92,6 +94,7 @@ inEachLanguage(() => {
     });
     await buy(page, PACK);
     await expect(shown(page, t('wallet.paid.pack'))).toBeVisible();
+    await expect(shown(page, t('wallet.mayHavePaid'))).toBeHidden();
 
     await buy(page, PACK);
     await expectCredit(page, 2200);

@@ -20,7 +20,7 @@ import {
   standAt,
 } from './support/rider';
 import { expect, test } from './support/sandbox';
-import { addTestCard, expectFigure, openWallet } from './support/wallet';
+import { addTestCard, buy, expectFigure, onCard, openWallet, PACK } from './support/wallet';
 
 test('check 9: a pack adds its price and bonus, and is listed', async ({ page, sandbox }) => {
   await openWallet(page, await sandbox.rider());
@@ -34,17 +34,21 @@ test('check 9: a pack adds its price and bonus, and is listed', async ({ page, s
   await expectAccessible(page);
 });
 
-test('a purchase whose answer is lost warns that it may have gone through', async ({
+test('a purchase whose answer is lost warns until it is known, and a second try buys nothing', async ({
   page,
   sandbox,
 }) => {
-  await openWallet(page, await sandbox.rider());
+  const rider = await sandbox.rider();
+  await openWallet(page, rider);
   await page.route('**/purchase', (route) => route.fetch().then(() => route.abort()));
-  await press(page, /^€20\.00/);
-  await press(page, 'Pay €20.00');
+  await page.route('**/purchases', (route) => route.fulfill({ json: { items: [] } }));
+  for (let tries = 0; tries < 2; tries++) {
+    await buy(page, PACK);
+    await expect(shown(page, /may have gone through/)).toBeVisible();
+  }
 
-  await expect(shown(page, /may have gone through/)).toBeVisible();
-  await expectFigure(page, 'Credit: €25.00');
+  await expectFigure(page, 'Credit: €11.00');
+  expect(await onCard(rider)).toEqual([-1000]);
 });
 
 test('check 10: under a 24 h pass, trips on two vehicles cost nothing', async ({

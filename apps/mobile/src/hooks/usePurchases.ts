@@ -9,7 +9,7 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 import { warnIfUnanswered } from '../contexts/api/failures';
-import { WALLET_KEY } from '../contexts/query/rideCache';
+import { PURCHASE_INTENT_KEY, WALLET_KEY } from '../contexts/query/rideCache';
 import { useApi } from './useApi';
 import { useCardGateway } from './useCardGateway';
 import { PENDING_POLL_MS, useRefreshWallet } from './useWallet';
@@ -22,8 +22,6 @@ export type EndedPurchase = Purchase & {
 const PURCHASES_KEY = [...WALLET_KEY, 'purchases'];
 const PAYING_KEY = ['paying'];
 const SEEN_KEY = ['purchase-seen'];
-/** One for the whole app. A lost answer keeps its key until the rider is told how a purchase ended. */
-const INTENT_KEY = ['purchase-intent'];
 
 const isOpen = (purchase: Purchase): purchase is OpenPurchase =>
   purchase.status === 'pending' || purchase.status === 'requires_action';
@@ -61,7 +59,7 @@ export function usePurchaseNews(): { news?: EndedPurchase; markSeen: (news: Purc
   const { mutate: markSeen } = useMutation({
     mutationKey: SEEN_KEY,
     mutationFn({ id }: Purchase) {
-      queryClient.removeQueries({ queryKey: INTENT_KEY });
+      queryClient.removeQueries({ queryKey: PURCHASE_INTENT_KEY });
       return api.call('POST /purchases/:id/seen', { params: { id } });
     },
     onSuccess: () => queryClient.invalidateQueries({ queryKey: PURCHASES_KEY }),
@@ -102,7 +100,7 @@ export function usePurchase<Input>(
     mutationKey: PAYING_KEY,
     async mutationFn(input: Input) {
       const intent = await queryClient.ensureQueryData({
-        queryKey: INTENT_KEY,
+        queryKey: PURCHASE_INTENT_KEY,
         queryFn: () => new Intent({ outlastsOtherRequests: true }),
         networkMode: 'always',
       });

@@ -1,6 +1,13 @@
 import type { PaymentMethod, User, Wallet } from '@scooter/core/api';
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
-import { cachedTrip, ME_KEY, RIDE_KEY, WALLET_KEY, type Ride } from './rideCache';
+import {
+  cachedTrip,
+  ME_KEY,
+  PURCHASE_INTENT_KEY,
+  RIDE_KEY,
+  WALLET_KEY,
+  type Ride,
+} from './rideCache';
 
 /** What a refusal rests on, as this phone sees it. Falsy while the phone does not see it. */
 export type Cause = string | number | boolean | null | undefined;
@@ -63,6 +70,10 @@ export const REFUSAL_CAUSES: Partial<Record<string, CauseReader>> = {
   payment_pending: inWallets(({ openPayments }) => openPayments.length > 0),
   card_declined: payingCard,
   no_card: payingCard,
+  may_have_paid: {
+    queryKey: WALLET_KEY,
+    read: (client) => client.getQueryData(PURCHASE_INTENT_KEY) !== undefined,
+  },
   trip_active: ride,
   ride_in_progress: ride,
   vehicle_no_response: lock,

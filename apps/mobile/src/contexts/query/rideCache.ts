@@ -8,6 +8,8 @@ export const ME_KEY = ['me'];
 export const RIDE_KEY = ['ride'];
 export const TRIPS_KEY = ['trips'];
 export const WALLET_KEY = ['wallet'];
+/** One for the whole app. A lost answer keeps its key until the rider is told how a purchase ended. */
+export const PURCHASE_INTENT_KEY = ['purchase-intent'];
 export const NO_RIDE: Ride = { reservation: null, trip: null };
 
 export const tripKey = (tripId: string): string[] => ['trip', tripId];

@@ -32,11 +32,11 @@ export function WalletScreen({ navigation, route }: ScreenProps<'Wallet'>): Reac
   useRefreshWhenSettled(shown);
 
   function pay(payable: Payable): void {
-    // The balance and any payment that stays open are at the top.
-    list.current?.scrollToTop();
     const { kind } = payable;
     payment.mutate(payable, {
       onSuccess({ status }) {
+        // The balance and any payment that stays open are at the top.
+        list.current?.scrollToTop();
         if (status === 'succeeded' && (kind === 'debt' || kind === 'open'))
           toast.confirm(t(`wallet.paid.${kind}`));
       },

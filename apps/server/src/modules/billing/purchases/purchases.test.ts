@@ -1,4 +1,5 @@
 import { useSandbox, type Rider } from '@scooter/sandbox/testing';
+import { titlesSentTo } from '@scooter/sandbox/testing/accounts';
 import {
   cardStatement,
   chargeFare,
@@ -44,7 +45,7 @@ function stripeReturns() {
 async function subjectsSentTo(rider: Rider) {
   await sandbox.advance(0);
   const { email } = await rider.call('GET /me');
-  return sandbox.standIns.messages.inbox.read(email).messages.map(({ title }) => title);
+  return titlesSentTo(sandbox, email!);
 }
 
 describe.each([
