@@ -39,6 +39,8 @@ export interface Reception {
 
 /** The protocol on one socket. Whatever goes wrong ends this connection, and no other. */
 export class Connection {
+  private static readonly withNews: Connection[] = [];
+
   private readonly reader = new FrameReader();
   private readonly handshakeTimer: NodeJS.Timeout;
   private session: Session | null = null;
@@ -54,7 +56,7 @@ export class Connection {
     this.handshakeTimer = setTimeout(() => this.refuse('stalled_handshake'), HANDSHAKE_TIMEOUT_MS);
     socket.on('data', (chunk: Buffer) => {
       this.reader.push(chunk);
-      this.readOn();
+      if (Connection.withNews.push(this) === 1) setImmediate(Connection.readNews);
     });
     socket.on('error', (error: NodeJS.ErrnoException) => {
       if (error.code?.startsWith('ERR_SSL')) reception.countRefusal('bad_handshake');
@@ -64,6 +66,19 @@ export class Connection {
       clearTimeout(this.handshakeTimer);
       this.session?.end();
     });
+  }
+
+  /**
+   * Takes all that one turn of the event loop brought, and only then answers. System calls between
+   * one record and the next would leave the processor's caches cold for both.
+   */
+  private static readNews(this: void): void {
+    const connections = Connection.withNews.splice(0);
+    for (const connection of connections) {
+      connection.socket.cork();
+      connection.readOn();
+    }
+    for (const { socket } of connections) socket.uncork();
   }
 
   sendCommand(words: string): void {
@@ -150,6 +165,7 @@ export class Connection {
     if (this.socket.destroyed) return;
     this.reception.countRefusal(reason);
     if (reason === 'unknown_imei') this.socket.write(REFUSE);
+    this.socket.uncork();
     this.socket.destroy();
   }
 
