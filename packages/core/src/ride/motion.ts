@@ -21,11 +21,28 @@ export function followVehicle(track: Track | null, reading: Reading): Track {
   const { at, locked } = reading;
   const roll = rollWheels(before.memory.wheels, reading, at - before.at);
   // The steps below fill in this copy, and only ever replace its parts.
+  // Spelt out, because V8 spreads these objects slowly and every report comes through here.
+  const { place, locatedAt, riddenAt, stillSince, carriedAt, distanceM: riddenM } = before;
+  const { isUntouched, position, berth, wheeledM, stoppedAt } = before.memory;
   const next: Track = {
-    ...before,
     motion: 'standing',
     at,
-    memory: { ...before.memory, locked, wheels: roll.wheels },
+    place,
+    locatedAt,
+    riddenAt,
+    stillSince,
+    carriedAt,
+    distanceM: riddenM,
+    memory: {
+      locked,
+      isUntouched,
+      wheels: roll.wheels,
+      position,
+      berth,
+      blindSpot: before.memory.blindSpot,
+      wheeledM,
+      stoppedAt,
+    },
   };
   // Wheels that turn under a lock are being pushed or towed, which explains and costs nothing.
   const wasFree = !locked || !before.memory.locked;

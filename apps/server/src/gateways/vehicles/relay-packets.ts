@@ -38,6 +38,7 @@ export type Relayed = Notice | { kind: 'report'; vehicleId: string; report: Repo
 export class PacketWriter {
   private readonly full: Buffer[] = [];
   private readonly packet = Buffer.alloc(PACKET_BYTES);
+  private readonly view = new DataView(this.packet.buffer);
   private length = 0;
 
   addNotice(message: Notice): void {
@@ -50,8 +51,10 @@ export class PacketWriter {
     let at = this.reserve(AS_REPORT, REPORT_BYTES);
     at += packet.write(id, at, ID_BYTES, 'latin1');
     const { sentAt, boot, seq, batteryPct, speedKmh, lat, lng, accuracyM, odometerM } = report;
-    for (const value of [sentAt, boot, seq, batteryPct, speedKmh, lat, lng, accuracyM, odometerM])
-      at = packet.writeDoubleLE(value ?? NaN, at);
+    for (const value of [sentAt, boot, seq, batteryPct, speedKmh, lat, lng, accuracyM, odometerM]) {
+      this.view.setFloat64(at, value ?? NaN, true);
+      at += NUMBER_BYTES;
+    }
     packet[at++] = Number(report.locked);
     for (const name of SIGNALS) packet[at++] = Number(report.signals?.[name] ?? UNSAID);
   }

@@ -56,9 +56,8 @@ export class Box implements Session {
     const { vehicle, profile } = fitting;
     const nowMs = this.post.nowMs();
     const before = vehicle.report;
-    const reports = records
-      .sort((a, b) => a.atMs - b.atMs)
-      .map((record) => this.interpreter.read(record, profile, nowMs));
+    if (records.length > 1) records.sort((a, b) => a.atMs - b.atMs);
+    const reports = records.map((record) => this.interpreter.read(record, profile, nowMs));
     const keeping = this.post.report(this.vehicleId, reports);
     const { report } = vehicle;
     if (report && report !== before) {
