@@ -5,10 +5,11 @@ const VEHICLE_TIMEOUT_MS = 3000;
 /** Makes the moment between a charge and its record long enough for kills to land in. */
 const STRIPE_LATENCY_MS = 40;
 
-/** Two `serve` processes on a PostgreSQL and a Mosquitto of their own. */
+/** Two `serve` processes, each with a gateway, on a PostgreSQL and a Mosquitto of their own. */
 export async function startOnPostgres(vehicleCount: number): Promise<Target> {
   const cluster = await startCluster({
     processes: 2,
+    gateways: true,
     settings: { VEHICLE_TIMEOUT_MS: String(VEHICLE_TIMEOUT_MS) },
   });
   const { stripe, admin, rider, close } = cluster;
@@ -18,7 +19,7 @@ export async function startOnPostgres(vehicleCount: number): Promise<Target> {
     servers: cluster.processes.map((daemon) => ({ url: daemon.url, daemon })),
     services: { PostgreSQL: cluster.postgres.daemon, Mosquitto: cluster.mosquitto.daemon },
     admin,
-    vehicles: (await cluster.openCity(vehicleCount)).vehicles,
+    vehicles: (await cluster.openCity(vehicleCount, vehicleCount / 2)).vehicles,
     rider,
     hurryHeartbeats: () => cluster.simulator.catchUp(),
     openBooks: async () => ({ db: cluster.backstage.platform.db, stripe }),

@@ -16,6 +16,7 @@ export interface Target {
   /** What the servers depend on, by name. */
   services: Record<string, Daemon>;
   admin: Client;
+  /** Half of them have a Teltonika box. */
   vehicles: Vehicle[];
   rider(): Promise<Rider>;
   /** Spares the wait of 45 s for parked vehicles to report by themselves. */

@@ -20,6 +20,7 @@ export interface Diary {
   /** The parking photo or whatever else stops a meter, or else when the rider found the trip over. */
   stoppedAt: number;
   riddenM: number;
+  hasBox: boolean;
   hasOdometer: boolean;
   /** The vehicle said nothing while it was ridden. */
   wasUnheard: boolean;

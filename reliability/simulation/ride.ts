@@ -39,6 +39,7 @@ export class Ride {
       pauses: [],
       stoppedAt: Infinity,
       riddenM: 0,
+      hasBox: world.street.hasBox(trip.vehicleId),
       hasOdometer: world.street.hasOdometer(trip.vehicleId),
       wasUnheard: false,
       wasTowed: false,

@@ -68,8 +68,15 @@ async function play(sandbox: TestSandbox, plan: Plan): Promise<Tally> {
 
 async function setScene(sandbox: TestSandbox, { riders }: Plan, dice: Dice): Promise<Scenery> {
   const admin = await sandbox.admin();
+  const city = await openTown(admin, Math.ceil(riders * VEHICLES_PER_RIDER), dice.for('town'));
+  for (const { id, needsCheck } of sandbox.server.fleet.inCity(city.id)) {
+    if (!needsCheck) continue;
+    const body = { seenLocked: true };
+    const check = await admin.call('POST /ops/vehicles/:id/check', { params: { id }, body });
+    if (!check.passed) throw new Error(`A sound box failed its check: ${inspect(check)}`);
+  }
   return {
-    city: await openTown(admin, Math.ceil(riders * VEHICLES_PER_RIDER), dice.for('town')),
+    city,
     goods: await offerGoods(admin, await sandbox.now()),
     onlooker: await sandbox.rider(),
     photo: await parkingPhoto(),

@@ -74,6 +74,10 @@ export class Street {
     return !this.twin(vehicleId).condition.basicReports;
   }
 
+  hasBox(vehicleId: string): boolean {
+    return this.simulator.hasBox(vehicleId);
+  }
+
   isSilent(vehicleId: string): boolean {
     return this.twin(vehicleId).condition.fault === 'silent';
   }

@@ -1,11 +1,12 @@
 import type { City, LatLng } from '@scooter/core/api';
 import type { Client } from '@scooter/sandbox/testing/client';
-import { newPlate } from '@scooter/sandbox/testing/fleet';
+import { newBox, newPlate } from '@scooter/sandbox/testing/fleet';
 import { box, openCity, pointAt, polygon, TEST_CENTRE } from '@scooter/sandbox/testing/zones';
 import type { Dice } from '../shared/dice';
 
 const REACH_M = 3000;
 const MARGIN_M = 200;
+const SHARE_WITH_BOX = 1 / 3;
 const M_PER_DEGREE_NORTH = 111_195;
 const M_PER_DEGREE_EAST = M_PER_DEGREE_NORTH * Math.cos((TEST_CENTRE.lat * Math.PI) / 180);
 
@@ -30,7 +31,7 @@ function legalSpot(dice: Dice): LatLng {
   return pointAt(offsetM(), offsetM());
 }
 
-/** A square city with mopeds scattered over it. */
+/** A square city with mopeds scattered over it. Those with a box have yet to be checked. */
 export async function openTown(admin: Client, vehicles: number, dice: Dice): Promise<City> {
   const city = await openCity(admin);
   const params = { id: city.id };
@@ -41,9 +42,10 @@ export async function openTown(admin: Client, vehicles: number, dice: Dice): Pro
 }
 
 function fleetFile(vehicles: number, dice: Dice): string {
-  const rows = Array.from({ length: vehicles }, () => {
+  const rows = Array.from({ length: vehicles }, (_, index) => {
     const { lat, lng } = legalSpot(dice);
-    return `${newPlate()},scooter,${lat},${lng}`;
+    const { imei = '', profile = '' } = index < vehicles * SHARE_WITH_BOX ? newBox() : {};
+    return `${newPlate()},scooter,${lat},${lng},${imei},${profile}`;
   });
-  return ['plate,type,lat,lng', ...rows].join('\n');
+  return ['plate,type,lat,lng,imei,profile', ...rows].join('\n');
 }

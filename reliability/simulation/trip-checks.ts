@@ -47,6 +47,7 @@ export class TripChecks {
       const trueCents = trueFareCents(diary, terms, this.daysByRider.get(trip.userId));
       this.noteSpending(trip);
       if (trip.startAt !== null) this.ridden.push(diary);
+      if (trip.startAt !== null && diary.hasBox) this.tally.add('trips on a Teltonika box');
       if (!diary.isDisturbed && trueCents > 0) this.tally.add('fares that had to be exact');
       return { ...trip, diary, trueCents };
     });
