@@ -136,7 +136,7 @@ export class Ride {
     const { vehicleId } = this.trip;
     const pause = { from: world.nowMs, to: Infinity };
     diary.pauses.push(pause);
-    await this.insist('pause');
+    await this.insist('pause', undefined, () => (pause.from = world.nowMs));
     if (this.isLive && world.street.isLocked(vehicleId) && dice.chance(0.03)) {
       world.street.move(vehicleId, 'tow', dice);
       world.tally.add('fault: tow');
@@ -176,7 +176,8 @@ export class Ride {
     while (dice.chance(0.06)) await this.wait();
     // A photo that was ridden on from stops nothing, so the meter runs until the lock is asked for.
     this.stopMeter(world.nowMs);
-    await this.insist('finish', { position: this.position, helmetStored: true, photoTakenAt });
+    const body = { position: this.position, helmetStored: true, photoTakenAt };
+    await this.insist('finish', body, () => ridesOn && (this.diary.stoppedAt = world.nowMs));
     if (dice.chance(0.01))
       await phone.send('PUT /trips/:id/photo', { params: this.params, body: world.photo });
   }
@@ -196,11 +197,22 @@ export class Ride {
   }
 
   /** A vehicle that does not answer is asked once more, at once or some minutes later. */
-  private async insist(command: Command, body?: object): Promise<void> {
+  private async insist(command: Command, body?: object, onPutOff?: () => unknown): Promise<void> {
     const { phone, dice } = this.rider;
     const key = `POST /trips/:id/${command}` as const;
     const request = { params: this.params, body };
-    const ask = (): Promise<number> => this.see(phone.send(key, request));
+    const ask = async (): Promise<number> => {
+      const answer = phone.send(key, request);
+      const status = await this.see(answer);
+      const { code } = (await answer).body as { code?: string };
+      // A box is sent no lock while its last record shows it moving, and the next may be held up.
+      if (code !== 'vehicle_moving' || !this.diary.hasBox) return status;
+      this.diary.isDisturbed = true;
+      this.world.tally.add(`put off, as a box last moved: ${command}`);
+      await this.wait();
+      onPutOff?.();
+      return ask();
+    };
     this.riskFault();
     if ((await ask()) !== 504) return;
     this.diary.isDisturbed = true;
