@@ -31,7 +31,7 @@ export function TripPanel({
             <Text variant="label" color={isPaused ? 'warning' : 'muted'}>
               {t(`ride.trip.${isPaused ? pause : 'riding'}`)}
             </Text>
-            <Text variant="strong">{wholePlate(trip.plate)}</Text>
+            <Text variant="label">{wholePlate(trip.plate)}</Text>
           </FocusedHeading>
         </View>
         {vehicle && (

@@ -75,7 +75,7 @@ export const ride: typeof english = {
     leftArea: 'Has salido del área de servicio. Vuelve a ella para terminar.',
     wayToPark: 'Aparca a {{where}}',
     resume: 'Reanudar {{plate}}',
-    range: '{{range}} de autonomía',
+    range: 'Quedan {{range}}',
     wayBack: 'Tu vehículo está a {{distance}}',
   },
   compass: {

@@ -64,8 +64,8 @@ export const ride: typeof english = {
     pauseRate: '{{price}}/min en pause',
     autoPaused:
       'Le véhicule était à l’arrêt depuis un moment : nous l’avons verrouillé, au tarif pause.',
-    mayPark: 'Stationnement autorisé',
-    noParking: 'Stationnement interdit',
+    mayPark: 'Parking autorisé',
+    noParking: 'Parking interdit',
     slide: 'Glisser pour terminer',
     pausedUnlocked: 'En pause, non verrouillé',
     notLocked:
@@ -76,7 +76,7 @@ export const ride: typeof english = {
     leftArea: 'Vous avez quitté la zone de service. Revenez-y pour terminer.',
     wayToPark: 'Garez-vous à {{where}}',
     resume: 'Reprendre {{plate}}',
-    range: '{{range}} d’autonomie',
+    range: 'Reste {{range}}',
     wayBack: 'Votre véhicule est à {{distance}}',
   },
   compass: {

@@ -75,7 +75,7 @@ export const ride: typeof english = {
     leftArea: 'Sei fuori dall’area di servizio. Rientra per terminare.',
     wayToPark: 'Parcheggia a {{where}}',
     resume: 'Riprendi {{plate}}',
-    range: '{{range}} di autonomia',
+    range: 'Restano {{range}}',
     wayBack: 'Il tuo veicolo è a {{distance}}',
   },
   compass: {
