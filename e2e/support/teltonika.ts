@@ -4,7 +4,7 @@ import type { Client } from '@scooter/sandbox/testing/client';
 import { newBox, newPlate } from '@scooter/sandbox/testing/fleet';
 import { cityNamed } from '@scooter/sandbox/testing/ride';
 import { click, dialog } from './office';
-import { finishTrip, openApp, reserveVehicle, standAt, startTrip } from './rider';
+import { button, finishTrip, openApp, reserveVehicle, standAt, startTrip } from './rider';
 
 interface Moped {
   /** What its lock really is. */
@@ -28,7 +28,7 @@ export async function rideWithPause(
   await page.getByRole('switch').click();
   await expect(page.getByText('Paused and locked')).toBeVisible();
   expect(await moped.isLocked()).toBe(true);
-  await page.getByRole('switch').click();
+  await button(page, /^Resume/).click();
   await expect(page.getByText('Paused and locked')).toBeHidden();
   await expect.poll(moped.isLocked).toBe(false);
 
