@@ -34,7 +34,7 @@ export const licence = {
   },
   approved: {
     name: 'Approved',
-    next: 'You’re ready to ride.',
+    next: 'We’ve checked it, and it’s valid.',
   },
   rejected: {
     name: 'Rejected',

@@ -37,7 +37,7 @@ export const licence: typeof english = {
   },
   approved: {
     name: 'Aprobado',
-    next: 'Ya puedes conducir.',
+    next: 'Lo hemos revisado y es válido.',
   },
   rejected: {
     name: 'Rechazado',

@@ -37,7 +37,7 @@ export const licence: typeof english = {
   },
   approved: {
     name: 'Validé',
-    next: 'Vous pouvez prendre la route.',
+    next: 'Nous l’avons vérifié, et il est valide.',
   },
   rejected: {
     name: 'Refusé',

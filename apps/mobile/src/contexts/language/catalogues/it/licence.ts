@@ -36,7 +36,7 @@ export const licence: typeof english = {
   },
   approved: {
     name: 'Approvata',
-    next: 'Puoi partire.',
+    next: 'L’abbiamo verificata ed è valida.',
   },
   rejected: {
     name: 'Rifiutata',
