@@ -78,8 +78,8 @@ test('at 390 wide, a crew member swaps a battery and moves a moped, and riders s
   const offered = (await asRidersSeeIt())!;
   expect(offered.batteryPct).toBeGreaterThan(90);
   expect(distanceM(offered, spot)).toBeLessThan(5);
-  await page.getByRole('link', { name: 'Work' }).click();
-  await expect(page.getByRole('list')).not.toContainText(moped.plate);
+  await page.getByRole('link', { name: 'Back to work' }).click();
+  await expect(page.getByRole('list', { name: 'Vehicles' })).not.toContainText(moped.plate);
 });
 
 test('without a position, the crew find a plate, and are asked before an unlock', async ({
@@ -130,4 +130,15 @@ test('a theft reaches whoever is on call, and the desk follows its trail and cle
   await click(page, 'Close alert');
   await expect(page.getByText('No alert is open')).toBeVisible();
   await rider.call('POST /reservations', { body: { vehicleId: moped.id } });
+});
+
+test('the sandbox’s page stages a theft, and opens the crew’s page on it', async ({ page }) => {
+  await page.setViewportSize(DESK.viewport);
+  await page.goto('/');
+  await click(page, 'Steal a vehicle');
+  const [plate] = (await page.getByText('is gone').innerText()).split(' is gone');
+  const opening = page.waitForEvent('popup');
+  await click(page, 'Open the crew’s page');
+  const crewPage = await opening;
+  await expect(crewPage.getByRole('link', { name: plate })).toContainText('Alarm');
 });

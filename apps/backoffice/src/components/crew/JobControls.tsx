@@ -8,7 +8,7 @@ import { useTask } from '../../hooks/useTask';
 import { Failure } from '../data/Notice';
 import { ConfirmDialog } from '../forms/ConfirmDialog';
 import { DoneDialog } from './DoneDialog';
-import { ButtonGrid, THUMB_BUTTON, ThumbButton } from './parts';
+import { ButtonGrid, LastRow, THUMB_BUTTON, ThumbButton } from './parts';
 
 const BESIDE_M = 100;
 const PATH = 'POST /ops/crew/vehicles/:id';
@@ -90,7 +90,9 @@ export function JobControls({ vehicle, street, phone, dropAt }: Props): ReactNod
         {!job?.isPickedUp && button('Pick up')}
         {job && !job.isPickedUp && button('Give up')}
       </ButtonGrid>
-      {job && !job.isPickedUp ? done : button(job ? 'Drop off' : 'Take the job', true)}
+      <LastRow>
+        {job && !job.isPickedUp ? done : button(job ? 'Drop off' : 'Take the job', true)}
+      </LastRow>
       <CloseDialogContext value={() => setAsking(null)}>
         {asking === 'Done' && (
           <DoneDialog vehicle={vehicle} onSubmit={(body) => finish({ params: { id }, body })} />

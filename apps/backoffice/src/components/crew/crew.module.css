@@ -8,13 +8,15 @@
 }
 
 .panel {
+  --good: var(--glow);
+  --warning: var(--glow);
   display: grid;
   gap: 8px;
   padding: 8px 16px 12px;
   overflow-wrap: anywhere;
 }
 
-.panel :is(a, button) {
+.panel a {
   display: inline-flex;
   align-items: center;
   min-height: 48px;
@@ -50,8 +52,33 @@
 
 .buttons {
   display: grid;
-  grid-template-columns: repeat(auto-fit, minmax(6.5rem, 1fr));
+  grid-template-columns: repeat(auto-fit, minmax(5.5rem, 1fr));
   gap: 8px;
+}
+
+.main {
+  display: grid;
+  grid-auto-columns: minmax(0, 1fr);
+  grid-auto-flow: column;
+  grid-template-columns: 56px;
+  gap: 8px;
+}
+
+/* Dialogs are drawn outside the frame. */
+body:has(.frame) :global(.mantine-Modal-inner) {
+  align-items: flex-end;
+  padding: 8px;
+}
+
+body:has(.frame) :global(.mantine-Modal-content) button {
+  min-width: 48px;
+  min-height: 48px;
+}
+
+/* Below the panel, which they would hide. */
+body:has(.frame) :global(.mantine-Notifications-root[data-position='top-center']) {
+  top: 11rem;
+  pointer-events: none;
 }
 
 .rows {

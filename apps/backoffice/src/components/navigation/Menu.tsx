@@ -12,8 +12,8 @@ import {
   Route,
   Store,
   Ticket,
+  Truck,
   Users,
-  Wrench,
   type LucideIcon,
 } from 'lucide-react';
 import type { ReactNode } from 'react';
@@ -47,7 +47,7 @@ export function Menu(): ReactNode {
       <MenuGroup>
         <Item to={paths.today} label="Today" icon={Gauge} />
         <Item to={paths.vehicles} label="Vehicles" icon={Motorbike} />
-        <Item to={paths.crew} label="Crew’s page" icon={Wrench} />
+        <Item to={paths.crew} label="Crew’s page" icon={Truck} />
         <Item to={paths.riders} label="Riders" icon={Users} />
         <Item to={paths.trips} label="Trips" icon={Route} />
         <Item to={paths.bookings} label="Bookings" icon={CalendarDays} />

@@ -3,23 +3,19 @@ import type { CrewVehicle, LatLng } from '@scooter/core/api';
 import { useMemo, useState, type ReactNode } from 'react';
 import { useOutletContext } from 'react-router';
 import { JobControls } from '../../components/crew/JobControls';
-import { CrewPage } from '../../components/crew/parts';
+import { CrewPage, LastRow } from '../../components/crew/parts';
 import { formatDistance, WorkTags } from '../../components/crew/WorkList';
 import { WorkMap } from '../../components/crew/WorkMap';
 import { BatteryGauge } from '../../components/data/BatteryGauge';
 import { Empty } from '../../components/data/Empty';
 import { LoadFailure, Loading } from '../../components/data/Loaded';
 import { formatClock, formatInstant } from '../../components/format/dates';
-import { lockLabel } from '../../components/format/labels';
-import { ParentLink } from '../../components/navigation/links';
-import { paths } from '../../components/navigation/paths';
+import { lockLabel, VEHICLE_TYPE_LABELS } from '../../components/format/labels';
 import { useZones } from '../../hooks/api/useCityMap';
 import { useCrewVehicle } from '../../hooks/api/useCrewWork';
 import { useRecordId } from '../../hooks/useRecordId';
 import type { CrewPlace } from '../../types/crew';
 import type { Loadable } from '../../types/data';
-
-const back = <ParentLink to={paths.crew}>Work</ParentLink>;
 
 function hintFor({ job, street, heldBy }: CrewVehicle): string {
   if (heldBy === 'colleague') return 'A colleague has this job.';
@@ -43,8 +39,10 @@ function Job({ vehicle, query }: { vehicle: CrewVehicle; query: Loadable<unknown
 
   const panel = (
     <>
-      {back}
-      <Title order={1}>{plate}</Title>
+      <Title order={1} pt="xs">
+        <div className="readout-label">{VEHICLE_TYPE_LABELS[vehicle.type]}</div>
+        {plate}
+      </Title>
       {street && (
         <Group justify="space-between" fw={600}>
           <BatteryGauge pct={street.batteryPct} />
@@ -54,7 +52,9 @@ function Job({ vehicle, query }: { vehicle: CrewVehicle; query: Loadable<unknown
       )}
     </>
   );
-  const dock = street && (
+  const dock = !street ? (
+    <LastRow />
+  ) : (
     <JobControls vehicle={vehicle} street={street} phone={phone} dropAt={tapped ?? phone} />
   );
   return (
@@ -86,7 +86,7 @@ export default function CrewVehicleScreen(): ReactNode {
   const query = useCrewVehicle(useRecordId());
   if (query.data) return <Job vehicle={query.data} query={query} />;
   return (
-    <CrewPage title="Vehicle" panel={back} dock={null}>
+    <CrewPage title="Vehicle" panel={<Title order={1}>Vehicle</Title>} dock={<LastRow />}>
       {query.error ? <LoadFailure query={query} /> : <Loading />}
     </CrewPage>
   );
