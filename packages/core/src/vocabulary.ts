@@ -31,6 +31,7 @@ export const OFF_MAP_REASONS = [
   'low_battery',
   'silent',
   'unlocked',
+  'moving',
   'outside_area',
   'no_fix',
   'no_tariff',

@@ -11,7 +11,7 @@ import { leastRidingMs, type Roll, rollWheels } from './motion/wheels';
 export { isInTouch, isSurelyParked } from './motion/parked';
 export { CONFIRMING_FIXES, DRIFT_M, leastRidingMs, type Motion, type Reading, type Track };
 export { BEYOND_DRIFT_M } from './motion/reading';
-export { suspectCarrying, type Suspicion } from './motion/suspicion';
+export { isSerious, suspectCarrying, type Suspicion } from './motion/suspicion';
 
 const WALKING_KMH = 7;
 

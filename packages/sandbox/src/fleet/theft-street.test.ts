@@ -37,6 +37,25 @@ it('raises no alarm for a vehicle that stands all day', { timeout: 3_600_000 }, 
   expect(alarms).toBeLessThanOrEqual(VEHICLES / 10_000);
 });
 
+it('takes a fix that froze unseen during a ride for no place to be carried from', () => {
+  const readings = [
+    { eastM: 0, odometerM: 0, locked: true },
+    { eastM: 9, odometerM: 0, locked: false },
+    // The receiver froze at 400 m, in reports that were lost.
+    ...Array.from({ length: 6 }, (_, index) => ({ eastM: 400, odometerM: 900, locked: index > 0 })),
+    ...[900, 905, 898, 903, 901, 896].map((eastM) => ({ eastM, odometerM: 900, locked: true })),
+  ];
+  let track: Track | null = null;
+  let suspicion: Suspicion | null = null;
+  for (const [index, { eastM, ...reading }] of readings.entries()) {
+    const fix = offsetByM(HOME, eastM, 0);
+    const next = followVehicle(track, { at: index * REPORT_MS, fix, speedKmh: 0, ...reading });
+    suspicion = track && suspectCarrying(suspicion, track, next);
+    expect(suspicion?.missingProofs).not.toBe(0);
+    track = next;
+  }
+});
+
 it.each([
   { how: 'in a van, after an hour at rest', restMs: minutes(60), kmh: [20, 90], km: [0.5, 150] },
   { how: 'wheeled away, after an hour', restMs: minutes(60), kmh: [3, 5], km: [0.5, 2] },

@@ -66,6 +66,11 @@ export const OFF_MAP_TEXTS: Record<OffMapReason, Status & { advice: string }> = 
     tone: 'danger',
     advice: 'It is open with no trip. It is locked again once it stands still.',
   },
+  moving: {
+    label: 'Seems to be moving',
+    tone: 'warning',
+    advice: 'Its next reports will raise an alarm, or show that this was a bad GPS fix.',
+  },
   outside_area: {
     label: 'Outside the area',
     tone: 'warning',

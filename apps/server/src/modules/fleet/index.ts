@@ -63,7 +63,7 @@ export async function startFleet(needs: FleetNeeds): Promise<Fleet> {
   addCredentialRoutes(needs, fleet, channels.broker);
   followIdleness(needs);
   addAlertRoutes(needs, fleet);
-  const watch = new TheftWatch(needs, fleet.alarms);
+  const watch = new TheftWatch(needs, registry, fleet.alarms);
   fleet.onReport((vehicle, message) => watch.takeReport(vehicle, message));
 
   needs.jobs.sweep('call whoever is on call', SECOND_MS, () => callOnCall(needs));

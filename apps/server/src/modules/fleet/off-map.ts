@@ -31,6 +31,7 @@ const OBSTACLES: Record<OffMapReason, Obstacle> = {
   low_battery: isLowOnBattery,
   silent: (vehicle, rules, nowMs) => vehicle.report !== null && isSilent(vehicle, rules, nowMs),
   unlocked: ({ state, report }) => state === 'available' && report?.locked === false,
+  moving: (vehicle) => vehicle.seemsCarried && !vehicle.isWherePlaced,
   outside_area: ({ isOutsideArea, report }) => report !== null && isOutsideArea,
   no_fix: (vehicle, _rules, nowMs) => isLost(vehicle) || isSettling(vehicle, nowMs),
   no_tariff: ({ type }, { tariffs }) => tariffs[type] === undefined,

@@ -66,6 +66,8 @@ export interface LiveVehicle {
   readonly handledUntil: Date | null;
   readonly isPickedUp: boolean;
   readonly hasAlarm: boolean;
+  /** Its fixes have left its place, but do not yet prove a theft. */
+  readonly seemsCarried: boolean;
   /** It stands where an import or the crew said that it would. */
   readonly isWherePlaced: boolean;
   readonly fullRangeKm: number;

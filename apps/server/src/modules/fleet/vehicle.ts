@@ -27,6 +27,7 @@ export class TrackedVehicle implements LiveVehicle, Linked<TrackedVehicle> {
   recentReports: Report[] = [];
   isOutsideArea = false;
   hasWrongClock = false;
+  seemsCarried = false;
   /** Of its last report, if that was dropped for its time. */
   mistimed: Timing | null = null;
   /** What `isOutsideArea` was judged for. */

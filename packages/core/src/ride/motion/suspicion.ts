@@ -7,6 +7,7 @@ import type { Track } from './track';
 
 /** A whole fleet reports so often that three jumps in a row do agree now and then. Five do not. */
 const FURTHER_PROOFS = 2;
+const MAX_FROZEN_MS = 20 * 60_000;
 
 /** That a parked vehicle is being carried off. It is certain once no proof is missing. */
 export interface Suspicion {
@@ -20,6 +21,10 @@ export interface Suspicion {
   wasAtRest: boolean;
   missingProofs: number;
 }
+
+/** More than the correction of one bad fix would explain. */
+export const isSerious = ({ wasAtRest, missingProofs }: Suspicion): boolean =>
+  wasAtRest || missingProofs < FURTHER_PROOFS;
 
 /** Takes in the step from one track to the next. Null means that nothing is amiss. */
 export function suspectCarrying(
@@ -48,10 +53,20 @@ export function suspectCarrying(
   };
 }
 
-/** The berth that a carried vehicle is given rests on one fix, until another bears it out. */
-function restingBerth({ memory: { berth }, carriedAt }: Track): Berth | null {
-  const isAssumed = carriedAt !== null && berth?.fixCount === CONFIRMING_FIXES;
-  return isProven(berth) && !isAssumed ? berth : null;
+function restingBerth({
+  memory: { berth, position },
+  place,
+  carriedAt,
+  riddenAt,
+}: Track): Berth | null {
+  if (!berth || !isProven(berth)) return null;
+  // The berth that a carried vehicle is given rests on one fix, until another bears it out.
+  const isAssumed = carriedAt !== null && berth.fixCount === CONFIRMING_FIXES;
+  // A receiver that drifts, yet has only repeated itself since a ride, may have frozen on the way.
+  const isOneFix = berth.lat === place?.lat && berth.lng === place.lng;
+  const mayBeFrozen =
+    position.drifts && isOneFix && berth.seenAt - (riddenAt ?? -Infinity) < MAX_FROZEN_MS;
+  return isAssumed || mayBeFrozen ? null : berth;
 }
 
 /** Jumps do not land on one spot. */

@@ -1,7 +1,14 @@
 import { distanceM, STAYED_PUT_M } from '@scooter/core';
 import type { LatLng } from '@scooter/core/api';
 import { MINUTE_MS, type Platform } from '../../../platform';
-import { alarmCleared, commandSent, droppedOff, vehicleWithdrawn } from '../history';
+import {
+  alarmCleared,
+  commandFailed,
+  commandSent,
+  droppedOff,
+  stateChanged,
+  vehicleWithdrawn,
+} from '../history';
 import { AWAITING_LOCK } from '../states';
 import { isWherePlaced, type StoredVehicle } from '../vehicle';
 import type { Sign } from './signs';
@@ -19,8 +26,8 @@ export function isExcused(
   stored: StoredVehicle,
   history: History,
 ): boolean {
-  const { what, sinceMs, from = place } = sign;
-  if (isWithStaff(stored, history) || sinceMs < (stored.handledUntil?.getTime() ?? 0)) return true;
+  const { what, sinceMs, atMs, from = place } = sign;
+  if (isWithStaff(stored, history) || atMs < (stored.handledUntil?.getTime() ?? 0)) return true;
   const isInTrip = stored.state === 'in_trip';
   // What began before its last trip ended is that trip's doing.
   const isOfLastTrip = sinceMs < stored.idleSince.getTime();
@@ -37,11 +44,11 @@ export function isExcused(
     case 'towing':
       return isDealtWith || isOfLastTrip || isInTrip;
     case 'carried':
-      return isOfLastTrip || hasArrived;
+      return hasArrived || wasMovedByStaff(history, sinceMs);
     case 'ridden':
       return isInTrip || hasArrived;
     case 'unlocked':
-      return isInTrip || stored.state === AWAITING_LOCK || wasToldToUnlock(history, sinceMs);
+      return isInTrip || stored.state === AWAITING_LOCK || wasToldToUnlock(history, sign);
   }
 }
 
@@ -53,11 +60,26 @@ function isWithStaff({ state, handledBy, needsCheck }: StoredVehicle, history: H
   return !last || last.by === 'staff';
 }
 
-function wasToldToUnlock(history: History, sinceMs: number): boolean {
+/** The crew had it in a van, or it was in maintenance, since it was last seen at its old place. */
+function wasMovedByStaff(history: History, sinceMs: number): boolean {
   return history.some(
     ({ kind, data, at }) =>
-      kind === commandSent.name &&
-      data.action === 'unlock' &&
-      at.getTime() >= sinceMs - LATE_UNLOCK_MS,
+      at.getTime() > sinceMs &&
+      (kind === droppedOff.name ||
+        (kind === stateChanged.name && data.from === 'maintenance' && !data.isHandBack)),
   );
+}
+
+/** An unlock that was confirmed, and followed by a lock, cannot come late. */
+function wasToldToUnlock(history: History, { sinceMs, atMs }: Sign): boolean {
+  const lastTurn = history.find(
+    ({ kind, data }) =>
+      kind === commandSent.name && ['lock', 'unlock'].includes(String(data.action)),
+  );
+  return history.some((event) => {
+    const { kind, data, at } = event;
+    if (data.action !== 'unlock') return false;
+    const mayBeOutstanding = kind === commandFailed.name || event === lastTurn;
+    return at.getTime() > (mayBeOutstanding ? Math.min(sinceMs, atMs - LATE_UNLOCK_MS) : sinceMs);
+  });
 }

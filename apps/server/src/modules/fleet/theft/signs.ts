@@ -1,4 +1,4 @@
-import { suspectCarrying, type AlarmKind, type Suspicion } from '@scooter/core';
+import { isSerious, suspectCarrying, type AlarmKind, type Suspicion } from '@scooter/core';
 import type { LatLng } from '@scooter/core/api';
 import { ALARMS, type ReportMessage } from '../../../gateways/vehicles';
 import type { LiveVehicle, Report } from '../types';
@@ -13,6 +13,8 @@ export interface Sign {
   what: Signal | 'carried' | 'unlocked' | 'ridden';
   /** It began no earlier than this. */
   sinceMs: number;
+  /** When the vehicle showed it. */
+  atMs: number;
   from?: LatLng;
 }
 
@@ -33,6 +35,12 @@ export class Lookout {
   /** Since when it has been unlocked with nobody to answer for it, and its report then. */
   private loose: { sinceMs: number; report: Report } | null = null;
   private wasUnplugged = false;
+  /** Its last report while unlocked or in hand. */
+  private attendedAtMs = -Infinity;
+
+  get seemsCarried(): boolean {
+    return this.suspicion !== null && isSerious(this.suspicion);
+  }
 
   look(vehicle: LiveVehicle, message: ReportMessage, nowMs: number): Sign[] {
     const { report } = vehicle;
@@ -45,6 +53,7 @@ export class Lookout {
     const known = { ...previous?.signals, unplugged: this.wasUnplugged };
     const signs = signsOf(report.signals, known, report.reading.at);
     this.wasUnplugged = report.signals?.unplugged ?? this.wasUnplugged;
+    if (vehicle.handledBy || !report.locked) this.attendedAtMs = report.reading.at;
     if (vehicle.handledBy) {
       this.suspicion = this.loose = null;
       return signs;
@@ -53,16 +62,22 @@ export class Lookout {
     if (moved) signs.push(moved);
     // This spares the database most unlocks. It judges the rest, since memory may lag a new trip.
     if (!report.locked && previous?.locked !== false && vehicle.state !== 'in_trip')
-      signs.push({ what: 'unlocked', sinceMs: (previous ?? report).reading.at });
+      signs.push({
+        what: 'unlocked',
+        sinceMs: (previous ?? report).reading.at,
+        atMs: report.reading.at,
+      });
     return signs;
   }
 
   private lookForCarrying(report: Report, previous: Report | null): Sign | null {
     this.suspicion = previous && suspectCarrying(this.suspicion, previous.track, report.track);
+    // It had left by the time that it was locked, or handed back.
+    if (this.suspicion && this.suspicion.seenAt < this.attendedAtMs) this.suspicion = null;
     if (this.suspicion?.missingProofs !== 0) return null;
     const { from, seenAt } = this.suspicion;
     this.suspicion = this.loose = null;
-    return { what: 'carried', sinceMs: seenAt, from };
+    return { what: 'carried', sinceMs: seenAt, atMs: report.reading.at, from };
   }
 
   private lookForRiding({ state }: LiveVehicle, report: Report): Sign | null {
@@ -74,18 +89,19 @@ export class Lookout {
     const riddenM = distanceM - loose.report.track.distanceM;
     if (riddenM <= JOY_RIDE_M || (riddenAt ?? 0) < loose.sinceMs) return null;
     this.loose = null;
-    return { what: 'ridden', sinceMs: loose.sinceMs, from: loose.report };
+    return { what: 'ridden', sinceMs: loose.sinceMs, atMs: at, from: loose.report };
   }
 }
 
 function signsOf(
   signals: Report['signals'],
   known: Report['signals'] | null,
-  sinceMs: number,
+  atMs: number,
 ): Sign[] {
   if (!signals) return [];
   return ALARMS.filter((what) => signals[what] && !known?.[what]).map((what) => ({
     what,
-    sinceMs,
+    sinceMs: atMs,
+    atMs,
   }));
 }

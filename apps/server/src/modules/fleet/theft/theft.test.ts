@@ -102,6 +102,44 @@ describe.each(['mqtt', ...MAKES] as const)('a vehicle on %s', (kind) => {
   });
 });
 
+describe.each([
+  ['its check', (vehicle) => admin.call('POST /ops/vehicles/:id/check', { params: vehicle })],
+  ['a trip', async (vehicle) => finishRide(sandbox, await beginRide(sandbox, { vehicle }))],
+])('a vehicle that has not reported since %s', (_what, use) => {
+  async function justLocked() {
+    const vehicle = await parked(newBox('askoll'));
+    // A real clock runs on between a report and what the server makes of it.
+    const tick = setInterval(() => sandbox.clock.skip(1), 1);
+    await use(vehicle).finally(() => clearInterval(tick));
+    sandbox.clock.skip(20_000);
+    return vehicle.id;
+  }
+
+  it('raises an alarm when it is set down elsewhere', async () => {
+    const id = await justLocked();
+    Object.assign(simulator.get(id)!.condition, pointAt(1900, 0));
+    for (let count = 0; count < 3; count++) await sandbox.advance(30);
+    expect(await kindsOn(id)).toEqual(['moved_while_locked']);
+  });
+
+  it('is hidden from its third fix on the way, and raises an alarm at its fifth', async () => {
+    const id = await justLocked();
+    const seen = [];
+    for (let step = 1; step <= 5; step++) {
+      Object.assign(simulator.get(id)!.condition, pointAt(330 * step, 0));
+      await sandbox.advance(30);
+      seen.push(fleet.offMapReasons(id)[0]);
+    }
+    expect(seen.slice(2)).toEqual(['moving', 'moving', 'alarm']);
+  });
+
+  it('raises an alarm when it unlocks by itself', async () => {
+    const id = await justLocked();
+    await sandbox.setVehicle(id, { locked: false });
+    expect(await kindsOn(id)).toEqual(['unlocked_without_trip']);
+  });
+});
+
 it('stays hidden until its last alarm is cleared', async () => {
   const { id } = await parked();
   await sandbox.setVehicle(id, { unplugged: true, crashed: true });

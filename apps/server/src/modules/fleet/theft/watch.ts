@@ -1,7 +1,8 @@
 import { distanceM, STAYED_PUT_M } from '@scooter/core';
 import type { LatLng } from '@scooter/core/api';
 import type { ReportMessage } from '../../../gateways/vehicles';
-import { SECOND_MS, type Platform } from '../../../platform';
+import { found, SECOND_MS, type Platform } from '../../../platform';
+import type { Registry } from '../registry/registry';
 import { lockVehicle } from '../stored';
 import type { LiveVehicle } from '../types';
 import type { Alarms } from './alarms';
@@ -27,6 +28,7 @@ export class TheftWatch {
 
   constructor(
     private readonly platform: Platform,
+    private readonly registry: Registry,
     private readonly alarms: Alarms,
   ) {
     this.judgeAll = platform.jobs.sweep('raise alarms', RETRY_EVERY_MS, () => this.judgeNext());
@@ -43,9 +45,16 @@ export class TheftWatch {
       jobs.spawn('keeping a trail', () => extendTrail(db, vehicle, report, clock.now()));
 
     const signs = lookout.look(vehicle, message, clock.now().getTime());
+    if (lookout.seemsCarried !== vehicle.seemsCarried) this.flag(vehicleId, lookout.seemsCarried);
     for (const sign of signs)
       this.unjudged.set(`${vehicleId} ${sign.what}`, { vehicleId, sign, place: report ?? vehicle });
     return signs.length > 0 ? this.judgeAll() : undefined;
+  }
+
+  private flag(vehicleId: string, seemsCarried: boolean): void {
+    const vehicle = found(this.registry.get(vehicleId));
+    vehicle.seemsCarried = seemsCarried;
+    this.registry.announce(vehicle, this.platform.clock.now().getTime());
   }
 
   private async judgeNext(): Promise<boolean> {
