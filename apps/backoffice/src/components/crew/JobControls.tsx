@@ -4,6 +4,7 @@ import type { CrewVehicle, LatLng } from '@scooter/core/api';
 import { useState, type MouseEvent, type ReactNode } from 'react';
 import { CloseDialogContext } from '../../contexts/DialogContext';
 import { useApiAction } from '../../hooks/api/useApiAction';
+import { useJobSteps, type JobStep } from '../../hooks/api/useJobSteps';
 import { useTask } from '../../hooks/useTask';
 import { Failure } from '../data/Notice';
 import { ConfirmDialog } from '../forms/ConfirmDialog';
@@ -11,7 +12,6 @@ import { DoneDialog } from './DoneDialog';
 import { ButtonGrid, LastRow, THUMB_BUTTON, ThumbButton } from './parts';
 
 const BESIDE_M = 100;
-const PATH = 'POST /ops/crew/vehicles/:id';
 
 interface Props {
   vehicle: CrewVehicle;
@@ -20,34 +20,16 @@ interface Props {
   dropAt: LatLng | null;
 }
 
-function useSteps({ id }: CrewVehicle, dropAt: LatLng | null) {
-  const params = { id };
-  const bind = (action: (request: { params: typeof params }) => Promise<unknown>) => () =>
-    action({ params });
-  const dropOff = useApiAction(`${PATH}/drop-off`, 'Dropped off');
-  return {
-    Horn: bind(useApiAction(`${PATH}/horn`, 'Horn sounded')),
-    Unlock: bind(useApiAction(`${PATH}/unlock`, 'Unlocked')),
-    Lock: bind(useApiAction(`${PATH}/lock`, 'Locked')),
-    Open: bind(useApiAction(`${PATH}/open`, 'Opened')),
-    'Take the job': bind(useApiAction(`${PATH}/take`, 'The job is yours')),
-    'Give up': bind(useApiAction(`${PATH}/give-up`, 'Left to a colleague')),
-    'Pick up': bind(useApiAction(`${PATH}/pick-up`, 'Picked up')),
-    'Drop off': () => dropOff({ params, body: { position: dropAt ?? undefined } }),
-  };
-}
-type Step = keyof ReturnType<typeof useSteps>;
-
 export function JobControls({ vehicle, street, phone, dropAt }: Props): ReactNode {
   const { id, plate, job, heldBy } = vehicle;
-  const steps = useSteps(vehicle, dropAt);
-  const finish = useApiAction(`${PATH}/done`, 'Job done');
+  const steps = useJobSteps(id, dropAt);
+  const finish = useApiAction('POST /ops/crew/vehicles/:id/done', 'Job done');
   const task = useTask();
-  const [pressed, setPressed] = useState<Step>();
+  const [pressed, setPressed] = useState<JobStep>();
   const [asking, setAsking] = useState<'Unlock' | 'Open' | 'Done' | null>(null);
   const isBeside = phone !== null && distanceM(phone, street) <= BESIDE_M;
 
-  function press(step: Step, { detail }: MouseEvent): void {
+  function press(step: JobStep, { detail }: MouseEvent): void {
     // The second tap of a double tap would land on the button that takes this one's place.
     if (detail > 1) return;
     if (!isBeside && (step === 'Unlock' || step === 'Open')) return setAsking(step);
@@ -55,7 +37,7 @@ export function JobControls({ vehicle, street, phone, dropAt }: Props): ReactNod
     void task.run(steps[step]);
   }
 
-  const button = (step: Step, primary = false): ReactNode => (
+  const button = (step: JobStep, primary = false): ReactNode => (
     <ThumbButton
       primary={primary}
       loading={task.isRunning && pressed === step}

@@ -1,5 +1,5 @@
 import type { Submit } from '../../types/data';
-import { saveFile } from '../saveFile';
+import { saveFile } from '../../contexts/saveFile';
 import { useSession } from '../useContexts';
 
 export interface ExportRequest {

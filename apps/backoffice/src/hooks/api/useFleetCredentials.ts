@@ -1,7 +1,7 @@
 import type { City, ResponseOf } from '@scooter/core/api';
 import { useState } from 'react';
 import type { Submit } from '../../types/data';
-import { saveFile } from '../saveFile';
+import { saveFile } from '../../contexts/saveFile';
 import { useApiCall } from './useApiAction';
 
 type Page = ResponseOf<'POST /ops/cities/:id/credentials'>;

@@ -3,7 +3,7 @@ import { createBrowserRouter, type RouteObject } from 'react-router';
 import { RouterProvider } from 'react-router/dom';
 import { Loading } from '../../components/data/Loaded';
 import { paths } from '../../components/navigation/paths';
-import { DeskFrame } from '../frame/WorkspaceScreen';
+import { DeskScreen } from '../frame/DeskScreen';
 import { CrashScreen } from '../problems/CrashScreen';
 import { NotFoundScreen } from '../problems/NotFoundScreen';
 import { AdminGate } from './AdminGate';
@@ -52,7 +52,7 @@ const screens: RouteObject[] = [
 ];
 
 const crewScreens: RouteObject = {
-  ...screen(paths.crew, () => import('../crew/CrewFrame')),
+  ...screen(paths.crew, () => import('./CrewGate')),
   index: false,
   children: [
     screen('', () => import('../crew/CrewWorkScreen')),
@@ -67,7 +67,7 @@ const router = createBrowserRouter(
       ErrorBoundary: CrashScreen,
       children: [
         crewScreens,
-        { Component: DeskFrame, children: [{ ErrorBoundary: CrashScreen, children: screens }] },
+        { Component: DeskScreen, children: [{ ErrorBoundary: CrashScreen, children: screens }] },
       ],
     },
   ],
