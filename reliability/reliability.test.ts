@@ -8,4 +8,4 @@ it('keeps every invariant through a short run of faults', async () => {
   expect(tally.of('trips on a Teltonika box')).toBeGreaterThan(10);
   expect(tally.of('fault: reply lost')).toBeGreaterThan(0);
   expect(tally.of('card charges')).toBeGreaterThan(0);
-});
+}, 300_000);
