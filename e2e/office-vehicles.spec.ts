@@ -92,14 +92,14 @@ test('a flat vehicle is filtered for, and its page tells its story', async ({ pa
   await admin.call('POST /ops/damage-reports/:id/resolve', { params: { id: items[0]!.id } });
   await sandbox.setVehicle(vehicle.id, { batteryPct: 0 });
 
+  // Earlier tests may have left flat vehicles too.
   await openOffice(page, admin, 'vehicles');
-  await fill(page.getByRole('main'), {
-    Battery: 'Battery under 10%',
-    'Idle time': 'Idle for a day',
-  });
-  await expect(page.getByText('No vehicle matches')).toBeVisible();
+  await fill(page.getByRole('main'), { Battery: 'Battery under 10%' });
+  await expect(page.getByRole('cell', { name: /\d\d%/ })).toHaveCount(0);
+  await expect(row(page, vehicle.plate)).toBeVisible();
+  await fill(page.getByRole('main'), { 'Idle time': 'Idle for a day' });
+  await expect(row(page, vehicle.plate)).toBeHidden();
   await fill(page.getByRole('main'), { 'Idle time': 'Any idle time' });
-  await expect(page.getByRole('row')).toHaveCount(2);
   await row(page, vehicle.plate).getByRole('link').click();
 
   await expect(fact(page, 'State')).toHaveText('Low battery');
