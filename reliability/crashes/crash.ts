@@ -1,11 +1,14 @@
 import { setTimeout } from 'node:timers/promises';
+import { ALARM_KINDS } from '@scooter/core';
 import { waitUntil, type Daemon } from '@scooter/sandbox/services';
+import { sql } from 'drizzle-orm';
 import { auditAtRest, unfinishedWork } from '../shared/audit';
 import { Dice } from '../shared/dice';
 import { offerGoods } from '../shared/goods';
 import { Phone } from '../shared/phone';
 import { Promises, type Shop } from '../shared/shopper';
 import { Tally } from '../shared/tally';
+import { requireNone } from '../shared/violation';
 import { Balancer } from './balancer';
 import { Commuter } from './commuter';
 import type { Target, Victim } from './target';
@@ -125,6 +128,10 @@ class CrashRun {
       waitUntil('the jobs are done', async () => (await unfinishedWork(db)).length === 0),
     ]);
     await auditAtRest(db, stripe, promises);
+    const alarms = await db.execute(
+      sql`select kind, vehicle_id from alerts where kind in ${ALARM_KINDS}`,
+    );
+    requireNone('no false alarm', alarms.rows);
     tally.add('trips', promises.trips.size);
     tally.add('card charges', stripe.charges().length);
     for (const { kind } of promises.orders) tally.add(`orders: ${kind}`);

@@ -7,10 +7,12 @@ const WRITE_DELAY_MS = 100;
 /** Keeps between runs the vehicles that anything has happened to. The server's records cover the rest. */
 export class FleetMemory {
   private readonly conditions: Map<string, Condition>;
+  private readonly writtenLocks = new Map<string, boolean>();
   private timer: NodeJS.Timeout | undefined;
 
   constructor(private readonly file: string) {
     this.conditions = new Map(readKept<[string, Condition][]>(file));
+    for (const [id, { locked }] of this.conditions) this.writtenLocks.set(id, locked);
   }
 
   /** A file from an earlier version lacks the newer fields. */
@@ -18,9 +20,13 @@ export class FleetMemory {
     return this.conditions.get(id);
   }
 
+  /** A lock is written before the server hears of it, as one that a kill undid would pass for theft. */
   keep({ id, condition }: SimulatedVehicle): void {
+    const hasTurned = condition.locked !== (this.writtenLocks.get(id) ?? true);
     this.conditions.set(id, condition);
-    this.timer ??= setTimeout(() => this.write(), WRITE_DELAY_MS);
+    this.writtenLocks.set(id, condition.locked);
+    if (hasTurned) this.write();
+    else this.timer ??= setTimeout(() => this.write(), WRITE_DELAY_MS);
   }
 
   write(): void {
