@@ -84,9 +84,13 @@ export class EventLog {
   }
 
   /** Newest first. The cursor is an event's id. */
-  async ofVehicle(vehicleId: string, query: PageQuery): Promise<Page<typeof events.$inferSelect>> {
+  async ofVehicle(
+    vehicleId: string,
+    query: PageQuery,
+    db: Db = this.db,
+  ): Promise<Page<typeof events.$inferSelect>> {
     const older = query.cursor ? lt(events.id, query.cursor) : undefined;
-    const rows = await this.db
+    const rows = await db
       .select()
       .from(events)
       .where(and(eq(events.vehicleId, vehicleId), older))

@@ -48,7 +48,7 @@ export function isExcused(
     case 'ridden':
       return isInTrip || hasArrived;
     case 'unlocked':
-      return isInTrip || stored.state === AWAITING_LOCK || wasToldToUnlock(history, sign);
+      return mayBeUnlocked(stored, history, atMs) || wasToldToUnlock(history, sign);
   }
 }
 
@@ -58,6 +58,14 @@ function isWithStaff({ state, handledBy, needsCheck }: StoredVehicle, history: H
   if (state !== 'maintenance') return false;
   const last = history.find(({ kind }) => [vehicleWithdrawn.name, droppedOff.name].includes(kind));
   return !last || last.by === 'staff';
+}
+
+/** A process that is slow, or has just started, judges a report after the state has moved on. */
+function mayBeUnlocked({ state }: StoredVehicle, history: History, atMs: number): boolean {
+  const statesSince = history
+    .filter(({ kind, at }) => kind === stateChanged.name && at.getTime() > atMs)
+    .map(({ data }) => data.from);
+  return [state, ...statesSince].some((each) => each === 'in_trip' || each === AWAITING_LOCK);
 }
 
 /** The crew had it in a van, or it was in maintenance, since it was last seen at its old place. */

@@ -65,7 +65,8 @@ export class Lookout {
       signs.push({
         what: 'unlocked',
         sinceMs: (previous ?? report).reading.at,
-        atMs: report.reading.at,
+        // A process dates the first reports that it hears by their arrival, however late that was.
+        atMs: Math.min(report.reading.at, message.sentAt),
       });
     return signs;
   }

@@ -68,9 +68,10 @@ export class TheftWatch {
 
   private async judge({ vehicleId, sign, place }: Sighting): Promise<void> {
     const { db, events } = this.platform;
-    const { items: history } = await events.ofVehicle(vehicleId, RECENT_EVENTS);
     await db.transaction(async (tx) => {
       const stored = await lockVehicle(tx, vehicleId);
+      // Under the lock, so that the history leads up to this very state.
+      const { items: history } = await events.ofVehicle(vehicleId, RECENT_EVENTS, tx);
       if (isExcused(sign, place, stored, history)) return;
       const tripId =
         stored.state === 'in_trip' ? history.find((event) => event.tripId)?.tripId : null;
