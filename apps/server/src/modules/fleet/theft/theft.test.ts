@@ -112,6 +112,7 @@ describe.each([
     const tick = setInterval(() => sandbox.clock.skip(1), 1);
     await use(vehicle).finally(() => clearInterval(tick));
     sandbox.clock.skip(20_000);
+    await sandbox.server.platform.changes.catchUp();
     return vehicle.id;
   }
 
