@@ -110,7 +110,7 @@ export const SABOTAGES: Sabotage[] = [
     edits: [
       {
         file: 'src/gateways/stripe/charges.ts',
-        find: 'payment-${request.id}',
+        find: 'payment-${id}',
         replace: '${Math.random()}',
       },
     ],
