@@ -23,13 +23,15 @@ async function admits({ username, password }) {
   return client !== null;
 }
 
-/** Past the importer, so that the sandbox gives it no twin and it never reports. */
+/** Past the importer, so that its twin is silent from the start and it never reports. */
 function addUnconnected(cityId, plate) {
   return platform.db.transaction(async (tx) => {
     const [{ id }] = await tx
       .insert(vehicles)
       .values({ ...fleet.inCity(cityId)[0].stored, id: undefined, plate, plateKey: plate })
       .returning();
+    const { simulator } = sandbox.standIns.fleet;
+    simulator.add({ ...simulator.get(fleet.inCity(cityId)[0].id).condition, id, fault: 'silent' });
     await platform.changes.publish(tx, VEHICLE_TOPIC, [id]);
     return id;
   });
@@ -59,6 +61,7 @@ it('gives one file for the MQTT vehicles that have no password, and cuts nobody 
 it('replaces a lost file, but only for vehicles that have never reported', async () => {
   const { cityId } = await openFleetOfOne(sandbox, { plate: 'HEARD' });
   await addUnconnected(cityId, 'UNHEARD');
+  await sandbox.advance(60);
   const [heard, lost] = rowsOf((await issueFor(cityId)).csv);
   expect(await issueFor(cityId)).toMatchObject({ issued: 0, kept: 2, keptUnused: 1 });
 
