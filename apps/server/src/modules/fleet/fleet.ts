@@ -160,13 +160,16 @@ export class Fleet {
 
   /**
    * Names a vehicle whenever it reports in a trip, or awaits its lock after one. An unlocked one
-   * always counts, because this process may not have heard yet that it is in a trip.
+   * always counts, and so does its lock, because this process may not have heard yet of its trip.
    */
   onReportInUse(follow: (vehicleId: string) => Promise<unknown>): void {
-    this.onReport(
-      ({ id, state }, { locked }) =>
-        (state === 'in_trip' || state === AWAITING_LOCK || !locked) && follow(id),
-    );
+    const unlocked = new Set<string>();
+    this.onReport(({ id, state }, { locked }) => {
+      const wasUnlocked = unlocked.delete(id);
+      if (!locked) unlocked.add(id);
+      const isInUse = state === 'in_trip' || state === AWAITING_LOCK || !locked || wasUnlocked;
+      return isInUse && follow(id);
+    });
   }
 
   /** Also for the sandbox, which waits for its twins' reports. */
