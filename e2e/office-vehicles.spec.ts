@@ -88,8 +88,9 @@ test('a vehicle is corrected, moved, found from the other city and retired', asy
 test('a flat vehicle is filtered for, and its page tells its story', async ({ page, sandbox }) => {
   const admin = await sandbox.admin();
   const { vehicle } = await troubledRide(sandbox, 'Giulia Conti', 'Loose mirror');
-  const { items } = await admin.call('GET /ops/damage-reports');
-  await admin.call('POST /ops/damage-reports/:id/resolve', { params: { id: items[0]!.id } });
+  const { items } = await admin.call('GET /ops/damage-reports', { query: { limit: 100 } });
+  const { id } = items.find(({ vehicleId }) => vehicleId === vehicle.id)!;
+  await admin.call('POST /ops/damage-reports/:id/resolve', { params: { id } });
   await sandbox.setVehicle(vehicle.id, { batteryPct: 0 });
 
   // Earlier tests may have left flat vehicles too.
